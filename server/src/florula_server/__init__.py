@@ -1,0 +1,1 @@
+"""Florula's API server."""
