@@ -1,0 +1,1 @@
+"""Parametric botanical drawings, rendered from traits and templates."""

@@ -1,0 +1,1 @@
+"""3D primitives and the rasteriser. Contains no botany."""

@@ -1,0 +1,1 @@
+"""Posed organs that fill one panel of a page."""

@@ -1,0 +1,1 @@
+"""Flower types and their parts."""

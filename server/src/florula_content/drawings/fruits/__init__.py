@@ -1,0 +1,1 @@
+"""Fruit types and their parts."""

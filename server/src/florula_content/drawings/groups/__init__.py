@@ -1,0 +1,1 @@
+"""Tables of the organ types and figures of each botanical group."""

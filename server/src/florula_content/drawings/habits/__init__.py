@@ -1,0 +1,1 @@
+"""Habit types and their parts."""

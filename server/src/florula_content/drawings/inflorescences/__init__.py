@@ -1,0 +1,1 @@
+"""Inflorescence types and their parts."""

@@ -1,0 +1,1 @@
+"""Leaf types and their parts."""

@@ -1,0 +1,151 @@
+"""The drawing record and the base class of each organ kind.
+
+An organ type is a frozen parameter model that builds its own geometry. Every organ starts at
+the origin and grows along +y. Sizes are layout units, about one pixel each, so they also set
+the level of detail.
+"""
+
+import zlib
+from abc import abstractmethod
+from collections.abc import Callable
+from typing import ClassVar, Literal
+
+import numpy as np
+from pydantic import BaseModel, ConfigDict, Field, SerializeAsAny
+
+from florula_content.drawings.engine.colors import parse_color
+from florula_content.drawings.engine.model import Array, Model
+from florula_content.drawings.palette import DEFAULT_TINTS, HexColor
+from florula_content.drawings.traits import Traits
+
+FlowerStage = Literal["bud", "open"]
+Defaults = dict[str, object]
+
+REFERENCE_HEIGHT_CM = 35
+MAGNIFICATION_EXPONENT = 0.28
+MAGNIFICATION_RANGE = (0.72, 1.7)
+
+
+class Parameters(BaseModel):
+    model_config = ConfigDict(frozen=True, extra="forbid")
+
+
+class Organ(Parameters):
+    """Subclasses give `type` a unique default and every other field a default."""
+
+    type: str = ""
+
+    @classmethod
+    def matches(cls, traits: Traits) -> bool:
+        """Return whether this type applies to `traits` when no template names a type."""
+        return False
+
+    @classmethod
+    def derive_defaults(cls, traits: Traits) -> Defaults:
+        """Return the field values that follow from `traits`. Templates override them."""
+        return {}
+
+
+class Habit(Organ):
+    insets: ClassVar[tuple[str, ...]] = ("flower", "leaf")
+
+    @abstractmethod
+    def build(self, plant: "DrawingRecord") -> Model:
+        """Build the whole plant, about 800 units high and at most 520 wide."""
+
+
+class Leaf(Organ):
+    figures: ClassVar[tuple[str, ...]] = ("leaf", "leaf_underside", "stem_node")
+
+    @abstractmethod
+    def build(self, plant: "DrawingRecord", size: float) -> Model:
+        """Build a flat leaf of total length `size` with its upper side towards +z."""
+
+
+class Inflorescence(Organ):
+    length: float = Field(default=260, gt=0)
+
+    @abstractmethod
+    def build(self, plant: "DrawingRecord", scale: float, variant: int = 0) -> Model:
+        """Build an inflorescence `length * scale` high; `variant` selects the random pose."""
+
+
+class Flower(Organ):
+    figures: ClassVar[tuple[str, ...]] = ("flower", "flower_side", "inflorescence")
+
+    @abstractmethod
+    def build(self, plant: "DrawingRecord", size: float, stage: FlowerStage = "open") -> Model:
+        """Build a flower without pedicel that opens towards +y, its upper lip towards +z."""
+
+    def get_display_direction(self, plant: "DrawingRecord") -> tuple[float, float, float]:
+        """Return the direction of the flower's axis in the `flower` figure."""
+        return (0.2, 0.45, 1.0)
+
+
+class Fruit(Organ):
+    figures: ClassVar[tuple[str, ...]] = ("fruit", "seed", "fruiting_branch")
+    is_pendent: bool = False
+
+    @abstractmethod
+    def build(self, plant: "DrawingRecord", size: float) -> Model:
+        """Build a fruit of length `size` without pedicel, its best side towards +z."""
+
+    @abstractmethod
+    def build_detail(self, plant: "DrawingRecord", size: float) -> Model:
+        """Build a seed, a single fruitlet or a section, seen from +z."""
+
+
+class Stem(Parameters):
+    color: HexColor = "#8ba35a"
+    radius: float = Field(default=3.6, gt=0)
+
+
+class Views(Parameters):
+    """Figure names of each view, the main figure first. Empty selects the organ's default."""
+
+    insets: tuple[str, ...] = Field(default=(), max_length=2)
+    leaf: tuple[str, ...] = Field(default=(), max_length=3)
+    flower: tuple[str, ...] = Field(default=(), max_length=3)
+    fruit: tuple[str, ...] = Field(default=(), max_length=3)
+
+
+class DrawingRecord(Parameters):
+    """Everything that determines the drawings of one species."""
+
+    seed: int
+    height_cm: tuple[int, int]
+    traits: Traits
+    tints: dict[str, HexColor]
+    stem: Stem
+    views: Views
+    habit: SerializeAsAny[Habit]
+    leaf: SerializeAsAny[Leaf]
+    basal_leaf: SerializeAsAny[Leaf]
+    inflorescence: SerializeAsAny[Inflorescence]
+    flower: SerializeAsAny[Flower]
+    fruit: SerializeAsAny[Fruit]
+
+    def create_random(self, organ_name: str, variant: int = 0) -> np.random.Generator:
+        """Return a generator for one organ, so that editing another organ keeps its pose."""
+        return np.random.default_rng([self.seed, zlib.crc32(organ_name.encode()), variant])
+
+    def get_tint(self, color_name: str) -> Array:
+        return parse_color(self.tints.get(color_name, DEFAULT_TINTS[color_name]))
+
+    @property
+    def flower_color(self) -> Array:
+        return self.get_tint(self.traits.get_typical("flower_color", "green"))
+
+    @property
+    def stem_color(self) -> Array:
+        return parse_color(self.stem.color)
+
+    @property
+    def magnification(self) -> float:
+        """Factor for organ sizes in the habit view, which shows small plants enlarged."""
+        ratio = REFERENCE_HEIGHT_CM / max(sum(self.height_cm) / 2, 1)
+        return float(np.clip(ratio**MAGNIFICATION_EXPONENT, *MAGNIFICATION_RANGE))
+
+
+# Builds a posed model of about the given size. The layout fits it to its panel.
+Figure = Callable[[DrawingRecord, float], Model]

@@ -1,0 +1,37 @@
+"""The panel rules and the height label of the habit view."""
+
+from functools import cache
+from pathlib import Path
+
+import matplotlib
+from PIL import Image, ImageDraw, ImageFont
+
+RULE_COLOR = "#ddd5bd"
+LABEL_COLOR = "#6b6450"
+LABEL_FONT_SIZE = 23
+RULES = (((516, 50), (516, 866)), ((540, 405), (690, 405)), ((540, 812), (690, 812)))
+LABEL_POSITION = (614, 846)
+MIN_HEIGHT_CM_FOR_METRES = 300
+
+
+@cache
+def _load_font() -> ImageFont.FreeTypeFont:
+    path = Path(matplotlib.get_data_path()) / "fonts" / "ttf" / "DejaVuSerif.ttf"
+    return ImageFont.truetype(path, LABEL_FONT_SIZE)
+
+
+def format_height(height_cm: tuple[int, int]) -> str:
+    """Format a height range in a notation that is the same in every language."""
+    low, high = height_cm
+    unit = "cm"
+    if high >= MIN_HEIGHT_CM_FOR_METRES and low >= 100:
+        low, high, unit = round(low / 100), round(high / 100), "m"
+    return f"{high} {unit}" if low == high else f"{low}\N{EN DASH}{high} {unit}"
+
+
+def draw_scale_cue(image: Image.Image, height_cm: tuple[int, int]) -> None:
+    drawing = ImageDraw.Draw(image)
+    for rule in RULES:
+        drawing.line(rule, fill=RULE_COLOR)
+    label = f"\N{UP DOWN ARROW} {format_height(height_cm)}"
+    drawing.text(LABEL_POSITION, label, fill=LABEL_COLOR, font=_load_font(), anchor="mm")
