@@ -7,12 +7,11 @@ from pathlib import Path
 from typing import TYPE_CHECKING, Annotated, NoReturn
 
 import typer
-from pydantic import ValidationError
-
-from florula_server.settings import Settings
 
 if TYPE_CHECKING:
     from sqlalchemy import Connection
+
+    from florula_server.settings import Settings
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -100,7 +99,11 @@ def write_openapi(
     typer.echo(f"Wrote {output}.")
 
 
-def load_settings() -> Settings:
+def load_settings() -> "Settings":
+    from pydantic import ValidationError
+
+    from florula_server.settings import Settings
+
     try:
         return Settings()
     except ValidationError as error:

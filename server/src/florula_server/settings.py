@@ -13,18 +13,24 @@ from pydantic import (
     model_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 8
 PLACEHOLDER_WORDS = ("changeme", "changethis", "example", "placeholder", "replaceme", "yoursecret")
-POSTGRESQL_SCHEMES = ("postgresql://", "postgres://", "postgresql+psycopg://")
+POSTGRESQL_SCHEMES = ("postgresql", "postgres", "postgresql+psycopg")
 
 MailAddress = Annotated[str, Field(pattern=r"^[A-Za-z0-9._%+'=-]+@[A-Za-z0-9.-]+$")]
 
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(
-        env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+        env_file=".env",
+        env_file_encoding="utf-8-sig",
+        env_ignore_empty=True,
+        extra="ignore",
+        hide_input_in_errors=True,
     )
 
     database_url: SecretStr = SecretStr("postgresql://127.0.0.1:5432/florula")
@@ -57,8 +63,12 @@ class Settings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def validate_database_url(cls, database_url: SecretStr) -> SecretStr:
-        if not database_url.get_secret_value().startswith(POSTGRESQL_SCHEMES):
-            raise ValueError(f"DATABASE_URL must start with one of {', '.join(POSTGRESQL_SCHEMES)}")
+        try:
+            is_valid = make_url(database_url.get_secret_value()).drivername in POSTGRESQL_SCHEMES
+        except (ArgumentError, ValueError):
+            is_valid = False
+        if not is_valid:
+            raise ValueError("DATABASE_URL must have the form postgresql://user:password@host/name")
         return database_url
 
     @field_validator("cors_origins", mode="before")
