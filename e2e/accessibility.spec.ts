@@ -1,0 +1,31 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+
+import { AppDriver } from './AppDriver';
+import { DISPLAYS } from './displays';
+import { findClippedTexts, findSmallTargets } from './layoutChecks';
+import { ALL_SCENES } from './scenes';
+
+// These rules concern a web page or its keyboard focus, neither of which a phone has.
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus', 'document-title'];
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).disableRules(BROWSER_ONLY_RULES).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
+}
+
+for (const displayName of ['dark-de', 'small-light-de'] as const) {
+  for (const scene of ALL_SCENES) {
+    test(`@${displayName} ${scene.name} is accessible`, async ({ page }) => {
+      const app = new AppDriver(page, DISPLAYS[displayName]);
+      await scene.open(app);
+      await app.waitUntilSettled();
+
+      expect.soft(await findSeriousViolations(page), 'axe violations').toEqual([]);
+      expect.soft(await page.evaluate(findSmallTargets), 'targets under 44 pt').toEqual([]);
+      expect.soft(await page.evaluate(findClippedTexts), 'clipped texts').toEqual([]);
+    });
+  }
+}

@@ -1,0 +1,3 @@
+// Apart from the ports of `npm run dev`, so that both can run at once.
+export const API_PORT = 8100;
+export const PREVIEW_PORT = 8182;

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import type { Species } from '~/domain/catalog';
+import { usePush } from '~/navigation/routes';
+
+import { Thumbnail } from './images/Thumbnail';
+import { SpeciesNames } from './SpeciesNames';
+import { ListRow } from './ui/ListRow';
+import { Text } from './ui/Text';
+
+interface SpeciesRowProps {
+  species: Species;
+  /** A third line. */
+  detail?: string;
+  /** Defaults to a chevron. */
+  trailing?: ReactNode;
+  /** Defaults to opening the portrait. */
+  onPress?: () => void;
+  isChecked?: boolean;
+}
+
+export function SpeciesRow({ species, detail, onPress, ...rowProps }: SpeciesRowProps) {
+  const push = usePush();
+  return (
+    <ListRow
+      leading={<Thumbnail species={species} />}
+      onPress={onPress ?? (() => push('SpeciesPortrait', { speciesId: species.id }))}
+      {...rowProps}
+    >
+      <SpeciesNames species={species} />
+      {detail && (
+        <Text variant="caption" color="textMuted">
+          {detail}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

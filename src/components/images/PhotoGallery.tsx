@@ -1,0 +1,123 @@
+import { clsx } from 'clsx';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import type { SpeciesImage } from '~/domain/portraits';
+import { useLanguage } from '~/hooks/useLanguage';
+
+import { formatCredit } from './formatCredit';
+import { Photo } from './Photo';
+import { ZoomViewer } from './ZoomViewer';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+interface PhotoGalleryProps {
+  images: SpeciesImage[];
+  height: number;
+  /** Keeps plates and drawings clear of the status bar on a full-bleed screen. */
+  topInset?: number;
+  /** Hides everything that can name the species. */
+  isAnonymous?: boolean;
+  onImageError?: (image: SpeciesImage) => void;
+}
+
+/** A full-width, swipeable gallery with caption, credit and zoom. */
+export function PhotoGallery(props: PhotoGalleryProps) {
+  const { images, height, topInset = 0, isAnonymous = false, onImageError } = props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { width } = useWindowDimensions();
+  const [pageIndex, setPageIndex] = useState(0);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const closeZoom = useCallback(() => setIsZoomed(false), []);
+  const currentIndex = Math.max(0, Math.min(pageIndex, images.length - 1));
+  const currentImage = images[currentIndex];
+
+  return (
+    <View style={{ height }}>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={(event) => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
+      >
+        {images.map((image, index) => (
+          <Pressable
+            key={image.id}
+            role="button"
+            aria-label={t('common.images.position', { position: index + 1, count: images.length })}
+            onPress={() => setIsZoomed(true)}
+            style={{
+              width,
+              height,
+              paddingTop: image.kind === 'photo' ? 0 : topInset,
+              backgroundColor: image.placeholderColor,
+            }}
+          >
+            {/* Only the neighbours of the current page are decoded. */}
+            {Math.abs(index - currentIndex) <= 1 && (
+              <Photo
+                image={image}
+                className="flex-1"
+                failureMessage={t('common.images.unavailable')}
+                onError={() => onImageError?.(image)}
+              />
+            )}
+          </Pressable>
+        ))}
+      </ScrollView>
+      <View
+        className="absolute inset-x-0 bottom-0 flex-row items-end gap-2 p-3 pl-4"
+        style={{ pointerEvents: 'box-none' }}
+      >
+        <View className="pointer-events-none flex-1 items-start gap-1.5">
+          {images.length > 1 && <PageDots count={images.length} currentIndex={currentIndex} />}
+          <View className="max-w-full rounded-photo bg-overlayFill px-2.5 py-1">
+            {!isAnonymous && (
+              <Text variant="captionStrong" color="onOverlay" numberOfLines={2}>
+                {currentImage.caption[language]}
+              </Text>
+            )}
+            {(isAnonymous || currentImage.kind !== 'drawing') && (
+              <Text variant="micro" color="onOverlay" numberOfLines={1}>
+                {formatCredit(currentImage, t)}
+              </Text>
+            )}
+          </View>
+        </View>
+        <IconButton
+          isOverlay
+          icon="expand"
+          label={t('common.images.enlarge')}
+          onPress={() => setIsZoomed(true)}
+        />
+      </View>
+      {isZoomed && (
+        <ZoomViewer
+          images={images}
+          initialIndex={currentIndex}
+          isAnonymous={isAnonymous}
+          onClose={closeZoom}
+        />
+      )}
+    </View>
+  );
+}
+
+function PageDots({ count, currentIndex }: { count: number; currentIndex: number }) {
+  return (
+    <View aria-hidden className="flex-row gap-1 rounded-full bg-overlayFill px-2 py-1.5">
+      {Array.from({ length: count }, (_, index) => (
+        <View
+          key={index}
+          className={clsx(
+            'h-1.5 rounded-full bg-onOverlay',
+            index === currentIndex ? 'w-3.5' : 'w-1.5 opacity-50',
+          )}
+        />
+      ))}
+    </View>
+  );
+}

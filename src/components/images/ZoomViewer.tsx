@@ -1,0 +1,87 @@
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { SpeciesImage } from '~/domain/portraits';
+import { useAdapters } from '~/hooks/useAdapters';
+import { useInstalledPack } from '~/hooks/useContent';
+import { useLanguage } from '~/hooks/useLanguage';
+import { ThemeScope } from '~/theme/ThemeScope';
+
+import { formatCredit } from './formatCredit';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+interface ZoomViewerProps {
+  images: SpeciesImage[];
+  initialIndex: number;
+  /** Hides the caption and the source link, which can name the species. */
+  isAnonymous?: boolean;
+  onClose: () => void;
+}
+
+/** Shows images full screen with their credits for as long as it is mounted. */
+export function ZoomViewer({ images, initialIndex, isAnonymous, onClose }: ZoomViewerProps) {
+  const { ImageViewer } = useAdapters();
+  const { getImageUri } = useInstalledPack();
+  const uris = useMemo(() => images.map(({ file }) => getImageUri(file)), [images, getImageUri]);
+  const Header = useCallback(() => <ViewerHeader onClose={onClose} />, [onClose]);
+  const Footer = useCallback(
+    ({ imageIndex }: { imageIndex: number }) => (
+      <ViewerFooter image={images[imageIndex]} isAnonymous={isAnonymous} />
+    ),
+    [images, isAnonymous],
+  );
+  return <ImageViewer {...{ uris, initialIndex, Header, Footer, onClose }} />;
+}
+
+function ViewerHeader({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <ThemeScope>
+      <View className="items-end px-3" style={{ paddingTop: top + 8 }}>
+        <IconButton isOverlay icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
+    </ThemeScope>
+  );
+}
+
+function ViewerFooter({ image, isAnonymous }: { image: SpeciesImage; isAnonymous?: boolean }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { bottom } = useSafeAreaInsets();
+  const { sourceUrl } = image;
+  return (
+    <ThemeScope>
+      <View
+        className="flex-row items-center gap-3 bg-overlayFill px-4 pt-3"
+        style={{ paddingBottom: bottom + 12 }}
+      >
+        <View className="flex-1">
+          {!isAnonymous && (
+            <Text variant="labelStrong" color="onOverlay">
+              {image.caption[language]}
+            </Text>
+          )}
+          <Text variant="caption" color="onOverlay">
+            {formatCredit(image, t)}
+            {image.kind !== 'drawing' && ` · ${t('common.images.edited')}`}
+          </Text>
+        </View>
+        {!isAnonymous && sourceUrl && (
+          <Pressable
+            role="link"
+            onPress={() => void Linking.openURL(sourceUrl)}
+            className="min-h-11 justify-center active:opacity-60"
+          >
+            <Text variant="labelStrong" color="toastAction">
+              {t('common.images.openSource')}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </ThemeScope>
+  );
+}

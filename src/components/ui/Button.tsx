@@ -1,0 +1,57 @@
+import { clsx } from 'clsx';
+import { Pressable } from 'react-native';
+
+import type { ColorToken } from '~/theme/colors';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const VARIANTS = {
+  filled: { className: 'min-h-13 bg-primary px-5', color: 'onPrimary' },
+  tonal: { className: 'min-h-13 bg-primarySubtle px-5', color: 'primary' },
+  neutral: { className: 'min-h-13 bg-fieldFill px-5', color: 'text' },
+  destructive: { className: 'min-h-13 bg-dangerSubtle px-5', color: 'danger' },
+  text: { className: 'min-h-11 min-w-11', color: 'primary' },
+} satisfies Record<string, { className: string; color: ColorToken }>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  isDisabled?: boolean;
+  className?: string;
+}
+
+export function Button(props: ButtonProps) {
+  const { label, onPress, variant = 'filled', icon, trailingIcon, isDisabled = false } = props;
+  const { className, color } = VARIANTS[variant];
+  const isText = variant === 'text';
+  const iconSize = isText ? 16 : 18;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      className={clsx(
+        'max-w-full flex-row items-center justify-center rounded-full py-2 active:opacity-70',
+        isText ? 'gap-1' : 'gap-2',
+        isDisabled && 'opacity-40',
+        className,
+        props.className,
+      )}
+    >
+      {icon && <Icon name={icon} size={iconSize} color={color} />}
+      <Text
+        variant={isText ? 'labelStrong' : 'headline'}
+        color={color}
+        className="shrink text-center"
+      >
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={color} />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,57 @@
+import { clsx } from 'clsx';
+import { type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useColors } from '~/theme/themeContext';
+
+import { MAX_FONT_SCALE, Text } from './Text';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+  /** Shown below the field while there is no error. */
+  hint?: string;
+  isScientific?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, error, hint, isScientific, ...inputProps }: TextFieldProps) {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderClass = isFocused ? 'border-primary' : 'border-border';
+  const footnote = error ?? hint;
+  return (
+    <View className="gap-1.5">
+      <Text variant="overline" color="textMuted">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          inputProps.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          inputProps.onBlur?.(event);
+        }}
+        className={clsx(
+          'rounded-field border-[1.5px] px-4 py-3 text-text',
+          isScientific ? 'font-serifItalic text-scientificField' : 'font-regular text-headline',
+          inputProps.multiline ? 'min-h-32' : 'min-h-13',
+          error ? 'border-danger' : borderClass,
+        )}
+      />
+      {footnote && (
+        <Text aria-live="polite" variant="caption" color={error ? 'danger' : 'textMuted'}>
+          {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+export interface OwnList {
+  id: string;
+  name: string;
+  speciesIds: number[];
+  createdAt: string;
+}

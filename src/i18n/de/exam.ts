@@ -1,0 +1,3 @@
+import type { exam as english } from '../en/exam';
+
+export const exam: typeof english = {};

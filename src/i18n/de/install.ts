@@ -1,0 +1,3 @@
+import type { install as english } from '../en/install';
+
+export const install: typeof english = {};

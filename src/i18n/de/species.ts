@@ -1,0 +1,3 @@
+import type { species as english } from '../en/species';
+
+export const species: typeof english = {};

@@ -1,0 +1,3 @@
+import type { statistics as english } from '../en/statistics';
+
+export const statistics: typeof english = {};

@@ -1,0 +1,3 @@
+import type { taxa as english } from '../en/taxa';
+
+export const taxa: typeof english = {};

@@ -1,0 +1,47 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { PortalHost } from '@rn-primitives/portal';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { ConfirmationHost } from '~/components/ui/ConfirmationHost';
+import { ToastHost } from '~/components/ui/ToastHost';
+import { useAdapters } from '~/hooks/useAdapters';
+import { useSheetStore } from '~/stores/sheetStore';
+import { useColors, useIsDarkTheme } from '~/theme/themeContext';
+
+import { RootStack } from './RootStack';
+
+export function AppNavigation() {
+  const { hideSplashScreen } = useAdapters();
+  const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0);
+  const stack = useMemo(() => <RootStack />, []);
+  return (
+    <NavigationContainer theme={useNavigationTheme()} onReady={hideSplashScreen}>
+      <View aria-hidden={isSheetOpen} className="flex-1">
+        {stack}
+      </View>
+      <ConfirmationHost />
+      <PortalHost />
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
+
+function useNavigationTheme() {
+  const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
+  const { primary, surface, text, divider } = useColors();
+  return useMemo(
+    () => ({
+      ...baseTheme,
+      colors: {
+        ...baseTheme.colors,
+        primary,
+        text,
+        background: surface,
+        card: surface,
+        border: divider,
+      },
+    }),
+    [baseTheme, primary, surface, text, divider],
+  );
+}

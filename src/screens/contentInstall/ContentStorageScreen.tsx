@@ -1,0 +1,3 @@
+export function ContentStorageScreen() {
+  return null;
+}

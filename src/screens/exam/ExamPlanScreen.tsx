@@ -1,0 +1,3 @@
+export function ExamPlanScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MockExamsScreen() {
+  return null;
+}

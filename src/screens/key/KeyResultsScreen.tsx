@@ -1,0 +1,3 @@
+export function KeyResultsScreen() {
+  return null;
+}

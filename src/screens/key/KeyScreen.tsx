@@ -1,0 +1,3 @@
+export function KeyScreen() {
+  return null;
+}

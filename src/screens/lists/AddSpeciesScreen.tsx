@@ -1,0 +1,3 @@
+export function AddSpeciesScreen() {
+  return null;
+}

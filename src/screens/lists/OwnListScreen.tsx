@@ -1,0 +1,3 @@
+export function OwnListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OwnListsScreen() {
+  return null;
+}

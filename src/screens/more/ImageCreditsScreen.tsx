@@ -1,0 +1,3 @@
+export function ImageCreditsScreen() {
+  return null;
+}

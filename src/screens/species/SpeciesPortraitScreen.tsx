@@ -1,0 +1,3 @@
+export function SpeciesPortraitScreen() {
+  return null;
+}

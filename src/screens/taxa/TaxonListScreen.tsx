@@ -1,0 +1,3 @@
+export function TaxonListScreen() {
+  return null;
+}

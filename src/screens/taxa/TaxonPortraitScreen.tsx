@@ -1,0 +1,3 @@
+export function TaxonPortraitScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrainerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrainerSessionScreen() {
+  return null;
+}

@@ -1,0 +1,2 @@
+// NativeWind computes no styles in Jest; the browser tests check the look.
+export {};

@@ -1,0 +1,38 @@
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { resetStores } from 'zustand';
+
+import { App } from '~/App';
+
+import { createFakeDevice } from './fakes/createFakeDevice';
+
+/** Starts the app as a new process would. Calling it again with the same device is a restart. */
+export function renderApp(device) {
+  cleanup();
+  resetStores();
+  render(<App adapters={device} />);
+}
+
+/** Like `renderApp`, but waits for the tabs. Returns the device. */
+export async function launchApp(device?) {
+  device ??= await createFakeDevice();
+  renderApp(device);
+  await screen.findByLabelText('More');
+  return device;
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(element));
+}
+
+export async function openTab(name: string) {
+  const tab = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(tab));
+}
+
+export async function changeAppState(state: 'active' | 'background') {
+  AppState.currentState = state;
+  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+  await act(async () => listeners.forEach(([, listener]) => listener(state)));
+}
