@@ -36,12 +36,12 @@ class Organ(Parameters):
     type: str = ""
 
     @classmethod
-    def matches(cls, traits: Traits) -> bool:
+    def matches(cls, traits: Traits) -> bool:  # noqa: ARG003
         """Return whether this type applies to `traits` when no template names a type."""
         return False
 
     @classmethod
-    def derive_defaults(cls, traits: Traits) -> Defaults:
+    def derive_defaults(cls, traits: Traits) -> Defaults:  # noqa: ARG003
         """Return the field values that follow from `traits`. Templates override them."""
         return {}
 
@@ -56,6 +56,11 @@ class Habit(Organ):
 
 class Leaf(Organ):
     figures: ClassVar[tuple[str, ...]] = ("leaf", "leaf_underside", "stem_node")
+
+    @classmethod
+    def derive_basal_defaults(cls, traits: Traits) -> Defaults:
+        """Return the field values of a basal leaf that follow from `traits`."""
+        return cls.derive_defaults(traits)
 
     @abstractmethod
     def build(self, plant: "DrawingRecord", size: float) -> Model:
@@ -77,7 +82,7 @@ class Flower(Organ):
     def build(self, plant: "DrawingRecord", size: float, stage: FlowerStage = "open") -> Model:
         """Build a flower without pedicel that opens towards +y, its upper lip towards +z."""
 
-    def get_display_direction(self, plant: "DrawingRecord") -> tuple[float, float, float]:
+    def get_display_direction(self, plant: "DrawingRecord") -> tuple[float, float, float]:  # noqa: ARG002
         """Return the direction of the flower's axis in the `flower` figure."""
         return (0.2, 0.45, 1.0)
 
@@ -85,6 +90,7 @@ class Flower(Organ):
 class Fruit(Organ):
     figures: ClassVar[tuple[str, ...]] = ("fruit", "seed", "fruiting_branch")
     is_pendent: bool = False
+    size_ratio: float = Field(default=0.5, gt=0, le=8)  # fruit length per flower size
 
     @abstractmethod
     def build(self, plant: "DrawingRecord", size: float) -> Model:

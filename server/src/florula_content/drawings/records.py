@@ -5,7 +5,7 @@ from collections.abc import Mapping, Sequence
 
 from pydantic import ValidationError
 
-from florula_content.drawings.organs import DrawingRecord, Organ
+from florula_content.drawings.organs import DrawingRecord, Leaf, Organ
 from florula_content.drawings.registry import ORGAN_TYPES, select_organ_type
 from florula_content.drawings.templates import (
     DrawingTemplateError,
@@ -69,6 +69,8 @@ def _build_organ(section: str, values: Section, traits: Traits) -> Organ:
         organ_type = select_organ_type(section, traits)
     # A block without `type` may hold fields for the other types that occur in its family.
     own_values = {name: value for name, value in values.items() if name in organ_type.model_fields}
+    if section == "basal_leaf" and issubclass(organ_type, Leaf):
+        return organ_type.model_validate(organ_type.derive_basal_defaults(traits) | own_values)
     return organ_type.model_validate(organ_type.derive_defaults(traits) | own_values)
 
 

@@ -56,7 +56,7 @@ class FamilyTemplate(Parameters):
 
     def get_blocks(self, scientific_name: str) -> list[TemplateBlock]:
         """Return the blocks that apply to a species or genus, the most general first."""
-        genus = self.genera.get(scientific_name.split()[0])
+        genus = self.genera.get(scientific_name.split(maxsplit=1)[0])
         return [block for block in (self.family, genus, self.species.get(scientific_name)) if block]
 
 

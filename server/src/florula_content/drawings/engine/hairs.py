@@ -5,8 +5,8 @@ from dataclasses import replace
 import numpy as np
 
 from florula_content.drawings.engine.colors import Color, parse_color
-from florula_content.drawings.engine.model import Array, Model, Strokes, Surface
-from florula_content.drawings.engine.transforms import cross, normalize
+from florula_content.drawings.engine.model import Array, Model, Strokes, Surface, stack_points
+from florula_content.drawings.engine.transforms import cross, normalize, place
 
 HAIR_COLOR = "#7d8468"
 HAIR_OPACITY = 0.55
@@ -22,7 +22,10 @@ def sample_surface(
         for limit in (len(grid), grid.shape[1] - 1, grid.shape[2] - 1)
     )
     corner = grid[instance, row, column]
-    along, across = grid[instance, row + 1, column] - corner, grid[instance, row, column + 1] - corner
+    along, across = (
+        grid[instance, row + 1, column] - corner,
+        grid[instance, row, column + 1] - corner,
+    )
     points = corner + along * random.random((count, 1)) + across * random.random((count, 1))
     return points, normalize(cross(across, along)), normalize(along)
 
@@ -69,3 +72,16 @@ def build_margin_hairs(
     outward = normalize(end - grid[instance, row, 0]) + random.normal(0, 0.25, (count, 3))
     tips = roots + outward * length * random.uniform(0.6, 1.2, (count, 1))
     return [Strokes(np.stack([roots, tips], axis=1), parse_color(color), opacity=opacity)]
+
+
+def build_spots(
+    model: Model, count: int, radius: float, color: Color, random: np.random.Generator
+) -> Model:
+    """Build `count` round marks on the first surface of `model`, away from its last column."""
+    surface = next(batch for batch in model if isinstance(batch, Surface))
+    inner = replace(surface, points=surface.points[:, :, : max(2, surface.points.shape[2] - 1)])
+    centres, normals, tangents = sample_surface(inner, count, random)
+    angles = np.linspace(0, np.pi, 6)[:, None]
+    disc = stack_points(np.sin(angles) * (-1, 1), -np.cos(angles))[None] * radius
+    spot: Model = [Surface(disc, parse_color(color), outline="none", ink=0.0)]
+    return place(spot, centres, tangents, normals, random.uniform(0.5, 1.2, count))

@@ -26,6 +26,7 @@ class Mesh:
     gloss: Array
     is_closed: Array
     is_merged: Array
+    is_grouped: Array
 
 
 def build_mesh(surfaces: list[Surface], first_ranks: list[int]) -> Mesh:
@@ -46,15 +47,21 @@ def build_mesh(surfaces: list[Surface], first_ranks: list[int]) -> Mesh:
         vertices.append(surface.points.reshape(-1, 3))
         colors.append(np.broadcast_to(surface.colors, shape).reshape(-1, 3))
         back = surface.back_colors
-        back_colors.append(colors[-1] if back is None else np.broadcast_to(back, shape).reshape(-1, 3))
+        back_colors.append(
+            colors[-1] if back is None else np.broadcast_to(back, shape).reshape(-1, 3)
+        )
         depths.append(np.full(count, np.nan) if surface.anchors is None else surface.anchors[:, 2])
         ranks.append(first_rank + instances)
         vertex_count += len(vertices[-1])
         quad_count += len(quads[-1])
     counts = [len(surface.points) for surface in surfaces]
     quads_per_instance = [len(part) // count for part, count in zip(quads, counts, strict=True)]
-    styles = [(part.ink, part.gloss, part.is_closed, part.is_merged) for part in surfaces]
-    ink, gloss, is_closed, is_merged = np.repeat(np.array(styles, dtype=float), counts, axis=0).T
+    styles = [
+        (part.ink, part.gloss, part.is_closed, part.is_merged, part.is_grouped) for part in surfaces
+    ]
+    ink, gloss, is_closed, is_merged, is_grouped = np.repeat(
+        np.array(styles, dtype=float), counts, axis=0
+    ).T
     return Mesh(
         vertices=np.concatenate(vertices),
         colors=np.concatenate(colors),
@@ -68,6 +75,7 @@ def build_mesh(surfaces: list[Surface], first_ranks: list[int]) -> Mesh:
         gloss=gloss,
         is_closed=is_closed,
         is_merged=is_merged,
+        is_grouped=is_grouped,
     )
 
 

@@ -30,6 +30,7 @@ class Surface:
     gloss: float = 0.0
     is_closed: bool = False  # back faces are culled
     is_merged: bool = False  # instances with one anchor share a union outline
+    is_grouped: bool = False  # instances with one anchor sort by depth, not by list order
     rib_step: int = 0  # inks every rib_step-th grid column faintly
 
 
@@ -42,6 +43,7 @@ class Strokes:
     width: float = 1.0
     opacity: float = 1.0
     anchors: Array | None = None  # (n, 3) depth sort keys; None sorts each segment separately
+    is_grouped: bool = False
 
 
 Model = list[Surface | Strokes]
@@ -70,7 +72,7 @@ def stack_layers(model: Model, anchor: ArrayLike | None = None) -> Model:
 
 def sort_by_face(model: Model) -> Model:
     """Depth sort every quad and segment separately, for surfaces that enclose other parts."""
-    return [replace(batch, anchors=None) for batch in model]
+    return [replace(batch, anchors=None, is_grouped=False) for batch in model]
 
 
 def merge_outlines(model: Model) -> Model:
@@ -79,3 +81,11 @@ def merge_outlines(model: Model) -> Model:
         replace(batch, is_merged=True) if isinstance(batch, Surface) else batch
         for batch in stack_layers(model)
     ]
+
+
+def group_by_depth(model: Model, anchor: ArrayLike) -> Model:
+    """Paint `model` as one unit at the depth of `anchor`, sorted by depth within itself.
+
+    A group is painted over the other batches that have the same anchor.
+    """
+    return [replace(batch, is_grouped=True) for batch in stack_layers(model, anchor)]

@@ -28,6 +28,8 @@ FULL_INK_AREA = 900.0
 MIN_INK_OPACITY = 0.5
 INK_DEPTH_BIAS = 0.6
 INK_RANK_OFFSET = 0.9
+# Grouped batches rank by depth, above every rank that comes from list order.
+GROUP_RANK = 1e6
 
 
 @dataclass(frozen=True)
@@ -86,13 +88,15 @@ def _fill_quads(mesh: Mesh, normals: Array, centre_depths: Array) -> list[Triang
     gloss[mesh.quads] = mesh.gloss[mesh.quad_instances, None]
     shaded = shade_colors(
         np.concatenate([mesh.colors, mesh.back_colors]).take(used, axis=0),
-        normalize(vertex_normals.take(vertices, axis=0)) * np.where(used == vertices, 1, -1)[:, None],
+        normalize(vertex_normals.take(vertices, axis=0))
+        * np.where(used == vertices, 1, -1)[:, None],
         gloss[vertices],
     )
     colors = np.ones((2 * vertex_count, 4))
     colors[used, :3] = fade_with_distance(shaded, mesh.vertices[vertices, 2])
     anchors = mesh.anchor_depths[instances]
     ranks = mesh.ranks[instances] + 0.4 + np.arctan(depths / 200) / 4
+    ranks = np.where(mesh.is_grouped[instances], GROUP_RANK + depths, ranks)
     depths = np.where(np.isnan(anchors), depths, anchors)
     positions = np.tile(mesh.vertices[:, :2], (2, 1))
     parts = []
@@ -122,6 +126,9 @@ def _ink_edges(mesh: Mesh, normals: Array, nearest_depths: Array) -> list[Triang
     colors = fade_with_distance(compute_ink_colors(mesh.colors[start]), mesh.vertices[start, 2])
     anchors = mesh.anchor_depths[instances]
     depths = np.maximum(nearest_depths[first_quad], nearest_depths[second_quad]) + INK_DEPTH_BIAS
+    ranks = np.where(
+        mesh.is_grouped[instances], GROUP_RANK + depths, mesh.ranks[instances] + INK_RANK_OFFSET
+    )
     is_underlay = (mesh.is_merged[instances] > 0) & is_contour
     return _tessellate_segments(
         mesh.vertices[start, :2],
@@ -129,7 +136,7 @@ def _ink_edges(mesh: Mesh, normals: Array, nearest_depths: Array) -> list[Triang
         np.column_stack([colors, opacities]),
         np.where(is_underlay, MERGED_OUTLINE_WIDTH, DILATION_WIDTH),
         np.where(np.isnan(anchors), depths, anchors),
-        np.where(is_underlay, -1, mesh.ranks[instances] + INK_RANK_OFFSET),
+        np.where(is_underlay, -1, ranks),
     )
 
 
@@ -141,13 +148,20 @@ def _tessellate_strokes(ranked_strokes: list[tuple[Strokes, int]]) -> list[Trian
         ends.append(strokes.points[:, 1:].reshape(-1, 3))
         depths = np.full(count, np.nan) if strokes.anchors is None else strokes.anchors[:, 2]
         anchors.append(depths.repeat(sample_count - 1))
-        styles.append((*strokes.color, strokes.opacity, strokes.width, first_rank))
+        styles.append(
+            (*strokes.color, strokes.opacity, strokes.width, first_rank, strokes.is_grouped)
+        )
     start, end, anchor = np.concatenate(starts), np.concatenate(ends), np.concatenate(anchors)
     style = np.repeat(np.array(styles), [len(part) for part in starts], axis=0)
     own_depths = np.maximum(start[:, 2], end[:, 2]) + INK_DEPTH_BIAS
     depths = np.where(np.isnan(anchor), own_depths, anchor)
     return _tessellate_segments(
-        start[:, :2], end[:, :2], style[:, :4], style[:, 4], depths, style[:, 5]
+        start[:, :2],
+        end[:, :2],
+        style[:, :4],
+        style[:, 4],
+        depths,
+        np.where(style[:, 6], GROUP_RANK + own_depths, style[:, 5]),
     )
 
 
@@ -158,7 +172,9 @@ def _tessellate_segments(
     lengths = np.hypot(step[:, 0], step[:, 1])
     is_drawn = (lengths > MIN_SEGMENT_LENGTH) & (colors[:, 3] > 0)
     half_widths = np.maximum((widths - DILATION_WIDTH) / 2, SLIVER_HALF_WIDTH)
-    side = step[:, ::-1] * (-1, 1) * (half_widths / np.maximum(lengths, MIN_SEGMENT_LENGTH))[:, None]
+    side = (
+        step[:, ::-1] * (-1, 1) * (half_widths / np.maximum(lengths, MIN_SEGMENT_LENGTH))[:, None]
+    )
     is_wide = is_drawn & (widths > DILATION_WIDTH)
     return [
         Triangles(

@@ -1,0 +1,145 @@
+"""The outline of a blade, as rows that run from the midrib to the margin."""
+
+from dataclasses import dataclass
+from typing import Literal
+
+import numpy as np
+
+from florula_content.drawings.engine.curves import count_samples, measure_path, resample_path
+from florula_content.drawings.engine.model import Array, as_array, stack_points
+
+Margin = Literal[
+    "entire", "serrate", "double_serrate", "toothed", "crenate", "wavy", "spiny", "rolled"
+]
+Venation = Literal["pinnate", "palmate", "parallel", "midrib_only", "fan", "none"]
+
+DENSE_SAMPLE_COUNT = 90
+MIN_TOOTH_SPACING = 5.5
+SMOOTH_MARGINS = ("entire", "rolled", "wavy")
+
+
+@dataclass(frozen=True)
+class BladeShape:
+    """Proportions of a leaf, petal or bract, in multiples of its length."""
+
+    width_ratio: float = 0.4
+    widest_at: float = 0.45
+    base_exponent: float = 0.9  # 0.5 is round, 1 wedge-shaped and 2 clawed
+    apex_exponent: float = 0.95  # 0.5 is round, 1 pointed and 1.6 long-pointed
+    angularity: float = 0.0  # 1 gives straight sides
+    base_lobe: float = 0.0  # backward extent of a heart- or arrow-shaped base
+    base_width: float = 0.0  # share of the full width that remains at the base
+    notch: float = 0.0
+    asymmetry: float = 0.0
+    margin: Margin = "entire"
+    tooth_count: int = 14  # per side
+    tooth_depth: float = 0.022
+    tooth_start: float = 0.05  # share of the margin below the first tooth
+    lobe_count: int = 0  # per side; in total for a palmate blade
+    lobe_depth: float = 0.5
+    lobe_exponent: float = 0.7  # 0.5 is round and 1.5 pointed
+    lobe_start: float = 0.0  # share of the margin below the first lobe
+    terminal_lobe: float = 0.0  # share of the margin that belongs to an undivided end lobe
+    palmate_spread: float = 0.0  # degrees from apex to basal margin; 0 for a blade with a midrib
+    venation: Venation = "pinnate"
+    vein_count: int = 6
+    vein_angle: float = 48.0  # degrees from the midrib; lobes and teeth follow it
+
+
+@dataclass(frozen=True)
+class BladeRows:
+    """The right half of a blade of length 1, from base to apex."""
+
+    origins: Array  # (rows, 3) on the midrib
+    spans: Array  # (rows, 3) from the origin to the unlobed outline
+    lobe_reach: Array  # share of each span inside the lobes
+    tooth_cut: Array  # share of each span that the teeth remove
+    tooth_limit: Array  # upper bound of tooth_cut
+    vein_phase: Array  # an integer on each lateral vein
+
+
+def compute_rows(shape: BladeShape, length: float) -> BladeRows:
+    """Sample `shape` finely enough for a blade of `length` pixels."""
+    outline = _trace_palmate_outline(shape) if shape.palmate_spread else _trace_outline(shape)
+    perimeter = float(measure_path(outline)[-1]) * length
+    tooth_count = min(shape.tooth_count, int(perimeter / MIN_TOOTH_SPACING))
+    if shape.margin in SMOOTH_MARGINS or tooth_count < 3:
+        tooth_count = 0
+    lobe_count = shape.lobe_count / 2 if shape.palmate_spread else shape.lobe_count
+    step_count = count_samples(perimeter**0.8, 2.7, 3, 70)
+    if lobe_count:
+        step_count = max(
+            step_count, round(lobe_count * count_samples(perimeter / lobe_count, 3, 2, 22))
+        )
+    if tooth_count:
+        per_tooth = 2 * count_samples(perimeter / tooth_count, 8, 1, 4)
+        step_count = tooth_count * max(per_tooth, 2 * round(step_count / tooth_count / 2))
+    margin = resample_path(outline, step_count + 1)
+    position = np.linspace(0, 1, step_count + 1)
+    origins = np.zeros_like(margin)
+    if not shape.palmate_spread:
+        heights = margin[:, 1] - margin[:, 0] / np.tan(np.radians(shape.vein_angle))
+        origins[:, 1] = np.clip(np.maximum.accumulate(heights), 0, margin[-1, 1])
+    spans = margin - origins
+    lobe_reach, vein_phase = _compute_lobes(shape, position)
+    span_lengths = np.hypot(spans[:, 0], spans[:, 1]) + 1e-6
+    limit = np.minimum(shape.tooth_depth / span_lengths, 0.45 * lobe_reach) * bool(tooth_count)
+    limit *= np.clip((position - shape.tooth_start) * 9, 0, 1)
+    cut = limit * (1 - _compute_tooth_heights(shape.margin, position * tooth_count))
+    return BladeRows(origins, spans, lobe_reach, cut, limit, vein_phase)
+
+
+def _trace_outline(shape: BladeShape) -> Array:
+    t = (1 - np.cos(np.linspace(0, np.pi, DENSE_SAMPLE_COUNT))) / 2
+    is_basal = t < shape.widest_at
+    ramp = np.where(is_basal, t / shape.widest_at, (1 - t) / (1 - shape.widest_at)).clip(0, 1)
+    exponent = np.where(is_basal, shape.base_exponent, shape.apex_exponent)
+    width = (
+        np.sin(ramp * np.pi / 2) * (1 - shape.angularity) + ramp * shape.angularity
+    ) ** exponent
+    width = np.where(is_basal, shape.base_width + (1 - shape.base_width) * width, width)
+    width[0] = 0
+    y = t - shape.base_lobe * width**0.9 * (1 - t) ** 3
+    y -= shape.notch * (1 - width) ** 1.6 * ~is_basal
+    return stack_points(width * shape.width_ratio / 2, y)
+
+
+def _trace_palmate_outline(shape: BladeShape) -> Array:
+    angles = np.radians(np.linspace(shape.palmate_spread, 0, DENSE_SAMPLE_COUNT))
+    radii = 1 - 0.42 * (angles / np.pi) ** 1.8
+    return stack_points(radii * np.sin(angles) * shape.width_ratio, radii * np.cos(angles))
+
+
+def _compute_lobes(shape: BladeShape, position: Array) -> tuple[Array, Array]:
+    """Return the reach of each row and its phase, which is an integer at each lobe tip."""
+    if shape.palmate_spread:
+        phase = (position - 1) * max(shape.lobe_count, 1) / 2
+        depth = np.full_like(position, shape.lobe_depth)
+    elif shape.lobe_count:
+        end = 1 - max(shape.terminal_lobe, (1 - shape.lobe_start) / (2 * shape.lobe_count + 1))
+        phase = (position - shape.lobe_start) / (end - shape.lobe_start) * shape.lobe_count + 0.5
+        has_lobes = (phase > (1 if shape.lobe_start else 0)) & (phase < shape.lobe_count + 1)
+        depth = shape.lobe_depth * has_lobes
+    else:
+        return np.ones_like(position), position * (shape.vein_count + 1) + 0.3
+    distance = np.abs(phase - np.round(phase)) * 2
+    round_lobes = np.sqrt(np.clip(1 - distance**2, 0, 1))
+    sharpness = np.clip(shape.lobe_exponent - 0.5, 0, 1)
+    heights = round_lobes * (1 - sharpness) + (1 - distance) ** 1.15 * sharpness
+    return 1 - depth * (1 - heights), phase
+
+
+def _compute_tooth_heights(margin: Margin, position: Array) -> Array:
+    """Return 1 at tooth tips and 0 between them. The apex, at an integer position, is a tip."""
+    phase = (position + 1e-9) % 1
+    if margin == "crenate":
+        return as_array(np.abs(np.cos(np.pi * phase)) ** 0.75)
+    if margin in ("toothed", "spiny"):
+        return as_array(np.abs(2 * phase - 1) ** (2.6 if margin == "spiny" else 1.5))
+    sawtooth = np.interp(phase, (0, 0.25, 1), (1, 0, 1))
+    if margin == "double_serrate":
+        return as_array(
+            0.55 * sawtooth
+            + 0.45 * np.interp((position - position[-1]) / 3 % 1, (0, 0.1, 1), (1, 0, 1))
+        )
+    return as_array(sawtooth)

@@ -1,0 +1,77 @@
+"""Dense mounds of small rosettes with short flower stalks."""
+
+import numpy as np
+from pydantic import Field
+from typing_extensions import override
+
+from florula_content.drawings.engine.model import Model, as_array, stack_layers
+from florula_content.drawings.engine.solids import build_body, distribute_on_ellipsoid
+from florula_content.drawings.engine.transforms import FRONT, UP, place, place_whorl, tilt, warp
+from florula_content.drawings.habits.foliage import get_leaf_size
+from florula_content.drawings.habits.herb import HerbHabit
+from florula_content.drawings.habits.roots import build_roots
+from florula_content.drawings.organs import Defaults, DrawingRecord
+from florula_content.drawings.traits import Traits
+
+CUSHION_WIDTH = 400
+CUSHION_HEIGHT = 300
+MOUND_COLOR = "#4d6238"
+VIEW_TILT_DEGREES = 22
+ROSETTE_LEAF_SIZE = 48
+
+
+class CushionHabit(HerbHabit):
+    type: str = "cushion"
+    rosette_count: int = Field(default=46, ge=5, le=120)
+    stalk_length: float = Field(default=150, ge=0, le=500)
+
+    @classmethod
+    @override
+    def matches(cls, traits: Traits) -> bool:
+        return traits.is_typically("growth_form", "cushion")
+
+    @classmethod
+    @override
+    def derive_defaults(cls, traits: Traits) -> Defaults:
+        is_solitary = traits.is_typically("inflorescence", "solitary")
+        return super().derive_defaults(traits) | {
+            "shoot_count": 9 if is_solitary else 4,
+            "stalk_length": 70 if is_solitary else 300,
+            "leaf_scale": 1.0,
+            "node_count": 4,
+        }
+
+    @override
+    def build(self, plant: DrawingRecord) -> Model:
+        random = plant.create_random("habit")
+        size = ROSETTE_LEAF_SIZE * self.leaf_scale
+        leaf = warp(plant.basal_leaf.build(plant, size), size, bend=20, fold=0.3)
+        rosette = place_whorl(leaf, 6, 66) + place_whorl(leaf, 4, 32, phase=20, scale=0.75)
+        positions, normals = distribute_on_ellipsoid(
+            self.rosette_count, CUSHION_WIDTH, CUSHION_HEIGHT, (0, 88)
+        )
+        is_visible = normals[:, 2] > -0.55
+        mound = build_body(
+            [(0, 0.47), (0.16, 0.42), (0.29, 0.26), (0.34, 0)], CUSHION_WIDTH, MOUND_COLOR
+        )
+        rosettes = place(
+            rosette,
+            positions[is_visible],
+            normals[is_visible] + UP * 0.4,
+            random.normal(0, 1, (is_visible.sum(), 3)),
+        )
+        model = stack_layers(mound, -FRONT * CUSHION_WIDTH) + rosettes
+        model = tilt(model, VIEW_TILT_DEGREES) + place(
+            build_roots(plant), (0, -62, -CUSHION_WIDTH), scale=1.3
+        )
+        shoots = self.model_copy(update={"leaf_scale": size / get_leaf_size(plant)})
+        for index, x in enumerate(np.linspace(-0.42, 0.42, self.shoot_count) * CUSHION_WIDTH):
+            dome = CUSHION_HEIGHT / 2 * (1 - (2 * x / CUSHION_WIDTH) ** 2)
+            start = as_array((x, dome * (0.85 if index % 2 else 0.15), CUSHION_WIDTH / 2))
+            top = start + (
+                x * self.stalk_length / 600,
+                (self.stalk_length + 40) * random.uniform(0.75, 1.15),
+                0,
+            )
+            model += shoots.build_shoot(plant, start, top, (x / 400, 1, 0), index, 0.62)
+        return model
