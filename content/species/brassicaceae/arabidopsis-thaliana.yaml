@@ -8,7 +8,7 @@ common_names:
   en: Thale Cress
 levels: [L1, L2, L3, BRONZE, SILVER]
 height_cm: [5, 30]
-flowering_months: [4, 5]
+flowering_months: [3, 5]
 red_list:
   ch: LC
   de: '*'

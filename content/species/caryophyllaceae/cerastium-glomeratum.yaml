@@ -8,7 +8,7 @@ common_names:
   en: Sticky Mouse-ear
 levels: [SILVER]
 height_cm: [5, 30]
-flowering_months: [3, 9]
+flowering_months: [4, 8]
 red_list:
   ch: LC
   de: '*'

@@ -9,7 +9,7 @@ common_names:
   en: White Campion
 levels: [L2, L3, BRONZE, SILVER]
 height_cm: [30, 100]
-flowering_months: [6, 9]
+flowering_months: [5, 9]
 red_list:
   ch: LC
   de: '*'

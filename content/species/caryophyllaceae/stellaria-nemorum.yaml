@@ -38,6 +38,7 @@ facts:
   de: >-
     Nemorum bedeutet «der Haine». Nach ihr ist der Hainmieren-Schwarzerlenwald benannt, der Bäche
     im Bergland begleitet; ebenso gedeiht sie in luftfeuchten Hochstaudenfluren und unter Grünerlen.
+    Sie zeigt sickerfeuchte, nährstoffreiche Böden an.
   en: >-
     Nemorum means 'of the groves'. It gives its name to the stitchwort-alder woods that follow
     upland streams, and thrives equally in humid tall-herb stands and beneath green alders.

@@ -39,7 +39,7 @@ facts:
   de: >-
     Bistorta, «zweimal gedreht», beschreibt das schlangenförmige Rhizom; Kinder nennen den Blütenstand
     «Zahnbürstchen». In feuchten Bergwiesen ernährt die Art die Raupen des seltenen Blauschillernden
-    Feuerfalters.
+    Feuerfalters. Sie wächst oft in großen Herden.
   en: >-
     Bistorta, 'twice twisted', describes the snake-like rhizome; Swiss children call the flower
     spike a toothbrush. In damp mountain meadows the species feeds the caterpillars of the rare

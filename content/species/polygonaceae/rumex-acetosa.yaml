@@ -8,7 +8,7 @@ common_names:
   en: Common Sorrel
 levels: [L1, L2, L3, BRONZE, SILVER]
 height_cm: [30, 100]
-flowering_months: [5, 7]
+flowering_months: [5, 8]
 red_list:
   ch: LC
   de: '*'
