@@ -87,7 +87,7 @@ traits:
   fruit_type: [achene]
   fruit_shape: [elongated]
   fruit_appendage: [none]
-  pappus: [none]
+  pappus: [scales]
   habitat: [alpine_grassland, dry_grassland, rock]
   altitude: [montane, subalpine]
   soil_moisture: [dry, fresh]
