@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import Any
 
 import yaml
-from pydantic import ValidationError, field_validator
+from pydantic import BaseModel, ValidationError, field_validator
 
 from florula_content.drawings.organs import Parameters, Stem, Views
 from florula_content.drawings.palette import HexColor, is_tint_of
@@ -18,8 +18,10 @@ class DrawingTemplateError(ValueError):
     """A template file is malformed. The message names the file, field and value."""
 
 
-class TemplateBlock(Parameters):
+class TemplateBlock(BaseModel):
     """Parameters for a family, a genus or a species."""
+
+    model_config = Parameters.model_config
 
     seed: int | None = None
     tints: dict[str, HexColor] = {}
@@ -49,7 +51,9 @@ class TemplateBlock(Parameters):
         return views
 
 
-class FamilyTemplate(Parameters):
+class FamilyTemplate(BaseModel):
+    model_config = Parameters.model_config
+
     family: TemplateBlock = TemplateBlock()
     genera: dict[str, TemplateBlock] = {}
     species: dict[str, TemplateBlock] = {}

@@ -13,9 +13,9 @@ from florula_content.drawings.engine.transforms import map_points
 from florula_content.drawings.engine.venation import trace_lateral_veins, trace_vein_network
 
 ROW_CURVATURE = 0.3
-MIDRIB_TONE_STEP = 0.13
-INTERCOSTAL_TONE = 0.17
-BASE_TONE = 0.16
+MIDRIB_TONE_STEP = 0.17
+INTERCOSTAL_TONE = 0.2
+BASE_TONE = 0.24
 WAVE_COUNT = 5.5
 PALE_VEIN_COLOR = "#dfe8b0"
 MIN_LENGTH_FOR_MIDRIB = 22
@@ -47,7 +47,7 @@ def build_blade(
     """
     rows = compute_rows(shape, length)
     width = float(rows.spans[:, 0].max()) * 2 * length
-    columns = np.linspace(0, 1, count_samples(width, 26, 1, 6) + 1)
+    columns = np.linspace(0, 1, count_samples(width, 34, 1, 4) + 1)
     reach = (rows.lobe_reach - rows.tooth_limit)[:, None] * columns
     reach[:, -1] = rows.lobe_reach - rows.tooth_cut
     curvature = 0.0 if shape.lobe_count or shape.palmate_spread else ROW_CURVATURE
@@ -80,7 +80,7 @@ def _deform(
         np.sin(y / length * 2 * np.pi * WAVE_COUNT + np.sign(x)) * (2 * x / width) ** 2 * undulation
     )
     shift = asymmetry * x * np.clip(1 - y / length, 0, 1) ** 2
-    return stack_points(x * (1 + wave), y + shift, wave * width)
+    return stack_points(x * (1 + wave * 0.6), y + shift, wave * width * 0.3)
 
 
 def _paint_grid(

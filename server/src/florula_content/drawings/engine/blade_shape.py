@@ -5,7 +5,12 @@ from typing import Literal
 
 import numpy as np
 
-from florula_content.drawings.engine.curves import count_samples, measure_path, resample_path
+from florula_content.drawings.engine.curves import (
+    count_samples,
+    interpolate_path,
+    measure_path,
+    resample_path,
+)
 from florula_content.drawings.engine.model import Array, as_array, stack_points
 
 Margin = Literal[
@@ -38,6 +43,8 @@ class BladeShape:
     lobe_count: int = 0  # per side; in total for a palmate blade
     lobe_depth: float = 0.5
     lobe_exponent: float = 0.7  # 0.5 is round and 1.5 pointed
+    lobe_gap: float = 0.0  # share of the lobe spacing that the sinus takes
+    lobe_skew: float = 0.0  # steepens the basal side of each lobe, up to 0.9
     lobe_start: float = 0.0  # share of the margin below the first lobe
     terminal_lobe: float = 0.0  # share of the margin that belongs to an undivided end lobe
     palmate_spread: float = 0.0  # degrees from apex to basal margin; 0 for a blade with a midrib
@@ -66,16 +73,24 @@ def compute_rows(shape: BladeShape, length: float) -> BladeRows:
     if shape.margin in SMOOTH_MARGINS or tooth_count < 3:
         tooth_count = 0
     lobe_count = shape.lobe_count / 2 if shape.palmate_spread else shape.lobe_count
-    step_count = count_samples(perimeter**0.8, 2.7, 3, 70)
+    step_count = count_samples(perimeter**0.7, 2.1, 3, 48)
     if lobe_count:
         step_count = max(
-            step_count, round(lobe_count * count_samples(perimeter / lobe_count, 3, 2, 22))
+            step_count,
+            round(
+                lobe_count
+                * 2
+                * count_samples(perimeter / lobe_count, 4.5 if shape.lobe_gap else 8, 1, 12)
+            ),
         )
     if tooth_count:
-        per_tooth = 2 * count_samples(perimeter / tooth_count, 8, 1, 4)
+        per_tooth = 2 * count_samples(
+            perimeter / tooth_count, 9, 1, 4 if shape.margin == "crenate" else 2
+        )
         step_count = tooth_count * max(per_tooth, 2 * round(step_count / tooth_count / 2))
-    margin = resample_path(outline, step_count + 1)
-    position = np.linspace(0, 1, step_count + 1)
+
+    position = _distribute_rows(shape, step_count, has_teeth=bool(tooth_count))
+    margin = interpolate_path(resample_path(outline, DENSE_SAMPLE_COUNT), position)
     origins = np.zeros_like(margin)
     if not shape.palmate_spread:
         heights = margin[:, 1] - margin[:, 0] / np.tan(np.radians(shape.vein_angle))
@@ -84,9 +99,30 @@ def compute_rows(shape: BladeShape, length: float) -> BladeRows:
     lobe_reach, vein_phase = _compute_lobes(shape, position)
     span_lengths = np.hypot(spans[:, 0], spans[:, 1]) + 1e-6
     limit = np.minimum(shape.tooth_depth / span_lengths, 0.45 * lobe_reach) * bool(tooth_count)
-    limit *= np.clip((position - shape.tooth_start) * 9, 0, 1)
+    limit *= lobe_reach * np.clip((position - shape.tooth_start) * 9, 0, 1)
     cut = limit * (1 - _compute_tooth_heights(shape.margin, position * tooth_count))
     return BladeRows(origins, spans, lobe_reach, cut, limit, vein_phase)
+
+
+def _distribute_rows(shape: BladeShape, step_count: int, *, has_teeth: bool) -> Array:
+    """Return row positions along the margin. A coarse lobed blade gets a row at every sinus."""
+    if has_teeth or shape.palmate_spread or not shape.lobe_count:
+        return np.linspace(0, 1, step_count + 1)
+    end = _get_last_sinus(shape)
+    lobed_count = 2 * shape.lobe_count * max(1, round(step_count / shape.lobe_count / 2.6))
+    base_count = int(np.ceil(shape.lobe_start * step_count / 2))
+    apex_count = max(2, round((1 - end) * step_count))
+    return np.concatenate(
+        [
+            np.linspace(0, shape.lobe_start, base_count, endpoint=False),
+            np.linspace(shape.lobe_start, end, lobed_count, endpoint=False),
+            np.linspace(end, 1, apex_count + 1),
+        ]
+    )
+
+
+def _get_last_sinus(shape: BladeShape) -> float:
+    return 1 - max(shape.terminal_lobe, (1 - shape.lobe_start) / (1.5 * shape.lobe_count + 1))
 
 
 def _trace_outline(shape: BladeShape) -> Array:
@@ -116,17 +152,21 @@ def _compute_lobes(shape: BladeShape, position: Array) -> tuple[Array, Array]:
         phase = (position - 1) * max(shape.lobe_count, 1) / 2
         depth = np.full_like(position, shape.lobe_depth)
     elif shape.lobe_count:
-        end = 1 - max(shape.terminal_lobe, (1 - shape.lobe_start) / (2 * shape.lobe_count + 1))
+        end = _get_last_sinus(shape)
         phase = (position - shape.lobe_start) / (end - shape.lobe_start) * shape.lobe_count + 0.5
         has_lobes = (phase > (1 if shape.lobe_start else 0)) & (phase < shape.lobe_count + 1)
-        depth = shape.lobe_depth * has_lobes
+        depth = np.where(has_lobes, shape.lobe_depth, 0.0)
     else:
         return np.ones_like(position), position * (shape.vein_count + 1) + 0.3
-    distance = np.abs(phase - np.round(phase)) * 2
-    round_lobes = np.sqrt(np.clip(1 - distance**2, 0, 1))
-    sharpness = np.clip(shape.lobe_exponent - 0.5, 0, 1)
-    heights = round_lobes * (1 - sharpness) + (1 - distance) ** 1.15 * sharpness
-    return 1 - depth * (1 - heights), phase
+    offset = (phase - np.round(phase)) * 2 / (1 - shape.lobe_gap)
+    distance = np.minimum(np.abs(offset) / np.where(offset < 0, 1 - shape.lobe_skew, 1), 1)
+    return 1 - depth * (1 - compute_lobe_heights(distance, shape.lobe_exponent)), phase
+
+
+def compute_lobe_heights(distance: Array, exponent: float) -> Array:
+    """Return a lobe's profile from 1 at its tip (`distance` 0) to 0 at the sinus (`distance` 1)."""
+    sharpness = min(max(exponent - 0.5, 0), 1)
+    return as_array(np.sqrt(1 - distance**2) * (1 - sharpness) + (1 - distance**1.3) * sharpness)
 
 
 def _compute_tooth_heights(margin: Margin, position: Array) -> Array:
@@ -135,7 +175,7 @@ def _compute_tooth_heights(margin: Margin, position: Array) -> Array:
     if margin == "crenate":
         return as_array(np.abs(np.cos(np.pi * phase)) ** 0.75)
     if margin in ("toothed", "spiny"):
-        return as_array(np.abs(2 * phase - 1) ** (2.6 if margin == "spiny" else 1.5))
+        return as_array(np.abs(2 * phase - 1) ** (2.6 if margin == "spiny" else 1.1))
     sawtooth = np.interp(phase, (0, 0.25, 1), (1, 0, 1))
     if margin == "double_serrate":
         return as_array(

@@ -50,5 +50,6 @@ def paint_page(model: Model, seed: int) -> Image.Image:
     pixels.view(np.uint32)[:] = PAPER_PIXEL.view(np.uint32)[0]
     corners, colors = tessellate(model)
     renderer.draw_gouraud_triangles(renderer.new_gc(), corners, colors, IdentityTransform())
-    apply_watercolor(pixels, PAPER_PIXEL, seed)
-    return Image.fromarray(pixels).convert("RGB")
+    image = Image.frombytes("RGB", (DRAWING_WIDTH, DRAWING_HEIGHT), pixels.data, "raw", "RGBX")
+    apply_watercolor(image, seed)
+    return image

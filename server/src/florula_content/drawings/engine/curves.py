@@ -1,5 +1,7 @@
 """Polylines for stems, stalks and profiles."""
 
+from itertools import pairwise
+
 import numpy as np
 from numpy.typing import ArrayLike
 
@@ -17,7 +19,7 @@ def sample_bezier(*control_points: ArrayLike, count: int = 10) -> Array:
     weight = np.linspace(0, 1, count)[:, None]
     points = [as_array(point)[..., None, :] for point in control_points]
     while len(points) > 1:
-        points = [a + (b - a) * weight for a, b in zip(points, points[1:], strict=False)]
+        points = [a + (b - a) * weight for a, b in pairwise(points)]
     return points[0]
 
 

@@ -111,9 +111,9 @@ def build_body(
 
     `groove_depth` indents the ribs. An open body shows its inside and may contain other parts.
     """
-    curve = sample_spline(profile, count_samples(size, 5, 5, 28)) * size
+    curve = sample_spline(profile, count_samples(size**0.7, 1.7, 5, 26)) * size
     heights, radii = curve[:, :1], np.maximum(curve[:, 1:], 0.01)
-    side_count, rib_step = _count_sides(count_samples(radii.max(), 1.1, 6, 40), rib_count)
+    side_count, rib_step = _count_sides(count_samples(radii.max() ** 0.7, 0.55, 5, 40), rib_count)
     if groove_depth:
         bulges = np.abs(np.sin(np.linspace(0, np.pi * rib_count, side_count + 1)))
         radii = radii * (1 - groove_depth * (1 - bulges))

@@ -25,7 +25,9 @@ MERGED_OUTLINE_WIDTH = 2.3
 RIB_OPACITY = 0.3
 # Outlines reach their full opacity on instances of this area in square pixels.
 FULL_INK_AREA = 900.0
-MIN_INK_OPACITY = 0.5
+MIN_INK_OPACITY = 0.55
+HEAVY_INK_AREA = 9000.0
+HEAVY_INK_WIDTH = 1.3
 INK_DEPTH_BIAS = 0.6
 INK_RANK_OFFSET = 0.9
 # Grouped batches rank by depth, above every rank that comes from list order.
@@ -130,11 +132,13 @@ def _ink_edges(mesh: Mesh, normals: Array, nearest_depths: Array) -> list[Triang
         mesh.is_grouped[instances], GROUP_RANK + depths, mesh.ranks[instances] + INK_RANK_OFFSET
     )
     is_underlay = (mesh.is_merged[instances] > 0) & is_contour
+    is_heavy = is_contour & (areas[instances] > HEAVY_INK_AREA)
+    widths = np.where(is_heavy, HEAVY_INK_WIDTH, DILATION_WIDTH)
     return _tessellate_segments(
         mesh.vertices[start, :2],
         mesh.vertices[end, :2],
         np.column_stack([colors, opacities]),
-        np.where(is_underlay, MERGED_OUTLINE_WIDTH, DILATION_WIDTH),
+        np.where(is_underlay, MERGED_OUTLINE_WIDTH, widths),
         np.where(np.isnan(anchors), depths, anchors),
         np.where(is_underlay, -1, ranks),
     )

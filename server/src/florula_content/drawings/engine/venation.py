@@ -4,7 +4,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from florula_content.drawings.engine.blade_shape import BladeRows, BladeShape
-from florula_content.drawings.engine.curves import interpolate_path, sample_bezier
+from florula_content.drawings.engine.curves import count_samples, interpolate_path, sample_bezier
 from florula_content.drawings.engine.model import Array, stack_points
 from florula_content.drawings.engine.transforms import FRONT, ORIGIN, cross
 
@@ -23,12 +23,24 @@ def trace_lateral_veins(
     margin = half[:, -1]
     if shape.venation == "parallel":
         fractions = np.linspace(0, 1, max(shape.vein_count // 2, 1) + 2)[1:-1, None, None]
-        return [(margin * (0, 1, 0) + margin * (1, 0, 0) * fractions, 0.9)]
+        margin = margin[:: max(1, len(margin) // 24)]
+        heights = np.maximum(margin[:, 1], margin[:, 1] * fractions[..., 0] ** 2)
+        return [(stack_points(margin[:, 0] * fractions[..., 0], heights), 0.9)]
     if shape.venation == "fan":
         tips = (
             interpolate_path(margin, np.linspace(0.5, 0.92, max(shape.vein_count // 2, 1))) * 0.88
         )
-        return [(sample_bezier(ORIGIN, tips * (0.3, 0.55, 0), tips, count=VEIN_SAMPLE_COUNT), 1.0)]
+        return [
+            (
+                sample_bezier(
+                    ORIGIN,
+                    tips * (0.3, 0.55, 0),
+                    tips,
+                    count=count_samples(float(margin[:, 1].max()), 16, 2, VEIN_SAMPLE_COUNT),
+                ),
+                1.0,
+            )
+        ]
     phases = np.arange(np.ceil(rows.vein_phase[0] + 0.2), rows.vein_phase[-1] - 0.2)
     fractions = np.interp(phases, rows.vein_phase, np.linspace(0, 1, len(half)))
     indices = np.round(fractions * (len(half) - 1)).astype(int)
@@ -37,8 +49,9 @@ def trace_lateral_veins(
     if shape.venation == "palmate" and not shape.palmate_spread:
         starts = starts * (fractions > 0.62)[:, None]
         middles = (starts + ends) * (0.56, 0.45, 0)
-    controls = 2 * middles - (starts + ends) / 2
-    paths = sample_bezier(starts, controls, ends, count=VEIN_SAMPLE_COUNT + 4)[:, :-1]
+    controls = (starts + ends) / 2 if shape.lobe_count else 2 * middles - (starts + ends) / 2
+    count = count_samples(float(margin[:, 0].max()), 12, 2, VEIN_SAMPLE_COUNT + 3)
+    paths = sample_bezier(starts, controls, controls + (ends - controls) * 0.8, count=count)
     if not shape.palmate_spread:
         return [(paths, 1.0)]
     return [(paths, 1.2), (_trace_side_veins(np.concatenate([ends, margin[-1:]]), shape), 0.7)]

@@ -23,11 +23,11 @@ def mount_on_stalk(
     axis = normalize(direction)
     is_hanging = axis[1] < -0.5
     foot = (
-        as_array((-0.42, 0.1, -0.2) if is_hanging else (-0.08, -0.5, -0.3)) * size
+        as_array((-0.42, 0.1, -0.2) if is_hanging else (-0.08, -0.42, -0.3)) * size
         - axis * (0.2, 0, 0.2) * size
     )
     if axis[2] > 0.6:
-        foot[1] -= size * 0.18
+        foot[1] -= size * 0.1
     path = sample_bezier(foot, foot + UP * size * 0.24, -axis * size * 0.22, ORIGIN, count=14)
     stalk = build_stem(
         plant, path, (size / 62, size / 58), plant.create_random("stalk"), size / 260 + 0.4

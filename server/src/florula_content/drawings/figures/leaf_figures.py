@@ -14,6 +14,7 @@ from florula_content.drawings.habits.foliage import (
 from florula_content.drawings.habits.herb import HerbHabit
 from florula_content.drawings.habits.stems import build_stem
 from florula_content.drawings.leaves.blade_leaf import BladeLeaf
+from florula_content.drawings.leaves.simple import SimpleLeaf
 from florula_content.drawings.organs import DrawingRecord, Leaf
 
 SHEATH_COLOR = "#cdb98c"
@@ -23,7 +24,15 @@ MAX_PETIOLE_RATIO = 0.34
 
 def _pose_leaf(plant: DrawingRecord, leaf: Leaf, size: float) -> Model:
     sway = plant.create_random("leaf figure").uniform(5, 13)
-    return warp(leaf.build(plant, size), size, bend=20, fold=0.14, cup=-0.25, twist=-8, sway=sway)
+    return warp(
+        leaf.build(plant, size),
+        size,
+        bend=34,
+        fold=0.26,
+        cup=-0.6 if isinstance(leaf, SimpleLeaf) else -0.25,
+        twist=-12,
+        sway=sway,
+    )
 
 
 def _select_main_leaf(plant: DrawingRecord) -> Leaf:

@@ -6,7 +6,7 @@ import numpy as np
 from numpy.typing import ArrayLike
 
 from florula_content.drawings.engine.blade import BladePaint, build_blade
-from florula_content.drawings.engine.blade_shape import BladeShape
+from florula_content.drawings.engine.blade_shape import BladeShape, compute_lobe_heights
 from florula_content.drawings.engine.colors import WHITE, Color, deepen_color, mix_colors
 from florula_content.drawings.engine.curves import (
     count_samples,
@@ -106,8 +106,7 @@ def build_lobed_tube(
     samples_per_lobe = 2 * count_samples(curve[:, 1].max() / lobe_count, 2.4, 1, 8)
     phase = np.linspace(0, lobe_count, lobe_count * samples_per_lobe + 1)
     distance = np.abs(phase % 1 * 2 - 1)
-    sharpness = np.clip(lobe_exponent - 0.5, 0, 1)
-    lobes = np.sqrt(1 - distance**2) * (1 - sharpness) + (1 - distance) ** 1.1 * sharpness
+    lobes = compute_lobe_heights(distance, lobe_exponent)
     rows = np.linspace(0, 1, count_samples(size, 9, 4, 18))[:, None]
     fractions = rows * (1 - lobe_depth) + rows**4 * lobe_depth * lobes
     points = interpolate_path(curve, fractions)
@@ -136,7 +135,7 @@ def build_stamens(
 ) -> Model:
     """Build stamens that diverge by up to `spread` degrees; many form several rings."""
     is_ring = count <= STAMEN_COUNTS["seven_to_twelve"]
-    count = count if is_ring else min(count, int(length * 1.3))
+    count = count if is_ring else min(count, int(length * 1.1))
     index = np.arange(count)
     azimuths = index * 360 / max(count, 1) + 36 if is_ring else index * GOLDEN_ANGLE
     inclinations = spread * (np.ones(count) if is_ring else np.sqrt(0.3 + 0.7 * index / count))
@@ -144,11 +143,11 @@ def build_stamens(
     tips = directions * length * random.uniform(0.85, 1.05, (count, 1))
     filaments = sample_bezier(tips * (0.12, 0, 0.12), tips * (0.45, 0.55, 0.45), tips, count=3)
     anther_length = max(length * anther_ratio * (1 if is_ring else 0.7), 2.5)
-    if anther_length < 6:
+    if anther_length < 9:
         anthers = build_lines(
             np.stack([tips, tips + directions * anther_length], axis=1),
             deepen_color(color, 0.25),
-            anther_length * 0.6 + 0.6,
+            anther_length * 0.45 + 0.8,
         )
     else:
         anther = build_ellipsoid(anther_length, anther_length * 0.55, color, rib_count=2)
@@ -164,7 +163,7 @@ def build_pistil(
 ) -> Model:
     """Build an ovary with its styles, or a head of carpels if there are many styles."""
     ovary = build_ellipsoid(ovary_size, ovary_size * 0.9, color, taper=0.15)
-    if ovary_size < 9:
+    if ovary_size < 13:
         return ovary
     if style_count >= STYLE_COUNTS["many"]:
         positions, normals = distribute_on_ellipsoid(

@@ -13,8 +13,8 @@ from florula_content.drawings.engine.curves import (
     resample_path,
     sample_spline,
 )
-from florula_content.drawings.engine.model import Model, Surface, stack_points
-from florula_content.drawings.engine.transforms import compute_directions, place
+from florula_content.drawings.engine.model import Model, Surface, group_by_depth, stack_points
+from florula_content.drawings.engine.transforms import FRONT, UP, compute_directions, place
 from florula_content.drawings.flowers.floral_parts import (
     FILAMENT_COLOR,
     MIN_SIZE_FOR_STAMENS,
@@ -93,6 +93,7 @@ class TubularFlower(Flower):
                 0.2,
             )
             model += build_pistil(1, size * 0.12, size * self.style_length)
+        model = group_by_depth(model, UP * size * 0.35)
         if self.sepal_length and not traits.is_typically("calyx", "absent"):
             model += self._build_calyx(plant, size, count)
         return model
@@ -110,6 +111,6 @@ class TubularFlower(Flower):
         )
         angles = half_widths / radii * np.linspace(-1, 1, 3)
         grid = stack_points(radii * np.sin(angles), heights - size * 0.015, radii * np.cos(angles))
-        anchor = grid[-1, 1] * (1, 0.6, 1.6)
+        anchor = FRONT * size * 0.45
         sepal: Model = [Surface(grid[None], plant.stem_color, anchors=anchor[None], rib_step=1)]
         return place(sepal, facing=compute_directions(np.arange(count) * 360 / count + 70, 90))

@@ -43,10 +43,10 @@ def build_achene(
         return body
     beak = build_tube(
         stack_points(0, np.linspace(0, length, count_samples(length, 4, 3, 12))),
-        (size * 0.09, size * 0.03, size * 0.01),
+        np.array([0.16, 0.06, 0.02]) * size * width_ratio,
         deepen_color(color, 0.2),
     )
-    return place(warp(beak, length, sway=beak_curve), UP * size * 0.93) + body
+    return place(warp(beak, length, sway=beak_curve), UP * size * 0.965) + body
 
 
 class Achene(Fruit):

@@ -29,7 +29,7 @@ class AcheneCluster(Fruit):
     @classmethod
     @override
     def matches(cls, traits: Traits) -> bool:
-        return traits.is_typically("fruit_type", "achene_cluster", "aggregate")
+        return traits.is_typically("fruit_type", "achene_cluster")
 
     @classmethod
     @override
@@ -43,7 +43,7 @@ class AcheneCluster(Fruit):
     @override
     def build(self, plant: DrawingRecord, size: float) -> Model:
         width = size * 0.62 / (1 + self.beak_ratio * 0.4) / self.elongation**0.5
-        count = min(self.achene_count, int(size * 0.7))
+        count = min(self.achene_count, int(size * 0.4) + 2)
         length = width * min(0.9, 3.1 * (self.elongation / count) ** 0.5)
         positions, normals = distribute_on_ellipsoid(
             count, width, width * self.elongation, (0, 145)

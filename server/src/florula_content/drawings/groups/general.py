@@ -23,9 +23,14 @@ from florula_content.drawings.flowers.radial import RadialFlower
 from florula_content.drawings.flowers.tubular import TubularFlower
 from florula_content.drawings.fruits.achene import Achene
 from florula_content.drawings.fruits.achene_cluster import AcheneCluster
+from florula_content.drawings.fruits.aggregate import AggregateFruit
 from florula_content.drawings.fruits.capsule import Capsule
 from florula_content.drawings.fruits.fleshy import FleshyFruit
 from florula_content.drawings.fruits.follicles import Follicles
+from florula_content.drawings.fruits.nutlets import Nutlets
+from florula_content.drawings.fruits.pod import Pod
+from florula_content.drawings.fruits.schizocarp import Schizocarp
+from florula_content.drawings.fruits.silicle import Silicle
 from florula_content.drawings.groups.organ_group import OrganGroup
 from florula_content.drawings.habits.ascending import AscendingHabit
 from florula_content.drawings.habits.creeping import CreepingHabit
@@ -60,7 +65,8 @@ GROUP = OrganGroup(
         *(SolitaryFlower, Spike, Panicle, Corymb, Umbel, Cyme, CoiledCyme, Whorls, Head),
         *(AxillaryFlowers, Raceme),
         *(TubularFlower, RadialFlower),
-        *(FleshyFruit, Achene, AcheneCluster, Follicles, Capsule),
+        *(FleshyFruit, AggregateFruit, Achene, AcheneCluster, Follicles, Pod, Silicle),
+        *(Nutlets, Schizocarp, Capsule),
     ),
     figures={
         "leaf": build_leaf_figure,

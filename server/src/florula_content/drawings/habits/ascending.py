@@ -10,7 +10,7 @@ from florula_content.drawings.habits.roots import build_roots
 from florula_content.drawings.organs import Defaults, DrawingRecord
 from florula_content.drawings.traits import Traits
 
-SHOOT_TOPS = ((40, 1.0), (-150, 0.8), (185, 0.66), (-215, 0.5), (110, 0.86), (-60, 0.92))
+SHOOT_TOPS = ((25, 1.0), (-135, 0.78), (160, 0.62), (-190, 0.46), (100, 0.84), (-60, 0.92))
 
 
 class AscendingHabit(HerbHabit):
@@ -29,7 +29,7 @@ class AscendingHabit(HerbHabit):
         return super().derive_defaults(traits) | {
             "shoot_count": 2 if has_large_leaves else 3,
             "branch_count": 0,
-            "height": 660,
+            "height": 730,
         }
 
     @override
@@ -44,7 +44,7 @@ class AscendingHabit(HerbHabit):
                 plant,
                 ORIGIN,
                 top,
-                (x / 110, 0.6, 0),
+                (x / 110, 0.8, 0),
                 index,
                 0.76 if index else 1.0,
                 0 if index else self.branch_count,

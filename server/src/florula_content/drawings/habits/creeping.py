@@ -13,7 +13,7 @@ from florula_content.drawings.habits.stems import build_stem
 from florula_content.drawings.organs import Defaults, DrawingRecord
 from florula_content.drawings.traits import Traits
 
-RUNNER_KNOTS = ((-225, 62, 0), (-150, 8, 0), (-30, 0, 0), (90, 12, 0), (185, 4, 0), (240, 40, 0))
+RUNNER_KNOTS = ((-190, 70, 0), (-135, 10, 0), (-30, 0, 0), (75, 16, 0), (155, 4, 0), (200, 44, 0))
 SHOOT_HEIGHT_SHARES = (0.74, 1.0, 0.62, 0.88)
 MAX_RUNNER_LEAF_SIZE = 170
 
@@ -31,7 +31,7 @@ class CreepingHabit(HerbHabit):
     def derive_defaults(cls, traits: Traits) -> Defaults:
         node_count = traits.look_up("stem_leafiness", {"leafless": 0, "few_leaves": 2}, 5)
         return super().derive_defaults(traits) | {
-            "height": 520,
+            "height": 620,
             "shoot_count": 3,
             "node_count": node_count,
             "upper_leaf_scale": 0.75,
@@ -63,9 +63,9 @@ class CreepingHabit(HerbHabit):
             interpolate_path(runner, np.linspace(0.22, 0.72, self.shoot_count))
         ):
             share = SHOOT_HEIGHT_SHARES[index % len(SHOOT_HEIGHT_SHARES)]
-            top = (start[0] * 1.15, self.height * share, 0)
+            top = (start[0] * 1.1, self.height * share, 0)
             model += build_root_fibers(np.tile(start, (5, 1)), 70, 45, random)
             model += self.build_shoot(
-                plant, start, top, (start[0] / 200 + 0.3, 1, 0), index, 0.55 + 0.35 * share
+                plant, start, top, (start[0] / 260 + 0.25, 1, 0), index, 0.55 + 0.35 * share
             )
         return model

@@ -4,25 +4,27 @@ import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
-from florula_content.drawings.engine.model import Model, as_array, stack_layers
+from florula_content.drawings.engine.colors import deepen_color
+from florula_content.drawings.engine.model import Model, as_array, stack_layers, stack_points
 from florula_content.drawings.engine.solids import build_body, distribute_on_ellipsoid
 from florula_content.drawings.engine.transforms import FRONT, UP, place, place_whorl, tilt, warp
 from florula_content.drawings.habits.foliage import get_leaf_size
 from florula_content.drawings.habits.herb import HerbHabit
 from florula_content.drawings.habits.roots import build_roots
 from florula_content.drawings.organs import Defaults, DrawingRecord
+from florula_content.drawings.palette import LEAF_COLORS
 from florula_content.drawings.traits import Traits
 
 CUSHION_WIDTH = 400
 CUSHION_HEIGHT = 300
-MOUND_COLOR = "#4d6238"
+MOUND_TONE = 0.35
 VIEW_TILT_DEGREES = 22
 ROSETTE_LEAF_SIZE = 48
 
 
 class CushionHabit(HerbHabit):
     type: str = "cushion"
-    rosette_count: int = Field(default=46, ge=5, le=120)
+    rosette_count: int = Field(default=58, ge=5, le=120)
     stalk_length: float = Field(default=150, ge=0, le=500)
 
     @classmethod
@@ -35,7 +37,7 @@ class CushionHabit(HerbHabit):
     def derive_defaults(cls, traits: Traits) -> Defaults:
         is_solitary = traits.is_typically("inflorescence", "solitary")
         return super().derive_defaults(traits) | {
-            "shoot_count": 9 if is_solitary else 4,
+            "shoot_count": 11 if is_solitary else 5,
             "stalk_length": 70 if is_solitary else 300,
             "leaf_scale": 1.0,
             "node_count": 4,
@@ -46,13 +48,19 @@ class CushionHabit(HerbHabit):
         random = plant.create_random("habit")
         size = ROSETTE_LEAF_SIZE * self.leaf_scale
         leaf = warp(plant.basal_leaf.build(plant, size), size, bend=20, fold=0.3)
-        rosette = place_whorl(leaf, 6, 66) + place_whorl(leaf, 4, 32, phase=20, scale=0.75)
+        is_narrow = plant.traits.is_typically("leaf_shape", "linear", "needle", "thread")
+        rosette = place_whorl(leaf, 10 if is_narrow else 6, 52 if is_narrow else 66) + place_whorl(
+            leaf, 4, 32, phase=20, scale=0.75
+        )
         positions, normals = distribute_on_ellipsoid(
             self.rosette_count, CUSHION_WIDTH, CUSHION_HEIGHT, (0, 88)
         )
         is_visible = normals[:, 2] > -0.55
+        leaf_color = plant.traits.look_up("leaf_color", LEAF_COLORS, LEAF_COLORS["green"])
         mound = build_body(
-            [(0, 0.47), (0.16, 0.42), (0.29, 0.26), (0.34, 0)], CUSHION_WIDTH, MOUND_COLOR
+            [(0, 0.47), (0.16, 0.42), (0.29, 0.26), (0.34, 0)],
+            CUSHION_WIDTH,
+            deepen_color(leaf_color, MOUND_TONE),
         )
         rosettes = place(
             rosette,
@@ -67,11 +75,9 @@ class CushionHabit(HerbHabit):
         shoots = self.model_copy(update={"leaf_scale": size / get_leaf_size(plant)})
         for index, x in enumerate(np.linspace(-0.42, 0.42, self.shoot_count) * CUSHION_WIDTH):
             dome = CUSHION_HEIGHT / 2 * (1 - (2 * x / CUSHION_WIDTH) ** 2)
-            start = as_array((x, dome * (0.85 if index % 2 else 0.15), CUSHION_WIDTH / 2))
-            top = start + (
-                x * self.stalk_length / 600,
-                (self.stalk_length + 40) * random.uniform(0.75, 1.15),
-                0,
+            start = as_array((x, dome * (0.95, 0.0, 0.5)[index % 3] - 25, CUSHION_WIDTH / 2))
+            top = start + stack_points(
+                x * self.stalk_length / 1000, (self.stalk_length + 40) * random.uniform(0.75, 1.15)
             )
             model += shoots.build_shoot(plant, start, top, (x / 400, 1, 0), index, 0.62)
         return model

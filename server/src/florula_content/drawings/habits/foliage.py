@@ -35,7 +35,7 @@ def build_stem_leaf(plant: DrawingRecord, size: float, height: float) -> Model:
     """Build a flat stem leaf. Its petiole shortens as `height` goes from 0 to 1."""
     leaf = plant.leaf
     if isinstance(leaf, BladeLeaf):
-        leaf = leaf.model_copy(update={"petiole_ratio": leaf.petiole_ratio * (1 - 0.7 * height)})
+        leaf = leaf.model_copy(update={"petiole_ratio": leaf.petiole_ratio * (1 - 0.45 * height)})
     return leaf.build(plant, size)
 
 
@@ -127,7 +127,7 @@ def build_rosette(
     if count > 7:
         azimuths[-2:], inclinations[-2:] = (58, 118), spread
     directions = compute_directions(azimuths, inclinations)
-    directions[:, 1] -= np.maximum(directions[:, 2], 0) * ROSETTE_TILT
+    directions[:, 1] -= np.maximum(directions[:, 2], 0) * ROSETTE_TILT * 0.6
     scales = random.uniform(0.78, 1.05, count) * (1 - 0.25 * np.maximum(directions[:, 2], 0))
     leaf = plant.basal_leaf.build(plant, size)
-    return pose_leaves(leaf, size, directions * 2, normalize(directions), scales, random)
+    return pose_leaves(leaf, size, directions * 2, normalize(directions), scales, random, 24)

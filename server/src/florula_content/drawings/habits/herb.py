@@ -6,7 +6,7 @@ from pydantic import Field
 from typing_extensions import override
 
 from florula_content.drawings.engine.curves import compute_tangents, interpolate_path, measure_path
-from florula_content.drawings.engine.model import Array, Model, as_array
+from florula_content.drawings.engine.model import Array, Model, as_array, stack_points
 from florula_content.drawings.engine.transforms import place
 from florula_content.drawings.habits.foliage import (
     LEAF_SIZES,
@@ -16,13 +16,13 @@ from florula_content.drawings.habits.foliage import (
     get_leaf_size,
 )
 from florula_content.drawings.habits.stems import build_stem, trace_stem
-from florula_content.drawings.leaves.blade_leaf import BladeLeaf
+from florula_content.drawings.leaves.blade_leaf import LONG_STALKED_SHAPES, BladeLeaf
 from florula_content.drawings.organs import Defaults, DrawingRecord, Habit
 from florula_content.drawings.traits import Traits
 
-NODE_COUNTS = {"leafless": 0, "few_leaves": 3, "leafy": 7}
+NODE_COUNTS = {"leafless": 0, "few_leaves": 4, "leafy": 7}
 MIN_STEM_SHARE = 0.3
-MAX_ROSETTE_RADIUS = 290
+MAX_ROSETTE_RADIUS = 270
 BRANCH_REACH = 135
 BRANCH_SCALE = 0.52
 BRANCH_VARIANT = 100
@@ -35,7 +35,7 @@ def has_basal_leaves(traits: Traits) -> bool:
 
 
 class HerbHabit(Habit):
-    height: float = Field(default=720, ge=100, le=900)
+    height: float = Field(default=620, ge=100, le=900)
     node_count: int = Field(default=7, ge=0, le=40)
     leaf_range: tuple[float, float] = (0.12, 0.94)  # shares of the stem that bear leaves
     leaf_scale: float = Field(default=1.0, gt=0, le=4)
@@ -63,17 +63,21 @@ class HerbHabit(Habit):
             node_count *= 0.6
         is_simple = traits.is_typically("leaf_division", "simple", "pinnately_lobed", "")
         is_few_leaved = traits.is_typically("stem_leafiness", "few_leaves")
-        return {
-            "node_count": round(node_count * (1 if is_simple else 0.75)),
+        is_broad = not is_simple or traits.is_typically("leaf_shape", *LONG_STALKED_SHAPES)
+        defaults: Defaults = {
+            "node_count": round(node_count * (0.68 if is_broad else 1)),
             "basal_leaf_count": (8 if is_simple else 4) * has_basal_leaves(traits),
             "leaf_range": (
                 0.28 if has_basal_leaves(traits) else 0.12,
                 0.85 if is_few_leaved else 0.95,
             ),
-            "leaf_scale": (0.75 if is_few_leaved else 1.0) * (1 if is_simple else 1.15),
+            "leaf_scale": (0.8 if is_few_leaved else 1.0) * (1 if is_simple else 1.2),
             "branch_count": 2 * traits.is_typically("stem_branching", "above"),
             "shoot_count": 3 if traits.is_typically("stem_branching", "from_base") else 1,
         }
+        if traits.has_any("leaf_arrangement", "whorled") and not is_simple:
+            defaults |= {"leaves_per_whorl": 3, "node_count": 1, "leaf_range": (0.9, 0.9)}
+        return defaults
 
     def build_basal_leaves(self, plant: DrawingRecord) -> Model:
         size = min(get_leaf_size(plant) * self.basal_leaf_scale, MAX_LEAF_SIZE * 1.2)
@@ -109,6 +113,7 @@ class HerbHabit(Habit):
         density = min(1.0, float(measure_path(path)[-1]) / (self.height * 0.55))
         node_count = round(self.node_count * density * scale**0.5)
         fractions = np.linspace(*self.leaf_range, node_count)
+        fractions += random.normal(0, 0.1 / max(node_count, 1), node_count)
         sizes = (
             get_leaf_size(plant)
             * self.leaf_scale
@@ -134,13 +139,15 @@ class HerbHabit(Habit):
         random = plant.create_random("branches")
         model: Model = []
         for index in range(count):
-            fraction = 0.78 - 0.17 * index * min(1, 4 / count)
+            fraction = 0.66 - 0.17 * index * min(1, 4 / count)
             if len(nodes):
                 fraction = float(nodes[np.abs(nodes - fraction).argmin()])
             start = interpolate_path(path, fraction)
             side = -1 if index % 2 else 1
-            rise = (top[1] - start[1]) * random.uniform(0.66, 0.82) * 0.85 ** (index // 2)
-            end = start + (side * (BRANCH_REACH + 18 * index), rise, random.uniform(-40, 30))
+            rise = (top[1] - start[1]) * random.uniform(0.62, 0.8) * 0.85 ** (index // 2)
+            end = start + stack_points(
+                side * (BRANCH_REACH + 14 * index), rise, random.uniform(-40, 30)
+            )
             model += self.build_shoot(
                 plant, start, end, (side, 1.1, 0), BRANCH_VARIANT + index, BRANCH_SCALE
             )

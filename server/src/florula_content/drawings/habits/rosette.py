@@ -30,7 +30,7 @@ class RosetteHabit(HerbHabit):
         is_stalked = traits.is_typically("leaf_shape", *LONG_STALKED_SHAPES)
         is_narrow = traits.is_typically("leaf_shape", "linear", "thread")
         return super().derive_defaults(traits) | {
-            "height": 620,
+            "height": 680,
             "basal_leaf_count": 11 if is_simple and not is_stalked else 6,
             "basal_leaf_scale": 1.5,
             "basal_spread": 42 if is_narrow else 76,
@@ -47,7 +47,7 @@ class RosetteHabit(HerbHabit):
         model = build_roots(plant) + self.build_basal_leaves(plant)
         for index, (offset, share) in enumerate(SCAPE_TOPS[: self.shoot_count]):
             x = mirror * offset + random.normal(0, 14)
-            top = (x, self.height * share, 30)
+            top = (x, self.height * share / plant.magnification**0.4, 30)
             model += self.build_shoot(
                 plant,
                 ORIGIN,

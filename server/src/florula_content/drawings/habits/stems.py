@@ -11,7 +11,7 @@ from florula_content.drawings.engine.curves import (
     sample_bezier,
 )
 from florula_content.drawings.engine.hairs import build_hairs, sample_surface
-from florula_content.drawings.engine.model import Array, Model, Surface, as_array
+from florula_content.drawings.engine.model import Array, Model, Surface, as_array, stack_points
 from florula_content.drawings.engine.solids import build_body, build_tube
 from florula_content.drawings.engine.transforms import UP, normalize, place
 from florula_content.drawings.leaves.blade_leaf import FELT_COLOR
@@ -73,7 +73,9 @@ def trace_stem(
     """Return a path that leaves `start` along `start_direction` and turns upwards to `end`."""
     first, last = as_array(start), as_array(end)
     length = float(np.linalg.norm(last - first))
-    end_direction = normalize(UP + normalize(last - first) * 0.9 + (random.normal(0, 0.12), 0, 0))
+    end_direction = normalize(
+        UP + normalize(last - first) * 0.6 + stack_points(random.normal(0, 0.11), 0)
+    )
     handles = (
         first + normalize(start_direction) * length * 0.36,
         last - end_direction * length * 0.36,

@@ -23,10 +23,10 @@ SEGMENT_DECAY = 0.68
 
 class Cyme(StalkedInflorescence):
     typical_length: ClassVar[float] = 240
-    count_factor: ClassVar[float] = 1.0
+    count_factor: ClassVar[float] = 0.8
 
     type: str = "cyme"
-    fork_angle: float = Field(default=28, ge=5, le=70)
+    fork_angle: float = Field(default=24, ge=5, le=70)
 
     @classmethod
     @override
@@ -55,16 +55,19 @@ class Cyme(StalkedInflorescence):
             bases = nodes.repeat(2, axis=0)
             steps = compute_directions(random.uniform(-35, 35, len(sides)), headings)
             tips = bases + steps * segment * SEGMENT_DECAY**level * random.uniform(
-                0.65, 1.2, (len(sides), 1)
+                0.55, 1.3, (len(sides), 1)
             )
             starts.append(bases[counts == 1])
             ends.append(tips[counts == 1])
             is_fork = counts > 1
-            axes.append(sample_bezier(bases[is_fork], tips[is_fork], count=4))
+            middles = bases + (tips - bases) * (0.68, 0.45, 0.5)
+            axes.append(sample_bezier(bases[is_fork], middles[is_fork], tips[is_fork], count=5))
             nodes, headings, counts = tips[is_fork], headings[is_fork], counts[is_fork]
         forks = np.concatenate([ORIGIN[None], axes[0][:, -1]]).repeat(2, axis=0)
         bract = build_blade(BladeShape(0.2), length * 0.13, BladePaint(plant.stem_color))
-        bracts = place(bract, forks, compute_directions(np.arange(len(forks)) * 180, 62))
+        step = 1 if plant.traits.has_any("leaf_arrangement", "opposite", "whorled") else 3
+        directions = compute_directions(np.arange(len(forks)) * 180, 62)
+        bracts = place(bract, forks[::step], directions[::step])
         return Skeleton(
             axes,
             np.concatenate(starts),

@@ -8,7 +8,7 @@ from typing_extensions import override
 
 from florula_content.drawings.engine.blade import BladePaint, build_blade
 from florula_content.drawings.engine.blade_shape import BladeShape
-from florula_content.drawings.engine.model import Model, stack_points
+from florula_content.drawings.engine.model import Model, as_array, stack_points
 from florula_content.drawings.engine.transforms import (
     FRONT,
     GOLDEN_ANGLE,
@@ -59,7 +59,7 @@ class Raceme(StalkedInflorescence):
         elif count < MIN_SPIRAL_COUNT:
             azimuths = spread_azimuths(count, random)
         else:
-            azimuths = np.arange(count) * GOLDEN_ANGLE
+            azimuths = as_array(np.arange(count) * GOLDEN_ANGLE)
         directions = compute_directions(azimuths, 25 + 42 * age**0.5)
         ends = starts + directions * flower_size * self.pedicel_ratio * (
             0.4 + 0.6 * age[:, None] ** 0.5

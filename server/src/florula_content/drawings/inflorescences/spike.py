@@ -15,7 +15,7 @@ from florula_content.drawings.inflorescences.stalked import (
 from florula_content.drawings.organs import DrawingRecord
 from florula_content.drawings.traits import Traits
 
-SESSILE_PEDICEL_FACTOR = 0.35
+SESSILE_PEDICEL_FACTOR = 0.5
 
 
 class Spike(StalkedInflorescence):

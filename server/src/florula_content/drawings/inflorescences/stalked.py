@@ -17,17 +17,17 @@ from florula_content.drawings.organs import Defaults, DrawingRecord, Inflorescen
 from florula_content.drawings.traits import Traits
 
 FLOWER_SIZES = {
-    "under_5_mm": 21,
-    "5_to_10_mm": 34,
-    "10_to_20_mm": 54,
-    "20_to_40_mm": 84,
+    "under_5_mm": 23,
+    "5_to_10_mm": 38,
+    "10_to_20_mm": 60,
+    "20_to_40_mm": 88,
     "over_40_mm": 122,
 }
-FLOWER_COUNTS = {"one": 1, "2_to_5": 4, "6_to_20": 11, "over_20": 34}
+FLOWER_COUNTS = {"one": 1, "2_to_5": 4, "6_to_20": 10, "over_20": 28}
 MAX_BUD_MATURITY = 0.16
 MIN_FRUIT_MATURITY = 1.0
 # Flowers shrink until they cover at most this area, in square layout units.
-MAX_FLOWER_AREA = 62_000
+MAX_FLOWER_AREA = 90_000
 
 
 @dataclass(frozen=True)
@@ -98,7 +98,7 @@ class StalkedInflorescence(Inflorescence):
         self, plant: DrawingRecord, scale: float, variant: int, *, is_fruiting: bool
     ) -> Model:
         """A `scale` below 1 gives a side branch with fewer flowers of nearly full size."""
-        count = max(1, round(self.flower_count * min(scale, 1) ** 1.5))
+        count = max(1, round(self.flower_count * min(scale, 1) ** 1.8))
         size = min(
             self.flower_size * plant.magnification, (MAX_FLOWER_AREA / self.flower_count) ** 0.5
         )

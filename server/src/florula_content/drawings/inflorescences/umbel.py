@@ -6,7 +6,7 @@ import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
-from florula_content.drawings.engine.model import Model
+from florula_content.drawings.engine.model import Model, as_array
 from florula_content.drawings.engine.solids import distribute_on_ellipsoid
 from florula_content.drawings.engine.transforms import UP, compute_directions, normalize, place
 from florula_content.drawings.flowers.floral_parts import build_sepals
@@ -45,7 +45,7 @@ class Umbel(StalkedInflorescence):
         flower_size: float,
         random: np.random.Generator,
     ) -> Skeleton:
-        ray_length = flower_size * max(1.0, 0.42 * count**0.5) * self.pedicel_ratio / 0.6
+        ray_length = flower_size * max(1.25, 0.46 * count**0.5) * self.pedicel_ratio / 0.6
         hub = UP * max(length - ray_length, 1)
         if count < MIN_SPIRAL_COUNT:
             fan = np.linspace(-1, 1, count) * self.spread * min(1, count / 5)
@@ -53,7 +53,7 @@ class Umbel(StalkedInflorescence):
         else:
             _, directions = distribute_on_ellipsoid(count, 1, 1, (0, self.spread))
         if self.is_secund:
-            directions = normalize(directions + (0.8, -0.1, 0))
+            directions = normalize(directions + as_array((0.8, -0.1, 0)))
         ends = hub + directions * ray_length * random.uniform(0.85, 1.1, (count, 1))
         bracts: Model = []
         if self.bract_ratio:

@@ -47,7 +47,7 @@ class Whorls(StalkedInflorescence):
         azimuths = np.arange(len(starts)) * 360 / self.flowers_per_whorl + random.normal(
             0, 9, len(starts)
         )
-        ends = starts + compute_directions(azimuths, 68) * flower_size * self.pedicel_ratio * 0.25
+        ends = starts + compute_directions(azimuths, 68) * flower_size * self.pedicel_ratio * 0.55
         bracts: Model = []
         if self.bract_ratio:
             size = flower_size * self.bract_ratio

@@ -88,7 +88,10 @@ class BladeLeaf(Leaf):
             "petiole_ratio": min(petiole_ratio, 0.42) if is_stalked and shape != "linear" else 0.0,
             "tooth_count": traits.look_up("leaf_margin", TOOTH_COUNTS, 0),
             "tooth_depth": traits.look_up("leaf_margin", TOOTH_DEPTHS, 0.0),
-            "stipule_ratio": traits.look_up("stipules", STIPULE_RATIOS, 0.0),
+            # The stipules of whorled leaves are the other members of the whorl.
+            "stipule_ratio": 0.0
+            if traits.is_typically("leaf_arrangement", "whorled")
+            else traits.look_up("stipules", STIPULE_RATIOS, 0.0),
         }
 
     @classmethod
@@ -119,7 +122,9 @@ class BladeLeaf(Leaf):
             model = stalk + model
         if self.stipule_ratio:
             stipule = build_blade(
-                BladeShape(0.42, 0.3, 0.6, 1.2), size * self.stipule_ratio, self.get_paint(plant)
+                BladeShape(0.3 + self.stipule_ratio, 0.3, 0.6, 1.2),
+                size * self.stipule_ratio,
+                self.get_paint(plant),
             )
             model = place(stipule, direction=compute_directions([0, 180], 38)) + model
         return stack_layers(model)

@@ -18,6 +18,8 @@ DIGITATE_LEAFLET_COUNTS = {"2_to_4": 4, "5_to_9": 5, "10_to_20": 11}
 DEGREES_PER_LEAFLET = 25
 MAX_SPREAD = 155
 LEAFLET_RATIO = 0.86
+# Leaflets that are widest lower down would overlap their neighbours.
+MIN_WIDEST_AT = 0.48
 
 
 class DigitateLeaf(BladeLeaf):
@@ -26,6 +28,7 @@ class DigitateLeaf(BladeLeaf):
     type: str = "digitate"
     leaflet_count: int = Field(default=3, ge=2, le=17)
     spread: float = Field(default=82, ge=10, le=170)
+    leaflet_lobe_count: int = Field(default=0, ge=0, le=10)
     terminal_stalk: float = Field(default=0.0, ge=0, le=0.5)
 
     @classmethod
@@ -37,8 +40,8 @@ class DigitateLeaf(BladeLeaf):
     @override
     def derive_defaults(cls, traits: Traits) -> Defaults:
         defaults = super().derive_defaults(traits) | {
-            "tooth_count": round(0.65 * traits.look_up("leaf_margin", TOOTH_COUNTS, 0)),
-            "tooth_depth": 1.6 * traits.look_up("leaf_margin", TOOTH_DEPTHS, 0.0),
+            "tooth_count": round(0.9 * traits.look_up("leaf_margin", TOOTH_COUNTS, 0)),
+            "tooth_depth": 1.15 * traits.look_up("leaf_margin", TOOTH_DEPTHS, 0.0),
         }
         if traits.is_typically("leaf_division", "trifoliate"):
             return defaults
@@ -50,7 +53,14 @@ class DigitateLeaf(BladeLeaf):
 
     @override
     def build_lamina(self, plant: DrawingRecord, length: float) -> Model:
-        shape = replace(self.get_outline(plant), venation="pinnate", base_width=0)
+        shape = replace(
+            self.get_outline(plant),
+            venation="pinnate",
+            base_width=0,
+            lobe_count=self.leaflet_lobe_count,
+            lobe_start=0.3,
+            lobe_exponent=1.0,
+        )
         if self.shape == "heart":
             shape = replace(
                 shape,
@@ -61,6 +71,10 @@ class DigitateLeaf(BladeLeaf):
                 base_lobe=0,
                 notch=0.2,
                 vein_angle=30,
+            )
+        elif shape.widest_at < MIN_WIDEST_AT and not self.widest_at:
+            shape = replace(
+                shape, widest_at=MIN_WIDEST_AT, base_exponent=max(shape.base_exponent, 0.9)
             )
         elif self.shape == "obovate" and self.leaflet_count == 3 and not self.width_ratio:
             shape = replace(shape, width_ratio=0.68, base_exponent=1.0)

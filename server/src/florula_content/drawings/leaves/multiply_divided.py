@@ -20,9 +20,9 @@ from florula_content.drawings.organs import Defaults, DrawingRecord
 from florula_content.drawings.traits import Traits
 
 # A level whose parts would be shorter than this is drawn as one lobed segment.
-MIN_DIVIDED_LENGTH = 44
+MIN_DIVIDED_LENGTH = 52
 BROAD_SHAPES = ("ovate", "round", "obovate", "heart", "kidney")
-NARROW_SHAPES = ("linear", "lanceolate", "elliptic")
+NARROW_OUTLINE_WIDTHS = {"lanceolate": 0.42, "elliptic": 0.56}
 PINNA_WIDTH_RATIO = 0.66
 
 
@@ -59,8 +59,10 @@ class MultiplyDividedLeaf(BladeLeaf):
             }
         if traits.is_typically("leaf_shape", "thread"):
             defaults |= {"segment_width": 0.05, "lobe_count": 0, "pair_counts": (5, 3, 1)}
-        elif traits.is_typically("leaf_shape", *NARROW_SHAPES):
-            defaults |= {"pair_counts": (8, 2), "outline_width": 0.42, "outline_widest_at": 0.45}
+        elif traits.is_typically("leaf_shape", "linear"):
+            defaults |= {"segment_width": 0.14, "lobe_count": 0, "tooth_count": 0}
+        elif width := traits.look_up("leaf_shape", NARROW_OUTLINE_WIDTHS, 0.0):
+            defaults |= {"pair_counts": (7, 2), "outline_width": width, "outline_widest_at": 0.45}
         elif traits.is_typically("leaf_shape", *BROAD_SHAPES):
             defaults |= {"pair_counts": (3, 2), "outline_width": 1.05}
         return defaults
@@ -84,11 +86,11 @@ class MultiplyDividedLeaf(BladeLeaf):
         else:
             width = PINNA_WIDTH_RATIO if level else self.outline_width
             widest_at = 0.0 if level else self.outline_widest_at
-            end = 1 - 0.8 / (pair_count + 1)
-            steps = np.arange(pair_count) / pair_count
+            end = 1 - 1.05 / (pair_count + 1)
+            steps = np.arange(pair_count) / (pair_count - 0.6)
             start = 0.2 if level else 0.0
-            positions = start + (end - start) * (1 - (1 - steps) ** (1.0 if widest_at else 1.25))
-            scales = np.interp(positions, (-1e-6, widest_at, 1), (0.55, 1, 0.25))
+            positions = start + (end - start) * (1 - (1 - steps) ** (1.0 if widest_at else 1.15))
+            scales = np.interp(positions, (-1e-6, widest_at, 1), (0.55, 1, 0.3))
             part_ratio = width / 2 / np.sin(np.radians(self.branch_angle))
         part = self._build_level(plant, length * part_ratio, level + 1)
         angle = self.branch_angle * (0.88 if level else 1)

@@ -17,7 +17,7 @@ LEAF_OUTLINES = {
     "round": BladeShape(0.95, 0.48, 0.5, 0.55, vein_count=5),
     "heart": BladeShape(0.92, 0.27, 0.5, 1.0, base_lobe=0.36, vein_count=6),
     "kidney": BladeShape(1.65, 0.36, 0.55, 0.5, base_lobe=0.85, vein_count=5),
-    "arrow": BladeShape(0.48, 0.05, 1.0, 0.8, angularity=0.35, base_lobe=0.28),
+    "arrow": BladeShape(0.56, 0.05, 1.0, 0.8, angularity=0.3, base_lobe=0.32),
     "triangular": BladeShape(0.8, 0.12, 0.7, 0.95, angularity=0.7, base_lobe=0.06),
     "diamond": BladeShape(0.64, 0.4, 0.95, 1.0, angularity=0.75),
 }
@@ -25,11 +25,11 @@ LEAF_OUTLINES = {
 WIDTH_TOLERANCE = (0.5, 1.75)
 ROUNDED_APEX_EXPONENT = 0.52
 LONG_APEX_EXPONENT = 1.6
-TOOTH_COUNTS = {"serrate": 17, "double_serrate": 24, "toothed": 10, "crenate": 13, "spiny": 9}
+TOOTH_COUNTS = {"serrate": 17, "double_serrate": 24, "toothed": 13, "crenate": 13, "spiny": 9}
 TOOTH_DEPTHS = {
     "serrate": 0.032,
     "double_serrate": 0.055,
-    "toothed": 0.048,
+    "toothed": 0.036,
     "crenate": 0.034,
     "spiny": 0.085,
 }

@@ -12,11 +12,11 @@ from florula_content.drawings.leaves.outlines import TOOTH_COUNTS
 from florula_content.drawings.organs import Defaults, DrawingRecord
 from florula_content.drawings.traits import Traits
 
-RADIUS_RATIO = 0.74
+RADIUS_RATIO = 0.68
 
 
 class PalmatelyLobedLeaf(BladeLeaf):
-    petiole_ratios: ClassVar[tuple[float, float]] = (0.3, 0.55)
+    petiole_ratios: ClassVar[tuple[float, float]] = (0.38, 0.55)
 
     type: str = "palmately_lobed"
     lobe_count: int = Field(default=5, ge=3, le=13)
@@ -34,7 +34,7 @@ class PalmatelyLobedLeaf(BladeLeaf):
     def derive_defaults(cls, traits: Traits) -> Defaults:
         defaults = super().derive_defaults(traits)
         if traits.is_typically("leaf_tip", "rounded", "notched"):
-            defaults |= {"lobe_exponent": 0.5, "lobe_depth": 0.32, "lobe_count": 7, "spread": 168}
+            defaults |= {"lobe_exponent": 0.5, "lobe_depth": 0.4, "lobe_count": 7, "spread": 168}
         return defaults | {"tooth_count": 2 * traits.look_up("leaf_margin", TOOTH_COUNTS, 0)}
 
     @override

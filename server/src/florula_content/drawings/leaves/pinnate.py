@@ -8,7 +8,7 @@ from pydantic import Field
 from typing_extensions import override
 
 from florula_content.drawings.engine.colors import Color, deepen_color
-from florula_content.drawings.engine.model import Array, Model, stack_points
+from florula_content.drawings.engine.model import Array, Model, as_array, stack_points
 from florula_content.drawings.engine.solids import build_lines
 from florula_content.drawings.engine.transforms import (
     FRONT,
@@ -90,7 +90,7 @@ class PinnateLeaf(BladeLeaf):
         }
         rachis_length = max(length - end_length.get(end, leaflet_length * 0.6), length * 0.15)
         spacing = rachis_length / (self.pair_count - 0.55)
-        heights = np.arange(self.pair_count) * spacing
+        heights = as_array(np.arange(self.pair_count) * spacing)
         scales = np.interp(heights / rachis_length, (0, 0.5, 1), (self.basal_scale, 1, 0.9))
         leaflet = warp(
             self.build_blade(plant, shape, leaflet_length), leaflet_length, fold=0.15, bend=18

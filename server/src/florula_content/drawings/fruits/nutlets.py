@@ -1,0 +1,54 @@
+"""Four nutlets at the bottom of a persistent calyx."""
+
+from pydantic import Field
+from typing_extensions import override
+
+from florula_content.drawings.engine.hairs import build_hairs
+from florula_content.drawings.engine.model import Model, as_array, stack_layers
+from florula_content.drawings.engine.solids import build_ellipsoid
+from florula_content.drawings.engine.transforms import UP, place_whorl, tilt
+from florula_content.drawings.flowers.floral_parts import (
+    MIN_SIZE_FOR_STAMENS,
+    build_lobed_tube,
+    build_sepals,
+)
+from florula_content.drawings.organs import DrawingRecord, Fruit
+from florula_content.drawings.palette import HexColor
+from florula_content.drawings.traits import Traits
+
+CALYX_PROFILE = ((0, 0.04), (0.14, 0.24), (0.5, 0.31), (0.8, 0.35), (1, 0.46))
+
+
+class Nutlets(Fruit):
+    type: str = "nutlets"
+    calyx_color: HexColor = "#a3a565"
+    seed_color: HexColor = "#5f4630"
+    calyx_width: float = Field(default=1.0, gt=0, le=2.5)
+    tooth_depth: float = Field(default=0.38, ge=0, le=0.9)
+
+    @classmethod
+    @override
+    def matches(cls, traits: Traits) -> bool:
+        return traits.is_typically("fruit_type", "four_nutlets")
+
+    @override
+    def build(self, plant: DrawingRecord, size: float) -> Model:
+        profile = as_array(CALYX_PROFILE) * (1, self.calyx_width)
+        model = build_lobed_tube(
+            profile, size, 5, self.tooth_depth, (plant.stem_color, self.calyx_color), 1.5
+        )
+        if size > 2 * MIN_SIZE_FOR_STAMENS and not plant.traits.is_typically(
+            "stem_hairs", "hairless"
+        ):
+            model += build_hairs(
+                model, int(size * 0.7), size**0.5 * 0.7, plant.create_random("calyx"), lean=0.5
+            )
+        return model
+
+    @override
+    def build_detail(self, plant: DrawingRecord, size: float) -> Model:
+        """Build the opened calyx with its nutlets, seen from above."""
+        sepals = build_sepals(5, size * 0.55, self.calyx_color, 80, 0.55)
+        nutlet = build_ellipsoid(size * 0.28, size * 0.24, self.seed_color, taper=-0.15, gloss=0.4)
+        nutlets = place_whorl(nutlet, 4, 62, radius=size * 0.02, phase=45)
+        return tilt(stack_layers(sepals, -UP * size) + nutlets, 72)
