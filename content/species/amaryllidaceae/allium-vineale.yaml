@@ -74,6 +74,7 @@ traits:
   leaf_margin: [entire]
   leaf_length: [over_15_cm]
   leaf_tip: [pointed]
+  leaf_base: [tapering]
   leaf_attachment: [sheathing]
   leaf_venation: [parallel]
   leaf_hairs: [hairless]

@@ -38,7 +38,7 @@ facts:
   de: >-
     Rostseggenhalden überziehen frische, lange schneebedeckte Steilhänge der Kalkalpen. Diese
     blumenreichen Rasen sehen wie gekämmt aus und wurden traditionell als Wildheu gemäht. Ferruginea
-    bedeutet rostfarben.
+    bedeutet rostfarben. Lawinen gleiten leicht über das glatte Laub hinweg.
   en: >-
     It clothes steep, moist slopes of the limestone Alps where snow lies long. These flower-rich
     swards look as if combed and were traditionally scythed for wild hay. Ferruginea means rust-coloured.

@@ -8,7 +8,7 @@ common_names:
   en: Hare's-tail Cottongrass
 levels: [L3]
 height_cm: [20, 60]
-flowering_months: [3, 5]
+flowering_months: [3, 6]
 red_list:
   ch: NT
   de: V

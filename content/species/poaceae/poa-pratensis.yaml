@@ -8,7 +8,7 @@ common_names:
   en: Smooth Meadow-grass
 levels: [L1, L2, L3, BRONZE, SILVER]
 height_cm: [20, 80]
-flowering_months: [5, 6]
+flowering_months: [5, 7]
 red_list:
   ch: LC
   de: '*'
