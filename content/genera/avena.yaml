@@ -6,8 +6,8 @@ common_names:
 intro:
   de: >-
     Einjährige Rispengräser aus dem Mittelmeerraum und Vorderasien, darunter der Saat-Hafer und
-    mehrere Ackerwildgräser. Die ausdauernden, kleinährigen Verwandten der Wiesen stehen heute
-    in eigenen Gattungen.
+    mehrere Ackerwildgräser. Die ausdauernden Verwandten der Wiesen haben kleinere, aufrechte
+    Ährchen und stehen heute in eigenen Gattungen.
   en: >-
     Annual panicled grasses from the Mediterranean and western Asia, among them the cultivated
     oat and several arable weeds. Their perennial meadow relatives with smaller spikelets are
