@@ -8,6 +8,8 @@ from typing import TYPE_CHECKING, Annotated, NoReturn
 
 import typer
 
+from florula_content.commands import content_app, images_app, pack_app
+
 if TYPE_CHECKING:
     from sqlalchemy import Connection
 
@@ -22,6 +24,9 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_show_locals=False,
 )
+app.add_typer(content_app, name="content")
+app.add_typer(images_app, name="images")
+app.add_typer(pack_app, name="pack")
 
 
 @app.command("serve")

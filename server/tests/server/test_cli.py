@@ -83,3 +83,8 @@ def test_the_api_process_imports_no_drawing_library():
     script = "import sys, florula_server.app, florula_server.cli; print(*sys.modules)"
     module_names = subprocess.check_output([sys.executable, "-c", script], text=True).split()
     assert {"PIL", "matplotlib", "numpy"}.isdisjoint(module_names)
+
+
+@pytest.mark.parametrize("group_name", ["content", "images", "pack"])
+def test_mounts_the_content_commands(run_command, group_name):
+    assert run_command(group_name, "--help").exit_code == 0
