@@ -1,0 +1,1 @@
+"""Content tools: validation, the image library, drawings and the pack builder."""

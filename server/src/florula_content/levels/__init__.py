@@ -1,0 +1,1 @@
+"""Replaces a level from an official species list."""

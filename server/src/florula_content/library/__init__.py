@@ -1,0 +1,1 @@
+"""The image library: its format, imports, downloads and review."""

@@ -1,0 +1,1 @@
+"""Typed records of the YAML files in the content directory."""

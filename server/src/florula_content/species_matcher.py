@@ -1,0 +1,112 @@
+"""Finds the species that a name in a list or a file name refers to."""
+
+import difflib
+import re
+import unicodedata
+from collections import defaultdict
+from dataclasses import dataclass
+from itertools import pairwise
+
+from florula_content.models.corpus import Corpus
+from florula_content.models.species import Species
+
+RANK_WORDS = {"subsp", "ssp", "subspec", "var"}
+HYBRID_FORMULA = re.compile(r"^\W*\w+\s+[\w-]{2,}.*(\sx\s|×)")
+UMLAUT_SPELLINGS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue", "ß": "ss"})
+MIN_SUGGESTION_SIMILARITY = 0.8
+
+
+@dataclass(frozen=True)
+class IndexedName:
+    species: Species
+    infraspecific_epithet: str | None
+    is_synonym: bool
+
+
+def split_words(name: str) -> list[str]:
+    """Returns the lower-case ASCII words of a scientific name, without a hybrid sign."""
+    unaccented = re.sub(r"[\u0300-\u036f\u00ad]", "", unicodedata.normalize("NFKD", name))
+    return [word for word in re.findall(r"[a-z]+", unaccented.lower()) if word != "x"]
+
+
+def find_infraspecific_epithet(words: list[str]) -> str | None:
+    return next((epithet for word, epithet in pairwise(words) if word in RANK_WORDS), None)
+
+
+def get_common_name_keys(name: str) -> set[str]:
+    """Returns name with umlauts spelt out, and with them dropped as a wrong encoding drops them."""
+    lower_name = unicodedata.normalize("NFC", name).lower()
+    spellings = (lower_name.translate(UMLAUT_SPELLINGS), lower_name)
+    return {re.sub(r"[^a-z]", "", spelling) for spelling in spellings}
+
+
+class SpeciesMatcher:
+    """Ignores case, punctuation, authors and aggregate marks, and never guesses a spelling."""
+
+    def __init__(self, corpus: Corpus) -> None:
+        self.corpus = corpus
+        self.names_by_binomial: defaultdict[str, list[IndexedName]] = defaultdict(list)
+        self.species_by_common_name: defaultdict[str, dict[int, Species]] = defaultdict(dict)
+        for species in corpus.species:
+            for name in (species.scientific_name, species.german_checklist_name, *species.synonyms):
+                if name:
+                    self._index_scientific_name(species, name)
+            common_names = species.common_names
+            for name in filter(None, (common_names.de, common_names.de_ch, common_names.en)):
+                for key in get_common_name_keys(name):
+                    self.species_by_common_name[key][species.id] = species
+
+    def match_name(self, name: str) -> Species | None:
+        return self.match_scientific_name(name) or self.match_common_name(name)
+
+    def match_scientific_name(self, name: str) -> Species | None:
+        """Returns the one species that name denotes. An accepted name wins over a synonym."""
+        if HYBRID_FORMULA.match(name):
+            return None
+        entries, later_words = self._look_up_binomial(name)
+        matches = [entry for entry in entries if entry.infraspecific_epithet in later_words]
+        if not matches:
+            # An unlisted subspecies belongs to a whole species, but not to another subspecies.
+            has_rank = find_infraspecific_epithet(later_words) is not None
+            matches = [
+                entry
+                for entry in entries
+                if entry.infraspecific_epithet is None
+                and not (has_rank and RANK_WORDS & set(split_words(entry.species.scientific_name)))
+            ]
+        preferred_matches = [entry for entry in matches if not entry.is_synonym] or matches
+        species_ids = {entry.species.id for entry in preferred_matches}
+        return preferred_matches[0].species if len(species_ids) == 1 else None
+
+    def match_common_name(self, name: str) -> Species | None:
+        matches: dict[int, Species] = {}
+        for key in get_common_name_keys(name):
+            matches |= self.species_by_common_name.get(key, {})
+        return next(iter(matches.values())) if len(matches) == 1 else None
+
+    def describe_mismatch(self, name: str) -> str:
+        """Returns the message for an unmatched name, with the species that it may denote."""
+        entries, _ = self._look_up_binomial(name)
+        suggestions = sorted({entry.species.scientific_name for entry in entries})
+        suggestions = suggestions or difflib.get_close_matches(
+            " ".join(name.split()[:2]), self.corpus.species_by_name, 1, MIN_SUGGESTION_SIMILARITY
+        )
+        hint = f"; did you mean {' or '.join(suggestions)}?" if suggestions else ""
+        return f"{name!r} matches no single species{hint}"
+
+    def _index_scientific_name(self, species: Species, name: str) -> None:
+        words = split_words(name.replace("-", ""))
+        entry = IndexedName(
+            species, find_infraspecific_epithet(words), name != species.scientific_name
+        )
+        self.names_by_binomial[" ".join(words[:2])].append(entry)
+
+    def _look_up_binomial(self, name: str) -> tuple[list[IndexedName], list[str]]:
+        """Returns the entries of the binomial that name starts with, and the words after it."""
+        words = split_words(name)
+        # A hyphenated epithet, such as filix-femina, spans two words.
+        for word_count in (3, 2):
+            binomial = " ".join([*words[:1], "".join(words[1:word_count])])
+            if binomial in self.names_by_binomial:
+                return self.names_by_binomial[binomial], words[word_count:]
+        return [], []

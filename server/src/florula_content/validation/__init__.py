@@ -1,0 +1,1 @@
+"""Rules that the content must satisfy, and its quality figures."""
