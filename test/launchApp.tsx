@@ -1,4 +1,5 @@
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { addMilliseconds } from 'date-fns';
 import { AppState } from 'react-native';
 import { resetStores } from 'zustand';
 
@@ -6,10 +7,15 @@ import { App } from '~/App';
 
 import { createFakeDevice } from './fakes/createFakeDevice';
 
+const MILLISECONDS_BETWEEN_TAPS = 500;
+
+let runningDevice;
+
 /** Starts the app as a new process would. Calling it again with the same device is a restart. */
 export function renderApp(device) {
   cleanup();
   resetStores();
+  runningDevice = device;
   render(<App adapters={device} />);
 }
 
@@ -21,8 +27,10 @@ export async function launchApp(device?) {
   return device;
 }
 
+/** Advances the device's clock first, or the trainer would take the tap for a double tap. */
 export async function press(name: string | RegExp, role = 'button') {
   const element = await screen.findByRole(role, { name });
+  runningDevice.time = addMilliseconds(runningDevice.time, MILLISECONDS_BETWEEN_TAPS);
   await act(async () => fireEvent.press(element));
 }
 

@@ -29,6 +29,12 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (intervalId) => clearInterval(intervalId),
 });
 
+// Navigation and the query cache update from timers, which no `act` of a test can enclose.
+const logError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('not wrapped in act(')) logError(message, ...details);
+};
+
 beforeEach(() => {
   // A select opens only once its trigger has been measured.
   jest

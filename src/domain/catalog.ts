@@ -8,11 +8,26 @@ export type LocalizedText = Record<Language, string>;
 export const ORGANS = ['flower', 'leaf', 'stem', 'fruit', 'habit', 'habitat'] as const;
 export type Organ = (typeof ORGANS)[number];
 
+export interface ExamFormat {
+  questionCount: number;
+  timeLimitSeconds: number;
+  speciesPoints: number;
+  /** Awarded in place of `speciesPoints` if only the genus is right. */
+  genusPoints: number;
+  familyPoints: number;
+  passPercent: number;
+  distinctionPercent: number;
+  acceptsGermanNames: boolean;
+  /** The real exam's format is not fully known. */
+  isPractice: boolean;
+}
+
 export interface Level {
   code: LevelCode;
   certificateName: string;
   speciesCount: number;
   isApproximate: boolean;
+  examFormat: ExamFormat;
 }
 
 export type TaxonRank = 'family' | 'genus';

@@ -3,6 +3,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Language } from '~/domain/catalog';
 import type { NamePreference } from '~/domain/commonName';
+import { DEFAULT_SCOPE } from '~/domain/trainer/scope';
 import type { SessionSetup } from '~/domain/trainer/sessionSetup';
 import type { DeviceLocale, KeyValueStorage } from '~/platform/adapters';
 
@@ -27,7 +28,7 @@ const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   reminder: { isEnabled: false, hour: 19, minute: 0 },
   trainerSetup: {
-    scope: { kind: 'level', level: 'L1' },
+    scope: DEFAULT_SCOPE,
     subject: 'species',
     mode: 'mc',
     length: 20,

@@ -2,6 +2,7 @@
 const PICTURE_COLORS = {
   onOverlay: '#FFFFFF',
   overlayFill: 'rgba(0, 0, 0, 0.65)',
+  onPaper: '#111827',
   scrim: 'rgba(0, 0, 0, 0.4)',
 };
 

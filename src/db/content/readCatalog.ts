@@ -13,10 +13,9 @@ import type { SqlConnection } from '~/platform/sqlConnection';
 import { readJsonRows } from './readJsonRows';
 import { readTraits } from './readTraits';
 
-type SpeciesRow = Omit<Species, 'family' | 'genus' | 'isToxic'> & {
+type SpeciesRow = Omit<Species, 'family' | 'genus'> & {
   familyId: number;
   genusId: number;
-  isToxic: number;
 };
 type TaxonRow = Pick<Taxon, 'id' | 'scientificName' | 'synonyms' | 'commonName'>;
 
@@ -31,7 +30,6 @@ export async function readCatalog(connection: SqlConnection): Promise<Catalog> {
   const species = speciesRows.map(({ familyId, genusId, ...row }) => ({
     ...row,
     levels: LEVEL_CODES.filter((level) => row.levels.includes(level)),
-    isToxic: row.isToxic === 1,
     family: familiesById.get(familyId)!,
     genus: generaById.get(genusId)!,
   }));
@@ -53,7 +51,7 @@ function readSpeciesRows(connection: SqlConnection): Promise<SpeciesRow[]> {
     `'id', id, 'scientificName', sci_name, 'author', author,
      'germanChecklistName', german_checklist_name, 'commonNameDe', common_name_de,
      'commonNameDeCh', common_name_de_ch, 'commonNameEn', common_name_en,
-     'familyId', family_id, 'genusId', genus_id, 'isToxic', is_toxic,
+     'familyId', family_id, 'genusId', genus_id, 'isToxic', ${selectBoolean('is_toxic')},
      'thumbnailFile', thumbnail_file,
      'synonyms', ${selectArray('name ORDER BY position', 'species_synonym')},
      'levels', ${selectArray('level_code', 'species_level')},
@@ -94,11 +92,22 @@ async function readTaxa(
 }
 
 async function readLevels(connection: SqlConnection): Promise<Record<LevelCode, Level>> {
-  const rows = await connection.getRows<Omit<Level, 'isApproximate'> & { isApproximate: number }>(
-    `SELECT code, certificate_name AS certificateName, species_count AS speciesCount,
-       is_approximate AS isApproximate FROM level`,
+  const levels = await readJsonRows<Level>(
+    connection,
+    `'code', code, 'certificateName', certificate_name, 'speciesCount', species_count,
+     'isApproximate', ${selectBoolean('is_approximate')},
+     'examFormat', json_object(
+       'questionCount', question_count, 'timeLimitSeconds', time_limit_seconds,
+       'speciesPoints', species_points, 'genusPoints', genus_points, 'familyPoints', family_points,
+       'passPercent', pass_percent, 'distinctionPercent', distinction_percent,
+       'acceptsGermanNames', ${selectBoolean('accepts_german_names')},
+       'isPractice', ${selectBoolean('is_practice')})`,
+    'level JOIN exam_format ON level_code = code',
+    'code',
   );
-  return Object.fromEntries(
-    rows.map((row) => [row.code, { ...row, isApproximate: row.isApproximate === 1 }]),
-  ) as Record<LevelCode, Level>;
+  return Object.fromEntries(levels.map((level) => [level.code, level])) as Catalog['levels'];
+}
+
+function selectBoolean(column: string): string {
+  return `json(iif(${column}, 'true', 'false'))`;
 }

@@ -1,9 +1,7 @@
 import type { Progress } from '~/domain/trainer/leitner';
+import type { ProgressId } from '~/domain/trainer/question';
 import type { Subject } from '~/domain/trainer/sessionSetup';
 import type { SqlConnection, SqlValue } from '~/platform/sqlConnection';
-
-/** A species id for the subject "species", otherwise the scientific name of a family or genus. */
-export type ProgressId = number | string;
 
 const STORED_COLUMNS = 'box, due_at, seen, correct, last_result, last_asked_at, last_image_id';
 const SELECTED_COLUMNS = `box, due_at AS dueAt, seen, correct, last_result AS lastResult,
@@ -38,6 +36,30 @@ export async function readSubjectProgress(
   );
 }
 
+function locateProgress(subject: Subject, id: ProgressId) {
+  const isSpecies = subject === 'species';
+  const key: SqlValue[] = isSpecies ? [id] : [subject, id];
+  return {
+    table: isSpecies ? 'progress' : 'taxon_progress',
+    keyColumns: isSpecies ? 'species_id' : 'subject, taxon_name',
+    keyPlaceholders: isSpecies ? '?' : '?, ?',
+    key,
+  };
+}
+
+export async function readProgress(
+  connection: SqlConnection,
+  subject: Subject,
+  id: ProgressId,
+): Promise<Progress | undefined> {
+  const { table, keyColumns, keyPlaceholders, key } = locateProgress(subject, id);
+  const rows = await connection.getRows<Progress>(
+    `SELECT ${SELECTED_COLUMNS} FROM ${table} WHERE (${keyColumns}) = (${keyPlaceholders})`,
+    key,
+  );
+  return rows.at(0);
+}
+
 /** Stores `progress`, or returns the item to box 0 if `progress` is undefined. */
 export async function writeProgress(
   connection: SqlConnection,
@@ -45,12 +67,7 @@ export async function writeProgress(
   id: ProgressId,
   progress: Progress | undefined,
 ): Promise<void> {
-  const [table, keyColumns, key]: [string, string, SqlValue[]] =
-    subject === 'species'
-      ? ['progress', 'species_id', [id]]
-      : ['taxon_progress', 'subject, taxon_name', [subject, id]];
-  const keyPlaceholders = key.map(() => '?').join(', ');
-
+  const { table, keyColumns, keyPlaceholders, key } = locateProgress(subject, id);
   if (!progress) {
     return connection.run(`DELETE FROM ${table} WHERE (${keyColumns}) = (${keyPlaceholders})`, key);
   }

@@ -16,6 +16,14 @@ export type Scope =
   | { kind: 'taxon'; rank: TaxonRank; scientificName: string }
   | { kind: 'species'; speciesIds: number[] };
 
+export const DEFAULT_SCOPE: Scope = { kind: 'level', level: 'L1' };
+
+/** Returns DEFAULT_SCOPE if `scope` is a list that no longer exists. */
+export function replaceDeletedList(scope: Scope, lists: OwnList[]): Scope {
+  const isDeleted = scope.kind === 'list' && !lists.some(({ id }) => id === scope.listId);
+  return isDeleted ? DEFAULT_SCOPE : scope;
+}
+
 /** Returns no species for a deleted list or for a taxon that the installed pack lacks. */
 export function getScopeSpecies(scope: Scope, catalog: Catalog, lists: OwnList[]): Species[] {
   switch (scope.kind) {

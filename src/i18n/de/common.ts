@@ -34,8 +34,6 @@ export const common: typeof english = {
     swissLevels: 'Schweiz',
     germanPools: 'Deutschland (angenäherte Listen)',
     ownLists: 'Eigene Listen',
-    deletedList: 'Gelöschte Liste',
-    selection: 'Auswahl',
   },
   images: {
     unavailable: 'Bild nicht verfügbar',

@@ -31,8 +31,6 @@ export const common = {
     swissLevels: 'Switzerland',
     germanPools: 'Germany (approximate lists)',
     ownLists: 'Own lists',
-    deletedList: 'Deleted list',
-    selection: 'Selection',
   },
   images: {
     unavailable: 'Image not available',

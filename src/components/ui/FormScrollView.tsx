@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from 'react';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BottomInset } from './Screen';
+
+const FIELD_MARGIN = 16;
+
+interface FormScrollViewProps {
+  children: ReactNode;
+  /** An `ActionBar`, which rides on top of the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The scrolling body of a pushed screen. It keeps the focused field above keyboard and footer. */
+export function FormScrollView({ children, footer }: FormScrollViewProps) {
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The keyboard covers the bottom inset, so the footer sinks by the part that is padding for it.
+  const footerSink = Math.max(0, bottom - FIELD_MARGIN);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={(footer ? footerHeight - footerSink : 0) + FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={footer ? { paddingBottom: FIELD_MARGIN } : undefined}
+      >
+        {children}
+        {!footer && <BottomInset />}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: footerSink }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Species } from '~/domain/catalog';
+import type { GradingRules, WrittenAnswer, WrittenGrade } from '~/domain/trainer/grading';
+
+import { SpeciesNames } from '../SpeciesNames';
+import { GradedField } from './GradedField';
+import { Text } from '../ui/Text';
+
+interface GradedAnswerProps {
+  species: Species;
+  answer: WrittenAnswer;
+  grade: WrittenGrade;
+  rules: GradingRules;
+}
+
+/** The species with the points for it, and the two graded fields. */
+export function GradedAnswer({ species, answer, grade, rules }: GradedAnswerProps) {
+  const { t } = useTranslation();
+  const total = {
+    points: grade.speciesPoints + grade.familyPoints,
+    maxPoints: rules.speciesPoints + rules.familyPoints,
+  };
+  return (
+    <View className="gap-3.5 px-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink">
+          <SpeciesNames species={species} />
+        </View>
+        <View accessible className="items-end">
+          <Text variant="title">{t('trainer.written.pointsOf', total)}</Text>
+          <Text variant="caption" color="textMuted">
+            {t('trainer.written.points')}
+          </Text>
+        </View>
+      </View>
+      <GradedField
+        label={t('trainer.written.species')}
+        text={answer.speciesText}
+        grade={grade.species}
+        solution={species.scientificName}
+        isGenusOnly={grade.isGenusOnly}
+        score={{ points: grade.speciesPoints, maxPoints: rules.speciesPoints }}
+      />
+      <GradedField
+        isUpright
+        label={t('common.ranks.family')}
+        text={answer.familyText}
+        grade={grade.family}
+        solution={species.family.scientificName}
+        score={{ points: grade.familyPoints, maxPoints: rules.familyPoints }}
+      />
+    </View>
+  );
+}

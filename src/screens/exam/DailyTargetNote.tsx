@@ -1,0 +1,5 @@
+import type { Scope } from '~/domain/trainer/scope';
+
+export function DailyTargetNote(_props: { scope: Scope }) {
+  return null;
+}
