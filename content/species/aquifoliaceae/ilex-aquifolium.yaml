@@ -70,6 +70,7 @@ traits:
   spur: [none]
   calyx: [fused]
   stamen_count: [four]
+  style_count: [one]
   ovary_position: [superior]
   flower_sex: [dioecious]
   flowering_stage: [after_leaves]

@@ -1,0 +1,21 @@
+scientific_name: Picris
+family: Asteraceae
+common_names:
+  de: Bitterkräuter
+  en: Oxtongues
+intro:
+  de: >-
+    Borstige Kräuter mit bitterem Milchsaft, die vom Mittelmeerraum bis nach Australien verbreitet
+    sind. Im Wuchs gleichen sie Pippau und Habichtskraut, doch der gefiederte Pappus zeigt ihre
+    Verwandtschaft mit den Milchkräutern.
+  en: >-
+    Bristly herbs with bitter latex, distributed from the Mediterranean to Australia. In habit
+    they resemble hawk's-beards and hawkweeds, but the feathery pappus shows their kinship with
+    the hawkbits.
+features:
+  - organ: stem
+    de: Beblättert, mit ankerförmig widerhakigen Borsten
+    en: Leafy, with anchor-shaped, barbed bristles
+  - organ: fruit
+    de: Querrunzelig, Pappus gefiedert
+    en: Cross-wrinkled, pappus feathery

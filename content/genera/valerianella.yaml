@@ -1,0 +1,24 @@
+scientific_name: Valerianella
+family: Caprifoliaceae
+common_names:
+  de: Feldsalate
+  en: Cornsalads
+intro:
+  de: >-
+    Kleine Einjährige der Äcker, Rebberge und lückigen Trockenrasen, überwiegend mediterraner
+    Herkunft. Der Name bedeutet kleiner Baldrian. Die Arten sehen einander äußerst ähnlich und
+    werden nach dem Querschnitt der Frucht bestimmt.
+  en: >-
+    Small annuals of fields, vineyards and open dry turf, mostly of Mediterranean origin. The
+    name means little valerian. The species look extremely alike and are identified from a cross-section
+    of the fruit.
+features:
+  - organ: stem
+    de: Regelmäßig gabelig verzweigt
+    en: Regularly forked
+  - organ: flower
+    de: Winzig, bläulich weiß, in Knäueln
+    en: Tiny, bluish white, in clusters
+  - organ: fruit
+    de: Ohne Haarkranz
+    en: Without a tuft of hairs
