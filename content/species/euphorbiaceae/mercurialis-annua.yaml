@@ -18,10 +18,8 @@ origin:
 is_toxic: true
 warning:
   de: >-
-    Giftig, besonders für Weidetiere; es wird mit Gänsefuß-Arten verwechselt, deren Blätter wechselständig
-    sind.
-  en: >-
-    Poisonous, especially to livestock; it is mistaken for goosefoots, whose leaves are alternate.
+    Alle Teile sind giftig, besonders für Weidetiere, bei denen sie rote Blutkörperchen zerstören.
+  en: All parts are poisonous, especially to livestock, in which they destroy red blood cells.
 key_features:
   - organ: stem
     de: Verzweigt, stumpf vierkantig, gegenständig beblättert, ohne Milchsaft

@@ -3,7 +3,7 @@ scientific_name: Fagus sylvatica
 author: L.
 synonyms: []
 common_names:
-  de: Rot-Buche
+  de: Gewöhnliche Buche
   de_ch: Rot-Buche
   en: Beech
 levels: [L1, L2, L3, BRONZE, SILVER]

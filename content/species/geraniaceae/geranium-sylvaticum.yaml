@@ -45,11 +45,11 @@ facts:
   de: >-
     Trotz des Namens prägt er vor allem gedüngte Bergwiesen und Hochstaudenfluren. Neben zwittrigen
     Pflanzen gibt es rein weibliche mit kleineren Blüten. Nichtblühend ähneln seine Blätter denen
-    von Trollblume und Eisenhut, sind aber behaart.
+    der Trollblume, sind aber behaart.
   en: >-
     Despite its name it is most typical of manured mountain meadows and tall-herb stands. Besides
     bisexual plants there are purely female ones with smaller flowers. Out of flower its leaves
-    resemble those of Globeflower and Monk's-hood, but are hairy.
+    resemble those of Globeflower, but are hairy.
 traits:
   plant_group: [herb]
   growth_form: [upright]

@@ -3,7 +3,7 @@ scientific_name: Oenothera biennis aggr.
 author: null
 synonyms: []
 common_names:
-  de: Gewöhnliche Nachtkerze
+  de: Zweijährige Nachtkerze
   de_ch: Zweijährige Nachtkerze
   en: Common Evening-primrose
 levels: [L2, L3, SILVER]

@@ -17,8 +17,12 @@ origin:
   de: I
 is_toxic: true
 warning:
-  de: Früchte, Blätter und frische Rinde sind giftig und lösen heftigen Brechdurchfall aus.
-  en: Fruits, leaves and fresh bark are poisonous and cause violent vomiting and diarrhoea.
+  de: >-
+    Früchte, Blätter und frische Rinde sind giftig und lösen heftigen Brechdurchfall aus. Die
+    Früchte ähneln denen der Trauben-Kirsche.
+  en: >-
+    Fruits, leaves and fresh bark are poisonous and cause violent vomiting and diarrhoea. The
+    fruits resemble those of Bird Cherry.
 key_features:
   - organ: leaf
     de: Wechselständig, ganzrandig, mit sieben bis neun Nervenpaaren

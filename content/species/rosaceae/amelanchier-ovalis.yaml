@@ -3,7 +3,7 @@ scientific_name: Amelanchier ovalis
 author: Medik.
 synonyms: []
 common_names:
-  de: Gewöhnliche Felsenbirne
+  de: Gemeine Felsenbirne
   de_ch: Felsenmispel
   en: Snowy Mespilus
 levels: [L2, L3]

@@ -8,7 +8,7 @@ common_names:
   en: Parsley-piert
 levels: [SILVER]
 height_cm: [3, 20]
-flowering_months: [5, 9]
+flowering_months: [4, 9]
 red_list:
   ch: LC
   de: '*'

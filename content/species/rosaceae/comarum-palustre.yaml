@@ -3,7 +3,7 @@ scientific_name: Comarum palustre
 author: L.
 synonyms: [Potentilla palustris]
 common_names:
-  de: Sumpf-Blutauge
+  de: Blutauge
   de_ch: Blutauge
   en: Marsh Cinquefoil
 levels: [SILVER]

@@ -17,8 +17,12 @@ origin:
   de: I
 is_toxic: true
 warning:
-  de: Kerne, Rinde und Blätter setzen Blausäure frei und sind giftig.
-  en: Kernels, bark and leaves release hydrogen cyanide and are poisonous.
+  de: >-
+    Kerne, Rinde und Blätter setzen Blausäure frei und sind giftig. Die Früchte werden mit denen
+    des giftigen Faulbaums verwechselt.
+  en: >-
+    Kernels, bark and leaves release hydrogen cyanide and are poisonous. The fruits are confused
+    with those of poisonous Alder Buckthorn.
 key_features:
   - organ: flower
     de: Lange, überhängende weiße Trauben zur Zeit des Laubaustriebs

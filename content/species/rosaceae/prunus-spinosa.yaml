@@ -17,8 +17,12 @@ origin:
   de: I
 is_toxic: true
 warning:
-  de: Die Samen im Steinkern enthalten Blausäureglykoside und sind schwach giftig.
-  en: The seeds within the stone contain cyanogenic glycosides and are mildly poisonous.
+  de: >-
+    Die Samen im Steinkern sind schwach giftig (Blausäureglykoside). Der giftige Purgier-Kreuzdorn
+    trägt ähnliche, aber unbereifte, mehrkernige Früchte.
+  en: >-
+    The seeds within the stone are mildly poisonous (cyanogenic glycosides). Poisonous Buckthorn
+    has similar fruits, but without a bloom and with several stones.
 key_features:
   - organ: flower
     de: Weiße Blüten vor dem Laub an dunklen Dornzweigen

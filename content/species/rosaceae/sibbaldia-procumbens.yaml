@@ -3,7 +3,7 @@ scientific_name: Sibbaldia procumbens
 author: L.
 synonyms: []
 common_names:
-  de: Alpen-Gelbling
+  de: Gelbling
   de_ch: Alpen-Gelbling
   en: Sibbaldia
 levels: [L3]

@@ -3,7 +3,7 @@ scientific_name: Sorbus aria
 author: (L.) Crantz
 synonyms: [Aria edulis]
 common_names:
-  de: Echte Mehlbeere
+  de: Gewöhnliche Mehlbeere
   de_ch: Echter Mehlbeerbaum
   en: Common Whitebeam
 levels: [L1, L2, L3, SILVER]
@@ -15,10 +15,7 @@ red_list:
 origin:
   ch: I
   de: I
-is_toxic: true
-warning:
-  de: Die Samen enthalten geringe Mengen Blausäureglykoside und sind schwach giftig.
-  en: The seeds contain small amounts of cyanogenic glycosides and are mildly poisonous.
+is_toxic: false
 key_features:
   - organ: leaf
     de: Ungeteilt, doppelt gesägt, unterseits dicht weißfilzig

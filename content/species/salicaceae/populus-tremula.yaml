@@ -49,7 +49,7 @@ traits:
   scent: [none]
   milky_sap: [none]
   armature: [none]
-  flower_color: [red, brown]
+  flower_color: [red, green]
   flower_shape: [inconspicuous]
   flower_size: [under_5_mm]
   inflorescence: [catkin]

@@ -3,8 +3,8 @@ scientific_name: Aesculus hippocastanum
 author: L.
 synonyms: []
 common_names:
-  de: Gewöhnliche Rosskastanie
-  de_ch: Gewöhnliche Rosskastanie
+  de: Gemeine Rosskastanie
+  de_ch: Gemeine Rosskastanie
   en: Horse-chestnut
 levels: [SILVER]
 height_cm: [1500, 3000]

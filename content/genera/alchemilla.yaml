@@ -1,0 +1,21 @@
+scientific_name: Alchemilla
+family: Rosaceae
+common_names:
+  de: Frauenmantel
+  en: Lady's-mantles
+intro:
+  de: >-
+    Die Stauden der Wiesen und Gebirge bilden ihre Samen fast immer ohne Befruchtung, sodass allein
+    in den Alpen weit über hundert Kleinarten vorkommen. Das gefaltete Blatt wurde mit dem Mantel
+    Marias verglichen.
+  en: >-
+    These perennials of meadows and mountains nearly always set seed without fertilisation, so
+    the Alps alone hold well over a hundred microspecies. The pleated leaf was likened to the
+    cloak of the Virgin Mary.
+features:
+  - organ: flower
+    de: Klein, gelbgrün, vierzählig, kronlos, mit Außenkelch
+    en: Small, yellow-green, four-parted, petalless, with an epicalyx
+  - organ: leaf
+    de: Rundlich, handförmig gelappt bis gefingert
+    en: Roundish, palmately lobed to digitate

@@ -1,0 +1,24 @@
+scientific_name: Geranium
+family: Geraniaceae
+common_names:
+  de: Storchschnabel
+  en: Crane's-bills
+intro:
+  de: >-
+    Die Gattung umfasst großblütige Stauden der Wiesen und Säume sowie kleinblütige Einjährige
+    der Äcker und Wege. Bei den kleinen Arten entscheiden die Stängelhaare, die Spitze der Kronblätter
+    und die Oberfläche der Früchte.
+  en: >-
+    The genus includes large-flowered perennials of meadows and fringes and small-flowered annuals
+    of fields and paths. Among the small species the stem hairs, petal tips and fruit surface
+    decide.
+features:
+  - organ: leaf
+    de: Handförmig gelappt oder geteilt
+    en: Palmately lobed or divided
+  - organ: flower
+    de: Meist paarweise, mit zehn Staubblättern
+    en: Usually in pairs, with ten stamens
+  - organ: fruit
+    de: Grannen rollen sich bogig nach oben
+    en: Awns curl upwards in an arc
