@@ -1,0 +1,26 @@
+scientific_name: Amaranthaceae
+synonyms: []
+common_names:
+  de: Fuchsschwanzgewächse
+  en: Amaranth family
+intro:
+  de: >-
+    Die Familie schließt heute die früheren Gänsefußgewächse, die Chenopodiaceae, ein und zählt
+    so über 2000 Arten. Viele ertragen Salz, Trockenheit oder sehr viel Stickstoff und leben an
+    Küsten, in Steppen und auf Äckern. Auch Zuckerrübe und Spinat gehören dazu. Die heimischen
+    Arten sind überwiegend einjährig und blühen im Hochsommer.
+  en: >-
+    The family now includes the former goosefoot family, Chenopodiaceae, and so numbers over 2,000
+    species. Many tolerate salt, drought or very high nitrogen and live on coasts, in steppes
+    and in fields. Sugar beet and spinach belong here too. The species found here are mainly annuals
+    flowering in high summer.
+features:
+  - organ: flower
+    de: Winzig, grünlich, mit einfacher Hülle, in Knäueln
+    en: Tiny, greenish, with a single perianth, in clusters
+  - organ: leaf
+    de: Meist wechselständig, oft mehlig, ohne Nebenblattscheide
+    en: Mostly alternate, often mealy, without a stipular sheath
+  - organ: fruit
+    de: Einsamig, mit linsenförmigem, meist schwarzem Samen
+    en: One-seeded, the seed lens-shaped and usually black

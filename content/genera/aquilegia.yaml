@@ -1,0 +1,20 @@
+scientific_name: Aquilegia
+family: Ranunculaceae
+common_names:
+  de: Akelei
+  en: Columbines
+intro:
+  de: >-
+    Stauden der Nordhalbkugel mit kunstvoll gebauten Blüten, deren Spornlänge zum Rüssel der jeweiligen
+    Bestäuber passt. Die Arten kreuzen sich leicht, und Gartenformen verwildern häufig in Siedlungsnähe.
+  en: >-
+    Northern-hemisphere perennials with intricate flowers whose spur length matches the tongues
+    of their pollinators. The species hybridise easily, and garden forms often escape near towns
+    and villages.
+features:
+  - organ: flower
+    de: Radiär, nickend, mit fünf Spornen
+    en: Radial, nodding, with five spurs
+  - organ: leaf
+    de: Doppelt dreizählig mit stumpfen Lappen
+    en: Twice ternate with blunt lobes

@@ -1,0 +1,21 @@
+scientific_name: Chenopodium
+family: Amaranthaceae
+common_names:
+  de: Gänsefuß
+  en: Goosefoots
+intro:
+  de: >-
+    Überwiegend einjährige Stickstoffzeiger mit unscheinbaren Blütenknäueln, benannt nach der
+    Blattform mancher Arten. Neuere Floren verteilen sie auf mehrere Gattungen, darunter Blitum
+    und Lipandra. Oft entscheiden erst die Samen.
+  en: >-
+    Mainly annual nitrogen indicators with inconspicuous flower clusters, named after the leaf
+    shape of some species. Recent floras split them among several genera, including Blitum and
+    Lipandra. Often only the seeds are decisive.
+features:
+  - organ: flower
+    de: Meist zwittrig, mit krautiger Hülle, ohne Vorblätter
+    en: Mostly bisexual, with a green perianth, without bracteoles
+  - organ: leaf
+    de: Flach, gestielt, oft mehlig
+    en: Flat, stalked, often mealy
