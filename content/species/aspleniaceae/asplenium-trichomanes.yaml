@@ -37,8 +37,8 @@ morphology:
 facts:
   de: >-
     Der Artname spielt auf die haarartigen, dunklen Stiele an. Hinter ihm verbergen sich mehrere
-    Unterarten: Die häufige vierfache Chromosomensippe wächst an Kalk und Mauern, die zweifache
-    auf Silikat.
+    Unterarten: Die häufige tetraploide Sippe wächst an Kalkfelsen und Mauern, die diploide auf
+    Silikat.
   en: >-
     The epithet alludes to the dark, hair-like stalks. It covers several subspecies: the common
     tetraploid grows on limestone and walls, while the diploid keeps to siliceous rock.

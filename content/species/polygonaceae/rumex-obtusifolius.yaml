@@ -31,7 +31,7 @@ morphology:
     Kräftige Staude mit tiefer Pfahlwurzel und bis dreißig Zentimeter langen, breit elliptischen
     Grundblättern, die am Grund herzförmig, vorn meist stumpf und oft rot geadert sind. Die Rispe
     hat schräg aufrechte Äste mit oben blattlosen Blütenquirlen. Die länglich dreieckigen Fruchtklappen
-    tragen beiderseits spitze Zähne, meist nur eine eine Schwiele.
+    sind beiderseits spitz gezähnt; meist trägt nur eine von ihnen eine Schwiele.
   en: >-
     A robust perennial with a deep taproot and broadly elliptic basal leaves up to thirty centimetres
     long, heart-shaped at the base, usually blunt and often red-veined. The panicle has ascending

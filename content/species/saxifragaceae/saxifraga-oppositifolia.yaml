@@ -36,11 +36,11 @@ morphology:
     ten stamens with grey-blue anthers.
 facts:
   de: >-
-    Am Dom im Wallis wächst er auf 4505 Metern, höher als jede andere bekannte Blütenpflanze Europas.
-    Auch in Nordgrönland gehört er zu den letzten Vorposten des Pflanzenlebens.
+    Am Dom im Wallis wächst er auf 4505 Metern, dem höchsten bekannten Fundort einer Blütenpflanze
+    in den Alpen. Auch in Nordgrönland gehört er zu den letzten Vorposten des Pflanzenlebens.
   en: >-
-    On the Dom in Valais it grows at 4,505 metres, higher than any other flowering plant known
-    in Europe. In northern Greenland, too, it is one of the last outposts of plant life.
+    On the Dom in Valais it grows at 4,505 metres, the highest known site of any flowering plant
+    in the Alps. In northern Greenland, too, it is one of the last outposts of plant life.
 traits:
   plant_group: [herb]
   growth_form: [cushion, creeping]

@@ -1,0 +1,20 @@
+- species: [Athyrium filix-femina, Dryopteris carthusiana]
+  differences:
+    - character:
+        de: Sori
+        en: Sori
+      first:
+        de: kommaförmig
+        en: comma-shaped
+      second:
+        de: rund
+        en: round
+    - character:
+        de: Spreite
+        en: Blade
+      first:
+        de: nach unten verschmälert
+        en: narrowed towards the base
+      second:
+        de: unten kaum verschmälert
+        en: hardly narrowed at the base
