@@ -17,8 +17,11 @@ origin:
   de: I
 is_toxic: true
 warning:
-  de: Rohe Früchte, Rinde und Blätter können Erbrechen und Durchfall verursachen.
-  en: Raw fruits, bark and leaves can cause vomiting and diarrhoea.
+  de: >-
+    Rohe Früchte, Rinde und Blätter können Erbrechen und Durchfall verursachen; die Früchte ähneln
+    Roten Johannisbeeren.
+  en: >-
+    Raw fruits, bark and leaves can cause vomiting and diarrhoea; the fruits resemble red currants.
 key_features:
   - organ: flower
     de: Schirmrispe mit Kranz großer, steriler Randblüten

@@ -18,11 +18,11 @@ origin:
 is_toxic: true
 warning:
   de: >-
-    Durch Polyine stark giftig; gefährlich ist die Verwechslung mit Petersilie, Kerbel, Möhre,
-    Kümmel oder Giersch.
+    Durch Polyine stark giftig; gefährlich ist die Verwechslung mit Petersilie, Wiesen-Kerbel,
+    Möhre, Kümmel oder Giersch. Auch der tödliche Gefleckte Schierling sieht ähnlich aus.
   en: >-
-    Highly poisonous through polyynes; confusion with parsley, chervil, carrot, Caraway or Ground-elder
-    is dangerous.
+    Highly poisonous through polyynes; confusion with parsley, Cow Parsley, carrot, Caraway or
+    Ground-elder is dangerous. Deadly Hemlock also looks similar.
 key_features:
   - organ: flower
     de: Drei lange Hüllchenblätter hängen einseitig nach außen

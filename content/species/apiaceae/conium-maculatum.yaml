@@ -18,11 +18,11 @@ origin:
 is_toxic: true
 warning:
   de: >-
-    Tödlich giftig: Coniin lähmt die Atmung und dringt auch durch die Haut; verwechselt wird er
-    mit Wiesen-Kerbel, Möhre, Kümmel, Giersch, Engelwurz und Schafgarbe.
+    Tödlich giftig: Coniin lähmt die Atmung und dringt auch durch die Haut. Verwechselt wird er
+    mit Wiesen-Kerbel, Kälberkropf, Hundspetersilie, Möhre, Kümmel, Giersch, Engelwurz und Schafgarbe.
   en: >-
-    Deadly: coniine paralyses breathing and also passes through skin; it is mistaken for Cow Parsley,
-    carrot, Caraway, Ground-elder, angelica and Yarrow.
+    Deadly: coniine paralyses breathing and also passes through skin. It is mistaken for Cow Parsley,
+    Rough Chervil, Fool's Parsley, carrot, Caraway, Ground-elder, angelica and Yarrow.
 key_features:
   - organ: stem
     de: Völlig kahl, bläulich bereift, unten rot gefleckt

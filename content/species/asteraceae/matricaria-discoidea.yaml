@@ -8,7 +8,7 @@ common_names:
   en: Pineappleweed
 levels: [L2, L3, BRONZE, SILVER]
 height_cm: [5, 30]
-flowering_months: [6, 9]
+flowering_months: [6, 10]
 red_list:
   ch: null
   de: nb

@@ -17,8 +17,12 @@ origin:
   de: I
 is_toxic: true
 warning:
-  de: Enthält Pyrrolizidinalkaloide, die Leberschäden und Krebs auslösen können.
-  en: Contains pyrrolizidine alkaloids that can cause liver damage and cancer.
+  de: >-
+    Enthält Pyrrolizidinalkaloide, die Leberschäden und Krebs auslösen können; wird mit der Gewöhnlichen
+    Goldrute verwechselt.
+  en: >-
+    Contains pyrrolizidine alkaloids that can cause liver damage and cancer; it is mistaken for
+    Goldenrod.
 key_features:
   - organ: flower
     de: Schmale Köpfchen mit meist fünf gelben Zungen

@@ -17,8 +17,12 @@ origin:
   de: I
 is_toxic: true
 warning:
-  de: Das oft thujonreiche ätherische Öl ist giftig und kann Hautallergien auslösen.
-  en: The essential oil, often rich in thujone, is poisonous and can cause skin allergies.
+  de: >-
+    Das oft thujonreiche ätherische Öl ist giftig und kann Hautallergien auslösen; ähnlich ist
+    das lebergiftige Jakobs-Greiskraut, das Zungenblüten hat.
+  en: >-
+    The essential oil, often rich in thujone, is poisonous and can cause skin allergies; the liver-damaging
+    Common Ragwort is similar but has rays.
 key_features:
   - organ: flower
     de: Goldgelbe, knopfförmige Köpfchen ohne Zungen in flachem Schirm
