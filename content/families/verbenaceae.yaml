@@ -1,0 +1,29 @@
+scientific_name: Verbenaceae
+synonyms: []
+common_names:
+  de: Eisenkrautgewächse
+  en: Vervain family
+intro:
+  de: >-
+    Die Familie ist mit Kräutern, Sträuchern und Bäumen vor allem im warmen Amerika verbreitet;
+    Wandelröschen und Zitronenstrauch sind bekannte Kübelpflanzen. In Mitteleuropa ist nur eine
+    Art alteingesessen. Mit den Lippenblütlern teilt sie Stängelform, Blattstellung und Teilfrüchte,
+    doch stehen ihre Blüten einzeln an Ähren, und der Griffel entspringt der Spitze des Fruchtknotens.
+  en: >-
+    The family's herbs, shrubs and trees occur mainly in the warm parts of the Americas; lantana
+    and lemon verbena are familiar tub plants. Only one species is long established in Central
+    Europe. It shares stem shape, leaf arrangement and nutlets with the labiates, but its flowers
+    stand singly along spikes and the style arises from the top of the ovary.
+features:
+  - organ: stem
+    de: Vierkantig, mit gegenständigen, oft eingeschnittenen Blättern
+    en: Square, with opposite, often deeply cut leaves
+  - organ: flower
+    de: Klein, fünflappig, nur schwach zweilippig
+    en: Small, five-lobed, only faintly two-lipped
+  - organ: flower
+    de: In Ähren, nicht in Scheinquirlen; Griffel endständig
+    en: In spikes, not whorls; style terminal
+  - organ: fruit
+    de: Zerfällt erst reif in vier Teile
+    en: Splits into four parts only when ripe

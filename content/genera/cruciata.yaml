@@ -1,0 +1,21 @@
+scientific_name: Cruciata
+family: Rubiaceae
+common_names:
+  de: Kreuzlabkräuter
+  en: Crossworts
+intro:
+  de: >-
+    Die kleine eurasische Gattung wurde von Galium abgetrennt. Ihre gelbgrünen Triebe blühen schon
+    im Frühling und bleiben bis zur Spitze gleichmäßig beblättert. In jedem Büschel stehen zwittrige
+    und männliche Blüten beisammen.
+  en: >-
+    This small Eurasian genus was split from Galium. Its yellow-green shoots flower as early as
+    spring and stay evenly leafy to the tip. Bisexual and male flowers stand together in each
+    cluster.
+features:
+  - organ: leaf
+    de: Stets zu viert im Quirl
+    en: Always four to a whorl
+  - organ: flower
+    de: Gelb, nur blattachselständig, kürzer als die Blätter
+    en: Yellow, only in the axils, shorter than the leaves

@@ -1,0 +1,24 @@
+scientific_name: Lysimachia
+family: Primulaceae
+common_names:
+  de: Gilbweideriche
+  en: Loosestrifes
+intro:
+  de: >-
+    Die heimischen Arten sind gelb blühende Stauden feuchter Standorte, teils hoch und aufrecht,
+    teils kriechend. Mit ihren beblätterten Stängeln sehen sie den Primeln wenig ähnlich; die
+    Stellung der Staubblätter vor den Kronzipfeln verrät die Verwandtschaft.
+  en: >-
+    The native species are yellow-flowered perennials of damp places, some tall and upright, others
+    creeping. With their leafy stems they look little like primulas, but stamens set opposite
+    the corolla lobes reveal the kinship.
+features:
+  - organ: flower
+    de: Gelb, radförmig, fast bis zum Grund geteilt
+    en: Yellow, wheel-shaped, divided almost to the base
+  - organ: leaf
+    de: Ganzrandig, gegenständig oder quirlig
+    en: Entire, opposite or whorled
+  - organ: fruit
+    de: Kapsel mit Klappen aufspringend
+    en: Capsule splitting into valves
