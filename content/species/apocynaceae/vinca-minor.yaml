@@ -8,7 +8,7 @@ common_names:
   en: Lesser Periwinkle
 levels: [L2, L3, SILVER]
 height_cm: [10, 20]
-flowering_months: [3, 5]
+flowering_months: [4, 5]
 red_list:
   ch: LC
   de: '*'

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: habit
-    de: Ohne Blattgrün, rötlich braun, neben Thymian wachsend
-    en: Without chlorophyll, reddish brown, growing beside thyme
+    de: Ohne Blattgrün, rötlich braun, auf Lippenblütlern schmarotzend
+    en: Without chlorophyll, reddish brown, parasitic on labiates
   - organ: flower
     de: Weißlich, rot geadert, mit dunklen Drüsenhaaren
     en: Whitish, red-veined, with dark glandular hairs

@@ -5,7 +5,7 @@ synonyms: [Alectorolophus hirsutus]
 common_names:
   de: Zottiger Klappertopf
   de_ch: Zottiger Klappertopf
-  en: Greater Hay-rattle
+  en: European Yellow-rattle
 levels: [L1, L2, L3, SILVER]
 height_cm: [10, 60]
 flowering_months: [5, 8]

@@ -19,10 +19,10 @@ is_toxic: true
 warning:
   de: >-
     Tödlich giftig durch Herzglykoside. Die weichen, gekerbten Rosettenblätter werden mit den
-    rauen, ganzrandigen Blättern des Beinwells verwechselt.
+    rauen, ganzrandigen des Beinwells und den dick wolligen der Königskerze verwechselt.
   en: >-
     Deadly owing to cardiac glycosides. The soft, crenate rosette leaves are mistaken for the
-    rough, entire leaves of Comfrey.
+    rough, entire ones of Comfrey and the thickly woolly ones of Great Mullein.
 key_features:
   - organ: flower
     de: Purpurn, 4–5 cm, innen mit weiß umrandeten Flecken

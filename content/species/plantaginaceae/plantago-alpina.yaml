@@ -8,7 +8,7 @@ common_names:
   en: Alpine Plantain
 levels: [L3]
 height_cm: [5, 15]
-flowering_months: [6, 8]
+flowering_months: [5, 7]
 red_list:
   ch: LC
   de: '*'

@@ -8,7 +8,7 @@ common_names:
   en: Slender Speedwell
 levels: [L2, L3]
 height_cm: [2, 10]
-flowering_months: [3, 5]
+flowering_months: [4, 5]
 red_list:
   ch: null
   de: nb

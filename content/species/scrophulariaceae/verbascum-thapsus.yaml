@@ -16,6 +16,13 @@ origin:
   ch: I
   de: I
 is_toxic: false
+warning:
+  de: >-
+    Junge Rosetten ähneln denen des tödlich giftigen Roten Fingerhuts, dessen Blätter oberseits
+    grün und deutlich gekerbt sind.
+  en: >-
+    Young rosettes resemble those of the deadly Foxglove, whose leaves are green above and clearly
+    crenate.
 key_features:
   - organ: leaf
     de: Beidseits dicht wollig, bis zum nächsten Blatt herablaufend

@@ -18,11 +18,12 @@ origin:
 is_toxic: true
 warning:
   de: >-
-    Alle Teile sind tödlich giftig (Hyoscyamin, Atropin). Schon wenige der kirschähnlichen Beeren
-    können ein Kind töten.
+    Alle Teile sind tödlich giftig (Hyoscyamin, Atropin); wenige Beeren können ein Kind töten.
+    Von Kirschen, Heidelbeeren und Schwarzem Nachtschatten unterscheidet sie der große, sternförmige
+    Kelch.
   en: >-
-    All parts are deadly (hyoscyamine, atropine). Just a few of the cherry-like berries can kill
-    a child.
+    All parts are deadly (hyoscyamine, atropine); a few berries can kill a child. The large, star-shaped
+    calyx distinguishes them from cherries, bilberries and Black Nightshade.
 key_features:
   - organ: fruit
     de: Glänzend schwarze Beere auf sternförmigem Kelch

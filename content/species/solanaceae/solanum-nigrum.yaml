@@ -18,10 +18,11 @@ origin:
 is_toxic: true
 warning:
   de: >-
-    Kraut und vor allem unreife Beeren sind durch Solanin und verwandte Alkaloide stark giftig.
+    Kraut und vor allem unreife Beeren sind durch Solanin stark giftig. Die tödliche Tollkirsche
+    trägt ebenfalls schwarze, aber größere, einzeln stehende Beeren.
   en: >-
-    The foliage and above all the unripe berries are very poisonous owing to solanine and related
-    alkaloids.
+    The foliage and above all the unripe berries are very poisonous owing to solanine. Deadly
+    Nightshade also has black berries, but larger and borne singly.
 key_features:
   - organ: flower
     de: Weiße Sternchen mit gelbem Staubbeutelkegel

@@ -18,11 +18,11 @@ origin:
 is_toxic: true
 warning:
   de: >-
-    Nadeln, Rinde und Samen sind tödlich giftig (Taxine, Herzstillstand). Zweige werden mit der
-    Weiß-Tanne verwechselt, deren Nadeln unterseits zwei weiße Streifen tragen.
+    Nadeln, Rinde und Samen sind tödlich giftig (Taxine, Herzstillstand). Zweige werden mit Weiß-Tanne
+    (Nadeln unterseits weiß gestreift) und Fichte (Nadeln vierkantig, stechend) verwechselt.
   en: >-
     Needles, bark and seeds are deadly (taxines cause cardiac arrest). Twigs are mistaken for
-    Silver-fir, whose needles have two white stripes beneath.
+    Silver-fir (needles white-striped beneath) and Norway Spruce (needles four-angled, prickly).
 key_features:
   - organ: leaf
     de: Nadeln flach, weich, spitz, unterseits mattgrün ohne Weiß
