@@ -16,6 +16,13 @@ origin:
   ch: I
   de: I
 is_toxic: false
+warning:
+  de: >-
+    Die blauschwarze Frucht der giftigen Einbeere sieht ähnlich aus, steht aber einzeln über einem
+    Quirl aus vier großen Blättern.
+  en: >-
+    The blue-black fruit of the poisonous Herb-Paris looks similar but stands alone above a whorl
+    of four large leaves.
 key_features:
   - organ: stem
     de: Zweige grün, scharfkantig

@@ -17,8 +17,12 @@ origin:
   de: I
 is_toxic: true
 warning:
-  de: Giftig durch Saponine; der Saft kann die Haut reizen.
-  en: Poisonous owing to saponins; the sap can irritate the skin.
+  de: >-
+    Giftig durch Saponine; der Saft kann die Haut reizen. Ohne Blüten ähnelt die Pflanze der Vogelmiere,
+    deren Stängel rund ist und eine Haarzeile trägt.
+  en: >-
+    Poisonous owing to saponins; the sap can irritate the skin. Out of flower it resembles Common
+    Chickweed, whose stem is round with one line of hairs.
 key_features:
   - organ: flower
     de: Mennigrot, radförmig, einzeln auf fadendünnen Stielen

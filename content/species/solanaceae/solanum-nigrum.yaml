@@ -18,11 +18,12 @@ origin:
 is_toxic: true
 warning:
   de: >-
-    Kraut und vor allem unreife Beeren sind durch Solanin stark giftig. Die tödliche Tollkirsche
-    trägt ebenfalls schwarze, aber größere, einzeln stehende Beeren.
+    Kraut und vor allem unreife Beeren sind durch Solanin stark giftig. Jungpflanzen ähneln dem
+    mehlig bestäubten Weißen Gänsefuß; die tödliche Tollkirsche trägt größere, einzeln stehende
+    schwarze Beeren.
   en: >-
-    The foliage and above all the unripe berries are very poisonous owing to solanine. Deadly
-    Nightshade also has black berries, but larger and borne singly.
+    The foliage and above all the unripe berries are very poisonous owing to solanine. Young plants
+    resemble the mealy Fat-hen; Deadly Nightshade has larger black berries, borne singly.
 key_features:
   - organ: flower
     de: Weiße Sternchen mit gelbem Staubbeutelkegel
