@@ -1,5 +1,7 @@
 import { existsSync } from 'node:fs';
 
+export const FLORULA_PATH = 'server/.venv/bin/florula';
+
 const DEFAULT_IMAGE_LIBRARY_DIRECTORY = '../shared/images';
 
 /** Returns the process environment on top of `.env` and the development defaults. */
