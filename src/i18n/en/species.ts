@@ -1,1 +1,1 @@
-export const species = {};
+export const species = { levelFilter: 'Filter by level' };

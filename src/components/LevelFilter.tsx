@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { LEVEL_CODES, type LevelCode } from '~/domain/catalog';
+
+import { Chip } from './ui/Chip';
+
+interface LevelFilterProps {
+  /** Null selects all levels. */
+  level: LevelCode | null;
+  onChange: (level: LevelCode | null) => void;
+}
+
+export function LevelFilter({ level, onChange }: LevelFilterProps) {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('species.levelFilter')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-1.5 px-4 pb-1.5"
+      >
+        {[null, ...LEVEL_CODES].map((option) => (
+          <Chip
+            key={option ?? 'all'}
+            label={option ? t(`common.levels.${option}`) : t('common.allLevels')}
+            isSelected={option === level}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

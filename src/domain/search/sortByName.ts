@@ -1,0 +1,18 @@
+/** Returns the form in which names are sorted: Ä as A, ß as ss, and word by word. */
+export function getSortKey(name: string): string {
+  return name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/ß/g, 'ss')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+}
+
+/** Returns a sorted copy. Keys are compared directly, since a collator is slow on Hermes. */
+export function sortByName<Item>(items: readonly Item[], getName: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, key: getSortKey(getName(item)) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ item }) => item);
+}
