@@ -1,3 +1,100 @@
 import type { lists as english } from '../en/lists';
 
-export const lists: typeof english = {};
+export const lists: typeof english = {
+  title: 'Eigene Listen',
+  emptyTitle: 'Noch keine Listen',
+  emptyMessage:
+    'Sammle die Arten eines Kurses, einer Exkursion oder eines Lebensraums und übe genau diese.',
+  newList: 'Neue Liste',
+  create: 'Liste anlegen',
+  otherWays: 'Mit einer Vorlage beginnen',
+  copyLevel: 'Stufe kopieren',
+  copyLevelDetail: 'Entferne danach, was du schon kennst',
+  importList: 'Liste importieren',
+  importListDetail: 'Eingefügter Text, CSV oder Excel',
+  name: 'Name der Liste',
+  namePlaceholder: 'Feuchtgebiet',
+  nameErrors: {
+    required: 'Gib einen Namen ein.',
+    tooLong: 'Verwende höchstens {{maxLength}} Zeichen.',
+    taken: 'Du hast schon eine Liste mit diesem Namen.',
+  },
+  addToList: 'Zu Liste hinzufügen',
+  options: 'Optionen der Liste',
+  rename: 'Umbenennen',
+  export: 'Als CSV exportieren',
+  exportFailed: 'Die Liste ließ sich nicht exportieren. Bitte versuche es noch einmal.',
+  columns: {
+    scientificName: 'Wissenschaftlicher Name',
+    commonName: 'Trivialname',
+    family: 'Familie',
+  },
+  delete: 'Liste löschen',
+  deleteTitle: '„{{name}}“ löschen?',
+  deleteMessage:
+    'Die Liste lässt sich nicht zurückholen. Dein Fortschritt und deine Notizen zu ihren Arten bleiben erhalten.',
+  missingTitle: 'Diese Liste gibt es nicht mehr',
+  noSpeciesTitle: 'Noch keine Arten',
+  noSpeciesMessage: 'Füge mindestens eine Art hinzu, um mit dieser Liste zu üben.',
+  addSpecies: 'Arten hinzufügen',
+  train: 'Üben',
+  select: 'Auswählen',
+  selectAll: 'Alle wählen',
+  selectNone: 'Keine wählen',
+  search: 'Namen und Synonyme suchen',
+  noMatch: 'Keine Art passt.',
+  noMatchMessage: 'Versuche einen anderen Namen oder eine andere Stufe.',
+  alreadyListed: 'Schon in dieser Liste',
+  add_one: '{{count}} Art hinzufügen',
+  add_other: '{{count}} Arten hinzufügen',
+  added_one: '{{count}} Art hinzugefügt',
+  added_other: '{{count}} Arten hinzugefügt',
+  remove_one: '{{count}} Art entfernen',
+  remove_other: '{{count}} Arten entfernen',
+  removed_one: '{{count}} Art entfernt',
+  removed_other: '{{count}} Arten entfernt',
+  discardTitle: 'Ohne Speichern verlassen?',
+  discardMessage: 'Deine Eingaben sind noch nicht gespeichert.',
+  discard: 'Verwerfen',
+  import: {
+    introduction:
+      'Übernimm die Artenliste deines Kurses. Du prüfst alle Namen, bevor etwas gespeichert wird.',
+    chooseFile: 'Datei wählen',
+    chooseFileDetail: 'Excel (.xlsx), CSV oder Text, bis {{maxMegabytes}} MB',
+    text: 'Oder Namen einfügen',
+    textHint: 'Eine Art pro Zeile, mit wissenschaftlichem, deutschem oder englischem Namen.',
+    check: 'Namen prüfen',
+    checking: 'Namen werden geprüft',
+    previewTitle: 'Import prüfen',
+    sections: { ambiguous: 'Zu klären', unmatched: 'Nicht gefunden', matched: 'Erkannt' },
+    sectionHints: {
+      ambiguous: 'Wähle die gemeinte Art. Ungeklärte Zeilen werden ausgelassen.',
+      unmatched: 'Diese Zeilen nennen keine Art aus Florula und werden ausgelassen.',
+      matched: 'Eine mehrfach genannte Art wird nur einmal übernommen.',
+    },
+    row: 'Zeile {{rowNumber}}',
+    sheetRow: '{{sheetName}}, Zeile {{rowNumber}}',
+    choose: 'Wählen',
+    chooseTitle: 'Welche Art ist gemeint?',
+    leaveOut: 'Diese Zeile auslassen',
+    save_one: '{{count}} Art importieren',
+    save_other: '{{count}} Arten importieren',
+    errors: {
+      tooLarge:
+        'Das ist größer als {{maxMegabytes}} MB. Behalte nur die Namen und versuche es noch einmal.',
+      tooManyRows:
+        'Das sind mehr als {{maxRowCount, number}} Zeilen. Teile sie in kleinere Listen.',
+      workbookTooLarge:
+        'Diese Arbeitsmappe ist entpackt zu groß. Kopiere die Namen in eine neue Mappe oder speichere das Blatt als CSV.',
+      oldWorkbook:
+        'Das ist eine alte Office-Datei (etwa .xls) oder eine mit Passwort. Speichere sie ohne Passwort als .xlsx oder als CSV.',
+      unreadableWorkbook:
+        'Das ist keine .xlsx-Arbeitsmappe, oder sie ist beschädigt. Speichere sie als .xlsx oder CSV.',
+      notText:
+        'Das ist weder eine .xlsx-Arbeitsmappe noch UTF-8-Text. Speichere die Datei als .xlsx oder „CSV UTF-8“, oder kopiere die Namen und füge sie unten ein.',
+      empty: 'Darin stehen keine Namen. Schreibe eine Art pro Zeile.',
+      unreadableFile:
+        'Die Datei ließ sich nicht öffnen. Speichere sie auf deinem Telefon und versuche es noch einmal.',
+    },
+  },
+};
