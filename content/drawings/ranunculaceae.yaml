@@ -1,7 +1,7 @@
 genera:
   Ranunculus:
     tints: {yellow: "#f9d21c"}
-    flower: {petal_gloss: 0.55, petal_inclination: 62, petal_bend: -18, petal_width: 0.95}
+    flower: {petal_gloss: 0.55, petal_inclination: 70, petal_bend: -12, petal_width: 0.95}
     views: {insets: [flower_side, leaf]}
 species:
   Ranunculus acris:

@@ -42,7 +42,7 @@ class BladeShape:
     tooth_start: float = 0.05  # share of the margin below the first tooth
     lobe_count: int = 0  # per side; in total for a palmate blade
     lobe_depth: float = 0.5
-    lobe_exponent: float = 0.7  # 0.5 is round and 1.5 pointed
+    lobe_exponent: float = 0.7  # 0.5 is round, 1.5 pointed and 2.5 long-pointed
     lobe_gap: float = 0.0  # share of the lobe spacing that the sinus takes
     lobe_skew: float = 0.0  # steepens the basal side of each lobe, up to 0.9
     lobe_start: float = 0.0  # share of the margin below the first lobe
@@ -166,7 +166,8 @@ def _compute_lobes(shape: BladeShape, position: Array) -> tuple[Array, Array]:
 def compute_lobe_heights(distance: Array, exponent: float) -> Array:
     """Return a lobe's profile from 1 at its tip (`distance` 0) to 0 at the sinus (`distance` 1)."""
     sharpness = min(max(exponent - 0.5, 0), 1)
-    return as_array(np.sqrt(1 - distance**2) * (1 - sharpness) + (1 - distance**1.3) * sharpness)
+    power = 1.3 - 0.6 * max(exponent - 1.5, 0)
+    return as_array(np.sqrt(1 - distance**2) * (1 - sharpness) + (1 - distance**power) * sharpness)
 
 
 def _compute_tooth_heights(margin: Margin, position: Array) -> Array:

@@ -34,7 +34,7 @@ def shade_colors(colors: Array, normals: Array, gloss: Array) -> Array:
 
 
 def compute_ink_colors(colors: Array) -> Array:
-    return colors * INK_BRIGHTNESS + INK_BASE
+    return as_array(colors * INK_BRIGHTNESS + INK_BASE)
 
 
 def fade_with_distance(colors: Array, depths: Array) -> Array:

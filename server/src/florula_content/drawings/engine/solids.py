@@ -63,7 +63,7 @@ def build_tube(
     reference = np.eye(3)[np.abs(tangents).max(axis=1).argmin(axis=1)][:, None]
     normals = normalize(cross(tangents, reference))[:, :, None]
     binormals = cross(normals, tangents[:, :, None])
-    side_count, rib_step = _count_sides(count_samples(profile.max(), 0.6, 4, 20), rib_count)
+    side_count, rib_step = _count_sides(count_samples(profile.max() ** 0.7, 0.45, 4, 20), rib_count)
     angles = np.linspace(0, 2 * np.pi, side_count + 1)[:, None] + 0.4
     rings = (normals * np.cos(angles) - binormals * np.sin(angles)) * radii[:, None, None]
     return [

@@ -25,7 +25,7 @@ MERGED_OUTLINE_WIDTH = 2.3
 RIB_OPACITY = 0.3
 # Outlines reach their full opacity on instances of this area in square pixels.
 FULL_INK_AREA = 900.0
-MIN_INK_OPACITY = 0.55
+MIN_INK_OPACITY = 0.66
 HEAVY_INK_AREA = 9000.0
 HEAVY_INK_WIDTH = 1.3
 INK_DEPTH_BIAS = 0.6

@@ -14,6 +14,7 @@ NETWORK_CELLS_PER_WIDTH = 17
 NETWORK_JITTER = 0.24
 SIDE_VEIN_POSITIONS = (0.3, 0.5, 0.7)
 SIDE_VEIN_ANGLE = 34.0
+MAX_BASAL_VEIN_POSITION = 0.62
 
 
 def trace_lateral_veins(
@@ -47,8 +48,9 @@ def trace_lateral_veins(
     starts, ends = half[indices, 0], half[indices, -1]
     middles = (half[indices, (half.shape[1] - 1) // 2] + half[indices, half.shape[1] // 2]) / 2
     if shape.venation == "palmate" and not shape.palmate_spread:
-        starts = starts * (fractions > 0.62)[:, None]
-        middles = (starts + ends) * (0.56, 0.45, 0)
+        is_basal = (fractions < MAX_BASAL_VEIN_POSITION)[:, None]
+        starts = np.where(is_basal, 0, starts)
+        middles = np.where(is_basal, ends * (0.56, 0.45, 0), middles)
     controls = (starts + ends) / 2 if shape.lobe_count else 2 * middles - (starts + ends) / 2
     count = count_samples(float(margin[:, 0].max()), 12, 2, VEIN_SAMPLE_COUNT + 3)
     paths = sample_bezier(starts, controls, controls + (ends - controls) * 0.8, count=count)

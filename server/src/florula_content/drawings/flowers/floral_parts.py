@@ -103,17 +103,17 @@ def build_lobed_tube(
     colours. `lobe_exponent` is 0.5 for round lobes and 1.5 for narrow teeth.
     """
     curve = resample_path(sample_spline(profile, 30), 30) * size
-    samples_per_lobe = 2 * count_samples(curve[:, 1].max() / lobe_count, 2.4, 1, 8)
+    samples_per_lobe = 2 * count_samples((curve[:, 1].max() / lobe_count) ** 0.75, 1.7, 1, 9)
     phase = np.linspace(0, lobe_count, lobe_count * samples_per_lobe + 1)
     distance = np.abs(phase % 1 * 2 - 1)
     lobes = compute_lobe_heights(distance, lobe_exponent)
-    rows = np.linspace(0, 1, count_samples(size, 9, 4, 18))[:, None]
+    rows = np.linspace(0, 1, count_samples(size**0.7, 3, 4, 18))[:, None]
     fractions = rows * (1 - lobe_depth) + rows**4 * lobe_depth * lobes
     points = interpolate_path(curve, fractions)
     radii = points[..., 1] * (1 - 0.05 * distance**2)
     grid = revolve_profile(points[..., 0], radii, len(phase) - 1)
     outside = deepen_color(mix_colors(*colors, fractions * 2.2), 0.14 * distance**2 - 0.05)
-    inside = deepen_color(outside, 0.75 * (0.85 - fractions))
+    inside = deepen_color(outside, 0.6 * (0.75 - fractions))
     return [
         Surface(
             grid[None],

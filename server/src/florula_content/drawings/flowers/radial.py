@@ -1,5 +1,7 @@
 """Star, cross and salver flowers. Also the flower type of any plant that no other type matches."""
 
+from dataclasses import replace
+
 import numpy as np
 from pydantic import Field
 from typing_extensions import override
@@ -33,6 +35,8 @@ MANY_PETAL_WIDTH = 0.3
 NOTCH_DEPTHS = {"notched": 0.17, "deeply_split": 0.62}
 CENTER_COLOR = "#f0cf45"
 TUBE_RADIUS = 0.055
+# A smaller petal has too few vertices to keep a second colour at its base.
+MIN_SIZE_FOR_GRADIENT = 50
 INFLATED_CALYX_RADIUS = 0.2
 
 
@@ -154,7 +158,10 @@ class RadialFlower(Flower):
     def build_corolla(self, plant: DrawingRecord, size: float, count: int) -> Model:
         length = size / 2
         random = plant.create_random("petals")
-        petal = build_blade(self.get_petal_shape(plant), length, self.get_petal_paint(plant))
+        paint = self.get_petal_paint(plant)
+        if size < MIN_SIZE_FOR_GRADIENT:
+            paint = replace(paint, base_color=None)
+        petal = build_blade(self.get_petal_shape(plant), length, paint)
         if plant.traits.has_any("flower_markings", "spotted") and size > 2 * MIN_SIZE_FOR_STAMENS:
             spot_color = deepen_color(plant.flower_color * 0.7, 0.9)
             petal = stack_layers(petal + build_spots(petal, 14, length / 50, spot_color, random))

@@ -127,9 +127,9 @@ class Capsule(Fruit):
         radius = float(np.interp(height, *as_array(CAPSULE_RADII).T)) * size * self.width_ratio / 2
         if self.opening == "lid":
             ring = (
-                compute_directions(np.linspace(0, 360, 25), 90) * radius * 1.03 + UP * height * size
+                compute_directions(np.linspace(0, 360, 41), 90) * radius * 1.07 + UP * height * size
             )
-            return build_tube(ring, size / 90, OPENING_COLOR)
+            return build_tube(ring, size / 110, deepen_color(self.color, 0.7))
         pore = build_ellipsoid(size * 0.1, size * 0.08, OPENING_COLOR)
         return place_whorl(
             pore, max(self.valve_count, 4), 0, (height - 0.05) * size, radius, phase=65

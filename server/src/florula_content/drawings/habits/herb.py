@@ -7,7 +7,7 @@ from typing_extensions import override
 
 from florula_content.drawings.engine.curves import compute_tangents, interpolate_path, measure_path
 from florula_content.drawings.engine.model import Array, Model, as_array, stack_points
-from florula_content.drawings.engine.transforms import place
+from florula_content.drawings.engine.transforms import UP, place
 from florula_content.drawings.habits.foliage import (
     LEAF_SIZES,
     MAX_LEAF_SIZE,
@@ -23,7 +23,7 @@ from florula_content.drawings.traits import Traits
 NODE_COUNTS = {"leafless": 0, "few_leaves": 4, "leafy": 7}
 MIN_STEM_SHARE = 0.3
 MAX_ROSETTE_RADIUS = 270
-BRANCH_REACH = 135
+BRANCH_REACH = 125
 BRANCH_SCALE = 0.52
 BRANCH_VARIANT = 100
 
@@ -129,7 +129,7 @@ class HerbHabit(Habit):
             inclination=self.leaf_inclination,
             leaves_per_whorl=self.leaves_per_whorl,
         )
-        direction = compute_tangents(path)[-1]
+        direction = compute_tangents(path)[-1] + UP * 0.6
         model += place(plant.inflorescence.build(plant, scale, variant), path[-1], direction)
         return model + self._build_branches(plant, path, fractions, branch_count, as_array(top))
 

@@ -102,7 +102,7 @@ class StalkedInflorescence(Inflorescence):
         size = min(
             self.flower_size * plant.magnification, (MAX_FLOWER_AREA / self.flower_count) ** 0.5
         )
-        size *= scale if scale > 1 else scale**0.3
+        size *= scale if scale > 1 else scale**0.22
         random = plant.create_random("inflorescence", variant)
         length = self.length * scale
         skeleton = self.lay_out(plant, length, count, size, random)
@@ -190,5 +190,5 @@ def _orient_flowers(plant: DrawingRecord, stalks: Array, random: np.random.Gener
     elif orientation == "sideways":
         directions = outward + UP * 0.2 + FRONT * 1.1 * frontality
     else:
-        directions = stalks * 0.6 + UP * 0.45 + FRONT * 1.25 * frontality
+        directions = stalks * 0.6 + UP * 0.45 + FRONT * 1.65 * frontality
     return normalize(directions + random.normal(0, 0.16, stalks.shape))

@@ -47,8 +47,18 @@ LEAF_HAIRS = {
 }
 MIN_LENGTH_FOR_HAIRS = 38
 MIN_LENGTH_FOR_SURFACE_HAIRS = 110
-STIPULE_RATIOS = {"small": 0.07, "leaf_like": 0.19}
+STIPULE_RATIOS = {"small": 0.06, "leaf_like": 0.19}
 LONG_STALKED_SHAPES = ("round", "heart", "kidney", "arrow", "triangular")
+
+
+def _derive_stipule_ratio(traits: Traits) -> float:
+    """Return 0 for stipules that form part of a whorl, or that a woody plant sheds early."""
+    is_shed = traits.is_typically("plant_group", "woody") and traits.is_typically(
+        "stipules", "small"
+    )
+    if is_shed or traits.is_typically("leaf_arrangement", "whorled"):
+        return 0.0
+    return traits.look_up("stipules", STIPULE_RATIOS, 0.0)
 
 
 class BladeLeaf(Leaf):
@@ -88,10 +98,7 @@ class BladeLeaf(Leaf):
             "petiole_ratio": min(petiole_ratio, 0.42) if is_stalked and shape != "linear" else 0.0,
             "tooth_count": traits.look_up("leaf_margin", TOOTH_COUNTS, 0),
             "tooth_depth": traits.look_up("leaf_margin", TOOTH_DEPTHS, 0.0),
-            # The stipules of whorled leaves are the other members of the whorl.
-            "stipule_ratio": 0.0
-            if traits.is_typically("leaf_arrangement", "whorled")
-            else traits.look_up("stipules", STIPULE_RATIOS, 0.0),
+            "stipule_ratio": _derive_stipule_ratio(traits),
         }
 
     @classmethod
@@ -122,7 +129,7 @@ class BladeLeaf(Leaf):
             model = stalk + model
         if self.stipule_ratio:
             stipule = build_blade(
-                BladeShape(0.3 + self.stipule_ratio, 0.3, 0.6, 1.2),
+                BladeShape(min(0.1 + 2 * self.stipule_ratio, 0.6), 0.3, 0.6, 1.2),
                 size * self.stipule_ratio,
                 self.get_paint(plant),
             )

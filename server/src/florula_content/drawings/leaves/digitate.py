@@ -44,7 +44,7 @@ class DigitateLeaf(BladeLeaf):
             "tooth_depth": 1.15 * traits.look_up("leaf_margin", TOOTH_DEPTHS, 0.0),
         }
         if traits.is_typically("leaf_division", "trifoliate"):
-            return defaults
+            return defaults | ({"spread": 112} if defaults["shape"] == "heart" else {})
         count = traits.look_up("leaflet_count", DIGITATE_LEAFLET_COUNTS, 5)
         return defaults | {
             "leaflet_count": count,
@@ -64,9 +64,9 @@ class DigitateLeaf(BladeLeaf):
         if self.shape == "heart":
             shape = replace(
                 shape,
-                width_ratio=1.05,
+                width_ratio=1.0,
                 widest_at=0.72,
-                base_exponent=1.1,
+                base_exponent=1.25,
                 apex_exponent=0.45,
                 base_lobe=0,
                 notch=0.2,

@@ -23,7 +23,7 @@ from florula_content.drawings.traits import Traits
 MIN_DIVIDED_LENGTH = 52
 BROAD_SHAPES = ("ovate", "round", "obovate", "heart", "kidney")
 NARROW_OUTLINE_WIDTHS = {"lanceolate": 0.42, "elliptic": 0.56}
-PINNA_WIDTH_RATIO = 0.66
+PINNA_WIDTH_RATIO = 0.7
 
 
 class MultiplyDividedLeaf(BladeLeaf):
@@ -88,14 +88,14 @@ class MultiplyDividedLeaf(BladeLeaf):
             widest_at = 0.0 if level else self.outline_widest_at
             end = 1 - 1.05 / (pair_count + 1)
             steps = np.arange(pair_count) / (pair_count - 0.6)
-            start = 0.2 if level else 0.0
+            start = 0.13 if level else 0.0
             positions = start + (end - start) * (1 - (1 - steps) ** (1.0 if widest_at else 1.15))
             scales = np.interp(positions, (-1e-6, widest_at, 1), (0.55, 1, 0.3))
             part_ratio = width / 2 / np.sin(np.radians(self.branch_angle))
         part = self._build_level(plant, length * part_ratio, level + 1)
         angle = self.branch_angle * (0.88 if level else 1)
         return (
-            self.build_axis(plant, length * end + 1, length * 0.9)
+            self.build_axis(plant, length * end + 1, length * (0.6 if level else 0.9))
             + place_pairs(part, positions * length, angle, scales)
             + place(part, UP * length * end, scale=min(1.0, (1 - end) / part_ratio))
         )

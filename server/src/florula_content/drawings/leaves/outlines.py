@@ -70,7 +70,7 @@ def _apply_base(shape: BladeShape, traits: Traits) -> BladeShape:
     if base == "heart":
         return replace(shape, base_exponent=0.42, base_lobe=0.42 * shape.width_ratio)
     if base == "eared":
-        return replace(shape, base_width=0.7, base_lobe=0.12)
-    if base == "rounded":
+        return replace(shape, base_width=0.45, base_lobe=0.1)
+    if base in ("rounded", "asymmetric"):
         return replace(shape, base_exponent=min(shape.base_exponent, 0.55))
     return replace(shape, base_exponent=max(shape.base_exponent, 0.95))

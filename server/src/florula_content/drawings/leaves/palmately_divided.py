@@ -21,7 +21,7 @@ RADIUS_RATIO = 0.74
 SIDE_LOBE_HEIGHT = 0.24
 SIDE_LOBE_SCALE = 0.64
 TOOTH_ANGLE = 27
-MIN_TOOTHED_LOBE_LENGTH = 26
+MIN_TOOTHED_LOBE_LENGTH = 40
 
 
 def place_fan(segment: Model, count: int, spread: float, outer_scale: float) -> Model:

@@ -20,8 +20,8 @@ class PalmatelyLobedLeaf(BladeLeaf):
 
     type: str = "palmately_lobed"
     lobe_count: int = Field(default=5, ge=3, le=13)
-    lobe_depth: float = Field(default=0.42, ge=0, le=0.9)
-    lobe_exponent: float = Field(default=1.1, ge=0.5, le=1.5)
+    lobe_depth: float = Field(default=0.45, ge=0, le=0.9)
+    lobe_exponent: float = Field(default=1.9, ge=0.5, le=2.5)
     spread: float = Field(default=155, ge=50, le=180)
 
     @classmethod

@@ -13,6 +13,7 @@ from florula_content.drawings.organs import Defaults, DrawingRecord
 from florula_content.drawings.traits import Traits
 
 MIN_WIDTH_RATIO = 0.42
+EARED_BASE_SHARE = 0.07
 
 
 class PinnatelyLobedLeaf(BladeLeaf):
@@ -23,7 +24,7 @@ class PinnatelyLobedLeaf(BladeLeaf):
     type: str = "pinnately_lobed"
     lobe_count: int = Field(default=6, ge=1, le=24)
     lobe_depth: float = Field(default=0.8, ge=0, le=0.97)
-    lobe_exponent: float = Field(default=1.0, ge=0.5, le=1.5)
+    lobe_exponent: float = Field(default=1.0, ge=0.5, le=2.5)
     lobe_gap: float = Field(default=0.36, ge=0, le=0.8)
     lobe_skew: float = Field(default=0.0, ge=0, le=0.9)
     lobe_angle: float = Field(default=58, ge=20, le=125)
@@ -64,6 +65,9 @@ class PinnatelyLobedLeaf(BladeLeaf):
             lobe_depth=self.lobe_depth,
             lobe_exponent=self.lobe_exponent,
             lobe_gap=self.lobe_gap,
+            lobe_start=EARED_BASE_SHARE if outline.base_width else 0.0,
+            base_width=outline.base_width / 2,
+            base_lobe=outline.base_lobe / 2,
             lobe_skew=self.lobe_skew,
             tooth_depth=outline.tooth_depth * 0.6,
             vein_angle=self.lobe_angle,
