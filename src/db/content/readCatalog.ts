@@ -45,7 +45,7 @@ export async function readCatalog(connection: SqlConnection): Promise<Catalog> {
 
 function readSpeciesRows(connection: SqlConnection): Promise<SpeciesRow[]> {
   const selectArray = (column: string, table: string) =>
-    `(SELECT json_group_array(${column}) FROM ${table} WHERE species_id = species.id)`;
+    `json((SELECT json_group_array(${column}) FROM ${table} WHERE species_id = species.id))`;
   return readJsonRows(
     connection,
     `'id', id, 'scientificName', sci_name, 'author', author,
@@ -69,13 +69,13 @@ async function readTaxa(
 ): Promise<Taxon[]> {
   const synonyms =
     rank === 'family'
-      ? '(SELECT json_group_array(name) FROM family_synonym WHERE family_id = family.id)'
+      ? 'json((SELECT json_group_array(name) FROM family_synonym WHERE family_id = family.id))'
       : 'json_array()';
   const rows = await readJsonRows<TaxonRow>(
     connection,
     `'id', id, 'scientificName', sci_name, 'synonyms', ${synonyms},
-     'commonName', (SELECT json_group_object(language, common_name) FROM ${rank}_text
-                    WHERE ${rank}_id = ${rank}.id)`,
+     'commonName', json((SELECT json_group_object(language, common_name) FROM ${rank}_text
+                         WHERE ${rank}_id = ${rank}.id))`,
     rank,
     'sci_name',
   );

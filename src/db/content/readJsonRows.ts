@@ -1,7 +1,9 @@
 import type { SqlConnection } from '~/platform/sqlConnection';
 
 /**
- * Reads a whole table as nested objects. `fields` are the arguments of SQLite's `json_object`.
+ * Reads a whole table as nested objects. `fields` are the arguments of SQLite's `json_object`; a
+ * subquery among them needs `json(...)` around it, or its result becomes a string.
+ *
  * SQLite builds one JSON text off the JavaScript thread, so no row crosses the bridge on its own.
  */
 export async function readJsonRows<Row>(
