@@ -50,7 +50,9 @@ export const MIGRATIONS: readonly string[] = [
     chosen_species_id INTEGER
   ) STRICT;
   CREATE INDEX attempt_by_session ON attempt (session_id);
-  CREATE INDEX attempt_by_date ON attempt (local_date, species_id, correct);
+  -- Covers the statistics queries.
+  CREATE INDEX attempt_by_date
+    ON attempt (local_date, species_id, at, mode, correct, chosen_species_id);
 
   CREATE TABLE taxon_attempt (
     id TEXT PRIMARY KEY,
@@ -62,11 +64,41 @@ export const MIGRATIONS: readonly string[] = [
     image_id INTEGER
   ) STRICT;
 
+  CREATE TABLE exam_date (
+    scope TEXT PRIMARY KEY,
+    local_date TEXT NOT NULL
+  ) STRICT;
+
+  -- A cache that is recomputed when absent; backups omit it.
+  CREATE TABLE daily_target_cache (
+    scope TEXT PRIMARY KEY REFERENCES exam_date (scope) ON DELETE CASCADE,
+    cache_key TEXT NOT NULL,
+    target TEXT NOT NULL CHECK (json_valid(target))
+  ) STRICT;
+
+  -- format is the ExamFormat that the exam was taken under, as JSON.
   CREATE TABLE mock_exam (
     id TEXT PRIMARY KEY,
     level_code TEXT NOT NULL,
+    format TEXT NOT NULL CHECK (json_valid(format)),
+    question_index INTEGER NOT NULL DEFAULT 0,
+    local_date TEXT NOT NULL,
     started_at TEXT NOT NULL,
     ended_at TEXT
+  ) STRICT;
+
+  -- correct and points are NULL until the exam has ended.
+  CREATE TABLE mock_exam_answer (
+    exam_id TEXT NOT NULL REFERENCES mock_exam (id) ON DELETE CASCADE,
+    question_index INTEGER NOT NULL,
+    species_id INTEGER NOT NULL,
+    image_id INTEGER,
+    species_text TEXT NOT NULL DEFAULT '',
+    family_text TEXT NOT NULL DEFAULT '',
+    viewed INTEGER NOT NULL DEFAULT 0 CHECK (viewed IN (0, 1)),
+    correct INTEGER CHECK (correct IN (0, 1)),
+    points REAL,
+    PRIMARY KEY (exam_id, question_index)
   ) STRICT;
 
   CREATE TABLE own_list (
