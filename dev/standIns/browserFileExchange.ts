@@ -10,7 +10,7 @@ export const browserFileExchange: FileExchange = {
       input.onchange = () => {
         const file = input.files![0];
         const readBytes = async () => new Uint8Array(await file.arrayBuffer());
-        resolve({ name: file.name, sizeBytes: file.size, readBytes });
+        resolve({ name: file.name, sizeBytes: file.size, readBytes, readText: () => file.text() });
       };
       input.click();
     }),

@@ -43,6 +43,7 @@ export function createPreviewAdapters(query: URLSearchParams): Adapters {
     haptics: { playSelection: doNothing, playSuccess: doNothing, playError: doNothing },
     fileExchange: browserFileExchange,
     reminders: {
+      hasPermission: async () => Notification.permission === 'granted',
       requestPermission: async () => (await Notification.requestPermission()) === 'granted',
       scheduleDailyReminder: async (reminder) => console.info('Reminder scheduled', reminder),
       cancelDailyReminder: async () => console.info('Reminder cancelled'),

@@ -2,6 +2,8 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readBytes(): Promise<Uint8Array<ArrayBuffer>>;
+  /** Decodes UTF-8 natively. `TextDecoder` is a JavaScript polyfill, too slow for large files. */
+  readText(): Promise<string>;
 }
 
 export interface SharedFile {

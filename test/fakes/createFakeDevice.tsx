@@ -73,6 +73,7 @@ export async function createFakeDevice({ settings = {}, ...overrides } = {}) {
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     fileExchange: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => {}) },
     reminders: {
+      hasPermission: jest.fn(async () => true),
       requestPermission: jest.fn(async () => true),
       scheduleDailyReminder: jest.fn(async () => {}),
       cancelDailyReminder: jest.fn(async () => {}),

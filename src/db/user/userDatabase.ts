@@ -11,6 +11,8 @@ export interface UserDatabase {
   read<Result>(task: DatabaseTask<Result>): Promise<Result>;
   /** Runs `task` in a transaction, which is rolled back if it rejects. */
   write<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  /** Like `write`, but with foreign keys off, so that `task` can drop and rebuild tables. */
+  rebuild<Result>(task: DatabaseTask<Result>): Promise<Result>;
 }
 
 export class NewerSchemaError extends Error {}
@@ -29,6 +31,16 @@ export async function prepareUserDatabase(
   return {
     read: (task) => mutex.runExclusive(() => task(connection)),
     write: (task) => mutex.runExclusive(() => runInTransaction(connection, task)),
+    rebuild: (task) =>
+      mutex.runExclusive(async () => {
+        // The pragma has no effect inside a transaction.
+        await connection.execute('PRAGMA foreign_keys = OFF');
+        try {
+          return await runInTransaction(connection, task);
+        } finally {
+          await connection.execute('PRAGMA foreign_keys = ON');
+        }
+      }),
   };
 }
 

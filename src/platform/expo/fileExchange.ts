@@ -10,7 +10,12 @@ export const fileExchange: FileExchange = {
     if (result.canceled) return null;
     const [asset] = result.assets;
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    return {
+      name: asset.name,
+      sizeBytes: file.size,
+      readBytes: () => file.bytes(),
+      readText: () => file.text(),
+    };
   },
   shareFile: async ({ name, mimeType, text }) => {
     const file = new File(Paths.cache, name);
