@@ -2,7 +2,12 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody, grass, sedge, rush]
-  example: {organ: flower, kind: photo}
+  example:
+    organ: flower
+    kind: photo
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Blütenfarbe
     en: Flower colour
@@ -30,7 +35,12 @@
   is_multi: false
   applies_when:
     plant_group: [herb, woody]
-  example: {organ: flower, kind: photo}
+  example:
+    organ: flower
+    kind: photo
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Blütenform
     en: Flower shape
@@ -63,7 +73,11 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody, grass, sedge, rush, conifer]
-  example: {organ: flower, kind: photo}
+  example:
+    organ: flower
+    kind: photo
+    prefer:
+      plant_group: [herb]
   label:
     de: Blütezeit
     en: Flowering month
@@ -92,7 +106,12 @@
   is_multi: true
   applies_when:
     flower_shape: [star, cross, bell, funnel, salver, tube, urn, two_lipped, pea, orchid, irregular]
-  example: {organ: flower, kind: drawing}
+  example:
+    organ: flower
+    kind: drawing
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Zahl der Kronblätter
     en: Number of petals
@@ -137,7 +156,11 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody]
-  example: {organ: habit, kind: drawing}
+  example:
+    organ: habit
+    kind: drawing
+    prefer:
+      plant_group: [herb]
   label:
     de: Blütenstand
     en: Flower arrangement
@@ -171,7 +194,12 @@
   is_multi: false
   applies_when:
     flower_shape: [star, cross, bell, funnel, salver, tube, urn, two_lipped, pea, orchid, irregular]
-  example: {organ: flower, kind: photo}
+  example:
+    organ: flower
+    kind: photo
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Symmetrie
     en: Symmetry
@@ -190,7 +218,11 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody]
-  example: {organ: habit, kind: drawing}
+  example:
+    organ: habit
+    kind: drawing
+    prefer:
+      plant_group: [herb]
   label:
     de: Blüten pro Stängel
     en: Flowers per stem
@@ -212,7 +244,12 @@
   applies_when:
     flower_shape: [star, cross, bell, funnel, salver, tube, urn, two_lipped, pea, orchid, irregular,
       composite_head]
-  example: {organ: flower, kind: photo}
+  example:
+    organ: flower
+    kind: photo
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Blütenstellung
     en: Flower posture
@@ -232,7 +269,12 @@
   is_multi: false
   applies_when:
     flower_shape: [star, cross, bell, funnel, salver, tube, urn, two_lipped, pea, orchid, irregular]
-  example: {organ: flower, kind: drawing}
+  example:
+    organ: flower
+    kind: drawing
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Verwachsung der Krone
     en: Petal fusion
@@ -251,7 +293,12 @@
   is_multi: false
   applies_when:
     flower_shape: [star, cross, bell, funnel, salver]
-  example: {organ: flower, kind: drawing}
+  example:
+    organ: flower
+    kind: drawing
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Kronblattspitze
     en: Petal tip
@@ -273,7 +320,12 @@
   is_multi: true
   applies_when:
     flower_shape: [star, cross, bell, funnel, salver, tube, urn, two_lipped, pea, orchid, irregular]
-  example: {organ: flower, kind: photo}
+  example:
+    organ: flower
+    kind: photo
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Blütenzeichnung
     en: Flower markings
@@ -295,7 +347,12 @@
   is_multi: false
   applies_when:
     flower_shape: [star, cross, bell, funnel, salver, tube, urn, two_lipped, pea, orchid, irregular]
-  example: {organ: flower, kind: drawing}
+  example:
+    organ: flower
+    kind: drawing
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Sporn
     en: Spur
@@ -317,7 +374,12 @@
   is_multi: true
   applies_when:
     flower_shape: [star, cross, bell, funnel, salver, tube, urn, two_lipped, pea, orchid, irregular]
-  example: {organ: flower, kind: drawing}
+  example:
+    organ: flower
+    kind: drawing
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Kelch
     en: Calyx
@@ -343,7 +405,12 @@
   applies_when:
     flower_shape: [star, cross, bell, funnel, salver, tube, urn, two_lipped, pea, orchid, irregular,
       inconspicuous]
-  example: {organ: flower, kind: drawing}
+  example:
+    organ: flower
+    kind: drawing
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Zahl der Staubblätter
     en: Number of stamens
@@ -366,7 +433,12 @@
   is_multi: true
   applies_when:
     flower_shape: [star, cross, bell, funnel, salver, tube, urn, two_lipped, pea, orchid, irregular]
-  example: {organ: flower, kind: drawing}
+  example:
+    organ: flower
+    kind: drawing
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Zahl der Griffel
     en: Number of styles
@@ -388,7 +460,12 @@
   is_multi: false
   applies_when:
     flower_shape: [star, cross, bell, funnel, salver, tube, urn, two_lipped, pea, orchid, irregular]
-  example: {organ: flower, kind: drawing}
+  example:
+    organ: flower
+    kind: drawing
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Fruchtknoten
     en: Ovary position
@@ -494,7 +571,12 @@
   is_multi: true
   applies_when:
     flower_shape: [composite_head]
-  example: {organ: flower, kind: photo}
+  example:
+    organ: flower
+    kind: photo
+    prefer:
+      plant_group: [herb]
+      flower_size: [20_to_40_mm, over_40_mm]
   label:
     de: Blüten im Körbchen
     en: Florets in the head

@@ -54,7 +54,11 @@
 
 - code: height
   is_multi: true
-  example: {organ: habit, kind: drawing}
+  example:
+    organ: habit
+    kind: drawing
+    prefer:
+      plant_group: [herb]
   label:
     de: Größe
     en: Height
@@ -123,7 +127,11 @@
   is_multi: true
   applies_when:
     plant_group: [herb, grass, sedge, rush]
-  example: {organ: habit, kind: drawing}
+  example:
+    organ: habit
+    kind: drawing
+    prefer:
+      plant_group: [herb]
   label:
     de: Ausläufer
     en: Runners

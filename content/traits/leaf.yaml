@@ -1,6 +1,11 @@
 - code: leaf_arrangement
   is_multi: true
-  example: {organ: habit, kind: drawing}
+  example:
+    organ: habit
+    kind: drawing
+    prefer:
+      plant_group: [herb]
+      leaf_division: [simple]
   label:
     de: Blattstellung
     en: Leaf arrangement
@@ -22,7 +27,12 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody, grass, sedge, rush, conifer, clubmoss]
-  example: {organ: leaf, kind: drawing}
+  example:
+    organ: leaf
+    kind: drawing
+    prefer:
+      leaf_division: [simple]
+      leaf_margin: [entire, serrate]
   label:
     de: Blattform
     en: Leaf shape
@@ -84,7 +94,11 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody]
-  example: {organ: leaf, kind: drawing}
+  example:
+    organ: leaf
+    kind: drawing
+    prefer:
+      leaf_division: [simple]
   label:
     de: Blattrand
     en: Leaf margin
@@ -111,7 +125,11 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody]
-  example: {organ: leaf, kind: drawing}
+  example:
+    organ: leaf
+    kind: drawing
+    prefer:
+      leaf_division: [simple]
   label:
     de: Blattlänge
     en: Leaf length
@@ -132,7 +150,11 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody, conifer]
-  example: {organ: leaf, kind: drawing}
+  example:
+    organ: leaf
+    kind: drawing
+    prefer:
+      leaf_division: [simple]
   label:
     de: Blattspitze
     en: Leaf tip
@@ -153,7 +175,11 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody]
-  example: {organ: leaf, kind: drawing}
+  example:
+    organ: leaf
+    kind: drawing
+    prefer:
+      leaf_division: [simple]
   label:
     de: Blattgrund
     en: Leaf base
@@ -177,7 +203,12 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody]
-  example: {organ: leaf, kind: drawing}
+  example:
+    organ: leaf
+    kind: drawing
+    prefer:
+      plant_group: [herb]
+      leaf_division: [simple]
   label:
     de: Blattansatz
     en: Leaf attachment
@@ -202,7 +233,11 @@
   is_multi: false
   applies_when:
     plant_group: [herb, woody]
-  example: {organ: leaf, kind: drawing}
+  example:
+    organ: leaf
+    kind: drawing
+    prefer:
+      leaf_division: [simple]
   label:
     de: Blattnerven
     en: Leaf veins
@@ -225,7 +260,11 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody, grass, sedge, rush]
-  example: {organ: leaf, kind: drawing}
+  example:
+    organ: leaf
+    kind: drawing
+    prefer:
+      plant_group: [herb]
   label:
     de: Blattbehaarung
     en: Leaf hairs

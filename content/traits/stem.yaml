@@ -2,7 +2,11 @@
   is_multi: true
   applies_when:
     plant_group: [herb, grass, sedge, rush]
-  example: {organ: habit, kind: drawing}
+  example:
+    organ: habit
+    kind: drawing
+    prefer:
+      plant_group: [herb]
   label:
     de: Stängelquerschnitt
     en: Stem cross-section
@@ -25,7 +29,11 @@
   is_multi: true
   applies_when:
     plant_group: [herb, woody]
-  example: {organ: habit, kind: drawing}
+  example:
+    organ: habit
+    kind: drawing
+    prefer:
+      plant_group: [herb]
   label:
     de: Stängelbehaarung
     en: Stem hairs
