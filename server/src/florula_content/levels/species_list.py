@@ -5,8 +5,9 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from florula_content.errors import ContentError
+from florula_content.levels.workbook import read_workbook_sheets
 from florula_content.species_matcher import SpeciesMatcher
-from florula_content.tables import Table, read_csv_candidates, read_workbook_sheets
+from florula_content.tables import Table, read_csv_candidates
 
 WORKBOOK_SUFFIXES = (".xlsx", ".xlsm")
 UNSUPPORTED_SUFFIXES = (".xls", ".xlsb", ".ods", ".numbers", ".pdf")

@@ -56,6 +56,12 @@ class LibraryImage(BaseModel):
     def convert_to_lower_case(cls, value: str) -> str:
         return value.lower()
 
+    @field_validator("is_quiz_image", mode="before")
+    @classmethod
+    def remove_decimal_point(cls, value: str) -> str:
+        """Data frames export an integer column with empty cells as 1.0 and 0.0."""
+        return value.removesuffix(".0")
+
     @field_validator("author")
     @classmethod
     def check_author(cls, author: str, info: ValidationInfo) -> str:

@@ -2,6 +2,7 @@
 
 import json
 import sqlite3
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from contextlib import closing
 
@@ -93,21 +94,20 @@ class DatabaseWriter:
             )
 
     def insert_taxa(self) -> None:
-        corpus = self.corpus
-        for family in corpus.families:
+        members: defaultdict[str, list[Species]] = defaultdict(list)
+        for species in self.corpus.species:
+            members[self.corpus.get_family_name(species)].append(species)
+            members[species.genus_name].append(species)
+        for family in self.corpus.families:
             name = family.scientific_name
             self.insert_row("family", self.family_ids[name], name)
             for synonym in family.synonyms:
                 self.insert_row("family_synonym", self.family_ids[name], synonym)
-            members = [
-                species for species in corpus.species if corpus.get_family_name(species) == name
-            ]
-            self.insert_portrait("family", self.family_ids[name], family, members)
-        for genus in corpus.genera:
+            self.insert_portrait("family", self.family_ids[name], family, members[name])
+        for genus in self.corpus.genera:
             name = genus.scientific_name
             self.insert_row("genus", self.genus_ids[name], name, self.family_ids[genus.family])
-            members = [species for species in corpus.species if species.genus_name == name]
-            self.insert_portrait("genus", self.genus_ids[name], genus, members)
+            self.insert_portrait("genus", self.genus_ids[name], genus, members[name])
 
     def insert_portrait(
         self, rank: str, taxon_id: int, taxon: Taxon, members: Sequence[Species]

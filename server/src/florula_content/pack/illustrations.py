@@ -1,8 +1,9 @@
 """Selects gallery images to illustrate families, genera and trait values."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Mapping, Sequence
 from itertools import chain, zip_longest
+from operator import itemgetter
 
 from florula_content.drawings.canvas_format import DRAWING_VIEWS
 from florula_content.models.species import Species
@@ -11,6 +12,8 @@ from florula_content.pack.galleries import KIND_ORDER, Galleries, GalleryImage, 
 from florula_content.trait_values import meets_conditions
 
 TAXON_IMAGE_COUNT = 3
+
+RankedImage = tuple[tuple[int, ...], GalleryImage]
 
 
 def select_taxon_images(members: Sequence[Species], galleries: Galleries) -> list[GalleryImage]:
@@ -49,32 +52,37 @@ def select_trait_examples(
     values_by_species_id: Mapping[int, TraitValues],
     galleries: Galleries,
 ) -> dict[str, GalleryImage]:
-    """Returns one image by value code, for each value of trait that some species holds."""
-    examples: dict[str, GalleryImage] = {}
+    """Returns one image by value code, for each value of trait that some species holds.
 
-    def rank_candidate(species: Species, value: str) -> tuple[bool, bool, bool, bool, bool, int]:
+    Among equally suitable species, the one in the most levels counts as the best known.
+    """
+    candidates_by_value: defaultdict[str, list[RankedImage]] = defaultdict(list)
+    for species in all_species:
         all_values = values_by_species_id[species.id]
+        if trait.code not in all_values:
+            continue
+        values = all_values[trait.code]
         image = find_example_image(trait.example, galleries[species.id])
-        return (
-            # A drawing shows the first value; a photo is certain to show only a sole value.
-            all_values[trait.code][0] != value,
-            len(all_values[trait.code]) > 1,
-            not meets_conditions(all_values, trait.example.prefer),
-            image.kind != trait.example.kind,
-            image in examples.values(),
-            -len(species.levels),
+        preference_count = sum(
+            meets_conditions(all_values, {code: preferred_values})
+            for code, preferred_values in trait.example.prefer.items()
         )
-
-    for value in trait.values:
-        candidates = [
-            (rank_candidate(species, value), species.id)
-            for species in all_species
-            if value in values_by_species_id[species.id].get(trait.code, ())
-        ]
-        if candidates:
-            _, species_id = min(candidates)
-            examples[value] = find_example_image(trait.example, galleries[species_id])
-    return examples
+        for value in values:
+            rank = (
+                # A drawing shows the first value; a photo is certain to show only a sole value.
+                value == values[0],
+                len(values) == 1 or image.kind == "drawing",
+                preference_count,
+                image.kind == trait.example.kind,
+                len(values) == 1,
+                len(species.levels),
+            )
+            candidates_by_value[value].append((rank, image))
+    return {
+        value: max(candidates_by_value[value], key=itemgetter(0))[1]
+        for value in trait.values
+        if value in candidates_by_value
+    }
 
 
 def find_example_image(rule: TraitExampleRule, gallery: Sequence[GalleryImage]) -> GalleryImage:

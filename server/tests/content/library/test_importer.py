@@ -71,6 +71,12 @@ def test_a_public_domain_image_needs_no_author(import_rows):
     assert import_rows({"file": "a.png", "author": "", "license": "public-domain"}).added_count == 1
 
 
+@pytest.mark.parametrize("cell", ["1", "1.0", "TRUE", "yes"])
+def test_reads_the_usual_spellings_of_true(import_rows, library_directory, cell):
+    import_rows({"file": "a.png", "is_quiz_image": cell})
+    assert read_library(library_directory)[0].is_quiz_image
+
+
 def test_a_repeated_import_adds_nothing(import_rows):
     import_rows({"file": "a.png"})
     report = import_rows({"file": "a.png"})
