@@ -25,7 +25,8 @@ export type RootStackParamList = {
   MockExam: { examId: string };
   MockExamResult: { examId: string };
   SpeciesPortrait: { speciesId: number };
-  TaxonPortrait: { rank: TaxonRank; scientificName: string };
+  TaxonPortrait: { rank: TaxonRank; scientificName: string; level?: LevelCode };
+  ComparePicker: { speciesId: number };
   KeyResults: undefined;
   OwnLists: undefined;
   OwnList: { listId: string };

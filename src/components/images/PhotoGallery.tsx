@@ -20,11 +20,13 @@ interface PhotoGalleryProps {
   /** Hides everything that can name the species. */
   isAnonymous?: boolean;
   onImageError?: (image: SpeciesImage) => void;
+  /** Called on each scroll event with the index of the image that fills most of the width. */
+  onPageChange?: (pageIndex: number) => void;
 }
 
 /** A full-width, swipeable gallery with caption, credit and zoom. */
 export function PhotoGallery(props: PhotoGalleryProps) {
-  const { images, height, topInset = 0, isAnonymous = false, onImageError } = props;
+  const { images, height, topInset = 0, isAnonymous = false, onImageError, onPageChange } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const { width } = useWindowDimensions();
@@ -41,7 +43,11 @@ export function PhotoGallery(props: PhotoGalleryProps) {
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
-        onScroll={(event) => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
+        onScroll={(event) => {
+          const nearestIndex = Math.round(event.nativeEvent.contentOffset.x / width);
+          setPageIndex(nearestIndex);
+          onPageChange?.(nearestIndex);
+        }}
       >
         {images.map((image, index) => (
           <Pressable

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,10 +11,11 @@ interface FormScrollViewProps {
   children: ReactNode;
   /** An `ActionBar`, which rides on top of the keyboard. */
   footer?: ReactNode;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** The scrolling body of a pushed screen. It keeps the focused field above keyboard and footer. */
-export function FormScrollView({ children, footer }: FormScrollViewProps) {
+export function FormScrollView({ children, footer, onScroll }: FormScrollViewProps) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   // The keyboard covers the bottom inset, so the footer sinks by the part that is padding for it.
@@ -23,6 +25,8 @@ export function FormScrollView({ children, footer }: FormScrollViewProps) {
       <KeyboardAwareScrollView
         bottomOffset={(footer ? footerHeight - footerSink : 0) + FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
+        onScroll={onScroll}
+        scrollEventThrottle={16}
         contentContainerStyle={footer ? { paddingBottom: FIELD_MARGIN } : undefined}
       >
         {children}
