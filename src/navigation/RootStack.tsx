@@ -17,6 +17,7 @@ import { DataSourcesScreen } from '~/screens/more/DataSourcesScreen';
 import { GlossaryScreen } from '~/screens/more/GlossaryScreen';
 import { ImageCreditsScreen } from '~/screens/more/ImageCreditsScreen';
 import { ReminderScreen } from '~/screens/more/ReminderScreen';
+import { ComparePickerScreen } from '~/screens/species/ComparePickerScreen';
 import { SpeciesPortraitScreen } from '~/screens/species/SpeciesPortraitScreen';
 import { StatisticsScreen } from '~/screens/statistics/StatisticsScreen';
 import { TaxonPortraitScreen } from '~/screens/taxa/TaxonPortraitScreen';
@@ -48,6 +49,7 @@ export function RootStack() {
       />
       <Stack.Screen name="MockExamResult" component={MockExamResultScreen} />
       <Stack.Screen name="SpeciesPortrait" component={SpeciesPortraitScreen} />
+      <Stack.Screen name="ComparePicker" component={ComparePickerScreen} />
       <Stack.Screen name="TaxonPortrait" component={TaxonPortraitScreen} />
       <Stack.Screen name="KeyResults" component={KeyResultsScreen} />
       <Stack.Screen name="OwnLists" component={OwnListsScreen} />

@@ -47,6 +47,10 @@ export interface SearchHit<Item> {
   isApproximate: boolean;
 }
 
+export function toUnrankedHit<Item>(item: Item): SearchHit<Item> {
+  return { item, name: null, isApproximate: false };
+}
+
 export function toSearchNames(kind: NameKind, texts: (string | null)[]): SearchName[] {
   return texts.filter((text) => text !== null).map((text) => ({ kind, text }));
 }

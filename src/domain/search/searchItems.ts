@@ -7,6 +7,7 @@ import {
   type SearchEntry,
   type SearchHit,
   type SearchIndex,
+  toUnrankedHit,
 } from './searchIndex';
 
 const MATCH_RANKS = { wholeName: 0, namePrefix: 1, wordPrefixes: 2, substring: 3 };
@@ -19,9 +20,7 @@ const MIN_SUBSTRING_LENGTH = 3;
  * count only if nothing matches as typed. A blank query returns every item.
  */
 export function searchItems<Item>(index: SearchIndex<Item>, query: string): SearchHit<Item>[] {
-  if (query.trim() === '') {
-    return index.entries.map(({ item }) => ({ item, name: null, isApproximate: false }));
-  }
+  if (query.trim() === '') return index.entries.map(({ item }) => toUnrankedHit(item));
   const foldedQuery = foldText(query);
   if (foldedQuery.words.length === 0) return [];
 

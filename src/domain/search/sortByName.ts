@@ -16,3 +16,13 @@ export function sortByName<Item>(items: readonly Item[], getName: (item: Item) =
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
     .map(({ item }) => item);
 }
+
+/** By upper-case initial, the index of the first of the sorted `names` that starts with it. */
+export function getFirstIndexesByInitial(names: string[]): Map<string, number> {
+  const indexesByInitial = new Map<string, number>();
+  names.forEach((name, index) => {
+    const initial = getSortKey(name).charAt(0).toUpperCase();
+    if (!indexesByInitial.has(initial)) indexesByInitial.set(initial, index);
+  });
+  return indexesByInitial;
+}

@@ -1,1 +1,23 @@
-export const taxa = {};
+export const taxa = {
+  title: 'Families & Genera',
+  rank: 'Show families or genera',
+  plural: { family: 'Families', genus: 'Genera' },
+  count: {
+    family_one: '{{count}} family',
+    family_other: '{{count}} families',
+    genus_one: '{{count}} genus',
+    genus_other: '{{count}} genera',
+  },
+  search: { family: 'Search families', genus: 'Search genera' },
+  noMatch: { family: 'No families match.', genus: 'No genera match.' },
+  noMatchMessage: 'Check the spelling, or try a shorter word.',
+  features: 'Characteristic features',
+  genera: 'Genera · {{count}}',
+  members: 'Members · {{count}}',
+  filteredMembers: 'Members · {{count}} of {{totalCount}}',
+  allLevels: 'All levels',
+  enlarge: 'Enlarge image of {{name}}',
+  train: { family: 'Train this family', genus: 'Train this genus' },
+  trainMembers_one: 'Train this species',
+  trainMembers_other: 'Train these {{count}} species',
+};

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { StatusMessage } from './ui/StatusMessage';
+
+interface NoMatchMessageProps {
+  title: string;
+  message: string;
+  onClearSearch: () => void;
+  /** Given if the level filter excludes hits. It then replaces the message and the action. */
+  onClearLevel?: () => void;
+}
+
+export function NoMatchMessage(props: NoMatchMessageProps) {
+  const { title, message, onClearSearch, onClearLevel } = props;
+  const { t } = useTranslation();
+  return (
+    <StatusMessage
+      icon="search"
+      title={title}
+      message={onClearLevel ? t('species.otherLevelsMessage') : message}
+      action={
+        onClearLevel
+          ? { label: t('species.searchAllLevels'), onPress: onClearLevel }
+          : { label: t('common.clearSearch'), onPress: onClearSearch }
+      }
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Species, Taxon } from '~/domain/catalog';
+import { foldName } from '~/domain/foldName';
+import type { SearchHit } from '~/domain/search/searchIndex';
+import type { SpeciesSort } from '~/domain/search/sortSpecies';
+
+import { Thumbnail } from './images/Thumbnail';
+import { LevelBadges } from './LevelBadges';
+import { ScientificName } from './ScientificName';
+import { ListRow } from './ui/ListRow';
+import { Text } from './ui/Text';
+
+interface SearchHitRowProps {
+  hit: SearchHit<Species | Taxon>;
+  commonName: string;
+  detail: string;
+  thumbnailSpecies: Species;
+  /** The name by which the list is sorted comes first. */
+  sort: SpeciesSort;
+  onPress: () => void;
+}
+
+/** A species, genus or family in a list. It adds the matching name if the row does not show it. */
+export function SearchHitRow(props: SearchHitRowProps) {
+  const { hit, commonName, detail, thumbnailSpecies, sort, onPress } = props;
+  const { t } = useTranslation();
+  const { item, name } = hit;
+  const isUpright = 'rank' in item && item.rank === 'family';
+  const shownNames = [item.scientificName, commonName, detail];
+  const isNameHidden = name !== null && !shownNames.map(foldName).includes(foldName(name.text));
+  const namePrefixes = {
+    accepted: t('species.otherName', { names: '' }),
+    synonym: `${t('species.synonyms', { count: 1 })} `,
+    family: `${t('common.ranks.family')}: `,
+  };
+  return (
+    <ListRow leading={<Thumbnail species={thumbnailSpecies} />} trailing={null} onPress={onPress}>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="shrink grow basis-36">
+          {sort === 'common' && <Text variant="bodyLarge">{commonName}</Text>}
+          <ScientificName
+            name={item.scientificName}
+            isUpright={isUpright}
+            variant={sort === 'common' ? 'scientific' : 'scientificField'}
+            color={sort === 'common' ? 'textSecondary' : 'text'}
+          />
+          {sort === 'scientific' && (
+            <Text variant="label" color="textSecondary">
+              {commonName}
+            </Text>
+          )}
+          <Text variant="caption" color="textMuted">
+            {detail}
+          </Text>
+          {isNameHidden && (
+            <Text variant="captionStrong" color="primary">
+              {namePrefixes[name.kind] + name.text}
+            </Text>
+          )}
+        </View>
+        <LevelBadges isCompact levels={item.levels} />
+      </View>
+    </ListRow>
+  );
+}

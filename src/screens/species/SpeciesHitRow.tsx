@@ -1,0 +1,24 @@
+import { SearchHitRow } from '~/components/SearchHitRow';
+import type { Species } from '~/domain/catalog';
+import { getCommonName } from '~/domain/commonName';
+import type { SearchHit } from '~/domain/search/searchIndex';
+import type { SpeciesSort } from '~/domain/search/sortSpecies';
+import { useNamePreference } from '~/hooks/useNamePreference';
+
+interface SpeciesHitRowProps {
+  hit: SearchHit<Species>;
+  sort: SpeciesSort;
+  onPress: () => void;
+}
+
+export function SpeciesHitRow(props: SpeciesHitRowProps) {
+  const species = props.hit.item;
+  return (
+    <SearchHitRow
+      {...props}
+      commonName={getCommonName(species, useNamePreference())}
+      detail={species.family.scientificName}
+      thumbnailSpecies={species}
+    />
+  );
+}
