@@ -36,10 +36,10 @@ export const trainerScenes: Scenes = {
     }),
   'scope-picker': async (app) => {
     await app.launch({ seed: createListSeeder(LIST_SCOPE.listId, ['Primula elatior']) });
-    await app.press(new RegExp(app.t('common.scope.choose')), 'combobox');
+    await app.press(new RegExp(app.t('common.scope.choose')));
   },
   question: (app) => startSession(app),
-  'question-drawing': (app) => startSession(app, {}, 'Saxifraga seguieri'),
+  'question-drawing': (app) => startSession(app, {}, 'Rhinanthus alectorolophus'),
   'question-images-failed': async (app) => {
     await app.page.route('**/*.webp', (route) => route.abort());
     await startSession(app);

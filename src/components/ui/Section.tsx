@@ -11,7 +11,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, trailing }: SectionHeaderProps) {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 px-4 pt-1">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 pt-1">
       <Text role="heading" variant="overline" color="textMuted" className="shrink py-1">
         {title}
       </Text>

@@ -21,6 +21,9 @@ export interface Progress {
   lastImageId: number | null;
 }
 
+/** The part of the progress that decides when an item is asked. */
+export type Schedule = Pick<Progress, 'box' | 'dueAt' | 'lastAskedAt'>;
+
 export interface Review {
   isCorrect: boolean;
   /** ISO timestamp. */
@@ -47,6 +50,6 @@ export function applyReview(progress: Progress | undefined, review: Review): Pro
   };
 }
 
-export function isDue(progress: Progress | undefined, today: LocalDate): boolean {
+export function isDue(progress: Schedule | undefined, today: LocalDate): boolean {
   return progress !== undefined && progress.dueAt <= today;
 }

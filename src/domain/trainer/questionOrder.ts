@@ -1,13 +1,13 @@
 import type { LocalDate } from '../localDate';
 import { type RandomSource, shuffleItems } from '../random';
-import { isDue, type Progress } from './leitner';
+import { isDue, type Schedule } from './leitner';
 
 const MAX_NEW_PERCENT = 30;
 
 export interface QuestionOrderInput<Id> {
   /** The species, families or genera in scope. */
   ids: readonly Id[];
-  progressById: ReadonlyMap<Id, Progress>;
+  progressById: ReadonlyMap<Id, Schedule>;
   today: LocalDate;
   length: number;
   random: RandomSource;
@@ -15,7 +15,7 @@ export interface QuestionOrderInput<Id> {
 
 interface AskedItem<Id> {
   id: Id;
-  progress: Progress;
+  progress: Schedule;
 }
 
 /**
@@ -46,15 +46,15 @@ export function orderQuestions<Id>(input: QuestionOrderInput<Id>): Id[] {
   return order.slice(0, length);
 }
 
-function sortIds<Id>(items: AskedItem<Id>[], compare: (a: Progress, b: Progress) => number): Id[] {
+function sortIds<Id>(items: AskedItem<Id>[], compare: (a: Schedule, b: Schedule) => number): Id[] {
   return items.sort((a, b) => compare(a.progress, b.progress)).map((item) => item.id);
 }
 
-function compareByDueDate(a: Progress, b: Progress): number {
+function compareByDueDate(a: Schedule, b: Schedule): number {
   return compareStrings(a.dueAt, b.dueAt);
 }
 
-function compareByBox(a: Progress, b: Progress): number {
+function compareByBox(a: Schedule, b: Schedule): number {
   return a.box - b.box || compareStrings(a.lastAskedAt, b.lastAskedAt);
 }
 

@@ -27,6 +27,14 @@ export const common: typeof english = {
     'Sie stammen aus einer neueren Version von Florula. Aktualisiere die App, um sie zu öffnen.',
   tabs: { species: 'Arten', key: 'Schlüssel', trainer: 'Trainer', taxa: 'Familien', more: 'Mehr' },
   ranks: { family: 'Familie', genus: 'Gattung' },
+  organs: {
+    flower: 'Blüte',
+    leaf: 'Blatt',
+    stem: 'Stängel',
+    fruit: 'Frucht',
+    habit: 'Wuchs',
+    habitat: 'Standort',
+  },
   allLevels: 'Alle',
   levels: { L1: 'Stufe 1', L2: 'Stufe 2', L3: 'Stufe 3', BRONZE: 'Bronze', SILVER: 'Silber' },
   scope: {

@@ -24,6 +24,14 @@ export const common = {
     'They were saved by a newer version of Florula. Update the app to open them.',
   tabs: { species: 'Species', key: 'Key', trainer: 'Trainer', taxa: 'Families', more: 'More' },
   ranks: { family: 'Family', genus: 'Genus' },
+  organs: {
+    flower: 'Flower',
+    leaf: 'Leaf',
+    stem: 'Stem',
+    fruit: 'Fruit',
+    habit: 'Habit',
+    habitat: 'Habitat',
+  },
   allLevels: 'All',
   levels: { L1: 'Level 1', L2: 'Level 2', L3: 'Level 3', BRONZE: 'Bronze', SILVER: 'Silver' },
   scope: {

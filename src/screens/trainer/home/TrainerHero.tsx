@@ -97,7 +97,7 @@ export function TrainerHero({ overview }: { overview: TrainerOverview }) {
 
 function Figure({ value, label, color }: { value: number; label: string; color: ColorToken }) {
   return (
-    <View accessible>
+    <View accessible role="group" aria-label={`${value} ${label}`}>
       <Text variant="display" color={color}>
         {value}
       </Text>

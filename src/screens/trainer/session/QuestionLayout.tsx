@@ -72,7 +72,7 @@ export function QuestionLayout({ isSolved, actions, children, ...props }: Questi
         <MissingPicture height={pictureHeight} onSkip={answer ? undefined : state.skipQuestion} />
       )}
       {isPictured && !isSolved && (
-        <View className="min-h-13 flex-row flex-wrap items-center justify-between gap-x-2 px-4">
+        <View className="min-h-13 flex-row flex-wrap content-center items-center justify-between gap-x-2 px-4">
           <Text role="heading" variant="title" className="shrink py-1">
             {t(`trainer.prompts.${subject}`)}
           </Text>

@@ -1,0 +1,12 @@
+import { createSpecies } from '../../test/factories';
+import { getCommonName } from './commonName';
+
+const pine = createSpecies({ id: 1, commonNameDe: 'Wald-Kiefer', commonNameDeCh: 'Wald-Föhre' });
+
+it('shows the Swiss name in Switzerland', () => {
+  expect(getCommonName(pine, { nameLanguage: 'de', region: 'ch' })).toBe('Wald-Föhre');
+});
+
+it('shows the German name if there is no English one', () => {
+  expect(getCommonName(pine, { nameLanguage: 'en', region: 'de' })).toBe('Wald-Kiefer');
+});
