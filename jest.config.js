@@ -11,6 +11,7 @@ const TRANSPILED_PACKAGES = [
   '@rn-primitives',
   '@shopify/flash-list',
   'nativewind',
+  'saxen',
 ];
 
 module.exports = {
