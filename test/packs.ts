@@ -72,3 +72,14 @@ export function getInstalledFiles(pack) {
     ]),
   ]);
 }
+
+/** Returns `pack` with some members added or replaced, and those mapped to null removed. */
+export function changePack(pack, changes: Record<string, Uint8Array | null>, overrides = {}) {
+  const entries = new Map([...pack.bytesByPath, ...Object.entries(changes)]);
+  return createPack(new Map([...entries].filter(([, bytes]) => bytes !== null)), overrides);
+}
+
+/** Returns the checksum of each file by name, which compares and prints faster than its bytes. */
+export function hashFiles(files: Map<string, Uint8Array>) {
+  return Object.fromEntries([...files].map(([fileName, bytes]) => [fileName, hashBytes(bytes)]));
+}

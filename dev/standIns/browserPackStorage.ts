@@ -34,7 +34,10 @@ export function createBrowserPackStorage(options: BrowserPackStorageOptions): Pa
     writeFile: async (fileName, bytes) => {
       urlsByFileName.set(fileName, URL.createObjectURL(new Blob([bytes])));
     },
-    deleteFile: async (fileName) => void urlsByFileName.delete(fileName),
+    deleteFile: async (fileName) => {
+      URL.revokeObjectURL(urlsByFileName.get(fileName) ?? '');
+      urlsByFileName.delete(fileName);
+    },
     getFileUri: (fileName) => urlsByFileName.get(fileName) ?? 'data:,',
     getFreeBytes: async () => freeBytes,
     openDatabase: async (fileName) => {

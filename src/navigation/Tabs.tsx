@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '~/components/ui/Icon';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useContentNotice } from '~/screens/contentInstall/useContentNotice';
 import { KeyScreen } from '~/screens/key/KeyScreen';
 import { MoreScreen } from '~/screens/more/MoreScreen';
 import { SpeciesListScreen } from '~/screens/species/SpeciesListScreen';
@@ -29,6 +30,7 @@ export function Tabs() {
   const { t } = useTranslation();
   const colors = useColors();
   const { haptics } = useAdapters();
+  const hasContentNotice = useContentNotice();
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
     tabBarActiveTintColor: colors.primary,
@@ -41,6 +43,13 @@ export function Tabs() {
       fontWeight: 'normal',
       fontSize: 11,
       lineHeight: 14,
+    },
+    tabBarBadgeStyle: {
+      backgroundColor: colors.primary,
+      minWidth: 8,
+      height: 8,
+      top: 0,
+      paddingHorizontal: 0,
     },
     tabBarStyle: { elevation: 0 },
   };
@@ -59,6 +68,7 @@ export function Tabs() {
           options={{
             title: t(`common.tabs.${labelKey}`),
             tabBarAccessibilityLabel: t(`common.tabs.${labelKey}`),
+            tabBarBadge: name === 'More' && hasContentNotice ? '' : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}

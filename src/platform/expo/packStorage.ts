@@ -1,32 +1,56 @@
+import { requireOptionalNativeModule } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { PackStorage } from '../packStorage';
 import { openSqlConnection } from './sqlConnection';
 
+/** Also named in plugins/withPackBackupExclusion.js, which excludes it from Android's backup. */
+const PACK_DIRECTORY_NAME = 'pack';
+
+/** From modules/backup-exclusion. Null on Android and in Expo Go. */
+const backupExclusion = requireOptionalNativeModule<{
+  excludeFromBackup(directoryUri: string): Promise<void>;
+}>('BackupExclusion');
+
 export function createPackStorage(): PackStorage {
-  const directory = new Directory(Paths.document, 'pack');
-  directory.create({ idempotent: true });
+  const directory = new Directory(Paths.document, PACK_DIRECTORY_NAME);
+  const directoryUri = directory.uri;
+  let isDirectoryPrepared = false;
+
+  // Deferred to the first write, so that a full disk is a failed download and not a failed launch.
+  async function prepareDirectory(): Promise<void> {
+    directory.create({ idempotent: true });
+    await backupExclusion?.excludeFromBackup(directoryUri);
+    isDirectoryPrepared = true;
+  }
 
   return {
-    listFileNames: async () => directory.list().map((entry) => entry.name),
+    // Directory.list() would create a native object per file, synchronously on the JS thread.
+    listFileNames: async () => (directory.exists ? readDirectoryAsync(directoryUri) : []),
     readFile: async (fileName) => {
       const file = new File(directory, fileName);
       return file.exists ? file.bytes() : null;
     },
     writeFile: async (fileName, bytes) => {
+      if (!isDirectoryPrepared) await prepareDirectory();
       const temporaryFile = new File(directory, `${fileName}.tmp`);
       temporaryFile.write(bytes);
       await temporaryFile.move(new File(directory, fileName), { overwrite: true });
     },
-    deleteFile: async (fileName) => new File(directory, fileName).delete(),
-    getFileUri: (fileName) => Paths.join(directory.uri, fileName),
-    getFreeBytes: async () => Paths.availableDiskSpace,
+    deleteFile: async (fileName) => {
+      const file = new File(directory, fileName);
+      if (file.exists) file.delete();
+    },
+    getFileUri: (fileName) => Paths.join(directoryUri, fileName),
+    // Unlike Paths.availableDiskSpace, this counts purgeable space on iOS and omits Android's reserve.
+    getFreeBytes: getFreeDiskStorageAsync,
     openDatabase: async (fileName) => {
       // expo-sqlite would create an empty database in place of a missing one.
       if (!new File(directory, fileName).exists) {
         throw new Error(`Pack database ${fileName} does not exist`);
       }
-      return openSqlConnection(fileName, directory.uri);
+      return openSqlConnection(fileName, directoryUri);
     },
   };
 }

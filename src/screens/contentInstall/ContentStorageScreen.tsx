@@ -1,3 +1,76 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { NavigationBar } from '~/components/ui/NavigationBar';
+import { Screen } from '~/components/ui/Screen';
+import { SectionGap, SectionHeader } from '~/components/ui/Section';
+import { Text } from '~/components/ui/Text';
+import { useAdapters } from '~/hooks/useAdapters';
+import { useInstalledPack } from '~/hooks/useContent';
+import { useContentState } from '~/hooks/useContentStore';
+import { useLanguage } from '~/hooks/useLanguage';
+
+import { ContentActionBar } from './ContentActionBar';
+import { ContentStatus } from './ContentStatus';
+import { formatByteSize } from './formatByteSize';
+
 export function ContentStorageScreen() {
-  return null;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { packStorage } = useAdapters();
+  const { manifest, catalog } = useInstalledPack();
+  const phase = useContentState((state) => state.phase);
+  const { data: freeBytes } = useQuery({
+    queryKey: ['freeBytes', phase],
+    queryFn: () => packStorage.getFreeBytes(),
+    placeholderData: (previousBytes) => previousBytes,
+    gcTime: 0,
+  });
+
+  return (
+    <Screen>
+      <NavigationBar title={t('install.storage.title')} />
+      <ScrollView>
+        <View className="min-h-28 justify-center p-4">
+          <ContentStatus />
+        </View>
+        <SectionGap />
+        <SectionHeader title={t('install.storage.section')} />
+        <DetailRow
+          label={t('install.storage.used')}
+          value={formatByteSize(manifest.totalBytes, language)}
+        />
+        {freeBytes !== undefined && (
+          <DetailRow
+            label={t('install.storage.free')}
+            value={formatByteSize(freeBytes, language)}
+          />
+        )}
+        <DetailRow label={t('install.storage.species')} value={catalog.species.length} />
+        <DetailRow label={t('install.storage.files')} value={manifest.fileCount} />
+        <DetailRow label={t('install.storage.version')} value={manifest.version} />
+        <Text color="textMuted" className="p-4">
+          {t('install.storage.checkNote')}
+        </Text>
+      </ScrollView>
+      <ContentActionBar />
+    </Screen>
+  );
+}
+
+function DetailRow({ label, value }: { label: string; value: string | number }) {
+  return (
+    <View
+      accessible
+      className="ml-4 flex-row flex-wrap justify-between gap-x-3 border-b border-divider py-3.5 pr-4"
+    >
+      <Text variant="bodyLarge" className="shrink">
+        {label}
+      </Text>
+      <Text variant="paragraph" color="textMuted" className="shrink">
+        {value}
+      </Text>
+    </View>
+  );
 }
