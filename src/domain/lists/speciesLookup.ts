@@ -1,0 +1,109 @@
+import { cachePerCatalog } from '../cachePerCatalog';
+import type { Catalog, Species } from '../catalog';
+import { foldName } from '../foldName';
+import { groupBy } from '../groupBy';
+import { isOneTypoApart } from '../names/isOneTypoApart';
+import { getNameIndex } from '../names/nameIndex';
+import { foldScientificName, parseScientificName } from '../names/parseScientificName';
+
+interface NameEntry {
+  key: string;
+  species: Species;
+}
+
+const NON_ASCII = /[^ -~]/g;
+// In a key of MIN_TYPO_KEY_LENGTH, one typo leaves the prefix or the suffix intact.
+const AFFIX_LENGTH = 3;
+const MIN_TYPO_KEY_LENGTH = 2 * AFFIX_LENGTH + 1;
+
+/** Drops what a wrong encoding destroys, so that "B\uFFFDrlauch" and "Bärlauch" share a key. */
+function foldToAscii(text: string): string {
+  return foldName(text.replace(NON_ASCII, ' '));
+}
+
+function getCommonNameKeys({ commonNameDe, commonNameDeCh, commonNameEn }: Species): string[] {
+  const names = [commonNameDe, commonNameDeCh, commonNameDe.replace(/ß/g, 'ss'), commonNameEn];
+  return Array.from(new Set(names)).flatMap((name) =>
+    name ? [foldName(name), foldToAscii(name)] : [],
+  );
+}
+
+function createEntries(catalog: Catalog, getKeys: (species: Species) => string[]): NameEntry[] {
+  return catalog.species.flatMap((species) =>
+    Array.from(new Set(getKeys(species)), (key) => ({ key, species })),
+  );
+}
+
+function createFinder(entries: NameEntry[]): (key: string) => Species[] {
+  const entriesByKey = groupBy(entries, ({ key }) => key);
+  return (key) => entriesByKey.get(key)?.map(({ species }) => species) ?? [];
+}
+
+function createTypoFinder(entries: NameEntry[]): (key: string) => Species[] {
+  const entriesByPrefix = groupBy(entries, ({ key }) => key.slice(0, AFFIX_LENGTH));
+  const entriesBySuffix = groupBy(entries, ({ key }) => key.slice(-AFFIX_LENGTH));
+  return (key) => {
+    if (key.length < MIN_TYPO_KEY_LENGTH) return [];
+    return (entriesByPrefix.get(key.slice(0, AFFIX_LENGTH)) ?? [])
+      .concat(entriesBySuffix.get(key.slice(-AFFIX_LENGTH)) ?? [])
+      .filter(
+        (entry) => Math.abs(entry.key.length - key.length) <= 1 && isOneTypoApart(key, entry.key),
+      )
+      .map(({ species }) => species);
+  };
+}
+
+function createSpeciesLookup(catalog: Catalog) {
+  const { species: speciesNames, genus: genusNames } = getNameIndex(catalog);
+  const partsBySpecies = new Map(
+    catalog.species.map((species) => [
+      species,
+      speciesNames.scientific.getNames(species).map(parseScientificName),
+    ]),
+  );
+  const createScientificEntries = (getKey: (parts: string[]) => string) =>
+    createEntries(catalog, (species) => partsBySpecies.get(species)!.map(getKey));
+
+  const commonEntries = createEntries(catalog, getCommonNameKeys);
+  const findByCommonKey = createFinder(commonEntries);
+  const findByGenusWord = createFinder(createScientificEntries(([genus]) => genus));
+  const findByBinomial = createFinder([
+    ...createScientificEntries(([genus, epithet]) => `${genus} ${epithet}`),
+    ...createScientificEntries(([genus, epithet]) => `${genus[0]} ${epithet}`),
+  ]);
+  const findByTypo = createTypoFinder([
+    ...createScientificEntries((parts) => parts.join('')),
+    ...commonEntries,
+  ]);
+
+  /** Returns the species that have `text` as a scientific name, synonym or common name. */
+  function findExact(text: string): Species[] {
+    const scientificHits = speciesNames.scientific.findItems(text);
+    if (scientificHits.length > 0) return scientificHits;
+    const commonHits = findByCommonKey(foldName(text));
+    return commonHits.length > 0 ? commonHits : findByCommonKey(foldToAscii(text));
+  }
+
+  /** Returns the species that `text` names with a typo, an abbreviated genus or another subspecies. */
+  function findSimilar(text: string): Species[] {
+    const parts = parseScientificName(text);
+    const keys = Array.from(new Set([parts.join(''), foldName(text)]));
+    return [...findByBinomial(parts.slice(0, 2).join(' ')), ...keys.flatMap(findByTypo)];
+  }
+
+  function findGenusMembers(text: string): Species[] {
+    return [...genusNames.scientific.findItems(text), ...genusNames.german.findItems(text)]
+      .flatMap(({ speciesIds }) => speciesIds)
+      .map((speciesId) => catalog.speciesById.get(speciesId)!);
+  }
+
+  function isGenusWord(word: string): boolean {
+    return findByGenusWord(foldScientificName(word)).length > 0;
+  }
+
+  return { findExact, findSimilar, findGenusMembers, isGenusWord };
+}
+
+export type SpeciesLookup = ReturnType<typeof createSpeciesLookup>;
+
+export const getSpeciesLookup = cachePerCatalog(createSpeciesLookup);
