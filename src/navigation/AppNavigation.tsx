@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { ConfirmationHost } from '~/components/ui/ConfirmationHost';
 import { ToastHost } from '~/components/ui/ToastHost';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useOutboxDispatcher } from '~/screens/feedback/useOutboxDispatcher';
+import { useReminderSchedule } from '~/screens/more/reminder/useReminderSchedule';
 import { useSheetStore } from '~/stores/sheetStore';
 import { useColors, useIsDarkTheme } from '~/theme/themeContext';
 
@@ -14,6 +16,8 @@ import { RootStack } from './RootStack';
 export function AppNavigation() {
   const { hideSplashScreen } = useAdapters();
   const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0);
+  useOutboxDispatcher();
+  useReminderSchedule();
   const stack = useMemo(() => <RootStack />, []);
   return (
     <NavigationContainer theme={useNavigationTheme()} onReady={hideSplashScreen}>

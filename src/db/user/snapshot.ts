@@ -1,0 +1,136 @@
+import type { SqlConnection, SqlValue } from '~/platform/sqlConnection';
+
+import { MIGRATIONS } from './migrations';
+
+export interface TableSnapshot {
+  columns: string[];
+  rows: SqlValue[][];
+}
+
+/** Every row of the user database, in the tables that it had at `schemaVersion`. */
+export interface Snapshot {
+  schemaVersion: number;
+  tables: Record<string, TableSnapshot>;
+}
+
+interface SchemaObject {
+  type: 'table' | 'index' | 'trigger' | 'view';
+  name: string;
+  sql: string;
+}
+
+export class InvalidSnapshotError extends Error {}
+
+const INSERT_BATCH_SIZE = 5000;
+
+/** Returns the objects that the migrations created, in the order of their creation. */
+function readSchemaObjects(connection: SqlConnection): Promise<SchemaObject[]> {
+  return connection.getRows(
+    "SELECT type, name, sql FROM sqlite_schema WHERE name NOT GLOB 'sqlite_*' ORDER BY rowid",
+  );
+}
+
+async function readColumnsByTable(connection: SqlConnection): Promise<Map<string, string[]>> {
+  const columnsByTable = new Map<string, string[]>();
+  for (const { type, name } of await readSchemaObjects(connection)) {
+    if (type !== 'table') continue;
+    const columns = await connection.getRows<{ name: string }>(
+      'SELECT name FROM pragma_table_info(?) ORDER BY cid',
+      [name],
+    );
+    columnsByTable.set(
+      name,
+      columns.map((column) => column.name),
+    );
+  }
+  return columnsByTable;
+}
+
+function formatColumnList(columns: string[]): string {
+  return columns.map((column) => `"${column}"`).join(', ');
+}
+
+/**
+ * Returns `Snapshot.tables` as JSON text. SQLite serialises the rows off the JavaScript thread, so
+ * no row crosses the bridge on its own.
+ */
+export async function readTablesAsJson(connection: SqlConnection): Promise<string> {
+  const members: string[] = [];
+  for (const [table, columns] of await readColumnsByTable(connection)) {
+    // NOT INDEXED keeps the insertion order, which breaks ties in some queries.
+    const [{ rows }] = await connection.getRows<{ rows: string }>(
+      `SELECT json_group_array(json_array(${formatColumnList(columns)})) AS rows
+       FROM "${table}" NOT INDEXED`,
+    );
+    members.push(`"${table}":{"columns":${JSON.stringify(columns)},"rows":${rows}}`);
+  }
+  return `{\n${members.join(',\n')}\n}`;
+}
+
+/**
+ * Replaces the database with `snapshot`: builds the schema that the snapshot had, inserts its rows,
+ * and applies the later migrations to them. Run it in `UserDatabase.rebuild`.
+ */
+export async function replaceWithSnapshot(
+  connection: SqlConnection,
+  { schemaVersion, tables }: Snapshot,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<void> {
+  await dropObjects(connection, await readSchemaObjects(connection));
+  for (const sql of migrations.slice(0, schemaVersion)) await connection.execute(sql);
+  await fillTables(connection, tables);
+  for (const sql of migrations.slice(schemaVersion)) await connection.execute(sql);
+
+  const [violation] = await connection.getRows<{ table: string; parent: string }>(
+    'SELECT * FROM pragma_foreign_key_check LIMIT 1',
+  );
+  if (violation) {
+    throw new InvalidSnapshotError(
+      `Table ${violation.table} refers to a missing row of table ${violation.parent}`,
+    );
+  }
+}
+
+async function dropObjects(connection: SqlConnection, objects: SchemaObject[]): Promise<void> {
+  for (const { type, name } of objects) {
+    await connection.execute(`DROP ${type} IF EXISTS "${name}"`);
+  }
+}
+
+async function fillTables(connection: SqlConnection, tables: Snapshot['tables']): Promise<void> {
+  const columnsByTable = await readColumnsByTable(connection);
+  assertSameNames('tables', Object.keys(tables).sort(), [...columnsByTable.keys()].sort());
+
+  // A trigger would add to rows that the snapshot holds already, and an index builds faster at once.
+  const deferredObjects = (await readSchemaObjects(connection)).filter(
+    ({ type }) => type === 'trigger' || type === 'index',
+  );
+  await dropObjects(connection, deferredObjects);
+  for (const [table, columns] of columnsByTable) {
+    assertSameNames(`columns of ${table}`, tables[table].columns, columns);
+    await replaceRows(connection, table, columns, tables[table].rows);
+  }
+  for (const { sql } of deferredObjects) await connection.execute(sql);
+}
+
+function assertSameNames(subject: string, actual: string[], expected: string[]): void {
+  if (JSON.stringify(actual) === JSON.stringify(expected)) return;
+  throw new InvalidSnapshotError(`Snapshot has ${subject} [${actual}]; expected [${expected}]`);
+}
+
+/** `table` and `columns` come from the schema, so a snapshot's text reaches SQL only as values. */
+async function replaceRows(
+  connection: SqlConnection,
+  table: string,
+  columns: string[],
+  rows: SqlValue[][],
+): Promise<void> {
+  await connection.execute(`DELETE FROM "${table}"`);
+  const values = columns.map((_column, index) => `value ->> ${index}`).join(', ');
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    await connection.run(
+      `INSERT INTO "${table}" (${formatColumnList(columns)}) SELECT ${values} FROM json_each(?)`,
+      [JSON.stringify(rows.slice(offset, offset + INSERT_BATCH_SIZE))],
+    );
+  }
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '~/components/ui/Text';
+import { RECORD_KINDS, type RecordCounts } from '~/db/user/recordCounts';
+import { useLanguage } from '~/hooks/useLanguage';
+
+interface RecordCountRowsProps {
+  counts: RecordCounts;
+  /** Shown for comparison beside each count that differs. */
+  currentCounts?: RecordCounts;
+}
+
+export function RecordCountRows({ counts, currentCounts = counts }: RecordCountRowsProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return RECORD_KINDS.map((kind) => (
+    <View
+      key={kind}
+      accessible
+      className="ml-4 min-h-11 flex-row flex-wrap items-center gap-x-3 border-b border-divider py-2.5 pr-4"
+    >
+      <Text variant="paragraph" className="shrink grow">
+        {t(`more.backup.records.${kind}`)}
+      </Text>
+      {currentCounts[kind] !== counts[kind] && (
+        <Text color="textMuted">
+          {t('more.backup.currentCount', { value: currentCounts[kind].toLocaleString(language) })}
+        </Text>
+      )}
+      <Text variant="headline">{counts[kind].toLocaleString(language)}</Text>
+    </View>
+  ));
+}
