@@ -1,3 +1,79 @@
+import type { Organ } from '~/domain/catalog';
+
+import { loadCatalog } from '../../dev/databases';
+import type { AppDriver } from '../AppDriver';
 import type { Scenes } from './scene';
 
-export const keyScenes: Scenes = {};
+const SCROLL_STEP = 200;
+
+async function openKey(app: AppDriver) {
+  await app.launch();
+  await app.openTab('key');
+}
+
+async function openCategory(app: AppDriver, category: Organ) {
+  await app.press(new RegExp(`^${app.t(`key.categories.${category}`)}(,|$)`), 'tab');
+}
+
+/** The trait list is virtualised, so a row exists only once it is scrolled to. */
+async function scrollUntilRendered(app: AppDriver, locator) {
+  await app.page.mouse.move(app.display.width / 2, app.display.height * 0.6);
+  await app.waitUntilSettled();
+  while ((await locator.count()) === 0) {
+    await app.page.mouse.wheel(0, SCROLL_STEP);
+    await app.page.waitForTimeout(100);
+  }
+}
+
+async function findTrait(traitCode: string) {
+  return (await loadCatalog()).traits.find(({ code }) => code === traitCode);
+}
+
+async function chooseValues(app: AppDriver, valueCodesByTrait: Record<string, string>) {
+  const { language } = app.display;
+  await openKey(app);
+  for (const [traitCode, valueCode] of Object.entries(valueCodesByTrait)) {
+    const trait = await findTrait(traitCode);
+    const value = trait.values.find(({ code }) => code === valueCode);
+    await openCategory(app, trait.category);
+    const name = `${trait.label[language]}: ${value.label[language]},`;
+    const chip = app.page.getByRole('checkbox', { name });
+    await scrollUntilRendered(app, chip);
+    await chip.click();
+  }
+}
+
+const YELLOW_AND_OPPOSITE = { leaf_arrangement: 'opposite', flower_color: 'yellow' };
+
+export const keyScenes: Scenes = {
+  start: openKey,
+  chosen: (app) => chooseValues(app, YELLOW_AND_OPPOSITE),
+  async leaf(app) {
+    await chooseValues(app, { flower_color: 'blue' });
+    await openCategory(app, 'leaf');
+  },
+  async suggestion(app) {
+    await chooseValues(app, { plant_group: 'grass' });
+    await app.press(new RegExp(`^${app.t('key.bestNext')}:`));
+  },
+  async inapplicable(app) {
+    await chooseValues(app, { plant_group: 'fern' });
+    await openCategory(app, 'flower');
+    await app.page.getByRole('button', { expanded: false }).filter({ hasText: /\d/ }).click();
+  },
+  async help(app) {
+    await openKey(app);
+    const { label } = await findTrait('flower_color');
+    await app.press(app.t('key.help.open', { trait: label[app.display.language] }));
+    await app.waitForText(app.t('key.help.examples'));
+  },
+  async results(app) {
+    await chooseValues(app, { ...YELLOW_AND_OPPOSITE, plant_group: 'woody' });
+    await app.press(app.t('key.showResults'));
+  },
+  async 'results-nothing-chosen'(app) {
+    await openKey(app);
+    await app.press(app.t('key.showResults'));
+    await app.waitForText(app.t('key.results.nothingChosen'));
+  },
+};

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { Icon } from '~/components/ui/Icon';
+import { Text } from '~/components/ui/Text';
+
+interface InapplicableToggleProps {
+  traitCount: number;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+export function InapplicableToggle({ traitCount, isExpanded, onPress }: InapplicableToggleProps) {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="button"
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      className="min-h-13 flex-row items-center gap-3 bg-pageBackground px-4 py-3 active:opacity-70"
+    >
+      <Text color="textMuted" className="flex-1">
+        {t('key.inapplicable', { count: traitCount })}
+      </Text>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,81 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ComponentType, useEffect, useMemo, useRef, useState } from 'react';
+
+import type { Trait } from '~/domain/catalog';
+import { useCatalog } from '~/hooks/useContent';
+import { clearKeyScrollRequest, useKeyStore } from '~/stores/keyStore';
+
+import { InapplicableToggle } from './InapplicableToggle';
+import { TraitRow } from './TraitRow';
+import { useAnswerActions } from './useAnswerActions';
+import { useKeySummary } from '../useKeySummary';
+
+const TOGGLE_ROW = 'inapplicableToggle';
+type Row = Trait | typeof TOGGLE_ROW;
+
+const getRowKey = (row: Row) => (row === TOGGLE_ROW ? row : row.code);
+const getRowType = (row: Row) => (row === TOGGLE_ROW ? row : 'trait');
+
+interface TraitListProps {
+  /** Scrolls with the traits. */
+  Header?: ComponentType;
+  onOpenHelp: (trait: Trait) => void;
+}
+
+/** The traits of the selected category. Those that do not apply are collapsed at the end. */
+export function TraitList({ Header, onOpenHelp }: TraitListProps) {
+  const { traits } = useCatalog();
+  const category = useKeyStore((state) => state.category);
+  const applicableTraits = useKeySummary((summary) =>
+    [...summary.applicableTraits].filter((trait) => trait.category === category),
+  );
+  const inapplicableTraits = useMemo(
+    () =>
+      traits.filter((trait) => trait.category === category && !applicableTraits.includes(trait)),
+    [traits, category, applicableTraits],
+  );
+  const [isExpanded, setIsExpanded] = useState(false);
+  const rows = useMemo((): Row[] => {
+    if (inapplicableTraits.length === 0) return applicableTraits;
+    return [...applicableTraits, TOGGLE_ROW, ...(isExpanded ? inapplicableTraits : [])];
+  }, [applicableTraits, inapplicableTraits, isExpanded]);
+
+  const listRef = useRef<FlashListRef<Row>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [category]);
+
+  const scrollRequest = useKeyStore((state) => state.scrollRequest);
+  useEffect(() => {
+    if (!scrollRequest) return;
+    void listRef.current?.scrollToIndex({ index: rows.indexOf(scrollRequest.trait) });
+    clearKeyScrollRequest();
+  }, [scrollRequest, rows]);
+
+  const { toggleValue, skipSuggestion } = useAnswerActions();
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      // It would follow a trait that moves to the end of the list.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={Header}
+      renderItem={({ item }) =>
+        item === TOGGLE_ROW ? (
+          <InapplicableToggle
+            traitCount={inapplicableTraits.length}
+            isExpanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        ) : (
+          <TraitRow
+            trait={item}
+            onToggleValue={toggleValue}
+            onSkip={skipSuggestion}
+            onOpenHelp={onOpenHelp}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+
+import { findPictogram } from '~/components/pictograms/findPictogram';
+import { Button } from '~/components/ui/Button';
+import { IconButton } from '~/components/ui/IconButton';
+import { Text } from '~/components/ui/Text';
+import type { Language, Trait } from '~/domain/catalog';
+import { useLanguage } from '~/hooks/useLanguage';
+
+import { type TraitActions, TraitValueChip } from './TraitValueChip';
+import { useKeySummary } from '../useKeySummary';
+
+const GRID_PADDING = 12;
+const MAX_SHORT_LABEL_LENGTH = 9;
+const PICTOGRAM_LENGTH_IN_CHARACTERS = 2;
+
+function getColumnCount(trait: Trait, language: Language): number {
+  const hasShortLabels = trait.values.every((value) => {
+    const pictogramLength = findPictogram(trait, value) ? PICTOGRAM_LENGTH_IN_CHARACTERS : 0;
+    return value.label[language].length + pictogramLength <= MAX_SHORT_LABEL_LENGTH;
+  });
+  return hasShortLabels && trait.values.length > 2 ? 3 : 2;
+}
+
+interface TraitRowProps extends TraitActions {
+  trait: Trait;
+  onSkip: (trait: Trait) => void;
+}
+
+export const TraitRow = memo(function TraitRow({ trait, onSkip, ...actions }: TraitRowProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { isSuggested, isApplicable } = useKeySummary((summary) => ({
+    isSuggested: summary.suggestedTrait === trait,
+    isApplicable: summary.applicableTraits.has(trait),
+  }));
+  const columnCount = getColumnCount(trait, language);
+  const columnWidth = Math.floor((useWindowDimensions().width - 2 * GRID_PADDING) / columnCount);
+  const openHelp = () => actions.onOpenHelp(trait);
+  return (
+    <View className="border-b border-divider pb-3">
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onLongPress={openHelp}
+        className="flex-row items-start pl-4 pr-1.5 pt-1"
+      >
+        <View className="min-h-11 flex-1 flex-row flex-wrap content-center items-center gap-x-2">
+          <Text
+            role="heading"
+            variant="headline"
+            color={isApplicable ? 'text' : 'textMuted'}
+            className="max-w-full"
+          >
+            {trait.label[language]}
+          </Text>
+          {isSuggested && <SuggestionBadge onSkip={() => onSkip(trait)} />}
+        </View>
+        <IconButton
+          icon="help-circle-outline"
+          color="textMuted"
+          label={t('key.help.open', { trait: trait.label[language] })}
+          onPress={openHelp}
+        />
+      </Pressable>
+      <View className="flex-row flex-wrap" style={{ paddingHorizontal: GRID_PADDING }}>
+        {trait.values.map((value, index) => (
+          // Index keys let the list recycle the chips along with the row.
+          <TraitValueChip key={index} {...{ trait, value }} minWidth={columnWidth} {...actions} />
+        ))}
+        {/* Zero-height fillers keep the chips of an incomplete last line at column width. */}
+        {Array.from({ length: columnCount - 1 }, (_, index) => (
+          <View key={index} className="grow" style={{ width: columnWidth }} />
+        ))}
+      </View>
+    </View>
+  );
+});
+
+function SuggestionBadge({ onSkip }: { onSkip: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <View className="max-w-full grow flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="min-h-5 justify-center rounded-badge bg-badgeSwissFill px-2">
+        <Text variant="microStrong" color="badgeSwissText">
+          {t('key.bestNext')}
+        </Text>
+      </View>
+      <Button variant="text" label={t('key.skip')} onPress={onSkip} />
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { clsx } from 'clsx';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { findPictogram } from '~/components/pictograms/findPictogram';
+import { TraitValuePictogram } from '~/components/pictograms/TraitValuePictogram';
+import { Icon } from '~/components/ui/Icon';
+import { Text } from '~/components/ui/Text';
+import type { Trait, TraitValue } from '~/domain/catalog';
+import { useLanguage } from '~/hooks/useLanguage';
+
+import { useKeySummary } from '../useKeySummary';
+
+const ICON_SIZE = 22;
+
+export interface TraitActions {
+  onToggleValue: (trait: Trait, value: TraitValue) => void;
+  onOpenHelp: (trait: Trait) => void;
+}
+
+interface TraitValueChipProps extends TraitActions {
+  trait: Trait;
+  value: TraitValue;
+  minWidth: number;
+}
+
+/** A value that would leave no match is muted but selectable: it can still give close species. */
+export const TraitValueChip = memo(function TraitValueChip(props: TraitValueChipProps) {
+  const { trait, value, minWidth, onToggleValue, onOpenHelp } = props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { count, isSelected } = useKeySummary(({ remainingCounts, choices }) => ({
+    count: remainingCounts[value.id],
+    isSelected: choices.some((choice) => choice.value === value),
+  }));
+  const label = value.label[language];
+  const unselectedColor = count === 0 ? 'textMuted' : 'text';
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={t('key.valueWithCount', { trait: trait.label[language], value: label, count })}
+      onPress={() => onToggleValue(trait, value)}
+      onLongPress={() => onOpenHelp(trait)}
+      className="max-w-full grow p-1 active:opacity-70"
+      style={{ minWidth }}
+    >
+      <View
+        className={clsx(
+          'min-h-9 grow flex-row items-center gap-1 rounded-[20px] border py-0.5 pl-2 pr-2.5',
+          isSelected && 'border-primary bg-primary',
+          !isSelected && (count === 0 ? 'border-fieldFill bg-fieldFill' : 'border-border'),
+        )}
+      >
+        {isSelected ? (
+          <Icon
+            name="checkmark"
+            size={findPictogram(trait, value) ? ICON_SIZE : 16}
+            color="onPrimary"
+          />
+        ) : (
+          <TraitValuePictogram
+            trait={trait}
+            value={value}
+            size={ICON_SIZE}
+            color={unselectedColor}
+          />
+        )}
+        <Text
+          variant="label"
+          color={isSelected ? 'onPrimary' : unselectedColor}
+          className="shrink grow pl-0.5"
+        >
+          {label}
+        </Text>
+        <Text variant="micro" color={isSelected ? 'onPrimary' : 'textMuted'}>
+          {count}
+        </Text>
+      </View>
+    </Pressable>
+  );
+});
