@@ -5,7 +5,15 @@ import { enGB } from 'date-fns/locale/en-GB';
 import type { Language } from '~/domain/catalog';
 
 const LOCALES = { de, en: enGB };
-const PATTERNS = { date: 'PP', time: 'p', dateTime: 'PP, p' };
+const PATTERNS = {
+  date: 'PP',
+  time: 'p',
+  dateTime: 'PP, p',
+  dayMonth: 'do MMM',
+  day: 'd',
+  month: 'LLL',
+  weekdayInitial: 'EEEEE',
+};
 
 export function formatDateTime(
   time: Date,
