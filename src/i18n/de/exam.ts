@@ -1,3 +1,106 @@
 import type { exam as english } from '../en/exam';
 
-export const exam: typeof english = {};
+export const exam: typeof english = {
+  plan: {
+    title: 'Lernplan',
+    setDate: 'Prüfungstermin festlegen',
+    introTitle: 'Wann ist deine Prüfung?',
+    intro:
+      'Florula berechnet, wie viele Fragen am Tag dich ans Ziel bringen, und plant neu, wenn du einen Tag auslässt.',
+    date: 'Termin',
+    saveDate: 'Plan erstellen',
+    removeDate: 'Termin entfernen',
+    dateRemoved: 'Prüfungstermin entfernt.',
+    daysLeft_one: 'Prüfung morgen',
+    daysLeft_other: 'Prüfung in {{count}} Tagen',
+    examToday: 'Heute ist deine Prüfung',
+    examTodayDetail: 'Viel Erfolg!',
+    examPast: 'Dein Termin ist vorbei',
+    examPastDetail: 'Wähle einen neuen oder entferne ihn.',
+    emptyScope: 'Diese Liste enthält noch keine Arten.',
+    computing: 'Tagesziel wird berechnet …',
+    computeFailed: 'Das Tagesziel ließ sich nicht berechnen.',
+    targetProgress: 'Tagesziel: {{doneCount}} von {{targetCount}} geschafft',
+    targetReached: 'Tagesziel erreicht',
+    today: 'Heute',
+    ofQuestions: 'von {{targetCount}} Fragen',
+    train_one: '{{count}} Frage beantworten',
+    train_other: '{{count}} Fragen beantworten',
+    goal: 'In diesem Tempo hast du bis zur Prüfung alle {{total}} Arten gesehen und mindestens {{goalPercent}}\u00a0% davon in Fach {{box}} oder höher.',
+    assumption:
+      'Der Plan rechnet mit {{accuracyPercent}}\u00a0% richtigen Antworten und wird täglich an deinen Fortschritt angepasst.',
+    tooShort: 'Bis zur Prüfung reicht die Zeit nicht für alles',
+    shortfall:
+      'Selbst mit {{targetCount}} Fragen am Tag bleiben etwa {{belowGoalCount}} der {{total}} Arten unter Fach {{box}}.',
+    unseen_one: 'Etwa {{count}} kommt gar nicht an die Reihe.',
+    unseen_other: 'Etwa {{count}} kommen gar nicht an die Reihe.',
+    shortfallAdvice: 'Wähle einen späteren Termin oder eine kleinere Stufe oder Liste.',
+  },
+
+  mock: {
+    title: 'Probeprüfung',
+    level: 'Prüfung wählen',
+    officialFormat: 'Prüfungsformat',
+    practiceFormat: 'Übungsformat',
+    practiceNote:
+      'Nicht alle Einzelheiten der echten Prüfung sind veröffentlicht, daher ist dieses Format geschätzt.',
+    plants: 'Pflanzen',
+    minutes: 'Minuten',
+    points: 'Punkte',
+    scoring: 'Art {{speciesPoints, number}} Punkte, Familie {{familyPoints, number}}.',
+    scoringWithGenus:
+      'Art {{speciesPoints, number}} Punkte, nur Gattung {{genusPoints, number}}, Familie {{familyPoints, number}}.',
+    thresholds:
+      'Bestanden ab {{passPoints, number}}, mit Auszeichnung ab {{distinctionPoints, number}}.',
+    noFeedback: 'Dein Ergebnis siehst du nach der Abgabe. Deine Fächer ändern sich nicht.',
+    start: 'Prüfung starten',
+    history: 'Deine Ergebnisse',
+    noHistory: 'Noch keine Ergebnisse. Jede abgegebene Prüfung findest du hier wieder.',
+
+    running: 'Laufende Probeprüfung',
+    runningDetail: '{{level}} · noch {{time}}',
+    expiredDetail: '{{level}} · Zeit abgelaufen',
+    resume: 'Prüfung fortsetzen',
+    seeResult: 'Zum Ergebnis',
+    discard: 'Verwerfen',
+    discardTitle: 'Diese Prüfung verwerfen?',
+    discardMessage: 'Ihre Antworten werden gelöscht, und sie erhält kein Ergebnis.',
+    discardConfirm: 'Prüfung verwerfen',
+
+    timeLeft: 'noch {{time}}',
+    overview: 'Übersicht',
+    answeredPlant: 'Pflanze {{position}}, beantwortet',
+    openPlant: 'Pflanze {{position}}, nicht beantwortet',
+    answeredCount: '{{answeredCount}} von {{total}} beantwortet',
+    previous: 'Vorige Pflanze',
+    handIn: 'Abgeben',
+    handInTitle: 'Prüfung abgeben?',
+    handInComplete: 'Du hast alle Pflanzen beantwortet. Danach kannst du nichts mehr ändern.',
+    handInIncomplete_one:
+      'Bei {{count}} Pflanze fehlt die Antwort. Danach kannst du nichts mehr ändern.',
+    handInIncomplete_other:
+      'Bei {{count}} Pflanzen fehlt die Antwort. Danach kannst du nichts mehr ändern.',
+    handInConfirm: 'Jetzt abgeben',
+    handInFailed: 'Deine Prüfung ließ sich nicht abgeben',
+    quitTitle: 'Prüfung verlassen?',
+    quitMessage:
+      'Deine Antworten sind gespeichert und du kannst zurückkehren, aber die Zeit läuft weiter.',
+    quitConfirm: 'Prüfung verlassen',
+    timeUp: 'Die Zeit ist um. Deine Prüfung wurde abgegeben.',
+
+    result: 'Ergebnis',
+    verdicts: {
+      distinction: 'Mit Auszeichnung bestanden',
+      passed: 'Bestanden',
+      failed: 'Nicht bestanden',
+    },
+    score: '{{points, number}} von {{maxPoints, number}} Punkten',
+    ofPoints: 'von {{maxPoints, number}} Punkten',
+    pointValue: '{{points, number}}',
+    review: 'Deine Antworten',
+    plant: 'Pflanze {{position}}',
+    yourAnswer: 'Deine Antwort: {{text}}',
+    trainMissed_one: '{{count}} verfehlte Art üben',
+    trainMissed_other: '{{count}} verfehlte Arten üben',
+  },
+};

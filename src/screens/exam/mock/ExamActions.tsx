@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '~/components/ui/Button';
+import { deleteMockExam } from '~/db/user/mockExams';
+import type { LevelCode } from '~/domain/catalog';
+import type { MockExam } from '~/domain/exam/mockExam';
+import { useAdapters } from '~/hooks/useAdapters';
+import { useInstalledPack } from '~/hooks/useContent';
+import { useUserWrite } from '~/hooks/useUserWrite';
+import { usePush } from '~/navigation/routes';
+import { startMockExam } from '~/services/mockExam';
+import { requestConfirmation } from '~/stores/confirmationStore';
+
+import { useRemainingSeconds } from './useRemainingSeconds';
+
+export function StartExamButton({ level }: { level: LevelCode }) {
+  const { t } = useTranslation();
+  const adapters = useAdapters();
+  const pack = useInstalledPack();
+  const write = useUserWrite();
+  const push = usePush();
+  const [isStarting, setIsStarting] = useState(false);
+
+  async function startExam() {
+    setIsStarting(true);
+    const id = adapters.createUuid();
+    if (await write((connection) => startMockExam(connection, { id, level }, pack, adapters))) {
+      push('MockExam', { examId: id });
+    }
+    setIsStarting(false);
+  }
+
+  return (
+    <Button
+      icon="play"
+      className="grow"
+      label={t('exam.mock.start')}
+      isDisabled={isStarting}
+      onPress={() => void startExam()}
+    />
+  );
+}
+
+export function ResumeExamButtons({ exam }: { exam: MockExam }) {
+  const { t } = useTranslation();
+  const write = useUserWrite();
+  const push = usePush();
+  const hasTimeLeft = useRemainingSeconds(exam) > 0;
+
+  async function confirmDiscarding() {
+    const isConfirmed = await requestConfirmation({
+      title: t('exam.mock.discardTitle'),
+      message: t('exam.mock.discardMessage'),
+      confirmLabel: t('exam.mock.discardConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await write((connection) => deleteMockExam(connection, exam.id));
+  }
+
+  return (
+    <>
+      <Button
+        variant="neutral"
+        className="grow"
+        label={t('exam.mock.discard')}
+        onPress={() => void confirmDiscarding()}
+      />
+      <Button
+        className="grow"
+        label={t(hasTimeLeft ? 'exam.mock.resume' : 'exam.mock.seeResult')}
+        onPress={() => push('MockExam', { examId: exam.id })}
+      />
+    </>
+  );
+}

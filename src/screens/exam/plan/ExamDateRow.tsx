@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '~/components/ui/Text';
+import { addDays, type LocalDate, toLocalDate, toLocalNoon } from '~/domain/localDate';
+import { useAdapters } from '~/hooks/useAdapters';
+import { useToday } from '~/hooks/useToday';
+
+const MAX_DAYS_AHEAD = 730;
+
+interface ExamDateRowProps {
+  date: LocalDate;
+  onChange: (date: LocalDate) => void;
+}
+
+export function ExamDateRow({ date, onChange }: ExamDateRowProps) {
+  const { t } = useTranslation();
+  const { DateTimePicker } = useAdapters();
+  const today = useToday();
+  return (
+    <View className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-1.5">
+      <Text variant="bodyLarge">{t('exam.plan.date')}</Text>
+      <DateTimePicker
+        mode="date"
+        label={t('exam.plan.date')}
+        value={toLocalNoon(date)}
+        // iOS would display a value below the minimum as the minimum.
+        minimumDate={toLocalNoon(date < today ? date : today)}
+        maximumDate={toLocalNoon(addDays(today, MAX_DAYS_AHEAD))}
+        onChange={(value) => onChange(toLocalDate(value))}
+      />
+    </View>
+  );
+}
