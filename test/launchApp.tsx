@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { addMilliseconds } from 'date-fns';
 import { AppState } from 'react-native';
 import { resetStores } from 'zustand';
@@ -10,10 +10,13 @@ import { createFakeDevice } from './fakes/createFakeDevice';
 const MILLISECONDS_BETWEEN_TAPS = 500;
 
 let runningDevice;
+afterEach(() => {
+  runningDevice = undefined;
+});
 
 /** Starts the app as a new process would. Calling it again with the same device is a restart. */
 export function renderApp(device) {
-  cleanup();
+  if (runningDevice) screen.unmount();
   resetStores();
   runningDevice = device;
   render(<App adapters={device} />);
