@@ -28,7 +28,10 @@ export function BoxIndicator({ speciesId }: { speciesId: number }) {
         {BOXES.slice(1).map((step) => (
           <View
             key={step}
-            className={clsx('h-1.5 w-4 rounded-full', step <= box ? 'bg-primary' : 'bg-progressTrack')}
+            className={clsx(
+              'h-1.5 w-4 rounded-full',
+              step <= box ? 'bg-primary' : 'bg-progressTrack',
+            )}
           />
         ))}
       </View>

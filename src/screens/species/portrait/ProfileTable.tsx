@@ -6,7 +6,11 @@ import { Text } from '~/components/ui/Text';
 import type { Species } from '~/domain/catalog';
 import type { Region } from '~/domain/commonName';
 import type { SpeciesPortrait } from '~/domain/portraits';
-import { formatHeightRange, getCountryStatus, getSpeciesTraitValues } from '~/domain/speciesProfile';
+import {
+  formatHeightRange,
+  getCountryStatus,
+  getSpeciesTraitValues,
+} from '~/domain/speciesProfile';
 import { useCatalog } from '~/hooks/useContent';
 import { useLanguage } from '~/hooks/useLanguage';
 
