@@ -19,11 +19,12 @@ export function LevelFilter({ level, onChange }: LevelFilterProps) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-1.5 px-4 pb-1.5"
+        contentContainerClassName="grow gap-1 px-4 pb-1.5"
       >
         {[null, ...LEVEL_CODES].map((option) => (
           <Chip
             key={option ?? 'all'}
+            isStretched
             label={option ? t(`common.levels.${option}`) : t('common.allLevels')}
             isSelected={option === level}
             onPress={() => onChange(option)}

@@ -7,20 +7,23 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  /** Shares the row's free width in place of padding, so that more chips fit. */
+  isStretched?: boolean;
 }
 
 /** One of a group of exclusive filters. The 36 pt pill sits in a 44 pt target. */
-export function Chip({ label, isSelected, onPress }: ChipProps) {
+export function Chip({ label, isSelected, onPress, isStretched = false }: ChipProps) {
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      className="py-1 active:opacity-70"
+      className={clsx('py-1 active:opacity-70', isStretched && 'grow')}
     >
       <View
         className={clsx(
-          'min-h-9 min-w-11 items-center justify-center rounded-full border px-3',
+          'min-h-9 min-w-11 items-center justify-center rounded-full border',
+          isStretched ? 'px-1.5' : 'px-3',
           isSelected ? 'border-primary bg-primary' : 'border-border',
         )}
       >
