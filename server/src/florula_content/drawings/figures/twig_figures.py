@@ -1,0 +1,75 @@
+"""Twigs of woody plants in bud, in flower and in fruit."""
+
+import numpy as np
+
+from florula_content.drawings.engine.arcs import trace_arcs
+from florula_content.drawings.engine.model import Model
+from florula_content.drawings.engine.transforms import ORIGIN, place
+from florula_content.drawings.habits.twig import TwigHabit
+from florula_content.drawings.habits.woody import WoodyHabit
+from florula_content.drawings.organs import DrawingRecord
+
+TWIG_LENGTH = 330
+FRUIT_ENLARGEMENT = 1.6
+
+
+def _get_woody_habit(plant: DrawingRecord) -> WoodyHabit:
+    return plant.habit if isinstance(plant.habit, WoodyHabit) else TwigHabit()
+
+
+def build_winter_twig_figure(plant: DrawingRecord, size: float) -> Model:
+    habit = _get_woody_habit(plant)
+    path = trace_arcs(ORIGIN, 4, size * 1.3, -8)[0]
+    nodes = np.array([0.25, 0.72] if habit.leaves_per_node > 1 else [0.2, 0.48, 0.76])
+    return habit.build_wood(plant, path, size / 22) + habit.build_buds(
+        plant, path, nodes, size / 6.5 / habit.bud_elongation**0.4
+    )
+
+
+def build_flowering_twig_figure(plant: DrawingRecord, size: float) -> Model:
+    habit = _get_woody_habit(plant)
+    is_main = size > TWIG_LENGTH
+    scale = 1.7 if is_main else 1.2
+    path = trace_arcs(ORIGIN, 14, TWIG_LENGTH * (1.5 if is_main else 0.4), -16)[0]
+    if habit.flower_position == "terminal":
+        path = path * 0.4
+        flowers = place(plant.inflorescence.build(plant, habit.flower_scale * scale), path[-1])
+    else:
+        flowers = habit.build_lateral_flowers(
+            plant,
+            path,
+            np.linspace(0.95, 0.3, min(habit.cluster_count, 5) if is_main else 1),
+            scale,
+        )
+        flowers += habit.build_buds(plant, path, np.array([0.15]), 11)
+    return habit.build_wood(plant, path, 7 if is_main else 5) + flowers
+
+
+def build_fruiting_twig_figure(plant: DrawingRecord, size: float) -> Model:
+    habit = _get_woody_habit(plant)
+    is_main = size > TWIG_LENGTH
+    path = trace_arcs(ORIGIN, 50, TWIG_LENGTH * (0.7 if is_main else 0.25), -25)[0]
+    model = habit.build_wood(plant, path, 6) + habit.build_fruits(
+        plant, path[-3], 1, FRUIT_ENLARGEMENT
+    )
+    if is_main:
+        leafy = habit.model_copy(
+            update={"leaf_size": min(habit.leaf_size * FRUIT_ENLARGEMENT, 300)}
+        )
+        model += leafy.build_foliage(
+            plant,
+            [(path, np.array([0.3, 0.6, 1.0][habit.leaves_per_node > 1 :]))],
+            has_end_leaf=True,
+        )
+    return model
+
+
+def build_inflorescence_detail_figure(plant: DrawingRecord, size: float) -> Model:
+    """Show the inflorescence without a peduncle, so that it may hang."""
+    return plant.inflorescence.build(plant, max(1.0, size * 1.4 / plant.inflorescence.length), 1)
+
+
+def build_sessile_fruit_figure(plant: DrawingRecord, size: float) -> Model:
+    return place(
+        plant.fruit.build(plant, size), direction=(0.08, -1 if plant.fruit.is_pendent else 1, 0.1)
+    )
