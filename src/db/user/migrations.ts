@@ -69,7 +69,7 @@ export const MIGRATIONS: readonly string[] = [
     local_date TEXT NOT NULL
   ) STRICT;
 
-  -- A cache that is recomputed when absent; backups omit it.
+  -- A cache that is recomputed when absent.
   CREATE TABLE daily_target_cache (
     scope TEXT PRIMARY KEY REFERENCES exam_date (scope) ON DELETE CASCADE,
     cache_key TEXT NOT NULL,
