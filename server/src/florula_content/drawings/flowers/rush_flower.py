@@ -1,0 +1,83 @@
+"""The flower of a rush: six chaffy tepals around the capsule."""
+
+from typing import ClassVar
+
+import numpy as np
+from pydantic import Field
+from typing_extensions import override
+
+from florula_content.drawings.engine.arcs import trace_arcs
+from florula_content.drawings.engine.colors import deepen_color, mix_colors, parse_color
+from florula_content.drawings.engine.model import Model, stack_layers
+from florula_content.drawings.engine.patches import build_lens
+from florula_content.drawings.engine.solids import build_ellipsoid, build_lines, build_tube
+from florula_content.drawings.engine.transforms import ORIGIN, UP, compute_directions, place
+from florula_content.drawings.flowers.floral_parts import FILAMENT_COLOR
+from florula_content.drawings.flowers.sedge_flower import get_glume_color
+from florula_content.drawings.flowers.spikelet import MEMBRANE_COLOR
+from florula_content.drawings.organs import DrawingRecord, Flower, FlowerStage
+from florula_content.drawings.palette import ANTHER_COLOR, HexColor
+from florula_content.drawings.traits import Traits
+
+MIN_SIZE_FOR_RUSH_STAMENS = 60
+
+
+class RushFlower(Flower):
+    figures: ClassVar[tuple[str, ...]] = ("inflorescence", "flower_detail")
+
+    type: str = "rush_flower"
+    color: HexColor | None = None
+    capsule_color: HexColor = "#8a5c34"
+    capsule_ratio: float = Field(default=0.8, gt=0, le=1.5)  # of the tepal length
+    bluntness: float = Field(default=0.0, ge=0, le=1)
+    stamen_count: int = Field(default=6, ge=3, le=6)
+
+    @classmethod
+    @override
+    def matches(cls, traits: Traits) -> bool:
+        return traits.is_typically("plant_group", "rush")
+
+    @override
+    def build(self, plant: DrawingRecord, size: float, stage: FlowerStage = "open") -> Model:
+        color = get_glume_color(plant) if self.color is None else parse_color(self.color)
+        is_large = size > MIN_SIZE_FOR_RUSH_STAMENS
+        tepal = build_lens(
+            size,
+            size * 0.3,
+            color,
+            deepen_color(color, -0.15),
+            bluntness=self.bluntness,
+            edge_color=mix_colors(color, MEMBRANE_COLOR, 0.75) if is_large else None,
+            ink=0.6,
+        )
+        if not is_large:
+            return stack_layers(place(tepal, direction=compute_directions(0, [-30, 30, 0])))
+        length = size * self.capsule_ratio
+        capsule = build_ellipsoid(
+            length,
+            size * 0.48,
+            self.capsule_color,
+            taper=0.3 * (1 - self.bluntness),
+            rib_count=3,
+            gloss=0.5,
+        )
+        stigmas = build_tube(
+            trace_arcs(UP * length, [-30, 0, 30], size * 0.26, [-50, 20, 50], 6),
+            size / 70,
+            "#c79a8e",
+        )
+        stamens = trace_arcs(ORIGIN, np.linspace(-34, 34, self.stamen_count), size * 0.48, 0, 2)
+        anthers = place(
+            build_lens(size * 0.24, size * 0.06, ANTHER_COLOR, bluntness=1),
+            stamens[:, 1],
+            stamens[:, 1],
+        )
+        rear = place(tepal, direction=compute_directions(0, [-14, 14, -38, 38]))
+        return stack_layers(
+            rear
+            + stigmas
+            + capsule
+            + build_lines(stamens, FILAMENT_COLOR, 1.5)
+            + anthers
+            + place(tepal, direction=compute_directions(0, [-58, 58]), scale=0.95)
+        )
