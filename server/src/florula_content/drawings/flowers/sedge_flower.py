@@ -13,12 +13,11 @@ from florula_content.drawings.engine.patches import build_lens
 from florula_content.drawings.engine.solids import build_lines, build_tube
 from florula_content.drawings.engine.transforms import UP, compute_directions, place, warp
 from florula_content.drawings.flowers.spikelet import MEMBRANE_COLOR, SPIKELET_GREEN
-from florula_content.drawings.fruits.utricle import Utricle
+from florula_content.drawings.fruits.utricle import STIGMA_COLOR, Utricle
 from florula_content.drawings.organs import DrawingRecord, Flower, FlowerStage
 from florula_content.drawings.traits import Traits
 
 GLUME_COLORS = {"pale": "#cfd3a0", "brown": "#96643c", "blackish": "#3b2f30"}
-STIGMA_COLOR = "#a8845c"
 
 
 def get_glume_color(plant: DrawingRecord) -> Array:

@@ -18,12 +18,12 @@ from florula_content.drawings.engine.solids import (
     build_tube,
 )
 from florula_content.drawings.engine.transforms import ORIGIN, UP, compute_directions, place, warp
-from florula_content.drawings.flowers.sedge_flower import STIGMA_COLOR
 from florula_content.drawings.organs import Defaults, DrawingRecord, Fruit
 from florula_content.drawings.palette import SEED_COLOR, HexColor
 from florula_content.drawings.traits import Traits
 
 MIN_SIZE_FOR_SOLID_UTRICLE = 52
+STIGMA_COLOR = "#a8845c"
 COTTON_COLOR = "#fffefa"
 COTTON_SHADOW_COLOR = "#b5b4a8"
 

@@ -149,6 +149,7 @@ class GraminoidHabit(Habit):
         turns = (
             np.sign(offsets)
             * self.leaf_arch
+            * vigor
             * random.uniform(0.15, 1.2, count)
             * (0.4 + 0.6 * np.abs(offsets))
         )

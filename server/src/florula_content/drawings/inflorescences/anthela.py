@@ -10,7 +10,8 @@ from florula_content.drawings.engine.model import Model, stack_points
 from florula_content.drawings.engine.solids import build_lines, build_tube
 from florula_content.drawings.engine.transforms import FRONT, ORIGIN, compute_directions, place
 from florula_content.drawings.flowers.rush_flower import RushFlower
-from florula_content.drawings.flowers.sedge_flower import STIGMA_COLOR, build_glume
+from florula_content.drawings.flowers.sedge_flower import build_glume
+from florula_content.drawings.fruits.utricle import STIGMA_COLOR
 from florula_content.drawings.habits.graminoid import get_grass_blade
 from florula_content.drawings.organs import Defaults, DrawingRecord, Inflorescence
 from florula_content.drawings.traits import Traits

@@ -10,8 +10,8 @@ from florula_content.drawings.engine.model import Model, as_array, stack_points
 from florula_content.drawings.engine.patches import build_disc, build_lens
 from florula_content.drawings.engine.solids import build_tube, distribute_on_ellipsoid
 from florula_content.drawings.engine.transforms import FRONT, place
-from florula_content.drawings.flowers.sedge_flower import STIGMA_COLOR
 from florula_content.drawings.flowers.spikelet import MEMBRANE_COLOR
+from florula_content.drawings.fruits.utricle import STIGMA_COLOR
 from florula_content.drawings.habits.graminoid import get_grass_blade
 from florula_content.drawings.organs import DrawingRecord, Inflorescence
 from florula_content.drawings.palette import SEED_COLOR
