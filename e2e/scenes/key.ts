@@ -53,9 +53,11 @@ export const keyScenes: Scenes = {
     await openCategory(app, 'leaf');
   },
   async suggestion(app) {
-    await chooseValues(app, { plant_group: 'grass' });
+    await openKey(app);
+    await openCategory(app, 'leaf');
     await app.press(new RegExp(`^${app.t('key.bestNext')}:`));
   },
+  grass: (app) => chooseValues(app, { awn: 'long' }),
   async inapplicable(app) {
     await chooseValues(app, { plant_group: 'fern' });
     await openCategory(app, 'flower');
@@ -68,8 +70,13 @@ export const keyScenes: Scenes = {
     await app.waitForText(app.t('key.help.examples'));
   },
   async results(app) {
-    await chooseValues(app, { ...YELLOW_AND_OPPOSITE, plant_group: 'woody' });
+    await chooseValues(app, { ...YELLOW_AND_OPPOSITE, flower_shape: 'bell' });
     await app.press(app.t('key.showResults'));
+  },
+  async 'results-none'(app) {
+    await chooseValues(app, { flower_color: 'orange', leaf_shape: 'needle', plant_group: 'fern' });
+    await app.press(app.t('key.showResults'));
+    await app.waitForText(app.t('key.results.noneTitle'));
   },
   async 'results-nothing-chosen'(app) {
     await openKey(app);

@@ -28,7 +28,7 @@ export const key: typeof english = {
   matchCount_other: '{{count}} passen',
   closeCount_one: '{{count}} ähnlich',
   closeCount_other: '{{count}} ähnlich',
-  reset: 'Zurücksetzen',
+  reset: 'Leeren',
   resetDone: 'Deine Angaben wurden zurückgesetzt.',
   showResults: 'Ergebnisse',
   help: {

@@ -9,6 +9,8 @@ import { selectKeyCategory, useKeyStore } from '~/stores/keyStore';
 
 import { useKeySummary } from '../useKeySummary';
 
+const MAX_BADGE_FONT_SCALE = 1.3;
+
 export function CategoryTabs() {
   return (
     <View className="border-b border-divider">
@@ -52,7 +54,11 @@ function CategoryTab({ category }: { category: Organ }) {
       />
       {count > 0 && (
         <View className="absolute left-1/2 top-1.5 ml-2.5 min-h-4 min-w-4 items-center justify-center rounded-full bg-primary px-1">
-          <Text variant="microStrong" color="onPrimary">
+          <Text
+            variant="microStrong"
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_BADGE_FONT_SCALE}
+          >
             {count}
           </Text>
         </View>

@@ -13,10 +13,12 @@ import { type TraitActions, TraitValueChip } from './TraitValueChip';
 import { useKeySummary } from '../useKeySummary';
 
 const GRID_PADDING = 12;
+const MIN_COLUMN_WIDTH = 120;
 const MAX_SHORT_LABEL_LENGTH = 9;
 const PICTOGRAM_LENGTH_IN_CHARACTERS = 2;
 
-function getColumnCount(trait: Trait, language: Language): number {
+function getColumnCount(trait: Trait, language: Language, scaledWidth: number): number {
+  if (scaledWidth / 3 < MIN_COLUMN_WIDTH) return 2;
   const hasShortLabels = trait.values.every((value) => {
     const pictogramLength = findPictogram(trait, value) ? PICTOGRAM_LENGTH_IN_CHARACTERS : 0;
     return value.label[language].length + pictogramLength <= MAX_SHORT_LABEL_LENGTH;
@@ -36,8 +38,10 @@ export const TraitRow = memo(function TraitRow({ trait, onSkip, ...actions }: Tr
     isSuggested: summary.suggestedTrait === trait,
     isApplicable: summary.applicableTraits.has(trait),
   }));
-  const columnCount = getColumnCount(trait, language);
-  const columnWidth = Math.floor((useWindowDimensions().width - 2 * GRID_PADDING) / columnCount);
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = width - 2 * GRID_PADDING;
+  const columnCount = getColumnCount(trait, language, gridWidth / fontScale);
+  const columnWidth = Math.floor(gridWidth / columnCount);
   const openHelp = () => actions.onOpenHelp(trait);
   return (
     <View className="border-b border-divider pb-3">
