@@ -41,7 +41,7 @@ export const moreScenes: Scenes = {
   },
   select: async (app) => {
     await openMore(app);
-    await app.press(new RegExp(`^${app.t('more.defaultSort')}`), 'combobox');
+    await app.page.getByLabel(app.t('more.defaultSort')).click();
   },
   reset: (app) => openRow(app, app.t('more.reset.row')),
   'reminder-off': (app) => openRow(app, app.t('more.reminder.title')),

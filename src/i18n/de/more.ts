@@ -26,7 +26,7 @@ export const more: typeof english = {
     row: 'Fortschritt zurücksetzen',
     title: 'Fortschritt zurücksetzen?',
     message:
-      'Alle Boxen, Antworten, Statistiken und Probeprüfungen werden gelöscht. Deine Listen, Notizen und dein Prüfungstermin bleiben. Nur eine Sicherung bringt den Fortschritt zurück.',
+      'Alle Fächer, Antworten, Statistiken und Probeprüfungen werden gelöscht. Deine Listen, Notizen und dein Prüfungstermin bleiben. Nur eine Sicherung bringt den Fortschritt zurück.',
     confirm: 'Zurücksetzen',
     done: 'Dein Lernfortschritt wurde zurückgesetzt.',
   },

@@ -1,0 +1,8 @@
+export function createPickedFile(text: string, overrides = {}) {
+  return {
+    name: 'florula-backup.json',
+    sizeBytes: Buffer.byteLength(text),
+    readText: async () => text,
+    ...overrides,
+  };
+}
