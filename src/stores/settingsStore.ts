@@ -3,11 +3,10 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Language } from '~/domain/catalog';
 import type { NamePreference } from '~/domain/commonName';
+import type { SpeciesSort } from '~/domain/search/sortSpecies';
 import { DEFAULT_SCOPE } from '~/domain/trainer/scope';
 import type { SessionSetup } from '~/domain/trainer/sessionSetup';
 import type { DeviceLocale, KeyValueStorage } from '~/platform/adapters';
-
-export type SpeciesSort = 'scientific' | 'common';
 
 export interface Settings extends NamePreference {
   interfaceLanguage: Language | 'system';

@@ -29,8 +29,8 @@ export function NavigationBar({ title, trailing }: BarProps) {
 /** The header of a tab. */
 export function LargeTitleBar({ title, trailing }: BarProps) {
   return (
-    <View className="min-h-13 flex-row items-center pl-4 pr-1.5">
-      <Text role="heading" variant="titleLarge" className="flex-1">
+    <View className="min-h-13 flex-row flex-wrap content-center items-center justify-end pl-4 pr-1.5">
+      <Text role="heading" variant="titleLarge" className="shrink grow">
         {title}
       </Text>
       {trailing}
