@@ -1,7 +1,9 @@
 import type { AppDriver } from './AppDriver';
 
 export async function typeSearch(app: AppDriver, query: string) {
-  await app.page.getByRole('searchbox').filter({ visible: true }).fill(query);
+  const field = app.page.getByRole('searchbox').filter({ visible: true });
+  await field.fill(query);
+  await field.blur();
 }
 
 /** Scrolls the visible screen until `text` is in its middle. */

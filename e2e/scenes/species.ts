@@ -61,17 +61,17 @@ export const speciesScenes: Scenes = {
   },
   'list-sort-picker': async (app) => {
     await openList(app);
-    await app.press(new RegExp(app.t('species.sort.label')), 'combobox');
+    await app.press(new RegExp(app.t('species.sort.label')));
   },
   'list-synonym-hit': (app) => openList(app, 'ficaria v'),
   'list-near-spelling': (app) => openList(app, 'ranunkulus'),
   'list-no-match': (app) => openList(app, '%'),
   'list-no-match-in-level': async (app) => {
-    await openList(app, 'Saxifraga seguieri');
+    await openList(app, 'Acer opalus');
     await app.press(app.t('common.levels.BRONZE'), 'radio');
   },
   portrait: (app) => openPortrait(app),
-  'portrait-drawing': (app) => openPortrait(app, 'Saxifraga seguieri'),
+  'portrait-drawing': (app) => openPortrait(app, 'Acer opalus'),
   'portrait-text': async (app) => {
     await openPortrait(app);
     await scrollToText(app, app.t('species.facts'));

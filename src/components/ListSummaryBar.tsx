@@ -25,7 +25,7 @@ export function ListSummaryBar(props: ListSummaryBarProps) {
   const getLevelTitle = useLevelTitle();
   const isApproximate = results.hits.some((hit) => hit.isApproximate);
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 bg-pageBackground px-4">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 bg-pageBackground px-4">
       <Text aria-live="polite" color="textMuted" className="shrink py-1">
         <Text variant="labelStrong">{countLabel}</Text>
         {level && ` · ${getLevelTitle(level)}`}

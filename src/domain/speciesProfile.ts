@@ -1,4 +1,10 @@
-import { type Catalog, getSpeciesByIds, type Language, type Species, type TraitValue } from './catalog';
+import {
+  type Catalog,
+  getSpeciesByIds,
+  type Language,
+  type Species,
+  type TraitValue,
+} from './catalog';
 import type { Region } from './commonName';
 import { foldName } from './foldName';
 import { groupBy } from './groupBy';

@@ -19,7 +19,9 @@ export async function writeNote(
 ): Promise<void> {
   const codePointCount = Array.from(text).length;
   if (codePointCount > MAX_NOTE_LENGTH) {
-    throw new RangeError(`text has ${codePointCount} code points; expected at most ${MAX_NOTE_LENGTH}`);
+    throw new RangeError(
+      `text has ${codePointCount} code points; expected at most ${MAX_NOTE_LENGTH}`,
+    );
   }
   if (text === '') return connection.run('DELETE FROM note WHERE species_id = ?', [speciesId]);
   return connection.run(

@@ -1,6 +1,12 @@
 import { distance } from 'fastest-levenshtein';
 
-import { type FoldedText, getLetterMask, type IndexedName, type SearchTerm } from './searchIndex';
+import {
+  type FoldedText,
+  getLetterMask,
+  HEAD_LENGTH,
+  type IndexedName,
+  type SearchTerm,
+} from './searchIndex';
 import { isOneTypoApart } from '../names/isOneTypoApart';
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
@@ -15,7 +21,8 @@ export function findNearNames(terms: SearchTerm[], query: FoldedText): Map<Index
       (sum, matches) => sum + (matches.get(name) ?? Infinity),
       firstEditCount,
     );
-    if (editCount < Infinity) editCounts.set(name, editCount);
+    // Without an edit, the name failed as typed only because query words share one of its words.
+    if (editCount > 0 && editCount < Infinity) editCounts.set(name, editCount);
   });
   // The query may divide a name into words differently than the catalogue does.
   const isRetriedCompact = editCounts.size === 0 && otherMatches.length > 0;
@@ -24,11 +31,8 @@ export function findNearNames(terms: SearchTerm[], query: FoldedText): Map<Index
 
 function matchWord(terms: SearchTerm[], word: string): Map<IndexedName, number> {
   const maxEditCount = getMaxEditCount(word);
-  const wordMask = getLetterMask(word);
   const editCounts = new Map<IndexedName, number>();
-  for (const term of terms) {
-    // Each letter of `word` that the term lacks costs at least one edit.
-    if (hasMoreBitsThan(wordMask & ~term.letterMask, maxEditCount)) continue;
+  for (const term of selectCandidates(terms, word, maxEditCount)) {
     const editCount = countPrefixEdits(word, term.text, maxEditCount);
     if (editCount > maxEditCount) continue;
     for (const name of term.names) {
@@ -43,24 +47,34 @@ function getMaxEditCount(word: string): number {
   return word.length >= MIN_LENGTH_FOR_ONE_EDIT ? 1 : 0;
 }
 
-function hasMoreBitsThan(mask: number, bitCount: number): boolean {
-  let remainingMask = mask;
-  for (let index = 0; index < bitCount; index++) remainingMask &= remainingMask - 1;
-  return remainingMask !== 0;
+/**
+ * Rejects terms without computing a distance. Each letter of `word` costs an edit if the term lacks
+ * it, and so does each of its first letters that the term's head lacks.
+ */
+function selectCandidates(terms: SearchTerm[], word: string, maxEditCount: number): SearchTerm[] {
+  const letterMask = getLetterMask(word);
+  const headMask = getLetterMask(word.slice(0, HEAD_LENGTH - maxEditCount));
+  const candidates: SearchTerm[] = [];
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index];
+    let missingMask = (letterMask & ~term.letterMask) | (headMask & ~term.headMask);
+    // Each edit clears the lowest bit.
+    for (let edit = 0; edit < maxEditCount; edit++) missingMask &= missingMask - 1;
+    if (missingMask === 0) candidates.push(term);
+  }
+  return candidates;
 }
 
 /** Returns the edits that turn `word` into a prefix of `term`, exact up to `maxEditCount`. */
 function countPrefixEdits(word: string, term: string, maxEditCount: number): number {
   if (term.startsWith(word)) return 0;
-  const longestPrefix = term.slice(0, word.length + maxEditCount);
-  if (maxEditCount === 0) return Infinity;
-  if (hasMoreBitsThan(getLetterMask(word) & ~getLetterMask(longestPrefix), maxEditCount)) {
-    return Infinity;
-  }
+  const prefix = term.slice(0, word.length);
   // Levenshtein distance counts a swap of neighbours as two edits.
-  if (isOneTypoApart(word, term.slice(0, word.length))) return 1;
-  let editCount = Infinity;
-  for (let length = word.length - maxEditCount; length <= longestPrefix.length; length++) {
+  if (isOneTypoApart(word, prefix)) return 1;
+  let editCount = distance(word, prefix);
+  // A prefix that is one letter longer or shorter saves at most one edit.
+  if (editCount > 2 * maxEditCount) return editCount;
+  for (let length = word.length - maxEditCount; length <= word.length + maxEditCount; length++) {
     editCount = Math.min(editCount, distance(word, term.slice(0, length)));
   }
   return editCount;

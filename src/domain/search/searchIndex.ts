@@ -28,10 +28,14 @@ export interface SearchEntry<Item> {
   allText: string;
 }
 
+export const HEAD_LENGTH = 7;
+
 /** A distinct word or compact name. */
 export interface SearchTerm {
   text: string;
   letterMask: number;
+  /** The letter mask of the first HEAD_LENGTH letters. */
+  headMask: number;
   names: IndexedName[];
 }
 
@@ -97,10 +101,14 @@ function collectTerms(names: IndexedName[]): SearchTerm[] {
   const termsByText = new Map<string, SearchTerm>();
   for (const name of names) {
     for (const text of [...name.words, name.compact]) {
-      const term = termsByText.get(text);
-      if (term) term.names.push(name);
-      else termsByText.set(text, { text, letterMask: getLetterMask(text), names: [name] });
+      if (!termsByText.has(text)) termsByText.set(text, createTerm(text));
+      termsByText.get(text)!.names.push(name);
     }
   }
   return Array.from(termsByText.values());
+}
+
+function createTerm(text: string): SearchTerm {
+  const headMask = getLetterMask(text.slice(0, HEAD_LENGTH));
+  return { text, letterMask: getLetterMask(text), headMask, names: [] };
 }

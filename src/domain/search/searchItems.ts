@@ -34,7 +34,7 @@ export function searchItems<Item>(index: SearchIndex<Item>, query: string): Sear
 }
 
 function createNameRanker({ words, compact }: FoldedText): (name: IndexedName) => number {
-  const wordPrefixes = words.map((word) => ` ${word}`);
+  const wordPrefixes = words.map((word) => ` ${word}`).sort((a, b) => b.length - a.length);
   return (name) => {
     const offset = name.compact.indexOf(compact);
     if (offset === 0) {
@@ -45,12 +45,12 @@ function createNameRanker({ words, compact }: FoldedText): (name: IndexedName) =
   };
 }
 
-/** Whether each prefix starts a different word of `name`, in order. */
+/** Whether each of `wordPrefixes`, longest first, starts a different word of `name`. */
 function hasWordPrefixes(name: IndexedName, wordPrefixes: string[]): boolean {
-  let offset = -1;
+  let unmatchedWords = name.spaced;
   for (let index = 0; index < wordPrefixes.length; index++) {
-    offset = name.spaced.indexOf(wordPrefixes[index], offset + 1);
-    if (offset < 0) return false;
+    if (!unmatchedWords.includes(wordPrefixes[index])) return false;
+    unmatchedWords = unmatchedWords.replace(wordPrefixes[index], '');
   }
   return true;
 }

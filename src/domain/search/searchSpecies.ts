@@ -3,7 +3,7 @@ import type { Catalog, Species } from '../catalog';
 import { createSearchIndex, type SearchHit, type SearchName, toSearchNames } from './searchIndex';
 import { searchItems } from './searchItems';
 
-function getSpeciesNames(species: Species): SearchName[] {
+export function getSpeciesNames(species: Species): SearchName[] {
   const { scientificName, commonNameDe, commonNameDeCh, commonNameEn, family } = species;
   return [
     ...toSearchNames('accepted', [scientificName, commonNameDe, commonNameDeCh, commonNameEn]),

@@ -63,7 +63,7 @@ export const species = {
   note: {
     label: 'Your note',
     edit: 'Write a note',
-    placeholder: 'Where you found it, or how you remember it',
+    placeholder: 'Where you saw it, or a memory aid',
     hint: 'Saves itself · {{length}} of {{maxLength}} characters',
     unsaved: 'Not saved yet. Your text is kept while the app stays open.',
   },

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlphabetIndex } from '~/components/AlphabetIndex';
@@ -14,7 +14,7 @@ import { Screen } from '~/components/ui/Screen';
 import type { LevelCode, Species } from '~/domain/catalog';
 import { getListResults } from '~/domain/search/listResults';
 import type { SearchHit } from '~/domain/search/searchIndex';
-import { searchSpecies } from '~/domain/search/searchSpecies';
+import { getSpeciesSearchIndex, searchSpecies } from '~/domain/search/searchSpecies';
 import { getSortName, sortSpecies } from '~/domain/search/sortSpecies';
 import { useCatalog } from '~/hooks/useContent';
 import { useListSort } from '~/hooks/useListSort';
@@ -32,6 +32,9 @@ export function SpeciesListScreen() {
   const [level, setLevel] = useState<LevelCode | null>(null);
   const [query, setQuery] = useState('');
   const [sort, setSort] = useListSort();
+
+  // Built after the first render, so that the first keystroke does not wait for it.
+  useEffect(() => void getSpeciesSearchIndex(catalog), [catalog]);
 
   const sortedItems = useMemo(
     () => sortSpecies(catalog.species, sort, namePreference),

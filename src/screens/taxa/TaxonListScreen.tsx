@@ -47,7 +47,12 @@ export function TaxonListScreen() {
   );
   const results = useMemo(
     () =>
-      getListResults({ sortedItems, level, query, search: (text) => searchTaxa(catalog, rank, text) }),
+      getListResults({
+        sortedItems,
+        level,
+        query,
+        search: (text) => searchTaxa(catalog, rank, text),
+      }),
     [catalog, rank, sortedItems, level, query],
   );
   const { hits } = results;

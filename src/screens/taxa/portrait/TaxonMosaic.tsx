@@ -31,7 +31,12 @@ export function TaxonMosaic({ images, height }: TaxonMosaicProps) {
     [images, speciesById],
   );
   const [largeTile, ...smallTiles] = namedImages.map((image, index) => (
-    <MosaicTile key={image.id} image={image} name={image.name} onPress={() => setZoomIndex(index)} />
+    <MosaicTile
+      key={image.id}
+      image={image}
+      name={image.name}
+      onPress={() => setZoomIndex(index)}
+    />
   ));
   // The status bar has one style, so it lies on photos only if all images are photos.
   const paperColor = images.find(({ kind }) => kind !== 'photo')?.placeholderColor;
@@ -39,7 +44,10 @@ export function TaxonMosaic({ images, height }: TaxonMosaicProps) {
   return (
     <View
       className="flex-row gap-0.5"
-      style={[{ height }, paperColor !== undefined && { paddingTop: top, backgroundColor: paperColor }]}
+      style={[
+        { height },
+        paperColor !== undefined && { paddingTop: top, backgroundColor: paperColor },
+      ]}
     >
       <View className="flex-[3]">{largeTile}</View>
       <View className="flex-[2] gap-0.5">{smallTiles}</View>
