@@ -1,5 +1,4 @@
-import { foldName } from '../foldName';
-import type { ImportRow } from './importRow';
+import { hasColumnTitle, type ImportRow } from './importRow';
 import type { CellsMatch } from './matchCells';
 
 export type MatchedRow = ImportRow & CellsMatch;
@@ -7,12 +6,8 @@ export type MatchedRow = ImportRow & CellsMatch;
 /** The ids of the species that the user picked, for each ambiguous row that was decided. */
 export type Picks = ReadonlyMap<MatchedRow, readonly number[]>;
 
-// Tested against the folded cell, so "Wiss. Name" is "wissname".
-const COLUMN_TITLE =
-  /^(art|arten|species|spezies|taxon|pflanze|plant|gattung|genus|familie|family|nr|latein|deutsch|(art|pflanzen|trivial|taxon|species|wiss|lat|bot|deutsch|dt|sci|common|german|engl)\w*(name|namen|names)|name|namen|names)$/;
-
 function isHeader({ status, cells }: MatchedRow): boolean {
-  return status === 'unmatched' && cells.some((cell) => COLUMN_TITLE.test(foldName(cell)));
+  return status === 'unmatched' && hasColumnTitle(cells);
 }
 
 /** Drops the header of one sheet, its repetitions, and the title rows above it. */

@@ -1,3 +1,4 @@
+import { foldName } from '../foldName';
 import { assertRowCount, ImportError } from './importLimits';
 
 export interface ImportRow {
@@ -13,6 +14,16 @@ const MAX_CELL_LENGTH = 300;
 const MAX_TABLE_COLUMN_COUNT = 256;
 const LETTER = /[A-Za-z\u00c0-\u1fff\u3040-\ud7ff]/;
 
+// Both are tested against the folded cell, so "Wiss. Name" is "wissname".
+const COLUMN_TITLE =
+  /^(nr|art|arten|species|spezies|taxon|pflanze|plant|gattung|genus|familie|family|latein|deutsch)$/;
+const NAME_COLUMN_TITLE =
+  /^((art|pflanzen|trivial|taxon|species|wiss|lat|bot|deutsch|dt|sci|common|german|engl)\w*)?name[ns]?$/;
+
+export function hasColumnTitle(cells: string[]): boolean {
+  return cells.map(foldName).some((key) => COLUMN_TITLE.test(key) || NAME_COLUMN_TITLE.test(key));
+}
+
 /** Appends a row if it has text. Throws an ImportError as soon as `rows` exceeds the limit. */
 export function appendRow(rows: ImportRow[], { sheetName, rowNumber, cells }: ImportRow): void {
   const textCells = cells
@@ -23,10 +34,10 @@ export function appendRow(rows: ImportRow[], { sheetName, rowNumber, cells }: Im
   assertRowCount(rows.length);
 }
 
-/** A sole row, or one too wide for a table, is an enumeration: each cell becomes a row. */
+/** Each cell becomes a row if its row is too wide for a table, or is alone and no header. */
 export function splitEnumerations(rows: ImportRow[]): ImportRow[] {
   const splitRows = rows.flatMap((row) =>
-    rows.length === 1 || row.cells.length > MAX_TABLE_COLUMN_COUNT
+    (rows.length === 1 && !hasColumnTitle(row.cells)) || row.cells.length > MAX_TABLE_COLUMN_COUNT
       ? row.cells.map((cell) => ({ ...row, cells: [cell] }))
       : row,
   );

@@ -7,6 +7,8 @@ export type ColumnTitles = Record<'scientificName' | 'commonName' | 'family', st
 
 // Without it, Excel reads the file as Windows-1252.
 const BYTE_ORDER_MARK = '\ufeff';
+// Papa Parse's default pattern misses a cell with a line break.
+const FORMULA_START = /^[=+\-@\t\r]/;
 
 /** Uses semicolons, the list separator of Excel in Switzerland and Germany. */
 export function formatListCsv(
@@ -20,7 +22,7 @@ export function formatListCsv(
     getCommonName(entry, namePreference),
     entry.family.scientificName,
   ]);
-  const table = unparse([header, ...rows], { delimiter: ';', escapeFormulae: true });
+  const table = unparse([header, ...rows], { delimiter: ';', escapeFormulae: FORMULA_START });
   return `${BYTE_ORDER_MARK}${table}\r\n`;
 }
 

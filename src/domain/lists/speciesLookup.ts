@@ -16,15 +16,15 @@ const NON_ASCII = /[^ -~]/g;
 const AFFIX_LENGTH = 3;
 const MIN_TYPO_KEY_LENGTH = 2 * AFFIX_LENGTH + 1;
 
-/** Drops what a wrong encoding destroys, so that "B\uFFFDrlauch" and "Bärlauch" share a key. */
-function foldToAscii(text: string): string {
-  return foldName(text.replace(NON_ASCII, ' '));
+/** Blanks what a wrong encoding destroys, so that "B\uFFFDrlauch" and "Bärlauch" are equal. */
+function replaceNonAscii(text: string): string {
+  return text.replace(NON_ASCII, ' ');
 }
 
 function getCommonNameKeys({ commonNameDe, commonNameDeCh, commonNameEn }: Species): string[] {
   const names = [commonNameDe, commonNameDeCh, commonNameDe.replace(/ß/g, 'ss'), commonNameEn];
   return Array.from(new Set(names)).flatMap((name) =>
-    name ? [foldName(name), foldToAscii(name)] : [],
+    name ? [foldName(name), foldName(replaceNonAscii(name))] : [],
   );
 }
 
@@ -81,7 +81,13 @@ function createSpeciesLookup(catalog: Catalog) {
     const scientificHits = speciesNames.scientific.findItems(text);
     if (scientificHits.length > 0) return scientificHits;
     const commonHits = findByCommonKey(foldName(text));
-    return commonHits.length > 0 ? commonHits : findByCommonKey(foldToAscii(text));
+    if (commonHits.length > 0) return commonHits;
+    const asciiText = replaceNonAscii(text);
+    if (asciiText === text) return [];
+    return [
+      ...speciesNames.scientific.findItems(asciiText),
+      ...findByCommonKey(foldName(asciiText)),
+    ];
   }
 
   /** Returns the species that `text` names with a typo, an abbreviated genus or another subspecies. */

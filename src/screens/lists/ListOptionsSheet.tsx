@@ -87,7 +87,7 @@ export function ListOptionsSheet({ list, species, otherLists, onClose }: ListOpt
         isDestructive
         icon="trash-outline"
         label={t('lists.delete')}
-        onPress={deleteList}
+        onPress={() => void deleteList()}
       />
     </Sheet>
   );
