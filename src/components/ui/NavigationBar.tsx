@@ -18,7 +18,7 @@ export function NavigationBar({ title, trailing }: BarProps) {
       <View className="min-w-11 flex-1 items-start">
         <BackButton />
       </View>
-      <Text role="heading" variant="headline" className="shrink px-1 text-center">
+      <Text role="heading" variant="headline" className="min-w-0 shrink px-1 text-center">
         {title}
       </Text>
       <View className="min-w-11 flex-1 flex-row justify-end">{trailing}</View>

@@ -54,7 +54,7 @@ function SheetOverlay({ title, onClose, children }: SheetProps) {
         <Animated.View entering={FadeInDown.duration(ENTER_DURATION_MS)} style={styles.panel}>
           <View className="shrink rounded-t-sheet bg-surface" onAccessibilityEscape={onClose}>
             <View className="flex-row items-center py-2 pl-4 pr-1.5">
-              <Text role="heading" variant="title" className="flex-1">
+              <Text role="heading" variant="title" className="min-w-0 flex-1">
                 {title}
               </Text>
               <IconButton
