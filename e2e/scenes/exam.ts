@@ -1,3 +1,6 @@
+import { writeExamDate } from '~/db/user/examDates';
+import { addDays, toLocalDate } from '~/domain/localDate';
+
 import type { AppDriver } from '../AppDriver';
 import { createExamDateSeeder, seedEndedExams, seedRunningExam } from '../examSeeders';
 import { finishChoiceSession, SHORT_SETUP } from '../trainerSteps';
@@ -44,7 +47,12 @@ export const examScenes: Scenes = {
     await app.page.getByRole('progressbar', { name: /\d/ }).waitFor();
   },
   'plan-shortfall': async (app) => {
-    await openPlan(app, 1, app.t('exam.plan.daysLeft', { count: 1 }));
+    const scope = { kind: 'level', level: 'L3' } as const;
+    await app.launch({
+      seed: (connection) => writeExamDate(connection, scope, addDays(toLocalDate(new Date()), 5)),
+      settings: { trainerSetup: { ...SHORT_SETUP, scope } },
+    });
+    await app.press(new RegExp(app.t('exam.plan.tooShort')));
     await app.waitForText(app.t('exam.plan.shortfallAdvice'));
   },
   'plan-past': (app) => openPlan(app, -3, app.t('exam.plan.examPast')),

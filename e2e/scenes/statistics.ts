@@ -19,6 +19,11 @@ export const statisticsScenes: Scenes = {
     await app.press(app.t('trainer.statistics'));
     await app.waitForText(app.t('statistics.empty'));
   },
+  error: async (app) => {
+    await app.launch({ seed: (connection) => connection.execute('DROP TABLE attempt') });
+    await app.press(app.t('trainer.statistics'));
+    await app.waitForText(app.t('common.loadFailedTitle'));
+  },
   'first-session': async (app) => {
     await app.launch({ settings: { trainerSetup: SHORT_SETUP } });
     await app.press(app.t('trainer.start', { count: SHORT_SETUP.length }));

@@ -13,14 +13,14 @@ interface PickerNavigationBarProps {
 /** The header of a pushed screen with a picker, which gets its own line if its text is long. */
 export function PickerNavigationBar({ title, children }: PickerNavigationBarProps) {
   return (
-    <View className="flex-row flex-wrap items-center justify-between pr-4">
-      <View className="shrink flex-row items-center pl-1">
-        <BackButton />
-        <Text role="heading" variant="headline" className="shrink">
-          {title}
-        </Text>
-      </View>
-      <View className="shrink flex-row pl-4">{children}</View>
+    <View className="flex-row flex-wrap items-center px-1">
+      <BackButton />
+      {/* Takes free space first, up to the picker's minimum width, which centres the title. */}
+      <View className="max-w-21 grow-[100]" />
+      <Text role="heading" variant="headline" className="shrink grow text-center">
+        {title}
+      </Text>
+      <View className="ml-auto min-w-32 max-w-full flex-row justify-end px-3">{children}</View>
     </View>
   );
 }

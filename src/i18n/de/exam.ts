@@ -43,7 +43,7 @@ export const exam: typeof english = {
     officialFormat: 'Prüfungsformat',
     practiceFormat: 'Übungsformat',
     practiceNote:
-      'Nicht alle Einzelheiten der echten Prüfung sind veröffentlicht, daher ist dieses Format geschätzt.',
+      'Nicht alle Einzelheiten der echten Prüfung sind bekannt, daher ist dieses Format geschätzt.',
     plants: 'Pflanzen',
     minutes: 'Minuten',
     points: 'Punkte',

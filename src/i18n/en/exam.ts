@@ -40,7 +40,7 @@ export const exam = {
     level: 'Choose an exam',
     officialFormat: 'Exam format',
     practiceFormat: 'Practice format',
-    practiceNote: 'Not every detail of the real exam is published, so this format is an estimate.',
+    practiceNote: 'Not every detail of the real exam is known, so this format is an estimate.',
     plants: 'plants',
     minutes: 'minutes',
     points: 'points',

@@ -41,7 +41,7 @@ function ConfusedPairRow({ first, second, count }: ConfusedPair) {
       onPress={() => push('Compare', { firstSpeciesId: first.id, secondSpeciesId: second.id })}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <View className="shrink">
+        <View className="grow basis-32">
           <ScientificName name={first.scientificName} color="text" />
           <ScientificName name={second.scientificName} color="text" />
         </View>

@@ -23,7 +23,7 @@ interface ExamQuestionProps {
 export function ExamQuestion({ question, rules, footer, onChange, onSubmit }: ExamQuestionProps) {
   const { species, images } = question;
   // A drawing cannot separate every pair of grasses or hawkweeds.
-  const hasHint = images.every(({ kind }) => kind === 'drawing');
+  const hasHint = images.length === 0 || images[0].kind === 'drawing';
   const heightShare = hasHint ? PICTURE_HEIGHT_SHARE_WITH_HINT : PICTURE_HEIGHT_SHARE;
   const pictureHeight = useWindowDimensions().height * heightShare;
   return (
