@@ -93,7 +93,7 @@ export const install: typeof english = {
   },
   row: { update: 'Update verfügbar', repair: 'Reparatur nötig', staged: 'Update bereit' },
   storage: {
-    title: 'Inhalte',
+    title: 'Inhalte und Speicher',
     section: 'Auf diesem Gerät',
     used: 'Belegter Speicher',
     free: 'Freier Speicher',

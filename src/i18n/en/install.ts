@@ -90,7 +90,7 @@ export const install = {
   },
   row: { update: 'Update available', repair: 'Needs repair', staged: 'Update ready' },
   storage: {
-    title: 'Content',
+    title: 'Content and storage',
     section: 'On this phone',
     used: 'Storage used',
     free: 'Free storage',

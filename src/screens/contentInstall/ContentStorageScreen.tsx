@@ -2,13 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { Button } from '~/components/ui/Button';
 import { NavigationBar } from '~/components/ui/NavigationBar';
 import { Screen } from '~/components/ui/Screen';
 import { SectionGap, SectionHeader } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useInstalledPack } from '~/hooks/useContent';
-import { useContentState } from '~/hooks/useContentStore';
+import { useContentState, useContentStore } from '~/hooks/useContentStore';
 import { useLanguage } from '~/hooks/useLanguage';
 
 import { ContentActionBar } from './ContentActionBar';
@@ -21,6 +22,8 @@ export function ContentStorageScreen() {
   const { packStorage } = useAdapters();
   const { manifest, catalog } = useInstalledPack();
   const phase = useContentState((state) => state.phase);
+  const { checkContent } = useContentStore();
+  const isWaitingForDownload = phase === 'offered' || phase === 'paused' || phase === 'failed';
   const { data: freeBytes } = useQuery({
     queryKey: ['freeBytes', phase],
     queryFn: () => packStorage.getFreeBytes(),
@@ -53,6 +56,14 @@ export function ContentStorageScreen() {
         <Text color="textMuted" className="p-4">
           {t('install.storage.checkNote')}
         </Text>
+        {isWaitingForDownload && (
+          <Button
+            variant="text"
+            label={t('install.storage.check')}
+            className="mx-4 self-start"
+            onPress={checkContent}
+          />
+        )}
       </ScrollView>
       <ContentActionBar />
     </Screen>
