@@ -22,7 +22,7 @@ genera:
   Lolium:
     habit: {culm_count: 3, sheath_color: "#b06a6a"}
     flower: {glume_count: 1, floret_count: 8, width_ratio: 0.32}
-    views: {insets: [inflorescence, leaf_sheath]}
+    views: {insets: [spike_detail, leaf_sheath]}
   Melica:
     habit: {basal_leaf_count: 2, culm_leaf_count: 4, culm_leaf_angle: 35, sheath_color: "#96626e"}
     tints: {purple: "#7b4660"}
@@ -81,7 +81,7 @@ species:
     inflorescence: {spikelet_count: 8, spikelet_size: 82, spikelet_angle: 25, pedicel_ratio: 0.04}
     flower: {awn_length: 0.08}
   Brachypodium sylvaticum:
-    habit: {leaf_arch: 125, culm_arch: 16}
+    habit: {leaf_arch: 125, culm_arch: 16, culm_count: 1}
     inflorescence: {spikelet_count: 7, spikelet_size: 76, spikelet_angle: 14, nod: 85, length: 320, pedicel_ratio: 0.04}
     flower: {awn_length: 0.42}
   Briza media:
@@ -107,8 +107,8 @@ species:
     flower: {awn_length: 0.95, width_ratio: 0.24, floret_count: 6}
   Bromus tectorum:
     tints: {green: "#bcb890"}
-    habit: {basal_leaf_count: 5, basal_leaf_length: 170, culm_leaf_length: 130}
-    inflorescence: {length: 270, node_count: 5, is_secund: true, nod: 120, branch_angle: 35, branch_droop: 80, branch_ratio: 0.36, spikelets_per_branch: 4, spikelet_size: 34, pedicel_ratio: 0.3}
+    habit: {basal_leaf_count: 5, basal_leaf_length: 200, culm_leaf_length: 150, culm_count: 1}
+    inflorescence: {length: 320, node_count: 6, is_secund: true, nod: 105, branch_angle: 35, branch_droop: 80, branch_ratio: 0.36, spikelets_per_branch: 4, spikelet_size: 34, pedicel_ratio: 0.3}
     flower: {awn_length: 0.8, is_hairy: true}
   Calamagrostis epigejos:
     tints: {purple: "#9a7480"}
@@ -126,7 +126,7 @@ species:
     views: {insets: [inflorescence, flower_detail]}
   Dactylis glomerata:
     leaf: {color: "#7aa07a"}
-    inflorescence: {node_count: 6, branches_per_node: 1, branch_angle: 60, branch_ratio: 0.4, bare_share: 0.66, spikelets_per_branch: 28, spikelet_size: 22, length: 260}
+    inflorescence: {node_count: 6, branches_per_node: 1, branch_angle: 50, branch_ratio: 0.36, bare_share: 0.45, spikelets_per_branch: 30, spikelet_size: 27, length: 215, pedicel_ratio: 0.3}
     flower: {floret_count: 4, awn_length: 0.1, glume_length: 0.6}
   Danthonia decumbens:
     habit: {culm_count: 4, culm_spread: 1.8, height: 640, basal_leaf_length: 190, culm_leaf_length: 120, leaf_arch: 25}
@@ -145,6 +145,7 @@ species:
     inflorescence: {length: 230, node_count: 9, branches_per_node: 1, branch_angle: 42, branch_ratio: 0.42, bare_share: 0.04, spikelet_size: 13, spikelets_per_branch: 30}
     flower: {width_ratio: 0.6, bluntness: 0.6, is_hairy: true, awn_length: 0.9}
   Elymus repens:
+    views: {insets: [spike_detail, leaf_sheath]}
     habit: {basal_leaf_count: 3, culm_leaf_count: 4}
     inflorescence: {length: 260, spikelet_count: 19, spikelet_size: 40, spikelet_angle: 13, is_broadside: true, nod: 1}
     flower: {floret_count: 5, width_ratio: 0.4, glume_length: 0.7}
@@ -232,7 +233,7 @@ species:
     stem: {radius: 2.4}
     tints: {purple: "#5f4f70"}
     habit: {culm_count: 5, height: 700, basal_leaf_count: 80, basal_spread: 55, leaf_arch: 12, base_width: 44, dead_leaf_count: 26, sheath_color: "#dccfa0", culm_leaf_count: 0}
-    inflorescence: {length: 210, spikelet_count: 20, spikelet_size: 34, is_secund: true, spikelet_angle: 28}
+    inflorescence: {length: 210, spikelet_count: 16, spikelet_size: 34, is_secund: true, spikelet_angle: 42}
     flower: {width_ratio: 0.13, glume_count: 0, base_color: "#707a78"}
   Phalaris arundinacea:
     stem: {radius: 5}
@@ -253,7 +254,7 @@ species:
     tints: {brown: "#7d5a56"}
     leaf: {width: 25}
     habit: {culm_count: 1, basal_leaf_count: 0, dead_leaf_count: 0, culm_leaf_count: 7, culm_leaf_range: [0.15, 0.92], culm_leaf_angle: 44, leaf_arch: 42, culm_leaf_length: 260}
-    inflorescence: {length: 290, node_count: 9, branches_per_node: 5, is_secund: true, nod: 50, branch_angle: 30, branch_droop: 55, spikelets_per_branch: 10, spikelet_size: 18, bare_share: 0.2}
+    inflorescence: {length: 290, node_count: 9, branches_per_node: 5, is_secund: true, nod: 50, branch_angle: 30, branch_droop: 55, spikelets_per_branch: 13, spikelet_size: 24, bare_share: 0.2}
     flower: {width_ratio: 0.2, floret_count: 4, has_callus_hairs: true, base_color: "#85706a"}
   Poa alpina:
     habit: {height: 660, basal_leaf_length: 150, basal_leaf_count: 20, basal_spread: 50, leaf_arch: 20, has_bulbous_base: true, sheath_color: "#d5c8a0", culm_leaf_count: 2, culm_leaf_length: 80}
@@ -261,7 +262,7 @@ species:
     inflorescence: {length: 200, node_count: 5, branches_per_node: 2, branch_angle: 68, spikelet_size: 24, spikelets_per_branch: 4, pedicel_ratio: 0.2}
     flower: {width_ratio: 0.6, is_viviparous: true}
   Poa annua:
-    habit: {height: 600, culm_count: 4, culm_spread: 1.5, is_geniculate: true, basal_leaf_length: 190, basal_spread: 50, culm_leaf_count: 2, culm_leaf_length: 120}
+    habit: {height: 640, culm_count: 3, culm_spread: 0.8, is_geniculate: true, basal_leaf_length: 190, basal_spread: 50, culm_leaf_count: 2, culm_leaf_length: 120}
     leaf: {color: "#80ad52", width: 10}
     inflorescence: {length: 190, node_count: 5, branches_per_node: 1, branch_angle: 85, branch_ratio: 0.42, spikelet_size: 21, pedicel_ratio: 0.2}
   Poa bulbosa:

@@ -19,6 +19,7 @@ from florula_content.drawings.figures.flower_figures import add_peduncle, get_in
 from florula_content.drawings.flowers.floral_parts import FILAMENT_COLOR
 from florula_content.drawings.flowers.spikelet import MEMBRANE_COLOR, get_spikelet
 from florula_content.drawings.habits.graminoid import GraminoidHabit, get_grass_blade
+from florula_content.drawings.inflorescences.grass_spike import GrassSpike
 from florula_content.drawings.inflorescences.sedge_spikes import SedgeSpikes
 from florula_content.drawings.leaves.grass_blade import BLADE_BASE_COLOR
 from florula_content.drawings.organs import DrawingRecord, Stem
@@ -110,8 +111,10 @@ def build_leaf_sheath_figure(plant: DrawingRecord, size: float) -> Model:
                 gloss=0.3,
             )
         )
-    path = trace_arcs((radius * 0.35, -radius * 0.3, 0), 30, size * 0.95, 16, 14)
-    model = blade.build_blades(plant, path, size / 62 * (10 / blade.width) ** 0.25) + culm
+    path = trace_arcs((radius * 0.35, -radius * 0.3, 0), 27, size * 0.9, 10, 14)
+    model = (
+        blade.build_blades(plant, path, size / 70 * (10 / blade.width) ** 0.35, is_cut=True) + culm
+    )
     ligule_length = traits.look_up("ligule", LIGULE_LENGTHS, 0.0) * size
     if ligule_length:
         rise = np.linspace(0, 1, 6)[:, None]
@@ -199,3 +202,10 @@ def build_pith_figure(plant: DrawingRecord, size: float) -> Model:
         chamber = stretch(build_disc(size / 13, deepen_color(plant.stem_color, 0.6)), y=0.75)
         model += place(chamber, stack_points(0, np.linspace(0.6, 1.25, 5) * size))
     return stack_layers(model)
+
+
+def build_spike_detail_figure(plant: DrawingRecord, size: float) -> Model:
+    """Show how a few spikelets sit on the rachis."""
+    spike = plant.inflorescence if isinstance(plant.inflorescence, GrassSpike) else GrassSpike()
+    section = {"length": size * 1.5, "spikelet_size": size * 0.55, "spikelet_count": 4, "nod": 0}
+    return spike.model_copy(update=section).build(plant, 1)

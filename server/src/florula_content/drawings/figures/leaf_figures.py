@@ -2,8 +2,10 @@
 
 import numpy as np
 
+from florula_content.drawings.engine.arcs import alternate_signs
 from florula_content.drawings.engine.curves import interpolate_path, sample_bezier
-from florula_content.drawings.engine.model import Model, stack_points
+from florula_content.drawings.engine.model import Model, stack_layers, stack_points
+from florula_content.drawings.engine.patches import build_disc
 from florula_content.drawings.engine.solids import build_tube
 from florula_content.drawings.engine.transforms import FRONT, ORIGIN, place, warp
 from florula_content.drawings.habits.foliage import (
@@ -62,7 +64,14 @@ def build_basal_leaf_figure(plant: DrawingRecord, size: float) -> Model:
 
 
 def build_leaf_underside_figure(plant: DrawingRecord, size: float) -> Model:
-    return place(build_leaf_figure(plant, size), facing=-FRONT)
+    leaf = _select_main_leaf(plant)
+    if not isinstance(leaf, BladeLeaf) or leaf.axil_tuft_color is None:
+        return place(build_leaf_figure(plant, size), facing=-FRONT)
+    length = size * LEAF_ENLARGEMENT
+    heights = np.repeat([0.03, 0.17, 0.32, 0.47], 2) * (1 - leaf.petiole_ratio) + leaf.petiole_ratio
+    tuft = build_disc(np.tile([1, 0.5], 9) * length / 48, leaf.axil_tuft_color, ink=0.3)
+    tufts = place(tuft, stack_points(alternate_signs(len(heights)) / 46, heights) * length)
+    return stack_layers(place(leaf.build(plant, length), facing=-FRONT) + tufts)
 
 
 def build_stem_node_figure(plant: DrawingRecord, size: float) -> Model:

@@ -3,9 +3,11 @@
 import numpy as np
 
 from florula_content.drawings.engine.arcs import trace_arcs
-from florula_content.drawings.engine.model import Model
+from florula_content.drawings.engine.model import Model, stack_layers, stack_points
+from florula_content.drawings.engine.patches import build_lens
+from florula_content.drawings.engine.solids import build_tube
 from florula_content.drawings.engine.transforms import ORIGIN, place
-from florula_content.drawings.habits.twig import TwigHabit
+from florula_content.drawings.habits.twig import BARK_COLORS, TwigHabit
 from florula_content.drawings.habits.woody import WoodyHabit
 from florula_content.drawings.organs import DrawingRecord
 
@@ -73,3 +75,34 @@ def build_sessile_fruit_figure(plant: DrawingRecord, size: float) -> Model:
     return place(
         plant.fruit.build(plant, size), direction=(0.08, -1 if plant.fruit.is_pendent else 1, 0.1)
     )
+
+
+def build_leafy_twig_figure(plant: DrawingRecord, size: float) -> Model:
+    """Show the arrangement of small leaves."""
+    habit = _get_woody_habit(plant).model_copy(update={"leaf_size": size * 0.42})
+    path = trace_arcs(ORIGIN, 3, size * 1.2, -6)[0]
+    return habit.build_wood(plant, path, size / 48) + habit.build_foliage(
+        plant, [(path, habit.get_nodes(path, 0.1))]
+    )
+
+
+def build_bark_figure(plant: DrawingRecord, size: float) -> Model:
+    """Show a white trunk with its lenticels, and dark fissures if the bark is also furrowed."""
+    random = plant.create_random("bark")
+    model = build_tube(
+        stack_points(0, np.linspace(0, size * 1.5, 4)), size * 0.3, BARK_COLORS["white"]
+    )
+    lenticel = build_lens(size * 0.17, size * 0.018, "#77685c", ink=0)
+    model += place(
+        lenticel,
+        stack_points(random.uniform(-0.29, 0.11, 26), np.linspace(0.04, 1.46, 26)) * size,
+        (1, 0, 0),
+    )
+    if plant.traits.has_any("bark", "furrowed"):
+        fissure = build_lens(size * 0.36, size * 0.1, "#3a3430")
+        model += place(
+            fissure,
+            stack_points(np.resize([-0.2, 0.06, 0.22, -0.07], 9), np.linspace(0, 1, 9) ** 1.8)
+            * size,
+        )
+    return stack_layers(model)

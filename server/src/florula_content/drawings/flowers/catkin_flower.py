@@ -13,10 +13,14 @@ from florula_content.drawings.engine.hairs import build_margin_hairs
 from florula_content.drawings.engine.model import Model, stack_layers
 from florula_content.drawings.engine.solids import build_ellipsoid, build_tube
 from florula_content.drawings.engine.transforms import FRONT, place
-from florula_content.drawings.flowers.floral_parts import FILAMENT_COLOR, STAMEN_COUNTS
+from florula_content.drawings.flowers.floral_parts import (
+    FILAMENT_COLOR,
+    STAMEN_COUNTS,
+    build_pistil,
+)
 from florula_content.drawings.inflorescences.catkin import Catkin
 from florula_content.drawings.organs import DrawingRecord, Flower, FlowerStage
-from florula_content.drawings.palette import ANTHER_COLOR, PISTIL_COLOR
+from florula_content.drawings.palette import ANTHER_COLOR, PISTIL_COLOR, HexColor
 from florula_content.drawings.traits import Traits
 
 
@@ -24,6 +28,8 @@ class CatkinFlower(Flower):
     figures: ClassVar[tuple[str, ...]] = ("flowering_twig", "inflorescence_detail", "flower")
 
     type: str = "catkin_flower"
+    anther_color: HexColor | None = None
+    has_bract: bool = True
     stamen_length: float = Field(default=0.55, gt=0, le=1.5)
 
     @classmethod
@@ -46,18 +52,23 @@ class CatkinFlower(Flower):
         )
         if catkin.texture == "silky":
             bract += build_margin_hairs(bract, 70, size * 0.12, random)
+        if not self.has_bract:
+            bract = build_pistil(2, size * 0.3, size * 0.3)
         count = min(plant.traits.look_up("stamen_count", STAMEN_COUNTS, 4), 12)
         if plant.traits.is_typically("stamen_count", "one_to_three"):
             count = 2
         paths = trace_arcs(
             FRONT * size * 0.05,
-            np.linspace(-1, 1, count) * min(7 * count, 40),
-            size * self.stamen_length,
+            np.linspace(-1, 1, count) * min(9 * count, 42),
+            size * self.stamen_length * (1 - 0.25 * (np.arange(count) % 2) * (count > 4)),
             0,
             4,
         )
         anther = build_ellipsoid(
-            size * 0.15, size * 0.1, catkin.anther_color or ANTHER_COLOR, rib_count=2
+            size * 0.15,
+            size * 0.1,
+            self.anther_color or catkin.anther_color or ANTHER_COLOR,
+            rib_count=2,
         )
         return stack_layers(
             bract + build_tube(paths, size / 110, FILAMENT_COLOR) + place(anther, paths[:, -1])

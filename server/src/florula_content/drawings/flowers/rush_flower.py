@@ -66,18 +66,18 @@ class RushFlower(Flower):
             size / 70,
             "#c79a8e",
         )
-        stamens = trace_arcs(ORIGIN, np.linspace(-34, 34, self.stamen_count), size * 0.48, 0, 2)
+        stamens = trace_arcs(ORIGIN, np.linspace(-24, 24, self.stamen_count), size * 0.48, 0, 2)
         anthers = place(
             build_lens(size * 0.24, size * 0.06, ANTHER_COLOR, bluntness=1),
             stamens[:, 1],
             stamens[:, 1],
         )
-        rear = place(tepal, direction=compute_directions(0, [-14, 14, -38, 38]))
+        rear = place(tepal, direction=compute_directions(0, [-9, 9, -25, 25]))
         return stack_layers(
             rear
             + stigmas
             + capsule
             + build_lines(stamens, FILAMENT_COLOR, 1.5)
             + anthers
-            + place(tepal, direction=compute_directions(0, [-58, 58]), scale=0.95)
+            + place(tepal, direction=compute_directions(0, [-38, 38]), scale=0.95)
         )

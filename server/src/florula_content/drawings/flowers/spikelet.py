@@ -20,9 +20,9 @@ from florula_content.drawings.traits import Traits
 
 FLORET_COUNTS = {"one": 1, "two_or_three": 3, "four_or_more": 6}
 AWN_LENGTHS = {"short": 0.25, "long": 0.9, "bent": 0.95, "feathery": 7.0}
-SPIKELET_GREEN = "#9db468"
+SPIKELET_GREEN = "#8aa85a"
 SPIKELET_TINTS = {
-    "green": "#bcc785",
+    "green": "#b0be76",
     "purple": "#8d6689",
     "brown": "#a5805e",
     "yellow": "#d6bd5c",
@@ -32,6 +32,7 @@ SPIKELET_TINTS = {
 MEMBRANE_COLOR = "#eeead2"
 MIN_SIZE_FOR_LEMMAS = 19
 MIN_SIZE_FOR_ANTHERS = 110
+MAX_WIDTH_FOR_ANTHERS = 0.5
 
 
 class Spikelet(Flower):
@@ -80,12 +81,12 @@ class Spikelet(Flower):
         tip_color, width = self.get_tip_color(plant), size * self.width_ratio
         base_color = mix_colors(self.base_color, tip_color, 0.3)
         count = self.floret_count if size > 60 else min(self.floret_count, max(3, int(size / 6)))
-        length = size * min(0.88, 1.75 / (count + 0.9) + 0.1)
+        length = size * min(0.88, max(2.1 / (count + 1.2) + 0.12, self.width_ratio * 0.55))
         sides = alternate_signs(count)[::-1] * (count > 1)
-        heights = np.linspace(size - length * 0.9, size * 0.06, count)
+        heights = np.linspace(size - length * 0.9, size * 0.06 * bool(self.glume_count), count)
         headings = (
             sides
-            * np.degrees(np.arcsin(min(0.97, width * 0.42 / length)))
+            * np.degrees(np.arcsin(min(0.97, width * 0.5 / length)))
             * np.linspace(0.45, 1, count)
         )
         tips = stack_points(0, heights) + compute_directions(0, headings) * length
@@ -95,7 +96,7 @@ class Spikelet(Flower):
             )
         else:
             edge_color = mix_colors(tip_color, MEMBRANE_COLOR, 0.6) if size > 60 else None
-            lemma_width = min(width * 0.58, length * 0.6)
+            lemma_width = min(width * 0.52, length * 0.55)
             lemma = build_lens(
                 length,
                 lemma_width,
@@ -113,10 +114,10 @@ class Spikelet(Flower):
             )
         model += self._build_awns(plant, size, tips, headings, tip_color)
         if self.has_callus_hairs and size > MIN_SIZE_FOR_LEMMAS:
-            fan = np.linspace(-38, 38, int(size / 5))
+            fan = np.linspace(-24, 24, int(size / 9) + 2)
             model = (
                 build_lines(
-                    trace_arcs(UP * size * 0.1, fan, size * 0.8, fan * 0.3, 3), SEED_HAIR_COLOR
+                    trace_arcs(UP * size * 0.1, fan, size * 0.8, -fan * 0.3, 3), SEED_HAIR_COLOR
                 )
                 + model
             )
@@ -133,7 +134,7 @@ class Spikelet(Flower):
                 parse_color(LEAF_COLORS["green"]),
                 0.4,
             )
-        if size > MIN_SIZE_FOR_ANTHERS:
+        if size > MIN_SIZE_FOR_ANTHERS and self.width_ratio < MAX_WIDTH_FOR_ANTHERS:
             model += self.build_anthers(size, tips[-1] * (1, 0.8, 1))
         return stack_layers(model)
 
@@ -141,7 +142,7 @@ class Spikelet(Flower):
         filaments = trace_arcs(
             start,
             np.array([40, 62, 85]),
-            size * as_array([0.3, 0.24, 0.2]),
+            size * as_array([0.42, 0.33, 0.26]),
             np.array([125, 105, 85]),
             7,
         )

@@ -3,7 +3,7 @@
 from pydantic import Field
 from typing_extensions import override
 
-from florula_content.drawings.engine.colors import mix_colors
+from florula_content.drawings.engine.colors import mix_colors, parse_color
 from florula_content.drawings.engine.model import Array, Model
 from florula_content.drawings.engine.solids import build_ellipsoid
 from florula_content.drawings.engine.transforms import UP, place
@@ -11,7 +11,7 @@ from florula_content.drawings.flowers.floral_parts import MIN_SIZE_FOR_STAMENS, 
 from florula_content.drawings.fruits.cross_section import build_cross_section
 from florula_content.drawings.fruits.seeds import build_persistent_calyx
 from florula_content.drawings.organs import Defaults, DrawingRecord, Fruit
-from florula_content.drawings.palette import DEFAULT_TINTS, SEED_COLOR, STRAW_COLOR
+from florula_content.drawings.palette import DEFAULT_TINTS, SEED_COLOR, STRAW_COLOR, HexColor
 from florula_content.drawings.traits import Traits
 
 FLESHY_WIDTHS = {"round": 1.0, "egg": 0.74, "elongated": 0.48}
@@ -26,6 +26,8 @@ class FleshyFruit(Fruit):
     size_ratio: float = Field(default=0.75, gt=0, le=8)
     width_ratio: float = Field(default=1.0, gt=0, le=1.6)
     taper: float = Field(default=0.0, ge=-0.7, le=0.7)
+    color: HexColor | None = None  # for a fruit without a fruit_color trait
+    rib_count: int = Field(default=0, ge=0, le=20)
     gloss: float = Field(default=0.7, ge=0, le=1)
     calyx_ratio: float = Field(default=0.3, ge=0, le=2)
     chamber_count: int = Field(default=3, ge=1, le=10)
@@ -45,6 +47,8 @@ class FleshyFruit(Fruit):
         }
 
     def get_color(self, plant: DrawingRecord) -> Array:
+        if self.color is not None and not plant.traits.get_values("fruit_color"):
+            return parse_color(self.color)
         color_name = plant.traits.get_typical("fruit_color", "red")
         is_dull_blue = color_name == "blue" and color_name not in plant.tints
         return mix_colors(plant.get_tint(color_name), DEFAULT_TINTS["black"], 0.55 * is_dull_blue)
@@ -52,7 +56,12 @@ class FleshyFruit(Fruit):
     @override
     def build(self, plant: DrawingRecord, size: float) -> Model:
         body = build_ellipsoid(
-            size, size * self.width_ratio, self.get_color(plant), taper=self.taper, gloss=self.gloss
+            size,
+            size * self.width_ratio,
+            self.get_color(plant),
+            taper=self.taper,
+            rib_count=self.rib_count,
+            gloss=self.gloss,
         )
         traits = plant.traits
         if size < MIN_SIZE_FOR_STAMENS or not self.calyx_ratio:

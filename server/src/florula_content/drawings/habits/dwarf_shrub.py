@@ -4,8 +4,10 @@ import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
+from florula_content.drawings.engine.arcs import alternate_signs, get_headings, trace_arcs
 from florula_content.drawings.engine.curves import compute_tangents, interpolate_path, sample_spline
 from florula_content.drawings.engine.model import Model, as_array
+from florula_content.drawings.engine.solids import build_tube
 from florula_content.drawings.engine.transforms import UP, place
 from florula_content.drawings.habits.roots import build_root_fibers
 from florula_content.drawings.habits.stems import trace_stem
@@ -30,6 +32,7 @@ class DwarfShrubHabit(WoodyHabit):
     height: float = Field(default=720, ge=200, le=900)
     shoot_count: int = Field(default=5, ge=1, le=len(DWARF_SHOOTS))
     leaf_start: float = Field(default=0.3, ge=0, le=0.95)
+    twig_count: int = Field(default=0, ge=0, le=10)  # on each shoot
     is_prostrate: bool = False
 
     @classmethod
@@ -76,7 +79,18 @@ class DwarfShrubHabit(WoodyHabit):
             )
             path = trace_stem(interpolate_path(stem, fraction), top, (x / 160, 1, 0), random)
             shoots.append((path, self.get_nodes(path, self.leaf_start)))
-            model += self.build_wood(plant, path, 3.8)
+            model += self.build_wood(plant, path, 3.8 if self.leaf_size > 40 else 2.6)
+            forks = np.linspace(0.3, 0.85, self.twig_count)
+            sides = alternate_signs(self.twig_count) * (-1) ** index
+            twigs = trace_arcs(
+                interpolate_path(path, forks),
+                get_headings(path, forks) + sides * 42,
+                55 + 90 / max(self.twig_count, 1),
+                -sides * 25,
+                5,
+            )
+            shoots += [(twig, self.get_nodes(twig, 0.25)) for twig in twigs]
+            model += build_tube(twigs, 1.6, self.twig_color)
             if is_flowering and is_terminal:
                 model += place(
                     plant.inflorescence.build(plant, scale, index),

@@ -182,7 +182,7 @@ class GraminoidHabit(Habit):
     def _build_culm(self, plant: DrawingRecord, index: int) -> Model:
         random = plant.create_random("culm", index)
         heading, share, scale = CULM_POSES[index]
-        heading *= self.culm_spread
+        heading *= self.culm_spread * (1 if plant.inflorescence.length < 300 else 0.85)
         side = 1 if heading >= 0 else -1
         length = max(self.height * share - plant.inflorescence.length * scale, 90)
         start = stack_points(

@@ -17,12 +17,13 @@ from florula_content.drawings.engine.transforms import (
     stretch,
 )
 
-Crown = Literal["round", "oval", "columnar", "conical", "umbrella", "bush", "mat"]
+Crown = Literal["round", "oval", "weeping", "columnar", "conical", "umbrella", "bush", "mat"]
 
 # Bare trunk share, width per height, and the crown's half-width from bottom to top.
 CROWN_FORMS: dict[str, tuple[float, float, tuple[float, ...]]] = {
     "round": (0.3, 0.72, (0.6, 1, 1, 0.75, 0.3)),
     "oval": (0.26, 0.5, (0.6, 1, 0.95, 0.65, 0.2)),
+    "weeping": (0.3, 0.46, (0.8, 1, 0.9, 0.6, 0.2)),
     "columnar": (0.1, 0.28, (0.7, 1, 0.9, 0.6, 0.1)),
     "conical": (0.12, 0.44, (1, 0.8, 0.55, 0.28, 0.0)),
     "umbrella": (0.62, 0.5, (0.7, 1, 0.9, 0.5)),
@@ -57,9 +58,12 @@ def build_silhouette(
             "#ffffff",
             ink=0.35,
         ),
-        y=0.6 if crown == "conical" else 0.85,
+        x=0.5 if crown == "weeping" else 1,
+        y={"conical": 0.6, "weeping": 1.5}.get(crown, 0.85),
     )
-    headings = across * 35 if crown == "conical" else random.uniform(-30, 30, CLUMP_COUNT)
+    headings = across * {"conical": 35, "weeping": -12}.get(crown, 0) + random.normal(
+        0, 8, CLUMP_COUNT
+    )
     (foliage,) = place(clump, positions, compute_directions(0, headings), scale=0.45 + 0.6 * reach)
     tones = across * 0.25 - levels * 0.3 + random.normal(0, 0.09, CLUMP_COUNT)
     shaded = Surface(

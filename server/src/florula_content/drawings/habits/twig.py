@@ -46,7 +46,10 @@ class TwigHabit(WoodyHabit):
     @override
     def derive_defaults(cls, traits: Traits) -> Defaults:
         return super().derive_defaults(traits) | {
-            "crown": "round" if traits.is_typically("growth_form", "tree") else "bush"
+            "fruit_position": 0.55
+            if traits.is_typically("flowering_stage", "before_leaves")
+            else 0.33,
+            "crown": "round" if traits.is_typically("growth_form", "tree") else "bush",
         }
 
     @override
@@ -84,7 +87,7 @@ class TwigHabit(WoodyHabit):
             )
         if self.fruit_count:
             model += self.build_fruits(
-                plant, interpolate_path(path, 0.42 if is_bare else 0.3), 1 if is_bare else -1
+                plant, interpolate_path(path, self.fruit_position), 1 if is_bare else -1
             )
         bark_color = plant.traits.look_up("bark", BARK_COLORS, "#7d6a55")
         leaf_color = plant.leaf.color if isinstance(plant.leaf, BladeLeaf) else LEAF_COLORS["green"]

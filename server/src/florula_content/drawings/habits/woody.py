@@ -13,7 +13,6 @@ from florula_content.drawings.engine.hairs import build_hairs
 from florula_content.drawings.engine.model import (
     Array,
     Model,
-    group_by_depth,
     stack_layers,
     stack_points,
 )
@@ -22,7 +21,6 @@ from florula_content.drawings.engine.solids import build_ellipsoid, build_tube
 from florula_content.drawings.engine.transforms import (
     FRONT,
     GOLDEN_ANGLE,
-    UP,
     compute_directions,
     normalize,
     place,
@@ -46,6 +44,8 @@ BUD_COLORS = {
 SHOOT_COLOR = "#8d9150"
 LENTICEL_COLOR = "#e2d8bc"
 FRUIT_COUNTS = {"solitary": 1, "axillary": 3, "corymb": 12, "panicle": 14, "raceme": 9}
+MAX_FRUIT_SPACING = 18
+MAX_SPIKE_LENGTH = 140
 FLOWER_LAYER = FRONT * 70
 
 
@@ -66,9 +66,11 @@ class WoodyHabit(Habit):
     cluster_count: int = Field(default=3, ge=1, le=16)
     fruit_count: int = Field(default=0, ge=0, le=60)
     fruit_size: float = Field(default=32, gt=0, le=260)
+    fruit_position: float = Field(default=0.3, ge=0, le=1)  # along the main twig
     fruit_stalk: float = Field(default=45, ge=0, le=200)
     fruit_pedicel: float = Field(default=0, ge=0, le=160)
     has_fruit_bract: bool = False
+    has_fruit_spike: bool = False
 
     @classmethod
     @override
@@ -90,6 +92,7 @@ class WoodyHabit(Habit):
             else 0
             if is_lateral
             else 35,
+            "has_fruit_spike": traits.is_typically("inflorescence", "raceme"),
             "fruit_count": traits.look_up("inflorescence", FRUIT_COUNTS, 3) * is_fleshy,
         }
 
@@ -148,7 +151,7 @@ class WoodyHabit(Habit):
             -0.2, 0.12, (len(heading), 1)
         )
         leaf = plant.leaf.build(plant, self.leaf_size)
-        is_reversed = (np.arange(len(heading)) % 4 == 2) & plant.traits.has_any(
+        is_reversed = (np.arange(len(heading)) % 4 == 1) & plant.traits.has_any(
             "leaf_underside", "white_hairy", "rusty", "blue_green"
         )
         model: Model = []
@@ -234,9 +237,15 @@ class WoodyHabit(Habit):
         )
         stalk = sample_bezier(start, hub - axis * stalk_length * 0.6, hub, count=8)
         index = np.arange(count)
-        if plant.traits.is_typically("inflorescence", "raceme") and count > 4:
-            bases = stack_points(0, index * size * 0.58)
-            tips = bases + stack_points(alternate_signs(count) * size * 0.5, size * 0.3, index % 3)
+        if self.has_fruit_spike and count > 4:
+            bases = stack_points(
+                0,
+                index
+                * min(size * 0.58, MAX_FRUIT_SPACING * scale, MAX_SPIKE_LENGTH * scale / count),
+            )
+            tips = bases + stack_points(
+                alternate_signs(count) * (index % 3 + 1) * 4 * scale, 6 * scale, index % 3
+            )
             directions = compute_directions(0, alternate_signs(count) * 40)
         elif count > 4:
             bases = np.zeros((count, 3))
@@ -257,11 +266,8 @@ class WoodyHabit(Habit):
                 directions * (self.fruit_pedicel * scale * (1 - 0.2 * (index % 2))[:, None] + 4)
                 + FRONT * index[:, None]
             )
-        pedicels = (
-            sample_bezier(bases * 0, bases + UP * tips[:, 1:2] * 0.1, bases, tips, count=6)
-            - FRONT * size
-        )
-        fruit = group_by_depth(plant.fruit.build(plant, size), UP * size / 2)
+        pedicels = sample_bezier(bases * 0, bases, bases, tips, count=6) - FRONT * size
+        fruit = plant.fruit.build(plant, size)
         cluster = build_tube(pedicels, 1.1 * scale, SHOOT_COLOR) + place(fruit, tips, directions)
         model = build_tube(stalk, 1.7 * scale, SHOOT_COLOR) + place(cluster, hub, axis)
         if self.has_fruit_bract:

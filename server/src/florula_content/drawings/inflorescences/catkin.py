@@ -40,6 +40,7 @@ class Catkin(Inflorescence):
     width: float = Field(default=17, gt=0)
     catkin_count: int = Field(default=2, ge=1, le=8)
     texture: Literal["scaly", "beaded", "silky", "globose"] = "scaly"
+    stalk_ratio: float = Field(default=0.06, ge=0, le=0.8)
     is_pendent: bool = True
     scale_color: HexColor = "#9a7a42"
     anther_color: HexColor | None = None
@@ -89,7 +90,7 @@ class Catkin(Inflorescence):
             )
             bead = build_disc(np.tile([0.5, 0.28], 6) * width, color, deepen_color(color, 0.5))
             return axis + place(bead, centres, scale=random.uniform(0.7, 1.1, count))
-        body_length = width if self.texture == "globose" else length * 0.94
+        body_length = width if self.texture == "globose" else length * (1 - self.stalk_ratio)
         base = UP * (length - body_length)
         if self.texture == "scaly":
             body = build_tube(

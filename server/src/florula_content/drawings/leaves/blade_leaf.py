@@ -10,11 +10,11 @@ from typing_extensions import override
 
 from florula_content.drawings.engine.blade import BladePaint, build_blade
 from florula_content.drawings.engine.blade_shape import BladeShape, Margin
-from florula_content.drawings.engine.colors import mix_colors
+from florula_content.drawings.engine.colors import deepen_color, mix_colors
 from florula_content.drawings.engine.curves import count_samples
 from florula_content.drawings.engine.hairs import build_hairs, build_margin_hairs, build_spots
 from florula_content.drawings.engine.model import Model, stack_layers, stack_points
-from florula_content.drawings.engine.solids import build_tube
+from florula_content.drawings.engine.solids import build_ellipsoid, build_lines, build_tube
 from florula_content.drawings.engine.transforms import UP, compute_directions, place
 from florula_content.drawings.leaves.outlines import (
     TOOTH_COUNTS,
@@ -35,6 +35,7 @@ UNDERSIDE_COLORS = {
 PALE_UNDERSIDE_COLOR = "#d3dfb8"
 SUNLIT_COLOR = "#b3c260"
 FELT_COLOR = "#d5dccb"
+PETIOLE_GLAND_COLOR = "#b5382c"
 SPOT_COLOR = "#d9e5c8"
 # Hair length in multiples of the square root of the blade length, and hairs per unit of length.
 LEAF_HAIRS = {
@@ -78,10 +79,19 @@ class BladeLeaf(Leaf):
     petiole_ratio: float = Field(default=0.0, ge=0, le=0.85)
     width_ratio: float | None = Field(default=None, gt=0)
     widest_at: float | None = Field(default=None, gt=0, lt=1)
+    apex_exponent: float | None = Field(default=None, gt=0, le=3)
+    base_exponent: float | None = Field(default=None, gt=0, le=3)
+    vein_angle: float | None = Field(default=None, ge=10, le=90)
     base_lobe: float | None = Field(default=None, ge=0, le=1)
     tooth_count: int = Field(default=14, ge=0, le=60)
     tooth_depth: float = Field(default=0.03, ge=0, le=0.3)
     vein_count: int | None = Field(default=None, ge=1, le=24)
+    tooth_start: float | None = Field(default=None, ge=0, lt=1)
+    asymmetry: float | None = Field(default=None, ge=0, le=1)
+    has_sunken_veins: bool = False
+    has_petiole_glands: bool = False
+    margin_color: HexColor | None = None
+    axil_tuft_color: HexColor | None = None  # hair tufts in the vein axils of the underside
     stipule_ratio: float = Field(default=0.0, ge=0, le=0.6)
 
     @classmethod
@@ -126,6 +136,11 @@ class BladeLeaf(Leaf):
                 stalk += build_hairs(
                     stalk, int(petiole_length), size**0.5 / 2.5, plant.create_random("petiole")
                 )
+            if self.has_petiole_glands:
+                gland = build_ellipsoid(size / 42, size / 42, PETIOLE_GLAND_COLOR)
+                stalk += place(
+                    gland, stack_points(np.array([-1, 1]) * size / 65, petiole_length * 0.8)
+                )
             model = stalk + model
         if self.stipule_ratio:
             stipule = build_blade(
@@ -154,10 +169,15 @@ class BladeLeaf(Leaf):
             shape,
             width_ratio=width_ratio,
             widest_at=self.widest_at or shape.widest_at,
+            apex_exponent=self.apex_exponent or shape.apex_exponent,
+            base_exponent=self.base_exponent or shape.base_exponent,
+            vein_angle=self.vein_angle or shape.vein_angle,
             base_lobe=shape.base_lobe if self.base_lobe is None else self.base_lobe,
             vein_count=self.vein_count or shape.vein_count,
             margin=self.margin,
             tooth_count=self.tooth_count,
+            tooth_start=shape.tooth_start if self.tooth_start is None else self.tooth_start,
+            asymmetry=self.asymmetry or shape.asymmetry,
             tooth_depth=self.tooth_depth * min(1.3, (width_ratio / 0.5) ** 0.5),
         )
 
@@ -173,8 +193,9 @@ class BladeLeaf(Leaf):
             color,
             tip_color=mix_colors(color, SUNLIT_COLOR, 0.22),
             back_color=underside or mix_colors(color, PALE_UNDERSIDE_COLOR, 0.42),
+            vein_color=deepen_color(color, 0.75) if self.has_sunken_veins else None,
             vein_opacity=0.2 if texture == "fleshy" else 0.62,
-            relief=1.8 if texture == "wrinkled" else 1.0,
+            relief=1.8 if texture == "wrinkled" or self.has_sunken_veins else 1.0,
             has_vein_network=texture != "fleshy",
             gloss=0.3 if is_glossy else 0.0,
         )
@@ -185,6 +206,12 @@ class BladeLeaf(Leaf):
         model = build_blade(shape, length, self.get_paint(plant), undulation)
         if length < MIN_LENGTH_FOR_HAIRS:
             return model
+        if self.margin_color is not None:
+            model += build_lines(
+                model[0].points[:, :, -1] * (0.93, 0.99, 1),
+                self.margin_color,
+                max(1.2, length / 45),
+            )
         random = plant.create_random("leaf surface")
         if plant.traits.is_typically("leaf_color", "spotted"):
             model += build_spots(

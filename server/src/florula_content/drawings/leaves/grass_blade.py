@@ -21,7 +21,8 @@ GRAMINOID_GROUPS = ("grass", "sedge", "rush")
 BLADE_WIDTHS = {"under_2_mm": 3.4, "2_to_5_mm": 8.0, "5_to_10_mm": 13.0, "over_10_mm": 20.0}
 BRISTLE_WIDTH = 2.2
 STRAP_PROFILE = (0.65, 0.95, 1, 1, 0.9, 0.7, 0.42, 0.02)
-HOODED_PROFILE = (0.8, 1, 1, 1, 1, 1, 1, 1, 0.95, 0.05)
+HOODED_PROFILE = (0.8, 1, 1, 1, 1, 1, 0.95, 0.9, 0.75, 0.05)
+CUT_PROFILE = (0.7, 1, 1, 1, 1)
 BLADE_BASE_COLOR = "#c3cf8a"
 MIN_RIBBON_WIDTH = 2.6
 
@@ -60,7 +61,13 @@ class GrassBlade(Leaf):
         return self.build_blades(plant, trace_arcs(ORIGIN, 0, size, 12))
 
     def build_blades(
-        self, plant: DrawingRecord, paths: Array, scale: float = 1.0, color: Color | None = None
+        self,
+        plant: DrawingRecord,
+        paths: Array,
+        scale: float = 1.0,
+        color: Color | None = None,
+        *,
+        is_cut: bool = False,
     ) -> Model:
         """Build one blade along each of `paths`, `scale` times as wide as in the habit view."""
         if not len(paths):
@@ -74,7 +81,9 @@ class GrassBlade(Leaf):
         along = mix_colors(BLADE_BASE_COLOR, pigment, np.linspace(0.45, 3, paths.shape[1]))
         tones = random.normal(0, 0.14, (len(paths), 1, 1)) + np.array([-0.1, 0.12, 0.0])
         colors = deepen_color(along[:, None], tones)
-        profile = as_array(HOODED_PROFILE if self.has_hooded_tip else STRAP_PROFILE)
+        profile = as_array(
+            CUT_PROFILE if is_cut else HOODED_PROFILE if self.has_hooded_tip else STRAP_PROFILE
+        )
         ribbons = build_ribbons(paths, profile * width, colors, 0.8 if width > 5 else 0.5)
         model = list(ribbons)
         if self.midrib_color is not None:
