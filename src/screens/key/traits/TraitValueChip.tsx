@@ -70,7 +70,7 @@ export const TraitValueChip = memo(function TraitValueChip(props: TraitValueChip
         <Text
           variant="label"
           color={isSelected ? 'onPrimary' : unselectedColor}
-          className="shrink grow pl-0.5"
+          className="min-w-0 shrink grow pl-0.5"
         >
           {label}
         </Text>
