@@ -117,7 +117,7 @@ export const listsScenes: Scenes = {
   'add-to-list': async (app) => {
     await openList(app);
     await pressLabel(app, 'Caltha palustris');
-    await app.press(app.t('lists.addToList'));
+    await app.press(app.t('species.addToList'));
   },
   import: openImport,
   'import-refused': async (app) => {
