@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import initSqlJs from 'sql.js';
 import { Linking } from 'react-native';
+import initSqlJs from 'sql.js';
 
 import { useSettingsStore } from '~/stores/settingsStore';
 

@@ -128,8 +128,10 @@ async function replaceRows(
   await connection.execute(`DELETE FROM "${table}"`);
   const values = columns.map((_column, index) => `value ->> ${index}`).join(', ');
   for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    // MATERIALIZED parses each row once, and not once for each column.
     await connection.run(
-      `INSERT INTO "${table}" (${formatColumnList(columns)}) SELECT ${values} FROM json_each(?)`,
+      `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+       INSERT INTO "${table}" (${formatColumnList(columns)}) SELECT ${values} FROM batch`,
       [JSON.stringify(rows.slice(offset, offset + INSERT_BATCH_SIZE))],
     );
   }

@@ -91,7 +91,7 @@ export async function readBackupFile(file: PickedFile): Promise<Backup> {
   }
 }
 
-function parseBackup(text: string): Backup {
+export function parseBackup(text: string): Backup {
   const value: unknown = JSON.parse(text);
   // The versions are checked first, because a newer backup may have another structure.
   const { formatVersion, schemaVersion } = headerSchema.validateSync(value, { strict: true });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import { RECORD_KINDS, type RecordCounts } from '~/db/user/recordCounts';
 import { useLanguage } from '~/hooks/useLanguage';
@@ -23,12 +24,19 @@ export function RecordCountRows({ counts, currentCounts = counts }: RecordCountR
       <Text variant="paragraph" className="shrink grow">
         {t(`more.backup.records.${kind}`)}
       </Text>
-      {currentCounts[kind] !== counts[kind] && (
-        <Text color="textMuted">
-          {t('more.backup.currentCount', { value: currentCounts[kind].toLocaleString(language) })}
-        </Text>
-      )}
-      <Text variant="headline">{counts[kind].toLocaleString(language)}</Text>
+      <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
+        {currentCounts[kind] !== counts[kind] && (
+          <>
+            <Text color="textMuted">
+              {t('more.backup.currentCount', {
+                value: currentCounts[kind].toLocaleString(language),
+              })}
+            </Text>
+            <Icon name="arrow-forward" size={16} color="textMuted" />
+          </>
+        )}
+        <Text variant="headline">{counts[kind].toLocaleString(language)}</Text>
+      </View>
     </View>
   ));
 }

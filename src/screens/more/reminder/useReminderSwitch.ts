@@ -21,7 +21,8 @@ export function useReminderSwitch() {
 
   /** Asks for the notification permission, and stays off if it is refused. */
   async function setReminderEnabled(value: boolean): Promise<void> {
-    const isGranted = value && (await reminders.requestPermission(t('more.reminder.switch')));
+    const isGranted =
+      value && (await reminders.requestPermission(t('more.reminder.switch')).catch(() => false));
     if (value) queryClient.setQueryData(PERMISSION_QUERY_KEY, isGranted);
     setWasRefused(value && !isGranted);
     updateSettings({ reminder: { ...useSettingsStore.getState().reminder, isEnabled: isGranted } });
