@@ -8,15 +8,16 @@ genera:
     views: {fruit: [fruiting_twig, fruit, seed]}
 species:
   Adoxa moschatellina:
-    habit: {height: 560, node_count: 1, leaf_range: [0.62, 0.62], leaf_scale: 1.2, basal_leaf_count: 3, basal_leaf_scale: 2.2, basal_spread: 42}
-    leaf: {division: trifoliate, leaflet_lobe_count: 1, petiole_ratio: 0.25}
+    habit: {height: 600, node_count: 1, leaf_range: [0.62, 0.62], leaf_scale: 0.9, basal_leaf_count: 3, basal_leaf_scale: 2.2, basal_spread: 42}
+    leaf: {division: trifoliate, leaflet_lobe_count: 1, petiole_ratio: 0.25, terminal_stalk: 0.2}
     basal_leaf: {division: multiply_divided, pair_counts: [1, 1], lobe_count: 1, lobe_exponent: 0.5, lobe_depth: 0.5, segment_width: 0.85, petiole_ratio: 0.52}
-    inflorescence: {flower_count: 5, flower_size: 34, bract_ratio: 0}
+    inflorescence: {flower_count: 5, flower_size: 40, bract_ratio: 0}
     flower: {petal_inclination: 84, petal_width: 0.9}
     views: {insets: [inflorescence, basal_leaf]}
   Sambucus nigra:
     tints: {white: "#fcf8e2"}
-    inflorescence: {flower_count: 95, flower_size: 27, dome: 0.1, length: 170}
+    inflorescence: {flower_count: 95, flower_size: 33, dome: 0.1, length: 130}
+    leaf: {width_ratio: 0.52, apex_exponent: 1.15, tooth_depth: 0.045}
   Sambucus racemosa:
     tints: {yellow: "#dcdc8c"}
     leaf: {width_ratio: 0.32}
@@ -28,6 +29,6 @@ species:
     fruit: {width_ratio: 0.75}
     views: {insets: [winter_twig, leaf_underside]}
   Viburnum opulus:
-    habit: {fruit_count: 9, fruit_size: 27, leaf_size: 265}
-    leaf: {lobe_count: 3, spread: 92, lobe_depth: 0.4, lobe_exponent: 1.5, tooth_count: 11, petiole_ratio: 0.24}
+    habit: {fruit_count: 9, fruit_size: 27, leaf_size: 235, leaf_spacing: 0.8}
+    leaf: {type: traced, petiole_ratio: 0.2, tooth_count: 11, tooth_depth: 0.055, tooth_start: 0.15, vein_tips: [5], outline: [[0, 0], [0.2, -0.02], [0.38, 0.1], [0.48, 0.3], [0.55, 0.52], [0.59, 0.78], [0.39, 0.67], [0.2, 0.54], [0.23, 0.7], [0.14, 0.87], [0, 1.06]]}
     inflorescence: {type: radiant_corymb, flower_count: 44, flower_size: 25, length: 160, dome: 0.1}

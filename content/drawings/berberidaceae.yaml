@@ -5,3 +5,7 @@ family:
   flower: {type: radial, petal_inclination: 42, petal_bend: -40, petal_width: 0.85, sepal_color: "#e9cf4a"}
   fruit: {width_ratio: 0.42, calyx_ratio: 0}
   views: {fruit: [fruiting_twig, fruit, seed]}
+species:
+  Berberis vulgaris:
+    inflorescence: {flower_size: 58, pedicel_ratio: 0.5, flower_count: 12, length: 190}
+    flower: {petal_inclination: 55}

@@ -12,7 +12,7 @@ genera:
     views: {insets: [bark, leaf]}
 species:
   Alnus glutinosa:
-    leaf: {color: "#467c40", width_ratio: 0.72, widest_at: 0.62, base_exponent: 0.85, apex_exponent: 0.4, vein_count: 6, tooth_depth: 0.025}
+    leaf: {color: "#467c40", width_ratio: 0.72, widest_at: 0.62, base_exponent: 0.85, apex_exponent: 0.4, vein_count: 6, tooth_depth: 0.04, tooth_count: 27}
   Alnus incana:
     habit: {twig_color: "#96907c", fruit_count: 4, fruit_pedicel: 0}
     leaf: {vein_count: 11, width_ratio: 0.64, tooth_count: 33, tooth_depth: 0.055, widest_at: 0.42}

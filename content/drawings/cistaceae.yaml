@@ -11,4 +11,4 @@ species:
   Helianthemum nummularium:
     habit: {leaf_size: 92, leaf_spacing: 0.95}
     leaf: {stipule_ratio: 0.3, width_ratio: 0.32, petiole_ratio: 0.1}
-    inflorescence: {flower_count: 4, length: 190, flower_size: 88, is_secund: true, nod: 35}
+    inflorescence: {flower_count: 3, length: 190, flower_size: 88, is_secund: true, nod: 35, pedicel_ratio: 0.8}

@@ -75,7 +75,7 @@ species:
   Carex flacca:
     habit: {leaf_arch: 55, sheath_color: "#946048"}
     inflorescence: {length: 280, male_count: 2, spike_length: 88, spike_width: 17, peduncle_length: 66, droop: 100, bract_length: 230, flower_count: 66}
-    fruit: {color: "#7d7a52", width_ratio: 0.66, beak_ratio: 0.04}
+    fruit: {color: "#969a62", width_ratio: 0.66, beak_ratio: 0.04}
   Carex flava:
     leaf: {color: "#93b04e"}
     habit: {culm_count: 3, leaf_arch: 35, height: 720}
@@ -115,7 +115,7 @@ species:
   Carex parviflora:
     views: {insets: [inflorescence, flower_detail]}
     habit: {height: 560, basal_leaf_length: 230, leaf_arch: 35, culm_count: 4}
-    inflorescence: {length: 52, male_count: 0, spike_count: 4, spike_range: [0, 1], spike_length: 40, spike_width: 27, peduncle_length: 2, spike_angle: 48, bract_length: 55, bract_angle: 50, bract_count: 1, glume_ratio: 1}
+    inflorescence: {length: 52, male_count: 0, spike_count: 4, spike_range: [0, 1], spike_length: 34, spike_width: 23, peduncle_length: 2, spike_angle: 48, bract_length: 55, bract_angle: 50, bract_count: 1, glume_ratio: 1}
     fruit: {color: "#4a3c38"}
   Carex pendula:
     stem: {radius: 4.6}

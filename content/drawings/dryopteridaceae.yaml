@@ -7,5 +7,5 @@ species:
     leaf: {color: "#467c42", segment_counts: [13, 10, 5], segment_shape: pointed, segment_width: 0.5, edge: spiny, tooth_depth: 0.12, stalk_ratio: 0.32, width_ratio: 0.66, pinna_width: 0.44, apex_exponent: 0.7, scale_color: "#40291c"}
     flower: {pair_count: 3, sorus_size: 0.1}
   Dryopteris filix-mas:
-    leaf: {color: "#548c46", segment_counts: [24, 15], edge: serrate, tooth_depth: 0.035, stalk_ratio: 0.18, width_ratio: 0.34, pinna_width: 0.23, is_alternate: true}
-    flower: {pair_count: 4, sorus_size: 0.16}
+    leaf: {color: "#548c46", segment_counts: [24, 15], edge: serrate, tooth_depth: 0.02, stalk_ratio: 0.18, width_ratio: 0.34, pinna_width: 0.23, is_alternate: true}
+    flower: {pair_count: 4, sorus_size: 0.14}

@@ -3,3 +3,6 @@ family:
   inflorescence: {flower_count: 4, flower_size: 18, pedicel_ratio: 0.3}
   fruit: {is_pendent: false, width_ratio: 0.85}
   views: {insets: [fruiting_twig, leaf_underside], flower: [flowering_twig, flower], fruit: [fruiting_twig, fruit, seed]}
+species:
+  Hippophae rhamnoides:
+    flower: {type: petaloid_calyx, sepal_count: 2, petal_width: 0.9}

@@ -6,10 +6,10 @@ genera:
     leaf: {width_ratio: 0.12}
     views: {insets: [flower, leafy_twig]}
   Rhododendron:
-    habit: {type: dwarf_shrub, shoot_count: 3, height: 700, leaf_size: 135, leaf_spacing: 0.2, leaf_start: 0.55}
+    habit: {type: dwarf_shrub, shoot_count: 3, height: 640, leaf_size: 135, leaf_spacing: 0.26, leaf_start: 0.45}
     leaf: {petiole_ratio: 0.08}
-    inflorescence: {flower_count: 7, flower_size: 78, length: 85, bract_ratio: 0, spread: 75}
-    flower: {lobe_depth: 0.36, sepal_length: 0.1, stamen_length: 0.7}
+    inflorescence: {flower_count: 8, flower_size: 80, length: 36, bract_ratio: 0, spread: 70}
+    flower: {lobe_depth: 0.36, sepal_length: 0.1, stamen_length: 0.5, profile: [[0, 0.06], [0.25, 0.11], [0.5, 0.15], [0.68, 0.3], [0.78, 0.52]], lobe_exponent: 0.7, anther_color: "#dcb58c"}
     fruit: {valve_count: 5, color: "#96643c"}
     views: {insets: [flower, leaf_underside]}
   Vaccinium:
@@ -28,8 +28,8 @@ species:
   Calluna vulgaris:
     habit: {leaf_size: 17, leaf_spacing: 0.7, leaf_inclination: 26, twig_count: 7, leaf_start: 0.35}
     tints: {pink: "#d591c2"}
-    inflorescence: {length: 230, flower_count: 30, flower_size: 23, pedicel_ratio: 0.45, is_secund: true}
-    flower: {lobe_depth: 0.7, style_length: 1.1, sepal_length: 0.2}
+    inflorescence: {length: 230, flower_count: 26, flower_size: 27, pedicel_ratio: 0.6, is_secund: false}
+    flower: {lobe_depth: 0.55, style_length: 1.1, sepal_length: 0.2}
     views: {insets: [flower, leafy_twig]}
   Empetrum nigrum subsp. hermaphroditum:
     habit: {height: 560, is_prostrate: true, leaves_per_node: 3, leaf_size: 34, leaf_spacing: 0.42, leaf_inclination: 66, leaf_start: 0.12, twig_count: 2, fruit_count: 2, fruit_size: 34, fruit_stalk: 2, cluster_count: 1}
@@ -37,10 +37,10 @@ species:
     inflorescence: {flower_count: 1, flower_size: 14}
     views: {insets: [fruit, leafy_twig]}
   Erica carnea:
-    habit: {height: 620, leaf_spacing: 0.62, twig_count: 1}
+    habit: {height: 700, leaf_spacing: 0.62, twig_count: 1}
     tints: {pink: "#e07fae"}
-    inflorescence: {length: 150, flower_count: 16, flower_size: 30, is_secund: true, pedicel_ratio: 0.45}
-    flower: {profile: [[0, 0.05], [0.15, 0.18], [0.5, 0.22], [0.85, 0.15], [1, 0.13]], stamen_length: 1.2, style_length: 1.4, anther_color: "#45282a", sepal_length: 0.45}
+    inflorescence: {length: 190, flower_count: 16, flower_size: 34, is_secund: false, pedicel_ratio: 0.6}
+    flower: {profile: [[0, 0.05], [0.15, 0.18], [0.5, 0.22], [0.85, 0.15], [1, 0.13]], stamen_length: 0.98, style_length: 1.2, anther_color: "#6a3a40", sepal_length: 0.45}
   Erica tetralix:
     habit: {leaf_size: 32, leaf_spacing: 0.85, leaf_start: 0.12}
     tints: {pink: "#eba5c2"}

@@ -16,7 +16,7 @@ species:
     views: {insets: [sessile_fruit, leaf]}
   Fagus sylvatica:
     habit: {leaf_size: 210, zigzag: 9, bud_elongation: 6, fruit_count: 1, fruit_size: 58, fruit_stalk: 40, cluster_count: 1}
-    leaf: {width_ratio: 0.64, widest_at: 0.46, base_exponent: 0.8, vein_count: 7, petiole_ratio: 0.09}
+    leaf: {width_ratio: 0.64, widest_at: 0.46, base_exponent: 0.8, vein_count: 7, petiole_ratio: 0.09, color: "#55904a", apex_exponent: 0.8}
     inflorescence: {texture: globose, length: 95, width: 36, anther_color: "#c9c26a"}
     fruit: {husk: spiny, husk_color: "#a5854c", color: "#8a5028", width_ratio: 0.62, rib_count: 3, spine_count: 130, spine_length: 0.16}
     views: {insets: [winter_twig, leaf]}
@@ -29,10 +29,10 @@ species:
     fruit: {husk_ratio: 0.48}
     views: {insets: [fruiting_twig, leaf_underside]}
   Quercus robur:
-    habit: {fruit_count: 2, fruit_stalk: 125, fruit_position: 0.42}
-    leaf: {lobe_count: 4, lobe_depth: 0.48, petiole_ratio: 0.025, widest_at: 0.66, base_lobe: 0.16, base_exponent: 0.8}
+    habit: {fruit_count: 2, fruit_stalk: 105, fruit_position: 0.14, leaf_size: 235}
+    leaf: {type: traced, petiole_ratio: 0.045, vein_angle: 48, is_rounded: true, vein_tips: [5, 8, 12, 16], outline: [[0, 0], [0.03, -0.03], [0.07, -0.01], [0.06, 0.06], [0.12, 0.12], [0.16, 0.21], [0.1, 0.24], [0.19, 0.32], [0.26, 0.43], [0.21, 0.47], [0.13, 0.46], [0.25, 0.57], [0.31, 0.69], [0.24, 0.72], [0.13, 0.68], [0.19, 0.79], [0.2, 0.88], [0.14, 0.89], [0.09, 0.86], [0.07, 0.96], [0, 1]]}
     fruit: {width_ratio: 0.56, husk_ratio: 0.3}
   Quercus rubra:
     habit: {leaf_size: 290, fruit_count: 2, twig_color: "#7d4a38"}
-    leaf: {lobe_count: 4, lobe_depth: 0.56, lobe_exponent: 1.7, lobe_gap: 0.14, width_ratio: 0.72, widest_at: 0.55, petiole_ratio: 0.18, tooth_count: 13, tooth_depth: 0.1}
+    leaf: {type: traced, petiole_ratio: 0.16, vein_angle: 50, tooth_count: 0, vein_tips: [3, 11, 19, 24], outline: [[0, 0], [0.12, 0.08], [0.2, 0.15], [0.31, 0.24], [0.24, 0.25], [0.26, 0.32], [0.15, 0.29], [0.13, 0.33], [0.24, 0.41], [0.38, 0.48], [0.34, 0.5], [0.43, 0.59], [0.31, 0.56], [0.29, 0.62], [0.15, 0.53], [0.12, 0.57], [0.19, 0.67], [0.29, 0.75], [0.25, 0.765], [0.3, 0.85], [0.2, 0.8], [0.17, 0.84], [0.09, 0.78], [0.07, 0.82], [0.13, 0.93], [0.05, 0.91], [0, 1.03]]}
     fruit: {width_ratio: 0.88, husk_ratio: 0.22, color: "#96582c"}

@@ -3,10 +3,11 @@ family:
   views: {fruit: [fruiting_twig, fruit, seed]}
 species:
   Ribes rubrum:
-    habit: {leaf_size: 270, flower_position: lateral, flower_inclination: 160, cluster_count: 1, fruit_size: 26, fruit_position: 0.42}
-    leaf: {lobe_depth: 0.36, lobe_exponent: 1.3}
-    inflorescence: {length: 170, flower_count: 11, flower_size: 36}
+    habit: {leaf_size: 245, flower_position: lateral, flower_inclination: 160, cluster_count: 1, fruit_size: 26, fruit_position: 0.42, leaf_spacing: 0.5}
+    leaf: {lobe_depth: 0.36, lobe_exponent: 1.3, tooth_count: 22, tooth_depth: 0.045}
+    inflorescence: {length: 170, flower_count: 11, flower_size: 44}
     flower: {petal_inclination: 86, petal_width: 1.1, stamen_length: 0.1}
+    tints: {green: "#cfd57c"}
   Ribes uva-crispa:
     habit: {leaf_size: 165, thorn_length: 36, thorns_per_node: 3, twig_color: "#a5987c", fruit_count: 1, fruit_size: 58, fruit_stalk: 30, cluster_count: 2, flower_inclination: 110}
     leaf: {lobe_depth: 0.45, lobe_exponent: 0.6, tooth_count: 15, tooth_depth: 0.06}

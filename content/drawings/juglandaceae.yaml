@@ -4,3 +4,6 @@ family:
   inflorescence: {width: 26, length: 170, anther_color: "#8aa54c", scale_color: "#5c7038"}
   fruit: {color: "#86a84e", kernel_color: "#b58c58", width_ratio: 0.88}
   views: {insets: [seed, leaf]}
+species:
+  Juglans regia:
+    fruit: {is_wrinkled: true}

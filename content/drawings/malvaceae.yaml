@@ -4,12 +4,12 @@ genera:
     fruit: {type: schizocarp, part_count: 12, width_ratio: 0.6, beak_ratio: 0, rib_count: 0}
   Tilia:
     habit: {crown: oval, zigzag: 8, flower_position: lateral, flower_inclination: 140, cluster_count: 2, fruit_count: 0, fruit_size: 24, fruit_stalk: 100, fruit_pedicel: 40, has_fruit_bract: true}
-    tints: {yellow: "#efe6a0"}
+    tints: {yellow: "#f0e48c"}
     leaf: {width_ratio: 0.98, widest_at: 0.34, apex_exponent: 1.3, tooth_count: 34, tooth_depth: 0.02, petiole_ratio: 0.27}
-    inflorescence: {type: bracted_cyme, length: 190, flower_size: 58}
+    inflorescence: {type: bracted_cyme, length: 190, flower_size: 74}
     flower: {petal_width: 0.36, stamen_length: 0.42, stamen_spread: 60, sepal_color: "#dcdca0", sepal_length: 0.36}
     fruit: {color: "#a5a578", width_ratio: 0.9, is_pendent: true}
-    views: {insets: [sessile_fruit, leaf_underside]}
+    views: {insets: [inflorescence_detail, leaf_underside]}
 species:
   Malva moschata:
     tints: {pink: "#f0b5d5"}
@@ -29,11 +29,12 @@ species:
     inflorescence: {flower_count: 6}
     flower: {vein_color: "#6f2470", petal_width: 0.62}
   Tilia cordata:
-    habit: {leaf_size: 205, twig_color: "#96583c", flower_inclination: 75}
+    habit: {leaf_size: 205, twig_color: "#96583c", flower_inclination: 75, leaf_spacing: 0.48}
     leaf: {color: "#4c8046", axil_tuft_color: "#a5602c"}
-    inflorescence: {flower_count: 7, flower_size: 48}
+    inflorescence: {flower_count: 7, flower_size: 60}
   Tilia platyphyllos:
-    habit: {leaf_size: 260}
+    habit: {leaf_size: 260, leaf_spacing: 0.45}
     leaf: {axil_tuft_color: "#f6f4e6"}
     inflorescence: {flower_count: 3}
-    fruit: {rib_count: 5}
+    fruit: {rib_count: 5, width_ratio: 0.85}
+    views: {insets: [inflorescence_detail, leaf_underside]}

@@ -86,8 +86,9 @@ species:
     flower: {awn_length: 0.42}
   Briza media:
     habit: {basal_leaf_length: 200, culm_leaf_count: 2, culm_leaf_length: 120, culm_count: 1}
-    inflorescence: {length: 360, node_count: 6, branches_per_node: 2, branch_angle: 68, spikelets_per_branch: 4, spikelet_size: 23, pedicel_ratio: 1.4, has_pendent_spikelets: true}
+    inflorescence: {length: 360, node_count: 6, branches_per_node: 2, branch_angle: 68, spikelets_per_branch: 3, spikelet_size: 27, pedicel_ratio: 1.4, has_pendent_spikelets: true}
     flower: {width_ratio: 1.05, bluntness: 1, floret_count: 7, glume_length: 0.52}
+    tints: {purple: "#96608c"}
   Bromus erectus:
     leaf: {width: 5}
     habit: {basal_leaf_count: 24, culm_leaf_count: 2, leaf_arch: 40}

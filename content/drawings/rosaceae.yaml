@@ -1,8 +1,9 @@
 genera:
   Alchemilla:
     tints: {green: "#bfcf5c"}
-    flower: {type: radial, petal_inclination: 80, petal_width: 0.8, petal_widest_at: 0.4, stamen_length: 0.16, sepal_length: 0.3}
+    flower: {type: petaloid_calyx, petal_inclination: 80, petal_width: 0.8, petal_widest_at: 0.4, stamen_length: 0.16, sepal_length: 0.3}
     views: {insets: [flower, basal_leaf]}
+    basal_leaf: {stipule_ratio: 0}
   Crataegus:
     habit: {leaf_size: 150, thorn_length: 46, fruit_count: 4, fruit_size: 29, fruit_pedicel: 40, fruit_stalk: 20}
     leaf: {petiole_ratio: 0.24, lobe_gap: 0.03, lobe_angle: 42, stipule_ratio: 0.12}
@@ -11,8 +12,8 @@ genera:
     fruit: {width_ratio: 0.85}
     views: {fruit: [fruiting_twig, fruit, seed]}
   Geum:
-    leaf: {division: trifoliate, leaflet_lobe_count: 1, petiole_ratio: 0.15}
-    basal_leaf: {division: pinnate, pair_count: 3, terminal_scale: 2.3, basal_scale: 0.45, leaflet_ratio: 0.19, has_intercalary_leaflets: true, leaflet_lobe_count: 0, petiole_ratio: 0.18}
+    leaf: {type: digitate, leaflet_count: 3, leaflet_lobe_count: 1, petiole_ratio: 0.2, spread: 62, tooth_depth: 0.06}
+    basal_leaf: {pair_count: 3, terminal_scale: 2.6, basal_scale: 0.45, leaflet_ratio: 0.17, has_intercalary_leaflets: true, leaflet_lobe_count: 0, petiole_ratio: 0.18, type: pinnate, stipule_ratio: 0, width_ratio: 0.85, tooth_depth: 0.08}
     fruit: {beak_ratio: 1.3, beak_curve: 25, achene_count: 60, size_ratio: 0.6}
     views: {insets: [fruit, basal_leaf]}
   Potentilla:
@@ -25,7 +26,7 @@ genera:
     views: {fruit: [fruiting_twig, fruit, seed]}
   Rosa:
     habit: {leaf_size: 245, leaf_spacing: 0.42, fruit_count: 2, fruit_size: 58, fruit_pedicel: 30}
-    leaf: {stipule_ratio: 0.14, petiole_ratio: 0.2}
+    leaf: {stipule_ratio: 0.1, petiole_ratio: 0.2}
     inflorescence: {flower_size: 235, length: 130}
     flower: {petal_width: 1.15, petal_widest_at: 0.72, petal_inclination: 76, center_color: "#fbf0e6", stamen_length: 0.13, stamen_spread: 75, sepal_length: 0.42, sepal_width: 0.25}
     views: {insets: [fruit, leaf], fruit: [fruiting_twig, fruit, seed]}
@@ -36,10 +37,10 @@ genera:
     flower: {stamen_length: 0.24, stamen_spread: 60, sepal_length: 0.34}
     views: {insets: [fruit, leaf], fruit: [fruiting_twig, fruit, seed]}
   Sanguisorba:
-    habit: {node_count: 2, leaf_range: [0.3, 0.62], basal_leaf_count: 4, basal_spread: 52, branch_count: 2, height: 720}
-    leaf: {pair_count: 4, tooth_count: 8, tooth_depth: 0.1, leaflet_angle: 78}
+    habit: {node_count: 2, leaf_range: [0.3, 0.62], basal_leaf_count: 4, basal_spread: 46, branch_count: 2, height: 720, basal_leaf_scale: 1.8, leaf_scale: 1.15}
+    leaf: {pair_count: 4, tooth_count: 8, tooth_depth: 0.1, leaflet_angle: 78, stipule_ratio: 0.07}
     inflorescence: {type: burnet_head}
-    flower: {type: radial, petal_inclination: 66, petal_width: 0.75, sepal_length: 0}
+    flower: {type: petaloid_calyx, petal_inclination: 66, petal_width: 0.75, sepal_length: 0}
     views: {insets: [inflorescence, basal_leaf], fruit: [fruit, seed]}
   Sorbus:
     inflorescence: {flower_count: 40, flower_size: 42, length: 140}
@@ -48,20 +49,21 @@ genera:
     views: {fruit: [fruiting_twig, fruit, seed]}
 species:
   Agrimonia eupatoria:
-    habit: {height: 780, node_count: 4, leaf_range: [0.08, 0.85], leaf_scale: 1.35, branch_count: 0, leaf_inclination: 60}
-    leaf: {has_intercalary_leaflets: true, pair_count: 3, basal_scale: 0.55, tooth_count: 8, tooth_depth: 0.1}
-    inflorescence: {type: raceme, length: 400, flower_count: 34, flower_size: 38, pedicel_ratio: 0.25, fruit_share: 0.3}
+    habit: {height: 780, node_count: 4, leaf_range: [0.18, 0.88], leaf_scale: 1.5, branch_count: 0, leaf_inclination: 60, basal_leaf_count: 0}
+    leaf: {has_intercalary_leaflets: true, pair_count: 3, basal_scale: 0.55, tooth_count: 8, tooth_depth: 0.1, stipule_ratio: 0.09}
+    inflorescence: {type: raceme, length: 400, flower_count: 28, flower_size: 46, pedicel_ratio: 0.35, fruit_share: 0.3}
     flower: {petal_width: 0.6}
     fruit: {type: hooked_bur}
     views: {insets: [fruit, leaf]}
   Alchemilla pentaphyllea:
     habit: {height: 300, leaf_scale: 1.5}
-    leaf: {type: digitate, leaflet_count: 5, shape: round, width_ratio: 0.55, widest_at: 0.75, base_exponent: 1.3, tooth_count: 7, tooth_depth: 0.22}
+    leaf: {type: digitate, leaflet_count: 5, shape: round, width_ratio: 0.55, widest_at: 0.75, base_exponent: 1.3, tooth_count: 7, tooth_depth: 0.22, stipule_ratio: 0, tooth_start: 0.45}
     inflorescence: {flower_count: 6, flower_size: 18, length: 70}
   Alchemilla vulgaris aggr.:
-    habit: {basal_leaf_count: 4, basal_leaf_scale: 1.5, leaf_scale: 0.6, node_count: 2, basal_spread: 58}
-    leaf: {lobe_count: 9, lobe_depth: 0.26, spread: 172, tooth_count: 52, tooth_depth: 0.028, lobe_exponent: 0.6}
-    inflorescence: {type: corymb, flower_count: 50, flower_size: 18, length: 150, dome: 0.7}
+    habit: {basal_leaf_count: 4, basal_leaf_scale: 2.2, leaf_scale: 0.8, node_count: 2, basal_spread: 42, height: 580, branch_count: 1}
+    leaf: {lobe_count: 9, lobe_depth: 0.26, spread: 172, tooth_count: 52, tooth_depth: 0.028, lobe_exponent: 0.6, stipule_ratio: 0.1}
+    inflorescence: {type: corymb, flower_count: 50, flower_size: 18, length: 110, dome: 0.7}
+    basal_leaf: {petiole_ratio: 0.45}
   Amelanchier ovalis:
     habit: {leaf_size: 150, fruit_count: 3, fruit_size: 29, fruit_pedicel: 34}
     leaf: {width_ratio: 0.72, petiole_ratio: 0.27, tooth_count: 22, vein_count: 9}
@@ -71,14 +73,15 @@ species:
     views: {fruit: [fruiting_twig, fruit, seed]}
   Aphanes arvensis:
     habit: {height: 520, node_count: 7, shoot_count: 4}
-    leaf: {segment_count: 3, spread: 44, segment_width: 0.3, lobe_count: 1, petiole_ratio: 0.2, stipule_ratio: 0.34}
+    leaf: {segment_count: 3, spread: 44, segment_width: 0.3, lobe_count: 1, petiole_ratio: 0.3, stipule_ratio: 0.2, color: "#86a578"}
     inflorescence: {flower_size: 9, pedicel_ratio: 0.3, leaf_ratio: 1, length: 200}
     views: {insets: [stem_node, leaf]}
+    flower: {type: petaloid_calyx}
   Comarum palustre:
     tints: {red: "#8a2c40"}
     stem: {color: "#96685a"}
-    habit: {shoot_count: 2, node_count: 3, leaf_scale: 1.25}
-    leaf: {pair_count: 2, leaflet_ratio: 0.62, width_ratio: 0.32, leaflet_angle: 62, petiole_ratio: 0.35}
+    habit: {shoot_count: 2, node_count: 3, leaf_scale: 1.6, upper_leaf_scale: 0.7, height: 640}
+    leaf: {pair_count: 2, leaflet_ratio: 0.62, width_ratio: 0.32, leaflet_angle: 62, petiole_ratio: 0.35, stipule_ratio: 0.08}
     inflorescence: {flower_count: 3}
     flower: {petal_width: 0.5, petal_widest_at: 0.3, petal_inclination: 78, sepal_color: "#7d4048", anther_color: "#452030", ovary_size: 0.22}
   Cotoneaster integerrimus:
@@ -88,11 +91,12 @@ species:
     inflorescence: {type: fascicle, flower_count: 2, flower_size: 32, length: 50, spread: 25}
     views: {insets: [flower, leaf_underside], fruit: [fruiting_twig, fruit, seed]}
   Crataegus laevigata:
-    leaf: {lobe_count: 1, lobe_depth: 0.3, lobe_exponent: 0.55, width_ratio: 0.72, widest_at: 0.62, base_exponent: 1, tooth_count: 24, tooth_depth: 0.035}
+    leaf: {type: traced, petiole_ratio: 0.22, stipule_ratio: 0.1, vein_angle: 38, is_rounded: true, tooth_count: 24, tooth_depth: 0.025, tooth_start: 0.25, vein_tips: [3, 6], outline: [[0, 0], [0.16, 0.16], [0.33, 0.4], [0.42, 0.63], [0.36, 0.73], [0.21, 0.66], [0.23, 0.85], [0.13, 0.97], [0, 1.02]]}
     fruit: {chamber_count: 2}
   Crataegus monogyna:
-    leaf: {lobe_count: 2, lobe_depth: 0.72, lobe_exponent: 0.95, width_ratio: 0.95, widest_at: 0.42, base_exponent: 1, tooth_count: 14, tooth_depth: 0.025}
+    leaf: {type: traced, petiole_ratio: 0.25, stipule_ratio: 0.1, vein_angle: 42, tooth_count: 0, vein_tips: [4, 11], outline: [[0, 0], [0.2, 0.12], [0.37, 0.27], [0.46, 0.4], [0.51, 0.52], [0.42, 0.49], [0.38, 0.52], [0.24, 0.45], [0.1, 0.35], [0.26, 0.55], [0.33, 0.68], [0.35, 0.8], [0.22, 0.74], [0.08, 0.63], [0.15, 0.82], [0.14, 0.92], [0.07, 0.91], [0, 1.02]]}
     fruit: {chamber_count: 1}
+    habit: {leaf_size: 170}
   Dryas octopetala:
     habit: {height: 500, leaf_size: 92, leaf_spacing: 0.2, leaf_start: 0.15}
     leaf: {tooth_count: 7, tooth_depth: 0.085, vein_count: 7, petiole_ratio: 0.25, vein_angle: 62}
@@ -102,15 +106,15 @@ species:
     views: {insets: [fruit, leaf_underside]}
   Filipendula ulmaria:
     tints: {white: "#fbf6dc"}
-    stem: {color: "#a5705a"}
-    habit: {height: 780, node_count: 3, branch_count: 0, basal_leaf_count: 0, leaf_range: [0.15, 0.85], leaf_scale: 1.5}
+    stem: {color: "#a59468", radius: 3}
+    habit: {height: 780, node_count: 4, branch_count: 0, basal_leaf_count: 0, leaf_range: [0.15, 0.85], leaf_scale: 1.6, upper_leaf_scale: 0.7}
     leaf: {pair_count: 3, has_intercalary_leaflets: true, terminal_scale: 1.35, tooth_count: 21, stipule_ratio: 0.1}
-    inflorescence: {flower_count: 170, flower_size: 30, length: 230, width_ratio: 1.15}
+    inflorescence: {flower_count: 105, flower_size: 38, length: 190, type: panicle, width_ratio: 0.95}
     flower: {stamen_length: 0.5, anther_color: "#e9dc9a"}
     fruit: {achene_count: 8}
   Fragaria vesca:
-    habit: {basal_leaf_count: 5, basal_leaf_scale: 1.45, basal_spread: 52, height: 520}
-    leaf: {tooth_count: 10, tooth_depth: 0.08, vein_count: 9, width_ratio: 0.68}
+    habit: {basal_leaf_count: 5, basal_leaf_scale: 1.9, basal_spread: 44, height: 470}
+    leaf: {tooth_count: 10, tooth_depth: 0.08, vein_count: 9, width_ratio: 0.68, spread: 95}
     inflorescence: {type: raceme, flower_count: 5, fruit_share: 0.35, length: 130, pedicel_ratio: 1.2}
     flower: {petal_width: 1.05, ovary_size: 0.2, petal_inclination: 80}
     fruit: {size_ratio: 0.7, width_ratio: 0.85}
@@ -122,15 +126,16 @@ species:
   Geum rivale:
     stem: {color: "#8a5a50"}
     tints: {red: "#dc9482"}
-    habit: {height: 720, node_count: 2}
-    inflorescence: {flower_count: 3, flower_size: 66}
+    habit: {height: 720, node_count: 2, leaf_scale: 0.75, basal_spread: 50, basal_leaf_scale: 1.5}
+    inflorescence: {flower_count: 3, flower_size: 100}
     flower: {type: radial, petal_inclination: 20, petal_bend: -10, petal_width: 0.9, sepal_color: "#74343c", sepal_length: 0.46, sepal_width: 0.6, stamen_spread: 14, stamen_length: 0.42}
     views: {insets: [flower_side, basal_leaf]}
   Geum urbanum:
-    habit: {height: 740, node_count: 3}
-    leaf: {stipule_ratio: 0.26}
+    habit: {height: 740, node_count: 3, leaf_scale: 1.05, basal_spread: 55}
+    leaf: {stipule_ratio: 0.24, petiole_ratio: 0.32, spread: 75, width_ratio: 0.5}
     inflorescence: {type: raceme, flower_count: 4, flower_size: 62, fruit_share: 0.3, pedicel_ratio: 2, length: 170}
     flower: {petal_width: 0.7, petal_inclination: 84, sepal_length: 0.44, ovary_size: 0.22}
+    basal_leaf: {stipule_ratio: 0}
   Malus sylvestris:
     habit: {leaf_size: 205, fruit_count: 1, fruit_size: 84, fruit_stalk: 32, thorn_length: 0}
     tints: {white: "#fceef0", green: "#bfc85c"}
@@ -158,13 +163,13 @@ species:
     views: {insets: [flower, basal_leaf]}
   Potentilla crantzii:
     habit: {height: 540, basal_leaf_count: 6, node_count: 2}
-    leaf: {width_ratio: 0.6, tooth_count: 6, tooth_depth: 0.14, tooth_start: 0.45}
+    leaf: {width_ratio: 0.5, tooth_count: 6, tooth_depth: 0.14, tooth_start: 0.45}
     flower: {center_color: "#f0961c"}
     views: {insets: [flower, basal_leaf]}
   Potentilla erecta:
-    habit: {basal_leaf_count: 0, node_count: 5}
-    leaf: {petiole_ratio: 0, stipule_ratio: 0.5, width_ratio: 0.36, spread: 48, tooth_count: 7, tooth_depth: 0.12, tooth_start: 0.45}
-    inflorescence: {type: cyme, flower_count: 3, flower_size: 44, length: 150}
+    habit: {basal_leaf_count: 0, node_count: 5, leaf_scale: 1.35, upper_leaf_scale: 0.7}
+    leaf: {petiole_ratio: 0, stipule_ratio: 0.5, width_ratio: 0.3, spread: 52, tooth_count: 7, tooth_depth: 0.12, tooth_start: 0.45}
+    inflorescence: {type: cyme, flower_count: 3, flower_size: 54, length: 150}
   Potentilla reptans:
     habit: {type: stoloniferous, leaf_size: 290}
     leaf: {tooth_count: 10, tooth_depth: 0.06, stipule_ratio: 0}
@@ -176,14 +181,14 @@ species:
     inflorescence: {flower_count: 2, flower_size: 50, length: 130}
     flower: {petal_width: 0.68, sepal_length: 0.46, sepal_width: 0.36}
   Potentilla verna:
-    habit: {height: 330, leaf_scale: 1.2}
+    habit: {height: 380, leaf_scale: 1.2}
     leaf: {width_ratio: 0.46, tooth_count: 7, tooth_depth: 0.1, tooth_start: 0.55}
     inflorescence: {flower_count: 3, length: 120, flower_size: 50}
   Prunus avium:
     habit: {fruit_count: 2, fruit_size: 44, fruit_stalk: 2, fruit_pedicel: 105, crown: oval}
     tints: {red: "#a51f2c"}
-    leaf: {width_ratio: 0.5, widest_at: 0.58, tooth_depth: 0.025, petiole_ratio: 0.2, has_petiole_glands: true}
-    inflorescence: {flower_count: 5, flower_size: 110, length: 115, bract_ratio: 0.15}
+    leaf: {width_ratio: 0.5, widest_at: 0.58, tooth_depth: 0.025, petiole_ratio: 0.2, has_petiole_glands: true, base_exponent: 0.75, apex_exponent: 1.25}
+    inflorescence: {flower_count: 6, flower_size: 125, length: 115, bract_ratio: 0.15}
   Prunus mahaleb:
     habit: {leaf_size: 155, fruit_count: 4, fruit_size: 22, fruit_pedicel: 32}
     leaf: {width_ratio: 0.82, widest_at: 0.42, apex_exponent: 0.95, petiole_ratio: 0.24, vein_count: 6}
@@ -197,13 +202,13 @@ species:
   Prunus serotina:
     habit: {fruit_count: 9, fruit_size: 23, fruit_stalk: 25, leaf_size: 235}
     leaf: {width_ratio: 0.35, vein_count: 16, tooth_depth: 0.01, petiole_ratio: 0.1}
-    inflorescence: {length: 250, flower_count: 34, flower_size: 40, nod: 28}
+    inflorescence: {length: 250, flower_count: 34, flower_size: 40, nod: 28, pedicel_ratio: 0.8}
     fruit: {calyx_ratio: 0.3}
   Prunus spinosa:
-    habit: {twig_color: "#4f403c", leaf_size: 125, thorn_length: 72, cluster_count: 10, flower_inclination: 65, fruit_count: 2, fruit_size: 40, fruit_stalk: 8}
+    habit: {twig_color: "#4f403c", leaf_size: 125, thorn_length: 72, cluster_count: 7, flower_inclination: 65, fruit_count: 2, fruit_size: 40, fruit_stalk: 8}
     tints: {blue: "#4a5888"}
     leaf: {tooth_count: 20, tooth_depth: 0.022, vein_count: 6, widest_at: 0.58}
-    inflorescence: {type: fascicle, flower_count: 2, flower_size: 62, length: 50, pedicel_ratio: 0.4}
+    inflorescence: {type: fascicle, flower_count: 2, flower_size: 70, length: 50, pedicel_ratio: 0.4}
     flower: {petal_width: 0.62, anther_color: "#e39a3a"}
     fruit: {gloss: 0.1}
   Pyrus pyraster:
@@ -216,7 +221,7 @@ species:
   Rosa canina aggr.:
     tints: {pink: "#f5c2d2"}
     habit: {twig_color: "#7d9450"}
-    leaf: {pair_count: 3, width_ratio: 0.6}
+    leaf: {pair_count: 2, width_ratio: 0.62}
     fruit: {width_ratio: 0.62, calyx_ratio: 0}
   Rosa pendulina:
     tints: {pink: "#d9508f"}
@@ -231,8 +236,8 @@ species:
     fruit: {drupelet_count: 9, gloss: 0.05}
   Rubus fruticosus aggr.:
     habit: {twig_color: "#85484a"}
-    leaf: {terminal_stalk: 0.14, leaflet_count: 5, spread: 115, width_ratio: 0.6}
-    inflorescence: {flower_count: 8, flower_size: 92, length: 210}
+    leaf: {terminal_stalk: 0.24, leaflet_count: 5, spread: 140, width_ratio: 0.5}
+    inflorescence: {flower_count: 8, flower_size: 110, length: 190}
     flower: {petal_width: 0.7}
   Rubus idaeus:
     habit: {twig_color: "#a5a06c", crown: bush}
@@ -252,7 +257,7 @@ species:
     leaf: {width_ratio: 0.5, base_lobe: 0.2, tooth_count: 12}
     inflorescence: {length: 74, width: 40, color: "#6a1c2c", tip_color: "#8a2c40"}
   Sibbaldia procumbens:
-    habit: {height: 260, leaf_scale: 1.7}
+    habit: {height: 300, leaf_scale: 1.7}
     leaf: {width_ratio: 0.55, widest_at: 0.8, apex_exponent: 0.35, tooth_count: 7, tooth_depth: 0.13, tooth_start: 0.7}
     inflorescence: {flower_count: 5, flower_size: 26, length: 60}
     tints: {yellow: "#d9d95c"}
@@ -269,5 +274,5 @@ species:
     inflorescence: {flower_count: 64, flower_size: 34}
   Sorbus torminalis:
     habit: {fruit_count: 6, fruit_size: 31, leaf_size: 245}
-    leaf: {lobe_count: 4, lobe_depth: 0.42, lobe_exponent: 1.5, lobe_gap: 0, lobe_angle: 56, width_ratio: 0.98, widest_at: 0.28, petiole_ratio: 0.28, tooth_depth: 0.018}
+    leaf: {type: traced, vein_angle: 58, tooth_count: 40, tooth_depth: 0.014, vein_tips: [3, 7, 9, 11], outline: [[0, 0], [0.2, 0], [0.38, 0.08], [0.57, 0.22], [0.38, 0.28], [0.22, 0.29], [0.36, 0.41], [0.46, 0.56], [0.24, 0.55], [0.3, 0.74], [0.16, 0.72], [0.17, 0.87], [0.08, 0.87], [0, 1.02]]}
     fruit: {color: "#96683c", width_ratio: 0.8, gloss: 0.15}

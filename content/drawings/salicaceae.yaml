@@ -16,7 +16,7 @@ genera:
 species:
   Populus alba:
     habit: {twig_color: "#c9c9b8", crown: round}
-    leaf: {color: "#467548", lobe_count: 5, spread: 128, lobe_depth: 0.33, lobe_exponent: 1.2, width_ratio: 0.85, tooth_count: 12, petiole_ratio: 0.3}
+    leaf: {type: traced, color: "#467548", tooth_count: 0, is_rounded: true, vein_tips: [2, 5], outline: [[0, 0], [0.2, -0.05], [0.44, 0.02], [0.39, 0.16], [0.5, 0.32], [0.56, 0.55], [0.38, 0.54], [0.24, 0.52], [0.25, 0.71], [0.12, 0.8], [0, 1.02]]}
   Populus nigra:
     habit: {twig_color: "#b59a5c"}
     leaf: {width_ratio: 0.86, widest_at: 0.3, apex_exponent: 1.45, petiole_ratio: 0.33, tooth_count: 26, tooth_depth: 0.018}
@@ -34,7 +34,7 @@ species:
     inflorescence: {length: 62, width: 36}
   Salix aurita:
     habit: {leaf_size: 135, leaf_spacing: 0.36, twig_color: "#85503c", cluster_count: 7, leaf_inclination: 56}
-    leaf: {width_ratio: 0.6, vein_count: 8, stipule_ratio: 0.22}
+    leaf: {width_ratio: 0.6, vein_count: 8, stipule_ratio: 0.17, petiole_ratio: 0.14, base_exponent: 1}
     inflorescence: {length: 48, width: 32}
   Salix caprea:
     habit: {leaf_size: 220, leaf_spacing: 0.34, leaf_inclination: 52}
@@ -57,7 +57,7 @@ species:
     leaf: {color: "#5f8560", width_ratio: 0.4, widest_at: 0.56}
     inflorescence: {length: 95, width: 42, anther_color: "#e6dca5", scale_color: "#9a968c"}
   Salix herbacea:
-    habit: {height: 260, leaf_size: 115, leaf_start: 0.8, leaf_spacing: 0.2, leaf_inclination: 68, flower_position: terminal}
+    habit: {height: 300, leaf_size: 135, leaf_start: 0.8, leaf_spacing: 0.2, leaf_inclination: 68, flower_position: terminal}
     leaf: {color: "#62a048", vein_count: 5, petiole_ratio: 0.14, tooth_count: 15}
     inflorescence: {length: 40, width: 26, scale_color: "#a5b560"}
     views: {insets: [inflorescence_detail, leaf]}
@@ -70,7 +70,7 @@ species:
     leaf: {width_ratio: 0.8, vein_count: 5, vein_angle: 36, petiole_ratio: 0.3, has_sunken_veins: true}
     inflorescence: {texture: scaly, length: 150, width: 17, stalk_ratio: 0.45, anther_color: "#a5504a", scale_color: "#8a4a44"}
   Salix retusa:
-    habit: {height: 400, leaf_size: 72, leaf_start: 0.2, leaf_spacing: 0.3, flower_position: terminal, twig_count: 1}
+    habit: {height: 400, leaf_size: 88, leaf_start: 0.2, leaf_spacing: 0.36, flower_position: terminal}
     leaf: {width_ratio: 0.48, vein_count: 4, vein_angle: 25}
     inflorescence: {length: 54, width: 26, scale_color: "#a5b560"}
     views: {insets: [inflorescence_detail, leaf]}

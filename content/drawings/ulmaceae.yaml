@@ -5,6 +5,9 @@ family:
   flower: {type: tubular, stamen_length: 1.3, anther_color: "#5f3048", sepal_length: 0}
   fruit: {form: disc, width_ratio: 0.8, color: "#c5d088", tip_color: "#cfc88a"}
   views: {insets: [sessile_fruit, leaf], flower: [flowering_twig, flower]}
+genera:
+  Ulmus:
+    tints: {red: "#964a50"}
 species:
   Ulmus glabra:
     habit: {leaf_size: 250}

@@ -20,8 +20,6 @@ Venation = Literal["pinnate", "palmate", "parallel", "midrib_only", "fan", "none
 
 DENSE_SAMPLE_COUNT = 90
 MIN_TOOTH_SPACING = 5.5
-SHOULDER_POSITION = 0.5
-SHOULDER_HALF_WIDTH = 0.25
 SMOOTH_MARGINS = ("entire", "rolled", "wavy")
 
 
@@ -47,11 +45,12 @@ class BladeShape:
     lobe_exponent: float = 0.7  # 0.5 is round, 1.5 pointed and 2.5 long-pointed
     lobe_gap: float = 0.0  # share of the lobe spacing that the sinus takes
     lobe_skew: float = 0.0  # steepens the basal side of each lobe, up to 0.9
-    lobe_shoulder: float = 0.0  # height of a side lobe on each flank, per lobe height
     lobe_start: float = 0.0  # share of the margin below the first lobe
     terminal_lobe: float = 0.0  # share of the margin that belongs to an undivided end lobe
     palmate_spread: float = 0.0  # degrees from apex to basal margin; 0 for a blade with a midrib
     venation: Venation = "pinnate"
+    traced_outline: tuple[tuple[float, float], ...] = ()  # replaces the outline and lobe fields
+    traced_vein_tips: tuple[int, ...] = ()  # indices into traced_outline
     vein_count: int = 6
     vein_angle: float = 48.0  # degrees from the midrib; lobes and teeth follow it
 
@@ -70,11 +69,11 @@ class BladeRows:
 
 def compute_rows(shape: BladeShape, length: float) -> BladeRows:
     """Sample `shape` finely enough for a blade of `length` pixels."""
+    if shape.traced_outline:
+        return _compute_traced_rows(shape, length)
     outline = _trace_palmate_outline(shape) if shape.palmate_spread else _trace_outline(shape)
     perimeter = float(measure_path(outline)[-1]) * length
-    tooth_count = min(shape.tooth_count, int(perimeter / MIN_TOOTH_SPACING))
-    if shape.margin in SMOOTH_MARGINS or tooth_count < 3:
-        tooth_count = 0
+    tooth_count = _count_visible_teeth(shape, perimeter)
     lobe_count = shape.lobe_count / 2 if shape.palmate_spread else shape.lobe_count
     step_count = count_samples(perimeter**0.7, 2.1, 3, 48)
     if lobe_count:
@@ -86,8 +85,6 @@ def compute_rows(shape: BladeShape, length: float) -> BladeRows:
                 * count_samples(perimeter / lobe_count, 4.5 if shape.lobe_gap else 8, 1, 12)
             ),
         )
-    if shape.lobe_shoulder:
-        step_count = round(lobe_count * 24)
     if tooth_count:
         per_tooth = 2 * count_samples(
             perimeter / tooth_count, 9, 1, 4 if shape.margin == "crenate" else 2
@@ -96,17 +93,54 @@ def compute_rows(shape: BladeShape, length: float) -> BladeRows:
 
     position = _distribute_rows(shape, step_count, has_teeth=bool(tooth_count))
     margin = interpolate_path(resample_path(outline, DENSE_SAMPLE_COUNT), position)
+    return _span_rows(shape, margin, position, tooth_count, *_compute_lobes(shape, position))
+
+
+def _count_visible_teeth(shape: BladeShape, perimeter: float) -> int:
+    count = min(shape.tooth_count, int(perimeter / MIN_TOOTH_SPACING))
+    return 0 if shape.margin in SMOOTH_MARGINS or count < 3 else count
+
+
+def _compute_traced_rows(shape: BladeShape, length: float) -> BladeRows:
+    """Return a row at every point of the traced outline, and four rows per tooth."""
+    outline = stack_points(*as_array(shape.traced_outline).T)
+    distances = measure_path(outline)
+    knots = distances / distances[-1]
+    tooth_count = _count_visible_teeth(shape, float(distances[-1]) * length)
+    position = np.unique(np.append(knots, np.linspace(0, 1, 4 * tooth_count + 1)).round(3))
+    margin = interpolate_path(outline, np.interp(position, knots, np.linspace(0, 1, len(knots))))
+    tips = np.concatenate([[0], knots[list(shape.traced_vein_tips)], [1]])
+    vein_phase = np.interp(position, tips, np.arange(len(tips)))
+    return _span_rows(shape, margin, position, tooth_count, np.ones_like(position), vein_phase)
+
+
+def _span_rows(
+    shape: BladeShape,
+    margin: Array,
+    position: Array,
+    tooth_count: int,
+    lobe_reach: Array,
+    vein_phase: Array,
+) -> BladeRows:
     origins = np.zeros_like(margin)
     if not shape.palmate_spread:
         heights = margin[:, 1] - margin[:, 0] / np.tan(np.radians(shape.vein_angle))
+        if shape.traced_outline:
+            heights = np.maximum(heights, _find_outward_intercepts(margin))
         origins[:, 1] = np.clip(np.maximum.accumulate(heights), 0, margin[-1, 1])
     spans = margin - origins
-    lobe_reach, vein_phase = _compute_lobes(shape, position)
     span_lengths = np.hypot(spans[:, 0], spans[:, 1]) + 1e-6
     limit = np.minimum(shape.tooth_depth / span_lengths, 0.45 * lobe_reach) * bool(tooth_count)
     limit *= lobe_reach * np.clip((position - shape.tooth_start) * 9, 0, 1)
     cut = limit * (1 - _compute_tooth_heights(shape.margin, position * tooth_count))
     return BladeRows(origins, spans, lobe_reach, cut, limit, vein_phase)
+
+
+def _find_outward_intercepts(margin: Array) -> Array:
+    """Return where each outward edge meets the midrib; a row from below that would fold over."""
+    steps = np.diff(margin, axis=0, append=margin[-1:])
+    intercepts = margin[:, 1] - margin[:, 0] * steps[:, 1] / np.maximum(steps[:, 0], 1e-6)
+    return as_array(np.where((steps[:, 0] > 0) & (steps[:, 1] > 0), intercepts + 0.005, 0))
 
 
 def _distribute_rows(shape: BladeShape, step_count: int, *, has_teeth: bool) -> Array:
@@ -166,8 +200,6 @@ def _compute_lobes(shape: BladeShape, position: Array) -> tuple[Array, Array]:
     offset = (phase - np.round(phase)) * 2 / (1 - shape.lobe_gap)
     distance = np.minimum(np.abs(offset) / np.where(offset < 0, 1 - shape.lobe_skew, 1), 1)
     heights = compute_lobe_heights(distance, shape.lobe_exponent)
-    flank = np.minimum(np.abs(distance - SHOULDER_POSITION) / SHOULDER_HALF_WIDTH, 1)
-    heights += shape.lobe_shoulder * compute_lobe_heights(flank, shape.lobe_exponent)
     return 1 - depth * (1 - heights), phase
 
 

@@ -81,7 +81,9 @@ def trace_vein_network(margin: Array, width: float) -> Array:
         1,
         0,
     )
-    inside = _find_inside(nodes, margin[:: max(1, len(margin) // 80)])
+    inside = _find_inside(
+        nodes, np.vstack([ORIGIN, margin[:: max(1, len(margin) // 80)], margin[-1]])
+    )
     rails = np.stack([nodes[:, :-1], nodes[:, 1:]], axis=2)[inside[:, :-1] & inside[:, 1:]]
     rungs = np.stack([nodes[:-1], nodes[1:]], axis=2)[inside[:-1] & inside[1:] & has_rung[:-1]]
     return np.concatenate([rails, rungs])

@@ -158,7 +158,9 @@ def build_blade_section_figure(plant: DrawingRecord, size: float) -> Model:
     traits, color = plant.traits, get_grass_blade(plant).color
     side_count = traits.look_up("stem_section", SECTION_SIDES, 0)
     angles = np.linspace(0, 2 * np.pi, 84, endpoint=False)
-    radii = size * 0.25 * (1 + (0.2 if side_count == 3 else 0.04) * np.cos(side_count * angles))
+    radii = size * 0.25 * (1 + 0.04 * np.cos(side_count * angles))
+    if side_count == 3:
+        radii = size * 0.18 / np.maximum(np.cos(angles % (2 * np.pi / 3) - np.pi / 3), 0.56)
     model = build_disc(radii, color) + build_disc(radii * 0.8, BLADE_BASE_COLOR, PITH_COLOR, 0.3)
     if traits.is_typically("plant_group", "grass"):
         model += build_disc(size * 0.12, LIGULE_COLOR)

@@ -20,6 +20,8 @@ from florula_content.drawings.habits.horsetail import HorsetailHabit
 from florula_content.drawings.leaves.needle import NEEDLES_PER_BUNDLE, get_needle
 from florula_content.drawings.organs import DrawingRecord
 
+MIN_SHOOT_DETAIL_SIZE = 340
+
 
 def build_needle_figure(plant: DrawingRecord, size: float) -> Model:
     """Show a bundle, a scaly shoot, or a single needle from above and from below."""
@@ -38,7 +40,9 @@ def build_needle_figure(plant: DrawingRecord, size: float) -> Model:
 def build_needle_shoot_figure(plant: DrawingRecord, size: float) -> Model:
     needle = get_needle(plant)
     paths = [trace_arcs(ORIGIN, 5, size * 1.25, -12)[0]]
-    return needle.build_shoots(plant, paths, size * 0.045 / needle.length**0.55)
+    return needle.build_shoots(
+        plant, paths, max(size, MIN_SHOOT_DETAIL_SIZE) * 0.045 / needle.length**0.55
+    )
 
 
 def build_strobilus_shoot_figure(plant: DrawingRecord, size: float) -> Model:

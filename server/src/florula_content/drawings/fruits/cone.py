@@ -50,7 +50,7 @@ class Cone(Fruit):
         )
         heights = (rows + 0.4) / self.row_count
         radii = (
-            np.sin(np.pi * heights) ** min(0.5, self.width_ratio)
+            np.sin(np.pi * heights) ** min(0.62, self.width_ratio * 1.3)
             * (1 + self.taper * (0.35 - heights) * 1.5)
             * self.width_ratio
             * size
@@ -65,20 +65,22 @@ class Cone(Fruit):
             size / self.row_count * 2.5,
             size * self.width_ratio / self.column_count * 1.4,
         )
-        positions = stack_points(across * radii[order] * 0.72, heights[order] * size - length * 0.5)
+        positions = stack_points(
+            across * radii[order] * 0.72, heights[order] * size * 0.92 - length * 0.3
+        )
         scale = build_lens(
             length,
             width,
             deepen_color(self.color, 0.9),
             deepen_color(self.color, -0.2),
             widest_at=0.62,
-            bluntness=0.2 if self.scale_form == "pointed" else 1,
+            bluntness=1 if self.scale_form == "rounded" else 0.1,
         )
-        scales = 0.7 + 0.3 * radii[order] / radii.max()
+        scales = 0.55 + 0.45 * radii[order] / radii.max()
         directions = compute_directions(0, across * (42 if self.scale_form == "hooked" else 20))
         model = build_ellipsoid(
-            size * 0.92,
-            size * self.width_ratio * 0.8,
+            size * 0.85,
+            size * self.width_ratio * 0.7,
             deepen_color(self.color, 0.8),
             taper=self.taper,
         ) + place(scale, positions, directions, scale=scales)

@@ -6,6 +6,7 @@ import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
+from florula_content.drawings.engine.arcs import trace_arcs
 from florula_content.drawings.engine.blade import BladePaint, build_blade
 from florula_content.drawings.engine.blade_shape import BladeShape
 from florula_content.drawings.engine.colors import Color, deepen_color
@@ -18,8 +19,9 @@ from florula_content.drawings.engine.solids import (
     distribute_on_ellipsoid,
 )
 from florula_content.drawings.engine.transforms import FRONT, UP, compute_directions, place, stretch
+from florula_content.drawings.fruits.seeds import build_seed
 from florula_content.drawings.organs import DrawingRecord, Fruit
-from florula_content.drawings.palette import HexColor
+from florula_content.drawings.palette import SEED_COLOR, HexColor
 from florula_content.drawings.traits import Traits
 
 CUPULE_COLOR = "#97895a"
@@ -37,6 +39,7 @@ class Nut(Fruit):
     husk_color: HexColor = HUSK_GREEN
     width_ratio: float = Field(default=0.8, gt=0, le=1.4)
     rib_count: int = Field(default=0, ge=0, le=12)
+    is_wrinkled: bool = False
     husk_ratio: float = Field(default=0.35, gt=0, le=1.2)
     spine_length: float = Field(default=0.2, gt=0, le=0.6)
     spine_count: int = Field(default=200, ge=1, le=600)
@@ -95,6 +98,19 @@ class Nut(Fruit):
     @override
     def build_detail(self, plant: DrawingRecord, size: float) -> Model:
         kernel = self._build_kernel(size, self.kernel_color or self.color)
+        if self.is_wrinkled:
+            random = plant.create_random("wrinkles")
+            starts = (
+                distribute_on_ellipsoid(60, size * self.width_ratio * 0.85, size * 0.75)[0]
+                + UP * size * 0.42
+            )
+            furrows = trace_arcs(
+                starts, random.normal(0, 35, 60), size * 0.16, random.normal(0, 70, 60), 5
+            )
+            seam = build_lines(stack_points(0, [0, size]), SEED_COLOR, size / 70)
+            return stack_layers(kernel + build_lines(furrows, SEED_COLOR, size / 130, 0.55) + seam)
+        if self.husk == "none":
+            return build_seed(size)
         hilum = stretch(build_disc(size * self.width_ratio * 0.28, HILUM_COLOR), y=0.4)
         return stack_layers(kernel + place(hilum, UP * size * 0.09))
 

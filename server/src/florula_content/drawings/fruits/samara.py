@@ -13,7 +13,7 @@ from florula_content.drawings.engine.model import Model, Surface, stack_layers, 
 from florula_content.drawings.engine.patches import build_lens
 from florula_content.drawings.engine.transforms import UP, compute_directions, place
 from florula_content.drawings.organs import DrawingRecord, Fruit
-from florula_content.drawings.palette import HexColor
+from florula_content.drawings.palette import SEED_COLOR, HexColor
 from florula_content.drawings.traits import Traits
 
 
@@ -74,7 +74,7 @@ class Samara(Fruit):
         seed = build_lens(
             size * 0.3,
             size * min(0.24, self.width_ratio * 0.65),
-            deepen_color(self.tip_color, 0.7),
+            mix_colors(self.tip_color, SEED_COLOR, 0.4),
             bluntness=1,
         )
         return stack_layers(wing + place(seed, UP * size * (self.seed_position - 0.15)))

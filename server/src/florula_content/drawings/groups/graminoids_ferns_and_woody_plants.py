@@ -35,6 +35,7 @@ from florula_content.drawings.figures.twig_figures import (
     build_winter_twig_figure,
 )
 from florula_content.drawings.flowers.catkin_flower import CatkinFlower
+from florula_content.drawings.flowers.petaloid_calyx import PetaloidCalyx
 from florula_content.drawings.flowers.rush_flower import RushFlower
 from florula_content.drawings.flowers.sedge_flower import SedgeFlower
 from florula_content.drawings.flowers.sori import Sori
@@ -74,6 +75,7 @@ from florula_content.drawings.leaves.frond import Frond
 from florula_content.drawings.leaves.grass_blade import GrassBlade
 from florula_content.drawings.leaves.horsetail_sheath import HorsetailSheath
 from florula_content.drawings.leaves.needle import Needle
+from florula_content.drawings.leaves.traced import TracedLeaf
 
 GROUP = OrganGroup(
     organ_types=(
@@ -120,6 +122,8 @@ GROUP = OrganGroup(
         BurnetHead,
         PlumedHead,
         StoloniferousHabit,
+        TracedLeaf,
+        PetaloidCalyx,
     ),
     figures={
         "winter_twig": build_winter_twig_figure,

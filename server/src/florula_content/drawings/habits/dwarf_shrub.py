@@ -20,10 +20,10 @@ DWARF_SHOOTS = (
     (0.45, 0, 1.0),
     (0.25, -150, 0.74),
     (0.62, 150, 0.8),
-    (0.1, -215, 0.36),
-    (0.85, 215, 0.4),
+    (0.1, -205, 0.36),
+    (0.85, 205, 0.4),
 )
-MAIN_STEM_KNOTS = ((-170, 30, 0), (-90, 4, 0), (0, 0, 0), (90, 14, 0), (170, 8, 0))
+MAIN_STEM_KNOTS = ((-150, 30, 0), (-80, 4, 0), (0, 0, 0), (80, 14, 0), (150, 8, 0))
 FLOWERING_SHOOT_COUNT = 3
 
 
@@ -73,7 +73,7 @@ class DwarfShrubHabit(WoodyHabit):
             scale = self.flower_scale * (0.85 if index else 1)
             headroom = plant.inflorescence.length * scale * is_terminal * is_flowering
             top = (
-                x * (1 if self.is_prostrate else 0.9),
+                x * 0.86,
                 max(self.height * share - headroom, self.height * share * 0.35),
                 -12 * index,
             )

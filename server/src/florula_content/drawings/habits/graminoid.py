@@ -21,7 +21,7 @@ from florula_content.drawings.palette import STRAW_COLOR, HexColor
 from florula_content.drawings.traits import Traits
 
 # Heading, share of the height and inflorescence scale of each culm.
-CULM_POSES = (
+CULM_POSES: tuple[tuple[float, float, float], ...] = (
     (1, 1.0, 1.0),
     (-13, 0.74, 0.78),
     (14, 0.62, 0.7),

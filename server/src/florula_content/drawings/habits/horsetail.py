@@ -18,6 +18,7 @@ from florula_content.drawings.palette import HexColor
 from florula_content.drawings.traits import Traits
 
 PALE_SHOOT_COLOR = "#dfc3a0"
+PALE_SHEATH_COLOR = "#c2b088"
 DARK_RHIZOME_COLOR = "#54402f"
 # Position on the rhizome, heading and height of each green shoot.
 HORSETAIL_SHOOTS = ((30, 1, 760), (-70, -6, 590), (120, 6, 480), (-20, -2, 680), (75, 4, 640))
@@ -77,6 +78,10 @@ class HorsetailHabit(Habit):
     def build_fertile_shoot(self, plant: DrawingRecord, length: float) -> Model:
         is_pale = plant.traits.is_typically("horsetail_cone", "pale_shoot")
         path = trace_arcs(ORIGIN, 0, length * 0.76, 4, 6)[0]
+        if is_pale:
+            plant = plant.model_copy(
+                update={"leaf": plant.leaf.model_copy(update={"color": PALE_SHEATH_COLOR})}
+            )
         stem = self.build_jointed_stem(
             plant, path, length / 44, PALE_SHOOT_COLOR if is_pale else plant.stem_color, 0.8
         )

@@ -9,8 +9,8 @@ from typing_extensions import override
 
 from florula_content.drawings.engine.arcs import alternate_signs, trace_arcs
 from florula_content.drawings.engine.curves import interpolate_path, resample_path
-from florula_content.drawings.engine.model import Array, Model, stack_points
-from florula_content.drawings.engine.transforms import place
+from florula_content.drawings.engine.model import Array, Model, as_array, stack_points
+from florula_content.drawings.engine.transforms import UP, place
 from florula_content.drawings.habits.silhouette import Crown, build_silhouette
 from florula_content.drawings.habits.stems import trace_stem
 from florula_content.drawings.habits.woody import FLOWER_LAYER, WoodyHabit
@@ -94,7 +94,9 @@ class TwigHabit(WoodyHabit):
         silhouette = build_silhouette(
             self.crown, SILHOUETTE_HEIGHT, leaf_color, bark_color, plant.create_random("crown")
         )
-        return model + place(silhouette, SILHOUETTE_POSITION)
+        return model + place(
+            silhouette, as_array(SILHOUETTE_POSITION) - UP * max(0, self.leaf_size - 250) * 0.6
+        )
 
     def trace_twig(
         self,

@@ -115,7 +115,7 @@ class Catkin(Inflorescence):
                     compute_directions(0, sides * 40),
                 )
             )
-        count = min(int(body_length * 1.5), 220)
+        count = min(int(body_length * 2.2), 300)
         positions, normals = distribute_on_ellipsoid(
             count, width * 0.55, body_length - width * 0.3, (0, 160)
         )
@@ -135,7 +135,7 @@ class Catkin(Inflorescence):
             np.stack([roots, tips], axis=1)[is_near], mix_colors(color, SILK_COLOR, 0.4), 1.2
         )
         anther = build_lens(
-            max(width * 0.12, 4), max(width * 0.09, 3), color, bluntness=1, ink=0.45
+            max(width * 0.095, 4), max(width * 0.07, 3), color, bluntness=1, ink=0.45
         )
         return (
             axis

@@ -202,7 +202,9 @@ class BladeLeaf(Leaf):
 
     def build_blade(self, plant: DrawingRecord, shape: BladeShape, length: float) -> Model:
         """Build one blade or leaflet with the species' paint, spots and hairs."""
-        undulation = 0.1 if plant.traits.has_any("leaf_margin", "wavy") else 0.0
+        undulation = (0.1 if self.margin == "wavy" else 0.04) * plant.traits.has_any(
+            "leaf_margin", "wavy"
+        )
         model = build_blade(shape, length, self.get_paint(plant), undulation)
         if length < MIN_LENGTH_FOR_HAIRS:
             return model

@@ -22,7 +22,6 @@ class PalmatelyLobedLeaf(BladeLeaf):
     lobe_count: int = Field(default=5, ge=3, le=13)
     lobe_depth: float = Field(default=0.45, ge=0, le=0.9)
     lobe_exponent: float = Field(default=1.9, ge=0.5, le=2.5)
-    lobe_shoulder: float = Field(default=0, ge=0, le=0.6)
     spread: float = Field(default=155, ge=50, le=180)
 
     @classmethod
@@ -48,7 +47,6 @@ class PalmatelyLobedLeaf(BladeLeaf):
             lobe_count=self.lobe_count,
             lobe_depth=self.lobe_depth,
             lobe_exponent=self.lobe_exponent,
-            lobe_shoulder=self.lobe_shoulder,
             palmate_spread=self.spread,
             venation="palmate",
         )
