@@ -36,7 +36,7 @@ export const trainerScenes: Scenes = {
     }),
   'scope-picker': async (app) => {
     await app.launch({ seed: createListSeeder(LIST_SCOPE.listId, ['Primula elatior']) });
-    await app.press(new RegExp(app.t('common.scope.choose')));
+    await app.press(new RegExp(app.t('common.scope.choose')), 'combobox');
   },
   question: (app) => startSession(app),
   'question-drawing': (app) => startSession(app, {}, 'Rhinanthus alectorolophus'),

@@ -1,6 +1,6 @@
 import * as SelectPrimitive from '@rn-primitives/select';
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeScope } from '~/theme/ThemeScope';
@@ -38,13 +38,18 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
       onValueChange={(option) => option && onChange(option.value as Value)}
       style={styles.root}
     >
-      <SelectPrimitive.Trigger aria-label={`${label}: ${selectedLabel}`} style={styles.trigger}>
-        {children}
+      <SelectPrimitive.Trigger asChild>
+        <Pressable
+          role="combobox"
+          aria-label={`${label}: ${selectedLabel}`}
+          className="min-h-11 justify-center active:opacity-60"
+        >
+          {children}
+        </Pressable>
       </SelectPrimitive.Trigger>
       <SelectPrimitive.Portal>
         <SelectPrimitive.Overlay style={Platform.select({ native: StyleSheet.absoluteFill })}>
           <SelectPrimitive.Content
-            aria-label={label}
             position="popper"
             align={align}
             insets={{ top, bottom, left: SCREEN_MARGIN, right: SCREEN_MARGIN }}
@@ -116,6 +121,5 @@ export function SelectLink({ label }: { label: string }) {
 
 const styles = StyleSheet.create({
   root: { flexShrink: 1 },
-  trigger: { minHeight: 44, justifyContent: 'center' },
   popover: { boxShadow: '0 8px 24px rgba(0, 0, 0, 0.18)' },
 });
