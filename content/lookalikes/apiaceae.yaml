@@ -136,6 +136,27 @@
       second:
         de: groß, fiederteilig
         en: large, pinnately divided
+- species: [Angelica sylvestris, Heracleum mantegazzianum]
+  is_dangerous: true
+  differences:
+    - character:
+        de: Stängel
+        en: Stem
+      first:
+        de: kahl, glatt, bereift
+        en: hairless, smooth, with a bloom
+      second:
+        de: borstig, gefurcht, rot gefleckt
+        en: bristly, furrowed, red-spotted
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: mehrfach gefiedert, Fiedern eiförmig
+        en: repeatedly pinnate, leaflets ovate
+      second:
+        de: in wenige riesige, gezackte Abschnitte geteilt
+        en: cut into few huge, jagged segments
 - species: [Angelica sylvestris, Heracleum sphondylium]
   differences:
     - character:
@@ -281,6 +302,27 @@
       second:
         de: vierzählig, in Trauben
         en: four-parted, in racemes
+- species: [Carum carvi, Conium maculatum]
+  is_dangerous: true
+  differences:
+    - character:
+        de: Stängel
+        en: Stem
+      first:
+        de: kantig, ungefleckt, bis 70 cm
+        en: angled, unspotted, to 70 cm
+      second:
+        de: rund, bereift, rot gefleckt, hoch
+        en: round, bloomed, red-spotted, tall
+    - character:
+        de: Frucht
+        en: Fruit
+      first:
+        de: länglich, Rippen gerade
+        en: oblong, ribs straight
+      second:
+        de: fast kugelig, Rippen wellig
+        en: almost globular, ribs wavy
 - species: [Carum carvi, Ligusticum mutellina]
   differences:
     - character:

@@ -315,6 +315,26 @@
       second:
         de: anliegend, purpurn gespitzt
         en: appressed, purple-tipped
+- species: [Carduus crispus, Cirsium vulgare]
+  differences:
+    - character:
+        de: Köpfe
+        en: Heads
+      first:
+        de: 1,5–2,5 cm, gehäuft, Pappus einfach
+        en: 1.5–2.5 cm, clustered, pappus simple
+      second:
+        de: 2–4 cm, meist einzeln, Pappus gefiedert
+        en: 2–4 cm, mostly solitary, pappus feathery
+    - character:
+        de: Blattoberseite
+        en: Upper leaf surface
+      first:
+        de: ohne Stachelchen
+        en: without prickles
+      second:
+        de: stachelborstig
+        en: prickly-bristly
 - species: [Carduus defloratus, Carduus nutans]
   differences:
     - character:
@@ -552,6 +572,26 @@
       second:
         de: gefiedert
         en: feathery
+- species: [Crepis capillaris, Hypochaeris radicata]
+  differences:
+    - character:
+        de: Stängel
+        en: Stem
+      first:
+        de: mit pfeilförmig umfassenden Blättern
+        en: with arrow-shaped, clasping leaves
+      second:
+        de: nur mit Schuppen
+        en: with scales only
+    - character:
+        de: Köpfe
+        en: Heads
+      first:
+        de: 1–1,5 cm, ohne Spreublätter
+        en: 1–1.5 cm, no receptacle scales
+      second:
+        de: 2,5–4 cm, mit Spreublättern
+        en: 2.5–4 cm, with receptacle scales
 - species: [Crepis capillaris, Lapsana communis]
   differences:
     - character:
@@ -831,6 +871,26 @@
       second:
         de: ungeschnäbelt
         en: beakless
+- species: [Lactuca serriola, Sonchus oleraceus]
+  differences:
+    - character:
+        de: Mittelrippe
+        en: Midrib
+      first:
+        de: unterseits bestachelt
+        en: prickly beneath
+      second:
+        de: unterseits glatt
+        en: smooth beneath
+    - character:
+        de: Köpfchen
+        en: Heads
+      first:
+        de: schlank, wenigblütig, in großer Rispe
+        en: slender, few-flowered, in large panicle
+      second:
+        de: krugförmig, vielblütig, in Doldenrispe
+        en: flask-shaped, many-flowered, in a corymb
 - species: [Lapsana communis, Mycelis muralis]
   differences:
     - character:
@@ -853,6 +913,26 @@
       second:
         de: einköpfig, Knospe nickend
         en: one-headed, bud nodding
+- species: [Leontodon autumnalis, Taraxacum officinale aggr.]
+  differences:
+    - character:
+        de: Stängel
+        en: Stem
+      first:
+        de: fest, gegabelt, mit Schuppen
+        en: firm, forked, with scales
+      second:
+        de: röhrig, einköpfig, ohne Schuppen
+        en: tubular, one-headed, without scales
+    - character:
+        de: Pappus
+        en: Pappus
+      first:
+        de: gefiedert, sitzend
+        en: feathery, sessile
+      second:
+        de: einfach, lang gestielt
+        en: simple, long-stalked
 - species: [Leontodon helveticus, Leontodon hispidus]
   differences:
     - character:
@@ -933,6 +1013,17 @@
       second:
         de: schmal braun
         en: narrow, brown
+- species: [Leucanthemum vulgare, Tripleurospermum inodorum]
+  differences:
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: ungeteilt, gesägt bis gelappt
+        en: undivided, serrate to lobed
+      second:
+        de: in fädliche Zipfel zerteilt
+        en: cut into thread-like lobes
 - species: [Matricaria chamomilla, Matricaria discoidea]
   differences:
     - character:

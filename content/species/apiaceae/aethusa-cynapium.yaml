@@ -83,7 +83,7 @@ traits:
   leaf_shape: [triangular]
   leaf_division: [multiply_divided]
   leaf_margin: [toothed]
-  leaf_length: [5_to_15_cm]
+  leaf_length: [5_to_15_cm, over_15_cm]
   leaf_tip: [pointed]
   leaf_base: [tapering]
   leaf_attachment: [stalked, sheathing]

@@ -19,9 +19,10 @@ is_toxic: true
 warning:
   de: >-
     Der Saft kann im Sonnenlicht Hautentzündungen auslösen; zudem droht Verwechslung mit Geflecktem
-    Schierling und Wasserschierling.
+    Schierling, Wasserschierling und Riesen-Bärenklau.
   en: >-
-    The sap can inflame skin in sunlight, and the plant can be confused with Hemlock and Cowbane.
+    The sap can inflame skin in sunlight, and the plant can be confused with Hemlock, Cowbane
+    and Giant Hogweed.
 key_features:
   - organ: leaf
     de: Blattscheiden bauchig aufgeblasen, Fiedern eiförmig, gesägt

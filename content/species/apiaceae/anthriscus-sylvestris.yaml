@@ -8,7 +8,7 @@ common_names:
   en: Cow Parsley
 levels: [L1, L2, L3, BRONZE, SILVER]
 height_cm: [60, 150]
-flowering_months: [4, 7]
+flowering_months: [4, 8]
 red_list:
   ch: LC
   de: '*'

@@ -49,8 +49,8 @@ facts:
     den Stängelknoten.
   en: >-
     In fertile hedge bottoms it flowers after Cow Parsley and before Upright Hedge-parsley. Temulum
-    means drunken and refers to the staggering of poisoned cattle. Spots together with bristles
-    are the thing to remember.
+    means drunken and refers to the staggering of poisoned cattle. The German name Kälberkropf,
+    calf's goitre, describes the swelling below the stem nodes.
 traits:
   plant_group: [herb]
   growth_form: [upright]

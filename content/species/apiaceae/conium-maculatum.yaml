@@ -107,7 +107,7 @@ traits:
   fruit_shape: [round, egg]
   fruit_appendage: [none]
   habitat: [ruderal]
-  altitude: [colline]
+  altitude: [colline, montane]
   soil_moisture: [fresh, damp]
   soil_reaction: [neutral]
   light: [sun]

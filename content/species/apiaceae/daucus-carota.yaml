@@ -96,7 +96,7 @@ traits:
   leaf_color: [green]
   leaf_underside: [green]
   leaf_texture: [soft]
-  basal_rosette: [present]
+  basal_rosette: [absent]
   stipules: [none]
   stem_section: [ridged]
   stem_hairs: [bristly]

@@ -19,10 +19,10 @@ is_toxic: true
 warning:
   de: >-
     Nicht berühren: Der Saft verursacht zusammen mit Sonnenlicht schwere, blasige Verbrennungen;
-    junge Pflanzen ähneln dem Wiesen-Bärenklau.
+    junge oder kleine Pflanzen ähneln dem Wiesen-Bärenklau und der Wald-Engelwurz.
   en: >-
-    Do not touch: with sunlight the sap causes severe, blistering burns; young plants resemble
-    common Hogweed.
+    Do not touch: with sunlight the sap causes severe, blistering burns; young or small plants
+    resemble common Hogweed and Wild Angelica.
 key_features:
   - organ: habit
     de: Übermannshoch, Dolden bis über 50 cm breit

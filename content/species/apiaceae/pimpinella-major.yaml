@@ -77,7 +77,7 @@ traits:
   umbel_ray_count: [8_to_15]
   umbel_bracts: [none]
   umbel_bracteoles: [none]
-  leaf_arrangement: [alternate, basal]
+  leaf_arrangement: [alternate]
   leaf_shape: [ovate]
   leaf_division: [pinnate]
   leaf_margin: [serrate]

@@ -44,7 +44,8 @@ facts:
     in milden Wintern.
   en: >-
     The flat rosette escapes mower and muzzle, so the more often turf is cut, the commoner the
-    plant becomes. The heads close at night and in rain, which earned it the name 'day's eye'.
+    plant becomes. The heads appear even in mild winters and close at night and in rain, which
+    earned it the name 'day's eye'.
 traits:
   plant_group: [herb]
   growth_form: [rosette]

@@ -39,7 +39,8 @@ morphology:
 facts:
   de: >-
     Die toten Hüllblätter krümmen sich bei feuchter Luft nach innen, daher der Volksname Wetterdistel;
-    in Floren heißt sie auch Große Eberwurz. Sie lebt von extensiver Beweidung und ist in Deutschland
+    in Floren heißt sie auch Große Eberwurz. Trotz des Artnamens acaulis, stängellos, haben viele
+    Pflanzen einen deutlichen Stängel. Sie lebt von extensiver Beweidung und ist in Deutschland
     geschützt.
   en: >-
     The dead bracts curl inwards in humid air, so country people called it the weather thistle.

@@ -74,7 +74,7 @@ traits:
   leaf_base: [tapering]
   leaf_attachment: [sessile]
   leaf_venation: [pinnate]
-  leaf_hairs: [hairless]
+  leaf_hairs: [hairless, sparse]
   leaf_color: [green]
   leaf_underside: [green]
   leaf_texture: [soft]

@@ -68,7 +68,7 @@ traits:
   involucre_hairs: [glandular]
   receptacle_scales: [absent]
   leaf_arrangement: [alternate]
-  leaf_shape: [ovate, obovate]
+  leaf_shape: [ovate, lanceolate, obovate]
   leaf_division: [simple]
   leaf_margin: [toothed]
   leaf_length: [5_to_15_cm, over_15_cm]

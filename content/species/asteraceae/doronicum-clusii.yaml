@@ -39,9 +39,9 @@ morphology:
     two-rowed involucre.
 facts:
   de: >-
-    Sie vertritt die Großköpfige Gämswurz auf kalkarmem, lange schneebedecktem Blockschutt und
-    auf Moränen der Zentralalpen. Benannt ist sie nach Carolus Clusius, der im 16. Jahrhundert
-    als einer der Ersten Alpenpflanzen beschrieb.
+    Sie vertritt die kalkliebende Schwesterart Doronicum grandiflorum auf kalkarmem, lange schneebedecktem
+    Blockschutt und auf Moränen der Zentralalpen. Benannt ist sie nach Carolus Clusius, der im
+    16. Jahrhundert als einer der Ersten Alpenpflanzen beschrieb.
   en: >-
     It replaces Large-flowered Leopard's-bane on lime-poor boulder scree and moraines with late
     snow in the central Alps. It honours Carolus Clusius, who in the sixteenth century was among

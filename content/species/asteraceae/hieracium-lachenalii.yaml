@@ -59,7 +59,7 @@ traits:
   flower_shape: [composite_head]
   flower_size: [20_to_40_mm]
   inflorescence: [panicle, corymb]
-  flower_count: [6_to_20]
+  flower_count: [6_to_20, 2_to_5]
   flower_orientation: [upright]
   flower_sex: [bisexual]
   head_florets: [strap_only]

@@ -17,8 +17,8 @@ origin:
   de: I
 is_toxic: true
 warning:
-  de: Gilt wegen ihrer Pyrrolizidinalkaloide als giftig.
-  en: Regarded as poisonous on account of its pyrrolizidine alkaloids.
+  de: Die Pflanze gilt wegen ihrer Pyrrolizidinalkaloide als giftig.
+  en: The plant is regarded as poisonous on account of its pyrrolizidine alkaloids.
 key_features:
   - organ: leaf
     de: Klein, nierenförmig, ledrig, glänzend, gekerbt-gezähnt

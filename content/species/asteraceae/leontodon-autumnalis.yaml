@@ -40,9 +40,9 @@ morphology:
     a feathery pappus.
 facts:
   de: >-
-    Er erträgt Tritt, häufigen Schnitt und etwas Streusalz. So sorgt er in Parkrasen, Weiden und
-    an Straßenrändern für das Gelb des Spätsommers. Wegen genetischer Befunde steht er heute meist
-    in der Gattung Scorzoneroides.
+    Die Art erträgt Tritt, häufigen Schnitt und etwas Streusalz. So sorgt sie in Parkrasen, Weiden
+    und an Straßenrändern für das Gelb des Spätsommers. Wegen genetischer Befunde steht sie heute
+    meist in der Gattung Scorzoneroides.
   en: >-
     It tolerates trampling, frequent cutting and some road salt, and so supplies the yellow of
     late summer in lawns, pastures and verges. On genetic evidence it is now usually placed in

@@ -37,9 +37,9 @@ morphology:
     is yellowish white.
 facts:
   de: >-
-    Es gehört zu den stetigsten Arten der Borstgras- und Krummseggenrasen und zeigt sauren Boden
-    an. Trotz des Namens ist es nicht auf die Schweiz beschränkt, sondern wächst auch in den übrigen
-    Alpen, im Schwarzwald und in den Vogesen.
+    Die Art gehört zu den stetigsten der Borstgras- und Krummseggenrasen und zeigt sauren Boden
+    an. Trotz des Namens ist sie nicht auf die Schweiz beschränkt, sondern wächst auch in den
+    übrigen Alpen, im Schwarzwald und in den Vogesen.
   en: >-
     It is among the most constant species of mat-grass and Carex curvula swards and indicates
     acid soil. Despite its name it is not confined to Switzerland but grows through the Alps and

@@ -62,7 +62,7 @@ traits:
   head_florets: [rays_and_disc]
   ray_count: [over_20]
   involucre_rows: [overlapping]
-  involucre_tips: [dark]
+  involucre_tips: [dark, papery]
   involucre_hairs: [hairless]
   receptacle_scales: [absent]
   leaf_arrangement: [alternate, basal]

@@ -83,7 +83,7 @@ traits:
   stem_branching: [above]
   stem_leafiness: [leafy]
   fruit_type: [achene]
-  fruit_shape: [flat]
+  fruit_shape: [elongated, flat]
   fruit_appendage: [hair_tuft, beak]
   pappus: [simple_hairs]
   habitat: [forest, forest_edge, rock]

@@ -76,7 +76,7 @@ traits:
   leaf_base: [heart]
   leaf_attachment: [stalked]
   leaf_venation: [palmate]
-  leaf_hairs: [sparse]
+  leaf_hairs: [sparse, felted]
   leaf_color: [green]
   leaf_underside: [white_hairy]
   leaf_texture: [soft]

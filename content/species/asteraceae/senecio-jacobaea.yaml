@@ -76,7 +76,7 @@ traits:
   leaf_shape: [elliptic, obovate]
   leaf_division: [pinnately_lobed]
   leaf_margin: [toothed]
-  leaf_length: [5_to_15_cm]
+  leaf_length: [5_to_15_cm, over_15_cm]
   leaf_tip: [rounded]
   leaf_base: [eared]
   leaf_attachment: [clasping]

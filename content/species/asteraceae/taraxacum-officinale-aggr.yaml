@@ -44,8 +44,8 @@ facts:
     einer neuen Pflanze austreiben.
   en: >-
     Meadows that turn yellow in April point to heavy manuring. The familiar clock hides hundreds
-    of microspecies, most of which set seed without fertilisation. The name comes from French
-    dent de lion, lion's tooth.
+    of microspecies, most of which set seed without fertilisation. Even a piece of root can sprout
+    into a new plant.
 traits:
   plant_group: [herb]
   growth_form: [rosette]

@@ -46,7 +46,7 @@ facts:
 traits:
   plant_group: [herb]
   growth_form: [upright]
-  life_span: [annual]
+  life_span: [annual, biennial]
   underground_organ: [taproot]
   runners: [none]
   scent: [none]

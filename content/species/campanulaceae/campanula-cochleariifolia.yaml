@@ -79,7 +79,7 @@ traits:
   leaf_length: [under_2_cm]
   leaf_tip: [rounded, pointed]
   leaf_base: [rounded, tapering]
-  leaf_attachment: [stalked]
+  leaf_attachment: [stalked, sessile]
   leaf_venation: [pinnate]
   leaf_hairs: [hairless, sparse]
   leaf_color: [green]

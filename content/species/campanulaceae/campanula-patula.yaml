@@ -72,7 +72,7 @@ traits:
   leaf_shape: [lanceolate, obovate]
   leaf_division: [simple]
   leaf_margin: [crenate, entire]
-  leaf_length: [2_to_5_cm]
+  leaf_length: [2_to_5_cm, 5_to_15_cm]
   leaf_tip: [pointed]
   leaf_base: [tapering]
   leaf_attachment: [sessile]

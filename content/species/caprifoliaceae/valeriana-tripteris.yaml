@@ -40,8 +40,8 @@ morphology:
 facts:
   de: >-
     Er wurzelt in schattigen, feuchten Felsspalten und steinigen Bergwäldern, auf Kalk wie auf
-    Silikat. Tripteris heißt dreiflügelig und beschreibt das Stängelblatt. In deutschen Floren
-    findet man ihn auch als Stein-Baldrian.
+    Silikat. Tripteris heißt dreiflügelig und beschreibt das Stängelblatt. Die Vorposten im Schwarzwald
+    gelten als Eiszeitrelikte.
   en: >-
     It roots in shady, damp rock crevices and stony mountain woods, on limestone and siliceous
     rock alike. Tripteris means three-winged and describes the stem leaf. Outposts in the Black

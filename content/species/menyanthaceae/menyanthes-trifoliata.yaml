@@ -45,8 +45,8 @@ facts:
     in Deutschland geschützte Art nicht verwandt.
   en: >-
     Its air-filled rhizomes grow out from the shore and form the framework of floating mats. As
-    in primroses, there are long-styled and short-styled plants. The leaves recall those of broad
-    beans, but the two are unrelated.
+    in primroses, there are long-styled and short-styled plants. Protected in Germany, it is related
+    to neither beans nor clovers, whatever its leaves suggest.
 traits:
   plant_group: [herb]
   growth_form: [creeping, upright]

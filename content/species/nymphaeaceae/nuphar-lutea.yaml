@@ -69,7 +69,7 @@ traits:
   spur: [none]
   calyx: [absent]
   stamen_count: [many]
-  style_count: [one]
+  style_count: [many]
   ovary_position: [superior]
   flower_sex: [bisexual]
   leaf_arrangement: [basal]
