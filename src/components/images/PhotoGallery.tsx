@@ -12,6 +12,9 @@ import { ZoomViewer } from './ZoomViewer';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
+// Keeps the base of a plate or drawing clear of the caption.
+const CAPTION_INSET = 36;
+
 interface PhotoGalleryProps {
   images: SpeciesImage[];
   height: number;
@@ -59,6 +62,7 @@ export function PhotoGallery(props: PhotoGalleryProps) {
               width,
               height,
               paddingTop: image.kind === 'photo' ? 0 : topInset,
+              paddingBottom: image.kind === 'photo' || isAnonymous ? 0 : CAPTION_INSET,
               backgroundColor: image.placeholderColor,
             }}
           >
