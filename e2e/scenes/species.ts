@@ -61,7 +61,7 @@ export const speciesScenes: Scenes = {
   },
   'list-sort-picker': async (app) => {
     await openList(app);
-    await app.press(new RegExp(app.t('species.sort.label')));
+    await app.press(new RegExp(app.t('species.sort.label')), 'combobox');
   },
   'list-synonym-hit': (app) => openList(app, 'ficaria v'),
   'list-near-spelling': (app) => openList(app, 'ranunkulus'),

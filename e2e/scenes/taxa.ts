@@ -28,7 +28,7 @@ export const taxaScenes: Scenes = {
   'family-members': async (app) => {
     await openPortrait(app, 'family', 'Ranunculaceae');
     await scrollToText(app, app.t('taxa.allLevels'));
-    await app.press(new RegExp(app.t('species.levelFilter')));
+    await app.press(new RegExp(app.t('species.levelFilter')), 'combobox');
     await app.press(/Bellis/, 'option');
   },
   genus: (app) => openPortrait(app, 'genus', 'Primula'),

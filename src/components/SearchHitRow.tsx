@@ -31,9 +31,9 @@ export function SearchHitRow(props: SearchHitRowProps) {
   const shownNames = [item.scientificName, commonName, detail];
   const isNameHidden = name !== null && !shownNames.map(foldName).includes(foldName(name.text));
   const namePrefixes = {
-    accepted: t('species.otherName', { names: '' }),
-    synonym: `${t('species.synonyms', { count: 1 })} `,
-    family: `${t('common.ranks.family')}: `,
+    accepted: t('species.otherNames'),
+    synonym: t('species.synonyms', { count: 1 }),
+    family: `${t('common.ranks.family')}:`,
   };
   return (
     <ListRow leading={<Thumbnail species={thumbnailSpecies} />} trailing={null} onPress={onPress}>
@@ -56,7 +56,7 @@ export function SearchHitRow(props: SearchHitRowProps) {
           </Text>
           {isNameHidden && (
             <Text variant="captionStrong" color="primary">
-              {namePrefixes[name.kind] + name.text}
+              {`${namePrefixes[name.kind]} ${name.text}`}
             </Text>
           )}
         </View>

@@ -25,7 +25,9 @@ export function searchItems<Item>(index: SearchIndex<Item>, query: string): Sear
   if (foldedQuery.words.length === 0) return [];
 
   const [firstWord] = foldedQuery.words;
-  const candidates = index.entries.filter(({ allText }) => allText.includes(firstWord));
+  const isPrefixOnly = foldedQuery.compact.length < MIN_SUBSTRING_LENGTH;
+  const requiredText = isPrefixOnly ? ` ${firstWord}` : firstWord;
+  const candidates = index.entries.filter(({ allText }) => allText.includes(requiredText));
   const hits = rankEntries(candidates, createNameRanker(foldedQuery), false);
   if (hits.length > 0) return hits;
 

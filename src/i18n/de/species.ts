@@ -16,7 +16,7 @@ export const species: typeof english = {
   synonyms_one: 'Synonym:',
   synonyms_other: 'Synonyme:',
   noSynonyms: 'Keine Synonyme',
-  otherName: 'Auch: {{names}}',
+  otherNames: 'Auch:',
   poisonous: 'Giftig',
   keyFeatures: 'Wichtigste Merkmale',
   flowering: 'Blütezeit',

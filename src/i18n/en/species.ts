@@ -14,7 +14,7 @@ export const species = {
   synonyms_one: 'Synonym:',
   synonyms_other: 'Synonyms:',
   noSynonyms: 'No synonyms',
-  otherName: 'Also: {{names}}',
+  otherNames: 'Also:',
   poisonous: 'Poisonous',
   keyFeatures: 'Key features',
   flowering: 'Flowering',

@@ -33,7 +33,7 @@ export function SpeciesTitle({ species }: { species: Species }) {
         <Synonyms synonyms={getSynonyms(species)} />
         {otherNames.length > 0 && (
           <Text selectable variant="caption" color="textMuted">
-            {t('species.otherName', { names: otherNames.join(', ') })}
+            {`${t('species.otherNames')} ${otherNames.join(', ')}`}
           </Text>
         )}
       </View>
