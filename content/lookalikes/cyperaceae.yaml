@@ -38,6 +38,26 @@
       second:
         de: kürzer als der Blütenstand
         en: shorter than the inflorescence
+- species: [Carex acuta, Carex nigra]
+  differences:
+    - character:
+        de: Unterstes Hüllblatt
+        en: Lowest bract
+      first:
+        de: länger als der Blütenstand
+        en: longer than the inflorescence
+      second:
+        de: höchstens so lang wie dieser
+        en: at most equalling it
+    - character:
+        de: Blattbreite
+        en: Leaf width
+      first:
+        de: 5–10 mm
+        en: 5–10 mm
+      second:
+        de: 2–3 mm
+        en: 2–3 mm
 - species: [Carex acutiformis, Carex elata]
   differences:
     - character:

@@ -444,6 +444,26 @@
       second:
         de: ein Haarkranz
         en: a ring of hairs
+- species: [Elymus repens, Lolium multiflorum]
+  differences:
+    - character:
+        de: Ährchen
+        en: Spikelet
+      first:
+        de: Breitseite zur Achse, zwei Hüllspelzen
+        en: broadside to the axis, two glumes
+      second:
+        de: Schmalseite zur Achse, eine Hüllspelze
+        en: edgeways to the axis, one glume
+    - character:
+        de: Wuchs
+        en: Habit
+      first:
+        de: mit langen Rhizomen
+        en: with long rhizomes
+      second:
+        de: horstig
+        en: tufted
 - species: [Elymus repens, Lolium perenne]
   differences:
     - character:
@@ -575,6 +595,26 @@
       second:
         de: gefaltet
         en: folded
+- species: [Festuca rubra, Poa pratensis]
+  differences:
+    - character:
+        de: Grundblätter
+        en: Basal leaves
+      first:
+        de: borstlich
+        en: bristle-like
+      second:
+        de: flach, mit Doppelrille und Kahnspitze
+        en: flat, double-grooved, with boat-shaped tip
+    - character:
+        de: Deckspelzen
+        en: Lemmas
+      first:
+        de: gerundet, kurz begrannt
+        en: rounded, short-awned
+      second:
+        de: gekielt, grannenlos
+        en: keeled, awnless
 - species: [Glyceria fluitans, Glyceria maxima]
   differences:
     - character:

@@ -18,9 +18,12 @@ origin:
 is_toxic: false
 toxicity_rejection: Only contact allergy and mechanical irritation by the burs are reported.
 warning:
-  de: Die Grundblätter wurden schon mit Blättern der sehr giftigen Tollkirsche verwechselt.
+  de: >-
+    Die Pflanze wurde schon mit der sehr giftigen Tollkirsche verwechselt, deren Blätter am Grund
+    nicht herzförmig sind.
   en: >-
-    The basal leaves have been confused with those of the highly poisonous Deadly Nightshade.
+    The plant has been confused with the highly poisonous Deadly Nightshade, whose leaves are
+    not heart-shaped at the base.
 key_features:
   - organ: flower
     de: Kugelköpfe 3–4,5 cm, Hüllblätter grün, alle hakig

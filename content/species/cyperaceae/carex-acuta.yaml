@@ -55,7 +55,7 @@ traits:
   spike_posture: [upright, drooping]
   female_spike_shape: [long_cylindrical]
   glume_color: [blackish]
-  leaf_arrangement: [alternate]
+  leaf_arrangement: [alternate, basal]
   leaf_shape: [linear]
   leaf_hairs: [hairless]
   leaf_color: [green]

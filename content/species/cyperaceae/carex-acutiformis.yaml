@@ -53,7 +53,7 @@ traits:
   spike_posture: [upright]
   female_spike_shape: [long_cylindrical]
   glume_color: [blackish, brown]
-  leaf_arrangement: [alternate]
+  leaf_arrangement: [alternate, basal]
   leaf_shape: [linear]
   leaf_hairs: [hairless]
   leaf_color: [green, blue_green]

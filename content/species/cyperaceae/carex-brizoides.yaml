@@ -51,7 +51,7 @@ traits:
   sedge_spikes: [uniform]
   stigma_count: [two]
   glume_color: [pale]
-  leaf_arrangement: [alternate]
+  leaf_arrangement: [alternate, basal]
   leaf_shape: [linear]
   leaf_hairs: [hairless]
   leaf_color: [green]

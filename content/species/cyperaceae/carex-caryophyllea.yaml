@@ -47,10 +47,10 @@ facts:
     few weeks later the plant can hardly be found among the grasses. Ants disperse the fruits.
 traits:
   plant_group: [sedge]
-  growth_form: [upright]
+  growth_form: [upright, tuft]
   life_span: [perennial]
   runners: [below_ground]
-  flower_color: [brown, yellow]
+  flower_color: [brown, green]
   sedge_spikes: [distinct_sexes]
   stigma_count: [three]
   spike_posture: [upright]

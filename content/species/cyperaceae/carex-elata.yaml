@@ -61,7 +61,7 @@ traits:
   leaf_hairs: [hairless]
   leaf_color: [blue_green]
   blade_form: [keeled]
-  blade_width: [2_to_5_mm]
+  blade_width: [2_to_5_mm, 5_to_10_mm]
   stem_section: [triangular]
   fruit_type: [utricle]
   utricle_beak: [short]

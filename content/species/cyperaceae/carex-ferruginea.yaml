@@ -42,6 +42,7 @@ facts:
   en: >-
     It clothes steep, moist slopes of the limestone Alps where snow lies long. These flower-rich
     swards look as if combed and were traditionally scythed for wild hay. Ferruginea means rust-coloured.
+    Avalanches slide easily over the smooth foliage.
 traits:
   plant_group: [sedge]
   growth_form: [tuft, upright]

@@ -45,7 +45,7 @@ facts:
     leaf surface.
 traits:
   plant_group: [sedge]
-  growth_form: [upright]
+  growth_form: [upright, tuft]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [brown, green]

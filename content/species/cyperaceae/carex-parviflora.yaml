@@ -56,7 +56,7 @@ traits:
   leaf_shape: [linear]
   leaf_hairs: [hairless]
   leaf_color: [green]
-  blade_form: [flat]
+  blade_form: [flat, keeled]
   blade_width: [2_to_5_mm]
   stem_section: [triangular]
   fruit_type: [utricle]

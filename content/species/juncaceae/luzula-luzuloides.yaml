@@ -48,7 +48,7 @@ traits:
   runners: [below_ground]
   flower_color: [white]
   glume_color: [pale]
-  rush_inflorescence: [heads]
+  rush_inflorescence: [loose]
   leaf_arrangement: [alternate, basal]
   leaf_shape: [linear]
   leaf_hairs: [ciliate]

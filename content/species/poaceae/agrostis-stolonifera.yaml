@@ -60,7 +60,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [linear]
   leaf_hairs: [hairless]
-  leaf_color: [green]
+  leaf_color: [green, blue_green]
   blade_form: [flat]
   blade_width: [2_to_5_mm]
   ligule: [medium, long]

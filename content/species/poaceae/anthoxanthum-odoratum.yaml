@@ -45,7 +45,7 @@ facts:
     is coumarin. Anthoxanthum means yellow flower, after the colour of the ripening heads.
 traits:
   plant_group: [grass]
-  growth_form: [tuft]
+  growth_form: [tuft, upright]
   life_span: [perennial]
   runners: [none]
   flower_color: [green, yellow]

@@ -55,7 +55,7 @@ traits:
   glume_length: [shorter]
   leaf_arrangement: [alternate]
   leaf_shape: [linear]
-  leaf_hairs: [sparse]
+  leaf_hairs: [sparse, hairless]
   leaf_color: [yellow_green]
   blade_form: [flat]
   blade_width: [2_to_5_mm, 5_to_10_mm]

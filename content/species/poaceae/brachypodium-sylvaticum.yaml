@@ -44,7 +44,7 @@ facts:
     stands upright.
 traits:
   plant_group: [grass]
-  growth_form: [tuft]
+  growth_form: [tuft, upright]
   life_span: [perennial]
   runners: [none]
   flower_color: [green]

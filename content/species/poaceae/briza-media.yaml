@@ -42,7 +42,7 @@ facts:
     it pays to look for other species. The spikelets tremble in the lightest wind.
 traits:
   plant_group: [grass]
-  growth_form: [tuft]
+  growth_form: [tuft, upright]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [purple, green]

@@ -42,7 +42,7 @@ facts:
     to western North America, where it is called cheatgrass, it covers vast areas and fuels wildfires.
 traits:
   plant_group: [grass]
-  growth_form: [tuft]
+  growth_form: [tuft, upright]
   life_span: [annual]
   runners: [none]
   flower_color: [green, purple]

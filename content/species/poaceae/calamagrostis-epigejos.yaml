@@ -37,7 +37,8 @@ morphology:
 facts:
   de: >-
     Der Wurzelkriechpionier erobert Kahlschläge, Dünen und Brachen und hemmt dort jahrelang den
-    Baumwuchs. Reitgras hat nichts mit Reiten zu tun, sondern kommt von Ried oder Reet.
+    Baumwuchs. Epigejos bedeutet auf dem Land wachsend und grenzt das Gras vom Schilf der Gewässer
+    ab.
   en: >-
     This creeping pioneer takes over felled woodland, dunes and waste ground and can hold back
     young trees for years. Epigejos, on the land, sets it apart from the true reeds of the water.

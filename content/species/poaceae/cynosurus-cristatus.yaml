@@ -43,7 +43,7 @@ facts:
     the tough culms standing, so they seed undisturbed. Cynosurus is Greek for dog's tail.
 traits:
   plant_group: [grass]
-  growth_form: [tuft]
+  growth_form: [tuft, upright]
   life_span: [perennial]
   runners: [none]
   flower_color: [green]

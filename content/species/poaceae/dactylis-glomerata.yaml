@@ -37,8 +37,8 @@ morphology:
 facts:
   de: >-
     Das ertragreiche Futtergras liebt Stickstoff und übersteht Trockenheit gut. Sein Pollen gehört
-    zu den wichtigsten Auslösern von Heuschnupfen. Glomerata heißt geknäuelt; Engländer sehen
-    in der Rispe einen Hahnenfuß.
+    zu den wichtigsten Auslösern von Heuschnupfen. Glomerata heißt geknäuelt; der unterste Rispenast
+    steht ab wie die Hinterzehe eines Hahns.
   en: >-
     This productive fodder grass loves nitrogen and withstands drought. Its pollen is among the
     chief causes of hay fever. The lowest branch sticks out like the hind toe of a cockerel.

@@ -67,5 +67,5 @@ traits:
   habitat: [wetland, meadow, forest]
   altitude: [colline, montane, subalpine, alpine]
   soil_moisture: [damp, wet]
-  soil_reaction: [neutral]
+  soil_reaction: [neutral, acidic]
   light: [sun, half_shade]

@@ -57,7 +57,7 @@ traits:
   leaf_hairs: [hairless]
   leaf_color: [green]
   blade_form: [flat]
-  blade_width: [5_to_10_mm]
+  blade_width: [5_to_10_mm, over_10_mm]
   ligule: [very_short, medium]
   auricles: [present]
   sheath_hairs: [hairless]

@@ -44,7 +44,7 @@ facts:
     lawn mixture. Remember that it has two kinds of leaf, where Sheep's Fescue has only one.
 traits:
   plant_group: [grass]
-  growth_form: [tuft]
+  growth_form: [tuft, upright]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [green, purple]

@@ -61,7 +61,7 @@ traits:
   ligule: [long]
   auricles: [absent]
   sheath_hairs: [hairless]
-  stem_section: [flattened]
+  stem_section: [flattened, round]
   fruit_type: [grain]
   habitat: [water, wetland]
   altitude: [colline, montane]

@@ -54,7 +54,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [linear]
   leaf_hairs: [soft]
-  leaf_color: [gray]
+  leaf_color: [gray, green]
   blade_form: [flat]
   blade_width: [5_to_10_mm]
   ligule: [medium]

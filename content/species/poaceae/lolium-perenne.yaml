@@ -45,7 +45,7 @@ facts:
     cutting only make it tiller more. A sward that glints in the sun gives it away from a distance.
 traits:
   plant_group: [grass]
-  growth_form: [tuft]
+  growth_form: [tuft, upright]
   life_span: [perennial]
   runners: [none]
   flower_color: [green]

@@ -56,7 +56,7 @@ traits:
   spikelet_length: [4_to_10_mm]
   awn: [none]
   glume_length: [shorter]
-  leaf_arrangement: [basal, alternate]
+  leaf_arrangement: [alternate]
   leaf_shape: [linear]
   leaf_hairs: [sparse]
   leaf_color: [blue_green, green]

@@ -52,7 +52,7 @@ traits:
   spikelet_length: [4_to_10_mm, over_10_mm]
   awn: [short]
   glume_length: [shorter]
-  leaf_arrangement: [basal, alternate]
+  leaf_arrangement: [alternate]
   leaf_shape: [thread]
   leaf_hairs: [hairless]
   leaf_color: [blue_green]

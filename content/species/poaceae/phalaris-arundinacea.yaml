@@ -58,7 +58,7 @@ traits:
   leaf_hairs: [hairless]
   leaf_color: [green, blue_green]
   blade_form: [flat]
-  blade_width: [over_10_mm]
+  blade_width: [over_10_mm, 5_to_10_mm]
   ligule: [long]
   auricles: [absent]
   sheath_hairs: [hairless]

@@ -57,7 +57,7 @@ traits:
   leaf_hairs: [hairless]
   leaf_color: [green, blue_green]
   blade_form: [flat]
-  blade_width: [5_to_10_mm]
+  blade_width: [5_to_10_mm, 2_to_5_mm]
   ligule: [medium]
   auricles: [absent]
   sheath_hairs: [hairless]

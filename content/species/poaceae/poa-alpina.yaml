@@ -58,7 +58,7 @@ traits:
   leaf_shape: [linear]
   leaf_hairs: [hairless]
   leaf_color: [green, blue_green]
-  blade_form: [flat]
+  blade_form: [flat, keeled]
   blade_width: [2_to_5_mm]
   ligule: [medium]
   auricles: [absent]

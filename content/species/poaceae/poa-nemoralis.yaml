@@ -43,7 +43,7 @@ facts:
     leaves. The culms often carry neatly parted tufts of rootlets, the galls of a midge.
 traits:
   plant_group: [grass]
-  growth_form: [tuft]
+  growth_form: [tuft, upright]
   life_span: [perennial]
   runners: [none]
   flower_color: [green]

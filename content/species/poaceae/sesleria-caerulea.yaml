@@ -54,7 +54,7 @@ traits:
   spikelet_length: [4_to_10_mm]
   awn: [none, short]
   glume_length: [enclosing]
-  leaf_arrangement: [basal, alternate]
+  leaf_arrangement: [alternate]
   leaf_shape: [linear]
   leaf_hairs: [hairless]
   leaf_color: [green]
