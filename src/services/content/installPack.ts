@@ -1,6 +1,7 @@
 import { ContentError } from './ContentError';
 import { fetchManifest } from './contentRequests';
 import { downloadMembers } from './downloadMembers';
+import { readVerifiedFile } from './packFiles';
 import {
   DOWNLOAD_MARKER_FILE_NAME,
   getIndexFileName,
@@ -8,7 +9,6 @@ import {
   type PackManifest,
   STAGED_MANIFEST_FILE_NAME,
 } from './packLayout';
-import { readVerifiedFile } from './packFiles';
 import { checkFreeSpace, type InstallAdapters, planDownload } from './planDownload';
 
 export interface InstallOptions {
