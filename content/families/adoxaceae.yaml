@@ -19,8 +19,8 @@ features:
     de: Stängelblätter gegenständig, gezähnt, gelappt oder gefiedert
     en: Stem leaves opposite, toothed, lobed or pinnate
   - organ: flower
-    de: Klein, radiär, verwachsen, meist in Schirmrispen
-    en: Small, radial, fused, usually in corymbs
+    de: Blüten klein, radiär, verwachsen, meist in Schirmrispen
+    en: Flowers small, radial, fused, usually in corymbs
   - organ: flower
     de: Meist fünf Staubblätter, Griffel sehr kurz
     en: Usually five stamens, style very short

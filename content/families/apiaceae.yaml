@@ -22,8 +22,8 @@ features:
     de: Zwei Griffel auf einem Polster, Fruchtknoten unterständig
     en: Two styles on a cushion, ovary inferior
   - organ: leaf
-    de: Wechselständig, meist mehrfach geteilt, mit Blattscheide
-    en: Alternate, usually much divided, with a sheath
+    de: Blätter wechselständig, meist mehrfach geteilt, mit Blattscheide
+    en: Leaves alternate, usually much divided, with a sheath
   - organ: fruit
     de: Spaltfrucht aus zwei gerippten Teilfrüchten
     en: Fruit splitting into two ribbed halves

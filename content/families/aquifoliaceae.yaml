@@ -16,11 +16,11 @@ intro:
     plants, but each keeps vestiges of the other sex.
 features:
   - organ: leaf
-    de: Immergrün, wechselständig, ledrig, oft stachelrandig
-    en: Evergreen, alternate, leathery, often spiny-edged
+    de: Blätter immergrün, wechselständig, ledrig, oft stachelrandig
+    en: Leaves evergreen, alternate, leathery, often spiny-edged
   - organ: flower
-    de: Klein, weiß, vierzählig, zweihäusig, in den Blattachseln
-    en: Small, white, four-parted, dioecious, in the leaf axils
+    de: Blüten klein, weiß, vierzählig, zweihäusig, in den Blattachseln
+    en: Flowers small, white, four-parted, dioecious, in the leaf axils
   - organ: fruit
     de: Rote Steinfrucht mit mehreren Kernen
     en: Red drupe with several stones

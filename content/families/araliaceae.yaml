@@ -19,11 +19,11 @@ features:
     de: Bei uns vor allem immergrüne Kletterpflanze mit Haftwurzeln
     en: Here chiefly an evergreen climber with clinging roots
   - organ: flower
-    de: Grünlich, fünfzählig, in einfachen Dolden
-    en: Greenish, five-parted, in simple umbels
+    de: Blüten grünlich, fünfzählig, in einfachen Dolden
+    en: Flowers greenish, five-parted, in simple umbels
   - organ: leaf
-    de: Wechselständig, oft handförmig gelappt
-    en: Alternate, often palmately lobed
+    de: Blätter wechselständig, oft handförmig gelappt
+    en: Leaves alternate, often palmately lobed
   - organ: fruit
     de: Beerenartig, aus unterständigem Fruchtknoten
     en: Berry-like, from an inferior ovary

@@ -22,8 +22,8 @@ features:
     de: Fruchtknoten unterständig, ein Griffel mit zwei bis drei Narben
     en: Ovary inferior, one style with two or three stigmas
   - organ: leaf
-    de: Wechselständig, ungeteilt, meist mit Milchsaft
-    en: Alternate, undivided, usually with milky sap
+    de: Blätter wechselständig, ungeteilt, meist mit Milchsaft
+    en: Leaves alternate, undivided, usually with milky sap
   - organ: fruit
     de: Vielsamige Kapsel, meist mit Poren
     en: Many-seeded capsule, usually with pores

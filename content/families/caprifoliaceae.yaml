@@ -18,8 +18,8 @@ intro:
     stamens.
 features:
   - organ: leaf
-    de: Gegenständig, ohne Nebenblätter
-    en: Opposite, without stipules
+    de: Blätter gegenständig, ohne Nebenblätter
+    en: Leaves opposite, without stipules
   - organ: flower
     de: Krone verwachsen, meist etwas zweiseitig symmetrisch
     en: Corolla fused, usually somewhat bilateral

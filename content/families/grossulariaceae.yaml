@@ -19,8 +19,8 @@ features:
     de: Sträucher mit wechselständigen, handförmig gelappten Blättern
     en: Shrubs with alternate, palmately lobed leaves
   - organ: flower
-    de: Fünfzählig, Kelchblätter größer als die Kronblätter
-    en: Five-parted, sepals larger than the petals
+    de: Blüten fünfzählig, Kelchblätter größer als die Kronblätter
+    en: Flowers five-parted, sepals larger than the petals
   - organ: fruit
     de: Vielsamige, unterständige Beere mit Kelchrest
     en: Many-seeded inferior berry with calyx remains

@@ -22,5 +22,5 @@ features:
     de: Fünf verwachsene Kronblätter, bärtig oder gefranst
     en: Five fused petals, bearded or fringed
   - organ: leaf
-    de: Dreizählig oder rundlich schwimmend, am Grund scheidig
-    en: Trifoliate or round and floating, sheathing at the base
+    de: Blätter dreizählig oder rundlich schwimmend, am Grund scheidig
+    en: Leaves trifoliate or round and floating, sheathing at the base

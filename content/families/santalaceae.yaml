@@ -19,11 +19,11 @@ features:
     de: Gelblich grüne Halbschmarotzer auf Wurzeln oder Ästen
     en: Yellowish-green hemiparasites on roots or branches
   - organ: leaf
-    de: Ungeteilt, ganzrandig, ohne Nebenblätter
-    en: Undivided, entire, without stipules
+    de: Blätter ungeteilt, ganzrandig, ohne Nebenblätter
+    en: Leaves undivided, entire, without stipules
   - organ: flower
-    de: Klein, mit einfacher, vier- bis fünfzähliger Hülle
-    en: Small, with a single four- or five-parted perianth
+    de: Blüten klein, mit einfacher, vier- bis fünfzähliger Hülle
+    en: Flowers small, with a single four- or five-parted perianth
   - organ: fruit
     de: Unterständige, meist einsamige Nuss oder Beere
     en: Inferior, usually one-seeded nut or berry

@@ -17,5 +17,5 @@ features:
     de: Schmale, wenigblütige rosa Köpfchen ohne Zungen
     en: Narrow, few-flowered pink heads without rays
   - organ: leaf
-    de: Wechselständig, groß, herz- bis nierenförmig
-    en: Alternate, large, heart- to kidney-shaped
+    de: Blätter wechselständig, groß, herz- bis nierenförmig
+    en: Leaves alternate, large, heart- to kidney-shaped

@@ -13,11 +13,11 @@ intro:
     spreads chiefly by runners, and in shade it often forms carpets of leaves that never flower.
 features:
   - organ: leaf
-    de: Ein- bis zweifach dreizählig, mit breiten Teilblättern
-    en: Once or twice ternate, with broad leaflets
+    de: Blätter ein- bis zweifach dreizählig, mit breiten Teilblättern
+    en: Leaves once or twice ternate, with broad leaflets
   - organ: flower
     de: Hülle und Hüllchen fehlen
     en: Bracts and bracteoles absent
   - organ: fruit
-    de: Eiförmig, fein gerippt, ungeflügelt
-    en: Ovoid, finely ribbed, unwinged
+    de: Früchte eiförmig, fein gerippt, ungeflügelt
+    en: Fruits ovoid, finely ribbed, unwinged

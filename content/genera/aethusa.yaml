@@ -17,5 +17,5 @@ features:
     de: Hüllchen einseitig, herabhängend, Hülle fehlend
     en: Bracteoles one-sided and hanging, bracts absent
   - organ: fruit
-    de: Fast kugelig, mit dicken, geraden Rippen
-    en: Almost globular, with thick, straight ribs
+    de: Früchte fast kugelig, mit dicken, geraden Rippen
+    en: Fruits almost globular, with thick, straight ribs

@@ -14,8 +14,8 @@ intro:
     sensitive to sunlight.
 features:
   - organ: leaf
-    de: Mehrfach gefiedert, mit breiten Fiedern und bauchigen Scheiden
-    en: Repeatedly pinnate, with broad leaflets and inflated sheaths
+    de: Blätter mehrfach gefiedert, mit breiten Fiedern und bauchigen Scheiden
+    en: Leaves repeatedly pinnate, with broad leaflets and inflated sheaths
   - organ: fruit
-    de: Flach, mit klaffenden Randflügeln
-    en: Flat, with gaping marginal wings
+    de: Früchte flach, mit klaffenden Randflügeln
+    en: Fruits flat, with gaping marginal wings

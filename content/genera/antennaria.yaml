@@ -20,5 +20,5 @@ features:
     de: Hüllblätter trockenhäutig, weiß, rosa oder braun
     en: Bracts papery, white, pink or brown
   - organ: leaf
-    de: Ganzrandig und filzig, in Rosetten
-    en: Entire and felted, in rosettes
+    de: Blätter ganzrandig und filzig, in Rosetten
+    en: Leaves entire and felted, in rosettes

@@ -17,5 +17,5 @@ features:
     de: Köpfe einzeln, Boden markig, mit Spreublättern
     en: Heads solitary, receptacle solid, with scales
   - organ: leaf
-    de: Fein fiederteilig, meist behaart
-    en: Finely cut, usually hairy
+    de: Blätter fein fiederteilig, meist behaart
+    en: Leaves finely cut, usually hairy

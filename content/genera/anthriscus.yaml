@@ -12,8 +12,8 @@ intro:
     from the similar Chaerophyllum in the fruit, which is ribbed only on its short beak.
 features:
   - organ: fruit
-    de: Rippenlos, mit kurzem, geripptem Schnabel
-    en: Ribless, with a short, ribbed beak
+    de: Früchte rippenlos, mit kurzem, geripptem Schnabel
+    en: Fruits ribless, with a short, ribbed beak
   - organ: flower
     de: Hülle fehlt, Hüllchen bewimpert
     en: Bracts absent, bracteoles fringed

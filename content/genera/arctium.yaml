@@ -17,5 +17,5 @@ features:
     de: Kugelige Köpfe mit hakigen Hüllblättern
     en: Globular heads with hooked bracts
   - organ: leaf
-    de: Sehr groß, herzförmig, ohne Stacheln
-    en: Very large, heart-shaped, without spines
+    de: Blätter sehr groß, herzförmig, ohne Stacheln
+    en: Leaves very large, heart-shaped, without spines

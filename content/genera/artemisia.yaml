@@ -17,8 +17,8 @@ features:
     de: Viele winzige Köpfchen ohne Zungen in Rispen
     en: Many tiny rayless heads in panicles
   - organ: leaf
-    de: Fiederteilig, oft filzig und aromatisch
-    en: Pinnately cut, often felted and aromatic
+    de: Blätter fiederteilig, oft filzig und aromatisch
+    en: Leaves pinnately cut, often felted and aromatic
   - organ: fruit
-    de: Ohne Pappus
-    en: Without a pappus
+    de: Früchte ohne Pappus
+    en: Fruits without a pappus

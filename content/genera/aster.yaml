@@ -17,8 +17,8 @@ features:
     de: Zungen einreihig, violett, blau oder weiß, Scheibe gelb
     en: Rays in one row, violet, blue or white, disc yellow
   - organ: leaf
-    de: Ungeteilt, wechsel- oder grundständig
-    en: Undivided, alternate or basal
+    de: Blätter ungeteilt, wechsel- oder grundständig
+    en: Leaves undivided, alternate or basal
   - organ: fruit
-    de: Abgeflacht, mit Haarpappus
-    en: Flattened, with a pappus of hairs
+    de: Früchte abgeflacht, mit Haarpappus
+    en: Fruits flattened, with a pappus of hairs

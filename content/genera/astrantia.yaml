@@ -17,5 +17,5 @@ features:
     de: Einfache Dolden mit kronblattartig gefärbter Hülle
     en: Simple umbels with petal-like, coloured bracts
   - organ: leaf
-    de: Handförmig geteilt
-    en: Palmately divided
+    de: Blätter handförmig geteilt
+    en: Leaves palmately divided

@@ -14,8 +14,8 @@ intro:
     species occurs here.
 features:
   - organ: fruit
-    de: Länglich, dicht weichhaarig, ungeflügelt
-    en: Oblong, densely soft-haired, unwinged
+    de: Früchte länglich, dicht weichhaarig, ungeflügelt
+    en: Fruits oblong, densely soft-haired, unwinged
   - organ: leaf
-    de: Mehrfach gefiedert, mit sehr schmalen Zipfeln
-    en: Repeatedly pinnate, with very narrow lobes
+    de: Blätter mehrfach gefiedert, mit sehr schmalen Zipfeln
+    en: Leaves repeatedly pinnate, with very narrow lobes

@@ -13,8 +13,8 @@ intro:
     in streams and ditches, where it can grow both submerged and above the water.
 features:
   - organ: leaf
-    de: Einfach gefiedert, auch unter Wasser
-    en: Once pinnate, even under water
+    de: Blätter einfach gefiedert, auch unter Wasser
+    en: Leaves once pinnate, even under water
   - organ: flower
     de: Dolden blattgegenständig, mit laubiger Hülle
     en: Umbels opposite the leaves, with leafy bracts

@@ -14,11 +14,11 @@ intro:
     and people.
 features:
   - organ: fruit
-    de: Mit zwei bis vier widerhakigen Grannen
-    en: With two to four barbed awns
+    de: Früchte mit zwei bis vier widerhakigen Grannen
+    en: Fruits with two to four barbed awns
   - organ: leaf
-    de: Gegenständig
-    en: Opposite
+    de: Blätter gegenständig
+    en: Leaves opposite
   - organ: flower
     de: Äußere Hüllblätter laubartig, Zungen oft fehlend
     en: Outer bracts leafy, rays often absent

@@ -16,5 +16,5 @@ features:
     de: Pappushaare einfach, höchstens rau
     en: Pappus hairs simple, at most rough
   - organ: stem
-    de: Zumindest unten stachelig geflügelt
-    en: Spiny-winged at least below
+    de: Stängel zumindest unten stachelig geflügelt
+    en: Stem spiny-winged at least below

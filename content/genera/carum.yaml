@@ -14,8 +14,8 @@ intro:
     to other genera.
 features:
   - organ: fruit
-    de: Länglich eiförmig, hell gerippt, stark würzig
-    en: Oblong-ovoid, pale-ribbed, strongly aromatic
+    de: Früchte länglich eiförmig, hell gerippt, stark würzig
+    en: Fruits oblong-ovoid, pale-ribbed, strongly aromatic
   - organ: leaf
-    de: Im Umriss schmal, fein gefiedert, Fiedern gekreuzt
-    en: Narrow in outline, finely pinnate, leaflets crossed
+    de: Blätter im Umriss schmal, fein gefiedert, Fiedern gekreuzt
+    en: Leaves narrow in outline, finely pinnate, leaflets crossed

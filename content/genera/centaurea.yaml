@@ -20,5 +20,5 @@ features:
     de: Randblüten meist trichterig vergrößert und steril
     en: Outer florets usually enlarged, funnel-shaped and sterile
   - organ: leaf
-    de: Ohne Stacheln
-    en: Without spines
+    de: Blätter ohne Stacheln
+    en: Leaves without spines

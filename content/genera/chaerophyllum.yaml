@@ -14,8 +14,8 @@ intro:
     naming them is whether the petals are fringed.
 features:
   - organ: fruit
-    de: Lang und schmal, durchgehend stumpf gerippt, ungeschnäbelt
-    en: Long and narrow, bluntly ribbed throughout, beakless
+    de: Früchte lang und schmal, durchgehend stumpf gerippt, ungeschnäbelt
+    en: Fruits long and narrow, bluntly ribbed throughout, beakless
   - organ: flower
     de: Kronblätter ausgerandet, Hüllchen vorhanden, Hülle meist fehlend
     en: Petals notched, bracteoles present, bracts usually absent

@@ -17,8 +17,8 @@ features:
     de: Blaue bis violette Köpfe aus Zungenblüten
     en: Blue to violet heads of strap florets
   - organ: leaf
-    de: Groß, leierförmig, mit breitem Endabschnitt
-    en: Large, lyre-shaped, with a broad end lobe
+    de: Blätter groß, leierförmig, mit breitem Endabschnitt
+    en: Leaves large, lyre-shaped, with a broad end lobe
   - organ: fruit
-    de: Ungeschnäbelt, mit einfachem Haarpappus
-    en: Beakless, with a pappus of simple hairs
+    de: Früchte ungeschnäbelt, mit einfachem Haarpappus
+    en: Fruits beakless, with a pappus of simple hairs

@@ -17,8 +17,8 @@ features:
     de: Pappushaare federig gefiedert
     en: Pappus hairs branched like feathers
   - organ: leaf
-    de: Am Rand stachelig
-    en: Spiny along the margin
+    de: Blätter am Rand stachelig
+    en: Leaves spiny along the margin
   - organ: flower
     de: Nur Röhrenblüten, Köpfchenboden borstig
     en: Tubular florets only, receptacle bristly

@@ -14,11 +14,11 @@ intro:
     belongs to the genus Cicuta.
 features:
   - organ: stem
-    de: Kahl, bereift, rot gefleckt
-    en: Hairless, with a bloom, red-spotted
+    de: Stängel kahl, bereift, rot gefleckt
+    en: Stem hairless, with a bloom, red-spotted
   - organ: fruit
-    de: Rundlich, mit welligen Rippen
-    en: Roundish, with wavy ribs
+    de: Früchte rundlich, mit welligen Rippen
+    en: Fruits roundish, with wavy ribs
   - organ: flower
     de: Hülle und einseitige Hüllchen vorhanden
     en: Bracts and one-sided bracteoles present

@@ -17,8 +17,8 @@ features:
     de: Hülle zweireihig, mit kürzerer Außenhülle
     en: Bracts in two rows, the outer shorter
   - organ: fruit
-    de: Nach oben verschmälert oder geschnäbelt
-    en: Narrowed or beaked at the top
+    de: Früchte nach oben verschmälert oder geschnäbelt
+    en: Fruits narrowed or beaked at the top
   - organ: fruit
     de: Pappus ungefiedert, meist reinweiß und biegsam
     en: Pappus simple, usually pure white and pliable

@@ -17,5 +17,5 @@ features:
     de: Hüllblätter groß und fiederteilig
     en: Bracts large and pinnately divided
   - organ: fruit
-    de: Mit Stacheln in Längsreihen
-    en: With spines in lengthwise rows
+    de: Früchte mit Stacheln in Längsreihen
+    en: Fruits with spines in lengthwise rows

@@ -14,8 +14,8 @@ intro:
     its name to the former Dipsacaceae.
 features:
   - organ: stem
-    de: Stachelig
-    en: Prickly
+    de: Stängel stachelig
+    en: Stem prickly
   - organ: flower
     de: Eiförmige oder kugelige Köpfe mit stechenden Spreublättern
     en: Egg-shaped or globular heads with spiny scales

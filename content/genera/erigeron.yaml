@@ -17,5 +17,5 @@ features:
     de: Zungen sehr schmal, zahlreich, mehrreihig
     en: Rays very narrow, numerous, in several rows
   - organ: leaf
-    de: Ungeteilt und wechselständig
-    en: Undivided and alternate
+    de: Blätter ungeteilt und wechselständig
+    en: Leaves undivided and alternate

@@ -14,8 +14,8 @@ intro:
     a king of Pontus.
 features:
   - organ: leaf
-    de: Gegenständig, bei uns handförmig geteilt
-    en: Opposite, palmately divided in our species
+    de: Blätter gegenständig, bei uns handförmig geteilt
+    en: Leaves opposite, palmately divided in our species
   - organ: flower
     de: Wenigblütige Köpfchen ohne Zungen, Griffel weit vorragend
     en: Few-flowered rayless heads, styles far protruding

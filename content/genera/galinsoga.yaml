@@ -17,5 +17,5 @@ features:
     de: Erbsengroße Köpfchen mit etwa fünf kurzen weißen Zungen
     en: Pea-sized heads with about five short white rays
   - organ: leaf
-    de: Gegenständig, eiförmig, gestielt
-    en: Opposite, ovate, stalked
+    de: Blätter gegenständig, eiförmig, gestielt
+    en: Leaves opposite, ovate, stalked

@@ -17,5 +17,5 @@ features:
     de: Kleine zungenlose Köpfchen mit bräunlich häutiger Hülle
     en: Small rayless heads with brownish, membranous bracts
   - organ: leaf
-    de: Schmal, ganzrandig, filzig
-    en: Narrow, entire, felted
+    de: Blätter schmal, ganzrandig, filzig
+    en: Leaves narrow, entire, felted

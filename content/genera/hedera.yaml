@@ -14,8 +14,8 @@ intro:
     large-leaved garden forms increasingly escape.
 features:
   - organ: stem
-    de: Verholzt, mit Haftwurzeln
-    en: Woody, with clinging roots
+    de: Triebe verholzt, mit Haftwurzeln
+    en: Shoots woody, with clinging roots
   - organ: leaf
-    de: Immergrün, ledrig, zweigestaltig
-    en: Evergreen, leathery, of two shapes
+    de: Blätter immergrün, ledrig, zweigestaltig
+    en: Leaves evergreen, leathery, of two shapes

@@ -14,11 +14,11 @@ intro:
     separate the native forms.
 features:
   - organ: leaf
-    de: Gegenständig, klein, ganzrandig
-    en: Opposite, small, entire
+    de: Blätter gegenständig, klein, ganzrandig
+    en: Leaves opposite, small, entire
   - organ: flower
-    de: Meist gelb, kurzlebig, mit deutlichem Griffel
-    en: Usually yellow, short-lived, with a distinct style
+    de: Blüten meist gelb, kurzlebig, mit deutlichem Griffel
+    en: Flowers usually yellow, short-lived, with a distinct style
   - organ: fruit
     de: Dreiklappige Kapsel
     en: Three-valved capsule

@@ -13,11 +13,11 @@ intro:
     China are particularly rich in species. Combined with sunlight, their sap can injure the skin.
 features:
   - organ: leaf
-    de: Groß, in breite, gelappte Abschnitte geteilt
-    en: Large, divided into broad, lobed segments
+    de: Blätter groß, in breite, gelappte Abschnitte geteilt
+    en: Leaves large, divided into broad, lobed segments
   - organ: flower
     de: Randblüten meist stark vergrößert
     en: Outer flowers usually much enlarged
   - organ: fruit
-    de: Scheibenförmig, geflügelt, mit keuligen Ölstriemen
-    en: Disc-shaped, winged, with club-shaped oil ducts
+    de: Früchte scheibenförmig, geflügelt, mit keuligen Ölstriemen
+    en: Fruits disc-shaped, winged, with club-shaped oil ducts

@@ -14,8 +14,8 @@ intro:
     Identification depends on simple hairs, glands and star-shaped hairs.
 features:
   - organ: fruit
-    de: Walzlich, oben gestutzt, nie geschnäbelt
-    en: Cylindrical, cut off at the top, never beaked
+    de: Früchte walzlich, oben gestutzt, nie geschnäbelt
+    en: Fruits cylindrical, cut off at the top, never beaked
   - organ: fruit
     de: Pappus schmutzig weiß, brüchig, ungefiedert
     en: Pappus dirty white, brittle, simple

@@ -14,8 +14,8 @@ intro:
     flowers at the same time.
 features:
   - organ: leaf
-    de: Grundständig, klein, nierenförmig, ledrig
-    en: Basal, small, kidney-shaped, leathery
+    de: Blätter grundständig, klein, nierenförmig, ledrig
+    en: Leaves basal, small, kidney-shaped, leathery
   - organ: flower
     de: Meist ein rötlicher Kopf ohne Zungen, Hülle einreihig
     en: Usually one reddish rayless head, bracts in one row

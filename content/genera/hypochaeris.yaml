@@ -17,5 +17,5 @@ features:
     de: Gelbe Zungenblüten mit langen Spreublättern dazwischen
     en: Yellow strap florets with long scales between them
   - organ: fruit
-    de: Meist geschnäbelt, Pappus gefiedert
-    en: Usually beaked, pappus feathery
+    de: Früchte meist geschnäbelt, Pappus gefiedert
+    en: Fruits usually beaked, pappus feathery

@@ -14,8 +14,8 @@ intro:
     which has similar foliage.
 features:
   - organ: leaf
-    de: Wechselständig, ledrig, oft stachelig gezähnt
-    en: Alternate, leathery, often spiny-toothed
+    de: Blätter wechselständig, ledrig, oft stachelig gezähnt
+    en: Leaves alternate, leathery, often spiny-toothed
   - organ: fruit
     de: Steinfrucht mit meist vier Kernen, nur an weiblichen Pflanzen
     en: Drupe, usually with four stones, on female plants only

@@ -13,8 +13,8 @@ intro:
     plants of waste ground and rocky slopes with yellow or blue heads. Some of them are poisonous.
 features:
   - organ: fruit
-    de: Abgeflacht, mit langem Schnabel und Haarpappus
-    en: Flattened, with a long beak and a pappus of hairs
+    de: Früchte abgeflacht, mit langem Schnabel und Haarpappus
+    en: Fruits flattened, with a long beak and a pappus of hairs
   - organ: flower
     de: Schlanke, wenigblütige Köpfchen in Rispen
     en: Slender, few-flowered heads in panicles

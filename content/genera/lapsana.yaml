@@ -13,8 +13,8 @@ intro:
     It looks like a small-headed hawk's-beard but does entirely without airborne fruits.
 features:
   - organ: fruit
-    de: Ohne Pappus, in aufrechter Hülle
-    en: Without a pappus, in an erect involucre
+    de: Früchte ohne Pappus, in aufrechter Hülle
+    en: Fruits without a pappus, in an erect involucre
   - organ: flower
     de: Kleine Köpfchen aus wenigen gelben Zungenblüten
     en: Small heads of a few yellow strap florets

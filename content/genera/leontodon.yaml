@@ -16,8 +16,8 @@ features:
     de: Pappus gefiedert, Frucht kaum geschnäbelt
     en: Pappus feathery, fruit scarcely beaked
   - organ: stem
-    de: Blattlos, höchstens mit Schuppen
-    en: Leafless, with scales at most
+    de: Stängel blattlos, höchstens mit Schuppen
+    en: Stem leafless, with scales at most
   - organ: flower
     de: Nur Zungenblüten, keine Spreublätter
     en: Strap florets only, no receptacle scales

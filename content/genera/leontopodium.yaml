@@ -17,5 +17,5 @@ features:
     de: Köpfchen von einem Stern weißfilziger Hochblätter umgeben
     en: Heads surrounded by a star of white-felted leaves
   - organ: leaf
-    de: Schmal, ganzrandig, wollig
-    en: Narrow, entire, woolly
+    de: Blätter schmal, ganzrandig, wollig
+    en: Leaves narrow, entire, woolly

@@ -14,8 +14,8 @@ intro:
     cutting and fruit structure.
 features:
   - organ: leaf
-    de: Kammförmig fiederspaltig, am Grund gehäuft
-    en: Cut like a comb, crowded at the base
+    de: Blätter kammförmig fiederspaltig, am Grund gehäuft
+    en: Leaves cut like a comb, crowded at the base
   - organ: habit
     de: Niedrig, rasig, Stängel einköpfig
     en: Low and mat-forming, stems one-headed

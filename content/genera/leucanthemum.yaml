@@ -17,8 +17,8 @@ features:
     de: Große Einzelköpfe, flacher Boden ohne Spreublätter
     en: Large solitary heads, flat receptacle without scales
   - organ: leaf
-    de: Ungeteilt, gezähnt bis fiederlappig
-    en: Undivided, toothed to shallowly lobed
+    de: Blätter ungeteilt, gezähnt bis fiederlappig
+    en: Leaves undivided, toothed to shallowly lobed
   - organ: fruit
-    de: Zehnrippig, ohne Haarpappus
-    en: Ten-ribbed, without a pappus of hairs
+    de: Früchte zehnrippig, ohne Haarpappus
+    en: Fruits ten-ribbed, without a pappus of hairs

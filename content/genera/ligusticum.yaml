@@ -14,11 +14,11 @@ intro:
     not belong here.
 features:
   - organ: leaf
-    de: Kahl, fein gefiedert, überwiegend grundständig
-    en: Hairless, finely pinnate, mostly basal
+    de: Blätter kahl, fein gefiedert, überwiegend grundständig
+    en: Leaves hairless, finely pinnate, mostly basal
   - organ: flower
-    de: Oft rosa, Hüllchen mehrblättrig
-    en: Often pink, with several bracteoles
+    de: Dolden oft rosa, Hüllchen mehrblättrig
+    en: Umbels often pink, with several bracteoles
   - organ: fruit
-    de: Eiförmig, mit scharf vortretenden Rippen
-    en: Ovoid, with sharply raised ribs
+    de: Früchte eiförmig, mit scharf vortretenden Rippen
+    en: Fruits ovoid, with sharply raised ribs

@@ -14,11 +14,11 @@ intro:
     a physician and botanist of Frankfurt.
 features:
   - organ: leaf
-    de: Gegenständig, ungeteilt, ganzrandig, an Gehölzen
-    en: Opposite, undivided, entire, on woody plants
+    de: Gehölze mit gegenständigen, ungeteilten, ganzrandigen Blättern
+    en: Woody plants with opposite, undivided, entire leaves
   - organ: flower
-    de: Meist zweilippig, Oberlippe vierzipflig
-    en: Usually two-lipped, upper lip four-lobed
+    de: Krone meist zweilippig, Oberlippe vierzipflig
+    en: Corolla usually two-lipped, upper lip four-lobed
   - organ: fruit
     de: Beeren in Paaren oder Köpfen
     en: Berries in pairs or heads

@@ -17,5 +17,5 @@ features:
     de: Köpfchenboden kegelförmig, hohl, ohne Spreublätter
     en: Receptacle conical, hollow, without scales
   - organ: leaf
-    de: Kahl, fein zerteilt, aromatisch
-    en: Hairless, finely cut, aromatic
+    de: Blätter kahl, fein zerteilt, aromatisch
+    en: Leaves hairless, finely cut, aromatic

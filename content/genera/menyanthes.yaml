@@ -14,8 +14,8 @@ intro:
     former shores.
 features:
   - organ: leaf
-    de: Dreizählig, über das Wasser erhoben
-    en: Trifoliate, raised above the water
+    de: Blätter dreizählig, über das Wasser erhoben
+    en: Leaves trifoliate, raised above the water
   - organ: flower
     de: Weiße, bärtige Blüten in Trauben
     en: White, bearded flowers in racemes

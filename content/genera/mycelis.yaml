@@ -17,5 +17,5 @@ features:
     de: Fünf gelbe Zungenblüten je Köpfchen
     en: Five yellow strap florets per head
   - organ: fruit
-    de: Schwärzlich, mit kurzem hellem Schnabel
-    en: Blackish, with a short pale beak
+    de: Früchte schwärzlich, mit kurzem hellem Schnabel
+    en: Fruits blackish, with a short pale beak

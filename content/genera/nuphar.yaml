@@ -17,5 +17,5 @@ features:
     de: Fünf gelbe Kelchblätter, viel größer als die Kronblätter
     en: Five yellow sepals, much larger than the petals
   - organ: leaf
-    de: Oval, Seitennerven gabelig bis zum Rand
-    en: Oval, side veins forking out to the margin
+    de: Blätter oval, Seitennerven gabelig bis zum Rand
+    en: Leaves oval, side veins forking out to the margin

@@ -17,5 +17,5 @@ features:
     de: Vier grüne Kelchblätter, viele große Kronblätter
     en: Four green sepals, many large petals
   - organ: leaf
-    de: Rundlich, Nerven am Rand netzig verbunden
-    en: Roundish, veins joined in a net at the margin
+    de: Blätter rundlich, Nerven am Rand netzig verbunden
+    en: Leaves roundish, veins joined in a net at the margin

@@ -14,8 +14,8 @@ intro:
     forms and favours roadsides.
 features:
   - organ: flower
-    de: Gelb, meist ohne Hülle und Hüllchen
-    en: Yellow, usually without bracts or bracteoles
+    de: Dolden gelb, meist ohne Hülle und Hüllchen
+    en: Umbels yellow, usually without bracts or bracteoles
   - organ: leaf
-    de: Einfach gefiedert, mit breiten Fiedern
-    en: Once pinnate, with broad leaflets
+    de: Blätter einfach gefiedert, mit breiten Fiedern
+    en: Leaves once pinnate, with broad leaflets

@@ -17,5 +17,5 @@ features:
     de: Viele zungenlose Köpfchen traubig auf beschupptem Schaft
     en: Many rayless heads in a raceme on a scaly stalk
   - organ: leaf
-    de: Grundständig, sehr groß, nach der Blüte erscheinend
-    en: Basal, very large, appearing after flowering
+    de: Blätter grundständig, sehr groß, nach der Blüte erscheinend
+    en: Leaves basal, very large, appearing after flowering

@@ -14,8 +14,8 @@ intro:
     stem base.
 features:
   - organ: fruit
-    de: Linsenförmig flach, Randflügel eng aneinanderliegend
-    en: Flat and lens-shaped, marginal wings pressed together
+    de: Früchte linsenförmig flach, Randflügel eng aneinanderliegend
+    en: Fruits flat and lens-shaped, marginal wings pressed together
   - organ: leaf
-    de: Meist kahl, dreizählig oder mehrfach gefiedert
-    en: Usually hairless, ternate or repeatedly pinnate
+    de: Blätter meist kahl, dreizählig oder mehrfach gefiedert
+    en: Leaves usually hairless, ternate or repeatedly pinnate

@@ -14,8 +14,8 @@ intro:
     the hawkbits.
 features:
   - organ: stem
-    de: Beblättert, mit ankerförmig widerhakigen Borsten
-    en: Leafy, with anchor-shaped, barbed bristles
+    de: Stängel beblättert, mit ankerförmig widerhakigen Borsten
+    en: Stem leafy, with anchor-shaped, barbed bristles
   - organ: fruit
-    de: Querrunzelig, Pappus gefiedert
-    en: Cross-wrinkled, pappus feathery
+    de: Früchte querrunzelig, Pappus gefiedert
+    en: Fruits cross-wrinkled, pappus feathery

@@ -16,8 +16,8 @@ features:
     de: Grundblätter einfach gefiedert
     en: Basal leaves once pinnate
   - organ: flower
-    de: Weiß oder rosa, ohne Hülle und Hüllchen
-    en: White or pink, without bracts or bracteoles
+    de: Dolden weiß oder rosa, ohne Hülle und Hüllchen
+    en: Umbels white or pink, without bracts or bracteoles
   - organ: fruit
-    de: Klein, eiförmig, fein gerippt
-    en: Small, ovoid, finely ribbed
+    de: Früchte klein, eiförmig, fein gerippt
+    en: Fruits small, ovoid, finely ribbed

@@ -17,5 +17,5 @@ features:
     de: Nickende Köpfchen aus höchstens fünf purpurnen Zungenblüten
     en: Nodding heads of at most five purple strap florets
   - organ: fruit
-    de: Ungeschnäbelt, mit weißem Haarpappus
-    en: Beakless, with a white pappus of hairs
+    de: Früchte ungeschnäbelt, mit weißem Haarpappus
+    en: Fruits beakless, with a white pappus of hairs

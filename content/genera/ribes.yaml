@@ -14,8 +14,8 @@ intro:
     from gardens.
 features:
   - organ: leaf
-    de: Wechselständig, handförmig gelappt
-    en: Alternate, palmately lobed
+    de: Blätter wechselständig, handförmig gelappt
+    en: Leaves alternate, palmately lobed
   - organ: fruit
     de: Beere, vom vertrockneten Kelch gekrönt
     en: Berry crowned by the withered calyx

@@ -14,8 +14,8 @@ intro:
     at least in the raw state.
 features:
   - organ: leaf
-    de: Gegenständig, unpaarig gefiedert
-    en: Opposite, pinnate with an end leaflet
+    de: Blätter gegenständig, unpaarig gefiedert
+    en: Leaves opposite, pinnate with an end leaflet
   - organ: fruit
     de: Beerenartige Steinfrucht mit meist drei Kernen
     en: Berry-like drupe, usually with three stones

@@ -17,8 +17,8 @@ features:
     de: Döldchen kopfig, Hülle unscheinbar
     en: Partial umbels head-like, bracts inconspicuous
   - organ: leaf
-    de: Handförmig geteilt
-    en: Palmately divided
+    de: Blätter handförmig geteilt
+    en: Leaves palmately divided
   - organ: fruit
-    de: Mit Hakenstacheln
-    en: With hooked spines
+    de: Früchte mit Hakenstacheln
+    en: Fruits with hooked spines

@@ -17,5 +17,5 @@ features:
     de: Krone fünfzipflig, Randblüten strahlend, Spreublätter vorhanden
     en: Corolla five-lobed, outer flowers radiating, scales present
   - organ: fruit
-    de: Mit häutigem Außenkelchsaum und fünf Borsten
-    en: With a membranous epicalyx collar and five bristles
+    de: Früchte mit häutigem Außenkelchsaum und fünf Borsten
+    en: Fruits with a membranous epicalyx collar and five bristles

@@ -17,8 +17,8 @@ features:
     de: Hüllblätter einreihig, am Grund mit kleiner Außenhülle
     en: Bracts in one row, with a few small outer ones
   - organ: leaf
-    de: Wechselständig, ohne Milchsaft
-    en: Alternate, without milky sap
+    de: Blätter wechselständig, ohne Milchsaft
+    en: Leaves alternate, without milky sap
   - organ: fruit
-    de: Walzlich, mit weichem Haarpappus
-    en: Cylindrical, with a soft pappus of hairs
+    de: Früchte walzlich, mit weichem Haarpappus
+    en: Fruits cylindrical, with a soft pappus of hairs

@@ -20,5 +20,5 @@ features:
     de: Hüllblätter dachziegelig
     en: Bracts overlapping like tiles
   - organ: leaf
-    de: Wechselständig, ungeteilt, meist lanzettlich
-    en: Alternate, undivided, mostly lanceolate
+    de: Blätter wechselständig, ungeteilt, meist lanzettlich
+    en: Leaves alternate, undivided, mostly lanceolate

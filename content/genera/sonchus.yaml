@@ -14,11 +14,11 @@ intro:
     leaf auricles is the chief character for telling species apart.
 features:
   - organ: leaf
-    de: Stachelig gezähnt, geöhrt stängelumfassend
-    en: Prickly-toothed, clasping with auricles
+    de: Blätter stachelig gezähnt, geöhrt stängelumfassend
+    en: Leaves prickly-toothed, clasping with auricles
   - organ: flower
     de: Gelbe Zungenblüten in krugförmiger Hülle
     en: Yellow strap florets in a flask-shaped involucre
   - organ: fruit
-    de: Flach, ungeschnäbelt, Pappus weich und weiß
-    en: Flat, beakless, pappus soft and white
+    de: Früchte flach, ungeschnäbelt, Pappus weich und weiß
+    en: Fruits flat, beakless, pappus soft and white

@@ -17,8 +17,8 @@ features:
     de: Kugelige Köpfchen aus gleich großen, vierzipfligen Blüten
     en: Globular heads of equal, four-lobed flowers
   - organ: leaf
-    de: Alle ungeteilt
-    en: All undivided
+    de: Alle Blätter ungeteilt
+    en: All leaves undivided
   - organ: flower
-    de: Krautige Spreublätter vorhanden
-    en: Leafy receptacle scales present
+    de: Köpfchen mit krautigen Spreublättern
+    en: Heads with leafy receptacle scales

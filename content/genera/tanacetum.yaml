@@ -17,8 +17,8 @@ features:
     de: Köpfchen in Doldenrispen, ohne Spreublätter
     en: Heads in corymbs, without receptacle scales
   - organ: leaf
-    de: Gefiedert, mit flächigen, gesägten Abschnitten
-    en: Pinnate, with flat, serrate segments
+    de: Blätter gefiedert, mit flächigen, gesägten Abschnitten
+    en: Leaves pinnate, with flat, serrate segments
   - organ: fruit
-    de: Mit kurzem Krönchen statt Haaren
-    en: With a short crown instead of hairs
+    de: Früchte mit kurzem Krönchen statt Haaren
+    en: Fruits with a short crown instead of hairs

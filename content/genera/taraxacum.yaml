@@ -17,5 +17,5 @@ features:
     de: Röhrig hohler, schuppenloser Schaft mit einem Kopf
     en: Hollow, tubular, scaleless scape with one head
   - organ: fruit
-    de: Lang geschnäbelt, Pappus ungefiedert
-    en: Long-beaked, pappus simple
+    de: Früchte lang geschnäbelt, Pappus ungefiedert
+    en: Fruits long-beaked, pappus simple

@@ -17,5 +17,5 @@ features:
     de: Gelbgrünes, im Boden wurzelndes Kraut mit schmalen Blättern
     en: Yellow-green, narrow-leaved herb rooted in the soil
   - organ: flower
-    de: Klein, außen grün, innen weiß
-    en: Small, green outside, white inside
+    de: Blüten klein, außen grün, innen weiß
+    en: Flowers small, green outside, white inside

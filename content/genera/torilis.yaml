@@ -13,8 +13,8 @@ intro:
     They share clinging fruits with the carrot, but their bracts are undivided or missing altogether.
 features:
   - organ: fruit
-    de: Rundum dicht mit rauen Stacheln bedeckt
-    en: Densely covered all over with rough spines
+    de: Früchte rundum dicht mit rauen Stacheln bedeckt
+    en: Fruits densely covered all over with rough spines
   - organ: stem
-    de: Mit angedrückten, abwärts gerichteten Borsten
-    en: With appressed, downward-pointing bristles
+    de: Stängel mit angedrückten, abwärts gerichteten Borsten
+    en: Stem with appressed, downward-pointing bristles

@@ -14,11 +14,11 @@ intro:
     'clocks' in our flora.
 features:
   - organ: leaf
-    de: Grasartig, ganzrandig, parallelnervig
-    en: Grass-like, entire, parallel-veined
+    de: Blätter grasartig, ganzrandig, parallelnervig
+    en: Leaves grass-like, entire, parallel-veined
   - organ: flower
     de: Lange Hüllblätter in nur einer Reihe
     en: Long bracts in a single row
   - organ: fruit
-    de: Geschnäbelt, Pappusfiedern miteinander verwoben
-    en: Beaked, pappus branches interwoven
+    de: Früchte geschnäbelt, Pappusfiedern miteinander verwoben
+    en: Fruits beaked, pappus branches interwoven

@@ -14,11 +14,11 @@ intro:
     their fruits sets them apart.
 features:
   - organ: fruit
-    de: Mit drei kräftigen Rippen und zwei Öldrüsen
-    en: With three strong ribs and two oil glands
+    de: Früchte mit drei kräftigen Rippen und zwei Öldrüsen
+    en: Fruits with three strong ribs and two oil glands
   - organ: flower
     de: Köpfchenboden markig, ohne Spreublätter
     en: Receptacle solid, without scales
   - organ: leaf
-    de: Fädlich zerteilt, kaum riechend
-    en: Cut into threads, scarcely scented
+    de: Blätter fädlich zerteilt, kaum riechend
+    en: Leaves cut into threads, scarcely scented

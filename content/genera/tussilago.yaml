@@ -17,5 +17,5 @@ features:
     de: Ein gelber Kopf mit fädlichen Zungen auf beschupptem Schaft
     en: One yellow head with thread-like rays on a scaly stalk
   - organ: leaf
-    de: Grundständig, eckig herzförmig, erst nach der Blüte
-    en: Basal, angular heart-shaped, only after flowering
+    de: Blätter grundständig, eckig herzförmig, erst nach der Blüte
+    en: Leaves basal, angular heart-shaped, only after flowering

@@ -17,8 +17,8 @@ features:
     de: Kleine fünfzipflige Trichterblüten mit drei Staubblättern
     en: Small five-lobed funnels with three stamens
   - organ: fruit
-    de: Mit federigem Haarkranz
-    en: With a feathery tuft
+    de: Früchte mit federigem Haarkranz
+    en: Fruits with a feathery tuft
   - organ: leaf
-    de: Gegenständig, ungeteilt bis gefiedert
-    en: Opposite, undivided to pinnate
+    de: Blätter gegenständig, ungeteilt bis gefiedert
+    en: Leaves opposite, undivided to pinnate

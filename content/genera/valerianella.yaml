@@ -17,8 +17,8 @@ features:
     de: Regelmäßig gabelig verzweigt
     en: Regularly forked
   - organ: flower
-    de: Winzig, bläulich weiß, in Knäueln
-    en: Tiny, bluish white, in clusters
+    de: Blüten winzig, bläulich weiß, in Knäueln
+    en: Flowers tiny, bluish white, in clusters
   - organ: fruit
-    de: Ohne Haarkranz
-    en: Without a tuft of hairs
+    de: Früchte ohne Haarkranz
+    en: Fruits without a tuft of hairs

@@ -14,11 +14,11 @@ intro:
     warm places, the other in damp ones.
 features:
   - organ: leaf
-    de: Gegenständig, ungeteilt oder gelappt
-    en: Opposite, undivided or lobed
+    de: Blätter gegenständig, ungeteilt oder gelappt
+    en: Leaves opposite, undivided or lobed
   - organ: flower
-    de: Weiß, fünfzählig, in Schirmrispen
-    en: White, five-parted, in corymbs
+    de: Blüten weiß, fünfzählig, in Schirmrispen
+    en: Flowers white, five-parted, in corymbs
   - organ: fruit
     de: Steinfrucht mit einem flachen Kern
     en: Drupe with one flat stone

@@ -31,8 +31,8 @@ key_features:
     de: Zweige mit weißem Mark und warzigen Korkporen
     en: Twigs with white pith and warty lenticels
   - organ: leaf
-    de: Gegenständig gefiedert, zerrieben unangenehm riechend
-    en: Opposite and pinnate, unpleasant-smelling when crushed
+    de: Blätter gegenständig, gefiedert, zerrieben unangenehm riechend
+    en: Leaves opposite and pinnate, unpleasant-smelling when crushed
 morphology:
   de: >-
     Der Strauch oder kleine Baum hat bogige Äste und eine korkig gefurchte Borke. Die gegenständigen

@@ -27,8 +27,8 @@ key_features:
     de: Scharlachrote Früchte in dichten Rispen
     en: Scarlet fruits in dense panicles
   - organ: stem
-    de: Mark zimtbraun
-    en: Pith cinnamon brown
+    de: Mark der Zweige zimtbraun
+    en: Pith of twigs cinnamon brown
 morphology:
   de: >-
     Der Strauch hat dicke, fast kugelige Knospen und Zweige mit gelbbraunem Mark. Seine gegenständigen,

@@ -21,14 +21,14 @@ warning:
   en: Bark, leaves and fruits are mildly poisonous and irritate the digestive tract.
 key_features:
   - organ: leaf
-    de: Oval, runzelig, fein gezähnt, unterseits graufilzig
-    en: Oval, wrinkled, finely toothed, grey-felted beneath
+    de: Blätter oval, runzelig, fein gezähnt, unterseits graufilzig
+    en: Leaves oval, wrinkled, finely toothed, grey-felted beneath
   - organ: stem
     de: Knospen nackt, wie die Zweige filzig
     en: Buds naked and felted like the twigs
   - organ: fruit
-    de: Abgeflacht, erst rot, dann schwarz
-    en: Flattened, first red, then black
+    de: Früchte abgeflacht, erst rot, dann schwarz
+    en: Fruits flattened, first red, then black
 morphology:
   de: >-
     Junge Zweige, Knospen und Blattunterseiten sind dicht mit Sternhaaren befilzt. Die gegenständigen,

@@ -27,8 +27,8 @@ key_features:
     de: Schirmrispe mit Kranz großer, steriler Randblüten
     en: Corymb ringed by large, sterile outer flowers
   - organ: leaf
-    de: Dreilappig, Stiel mit napfförmigen Drüsen
-    en: Three-lobed, stalk with cup-shaped glands
+    de: Blätter dreilappig, Stiel mit napfförmigen Drüsen
+    en: Leaves three-lobed, stalk with cup-shaped glands
   - organ: fruit
     de: Glasig rote Früchte, bis in den Winter hängend
     en: Glassy red fruits hanging on into winter

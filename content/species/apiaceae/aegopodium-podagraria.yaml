@@ -24,8 +24,8 @@ warning:
   en: It can be confused with highly poisonous umbellifers such as Hemlock and Fool's Parsley.
 key_features:
   - organ: leaf
-    de: Doppelt dreizählig, Teilblätter eiförmig, Stiel dreikantig
-    en: Twice ternate, leaflets ovate, stalk three-angled
+    de: Blätter doppelt dreizählig, Teilblätter eiförmig, Stiel dreikantig
+    en: Leaves twice ternate, leaflets ovate, stalk three-angled
   - organ: flower
     de: Weiße Dolden ohne Hülle und Hüllchen
     en: White umbels without bracts or bracteoles

@@ -28,8 +28,8 @@ key_features:
     de: Drei lange Hüllchenblätter hängen einseitig nach außen
     en: Three long bracteoles hang down on the outer side
   - organ: leaf
-    de: Petersilienartig, unterseits stark glänzend, unangenehm riechend
-    en: Parsley-like, very glossy beneath, unpleasant-smelling
+    de: Blätter petersilienartig, unterseits stark glänzend, unangenehm riechend
+    en: Leaves parsley-like, very glossy beneath, unpleasant-smelling
 morphology:
   de: >-
     Die kahle Pflanze hat einen fein gerillten, oft bläulich bereiften oder violett überlaufenen

@@ -28,8 +28,8 @@ key_features:
     de: Blattscheiden bauchig aufgeblasen, Fiedern eiförmig, gesägt
     en: Sheaths strongly inflated, leaflets ovate and serrate
   - organ: stem
-    de: Rund, glatt, bereift, oft purpurn
-    en: Round, smooth, with a bloom, often purple
+    de: Stängel rund, glatt, bereift, oft purpurn
+    en: Stem round, smooth, with a bloom, often purple
   - organ: flower
     de: Halbkugelige Dolden mit 20 bis 40 flaumigen Strahlen
     en: Domed umbels with 20 to 40 downy rays

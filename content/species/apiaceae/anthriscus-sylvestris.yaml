@@ -25,11 +25,11 @@ warning:
   en: Easily confused with deadly Hemlock, with Fool's Parsley and with Rough Chervil.
 key_features:
   - organ: stem
-    de: Gefurcht, ungefleckt, unten kurzhaarig
-    en: Furrowed, unspotted, downy below
+    de: Stängel gefurcht, ungefleckt, unten kurzhaarig
+    en: Stem furrowed, unspotted, downy below
   - organ: fruit
-    de: Länglich, glatt, glänzend, kurz geschnäbelt
-    en: Oblong, smooth, glossy, short-beaked
+    de: Früchte länglich, glatt, glänzend, kurz geschnäbelt
+    en: Fruits oblong, smooth, glossy, short-beaked
   - organ: flower
     de: Ohne Hülle, Hüllchenblätter breit und bewimpert
     en: No bracts, bracteoles broad and fringed

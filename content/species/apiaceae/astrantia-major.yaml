@@ -21,8 +21,8 @@ key_features:
     de: Einfache Dolde in einem Stern weißlich-rosa Hüllblätter
     en: Simple umbel in a star of whitish-pink bracts
   - organ: leaf
-    de: Handförmig fünf- bis siebenteilig, grannig gesägt
-    en: Palmately five- to seven-parted, with bristle-tipped teeth
+    de: Blätter handförmig fünf- bis siebenteilig, grannig gesägt
+    en: Leaves palmately five- to seven-parted, with bristle-tipped teeth
 morphology:
   de: >-
     Die kahle Staude hat lang gestielte, tief handförmig geteilte Grundblätter mit breiten, eingeschnitten

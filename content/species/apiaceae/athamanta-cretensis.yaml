@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: fruit
-    de: Länglich flaschenförmig, dicht abstehend behaart
-    en: Narrowly flask-shaped, densely covered in spreading hairs
+    de: Früchte länglich flaschenförmig, dicht abstehend behaart
+    en: Fruits narrowly flask-shaped, densely covered in spreading hairs
   - organ: leaf
-    de: Graugrün behaart, in linealische Zipfel zerteilt
-    en: Grey-green and hairy, cut into linear lobes
+    de: Blätter graugrün behaart, in linealische Zipfel zerteilt
+    en: Leaves grey-green and hairy, cut into linear lobes
   - organ: habitat
     de: Sonnige Kalkfelsen und Kalkschutt
     en: Sunny limestone rocks and scree

@@ -21,8 +21,8 @@ warning:
   en: Regarded as poisonous, especially to livestock, and mistaken for Water-cress.
 key_features:
   - organ: leaf
-    de: Einfach gefiedert, Stiel unten mit hellem Ring
-    en: Once pinnate, with a pale ring low on the stalk
+    de: Blätter einfach gefiedert, Stiel unten mit hellem Ring
+    en: Leaves once pinnate, with a pale ring low on the stalk
   - organ: flower
     de: Dolden blattgegenständig, Hüllblätter oft fiederspaltig
     en: Umbels opposite the leaves, bracts often lobed

@@ -24,11 +24,11 @@ warning:
   en: Foliage and fruits resemble those of Fool's Parsley and Hemlock, both highly poisonous.
 key_features:
   - organ: leaf
-    de: Unterste Fiederchen bilden an der Spindel ein Kreuz
+    de: Unterste Blattfiedern bilden an der Spindel ein Kreuz
     en: Lowest leaflets form a cross on the rachis
   - organ: flower
-    de: Strahlen ungleich lang, Hülle und Hüllchen meist fehlend
-    en: Rays unequal, bracts and bracteoles usually absent
+    de: Doldenstrahlen ungleich lang, Hülle und Hüllchen meist fehlend
+    en: Umbel rays unequal, bracts and bracteoles usually absent
 morphology:
   de: >-
     Die kahle Pflanze verzweigt sich sparrig vom Grund an. Ihre im Umriss länglichen Blätter sind

@@ -25,11 +25,11 @@ warning:
     Hemlock.
 key_features:
   - organ: stem
-    de: Rot gefleckt, borstig, unter den Knoten verdickt
-    en: Red-spotted, bristly, swollen below the nodes
+    de: Stängel rot gefleckt, borstig, unter den Knoten verdickt
+    en: Stem red-spotted, bristly, swollen below the nodes
   - organ: leaf
-    de: Mattgrün, behaart, mit stumpfen, eiförmigen Zipfeln
-    en: Dull green, hairy, with blunt, ovate lobes
+    de: Blätter mattgrün, behaart, mit stumpfen, eiförmigen Zipfeln
+    en: Leaves dull green, hairy, with blunt, ovate lobes
 morphology:
   de: >-
     Der runde, meist markige Stängel ist steifhaarig, violett gefleckt oder ganz überlaufen und

@@ -25,14 +25,14 @@ warning:
     Rough Chervil, Fool's Parsley, carrot, Caraway, Ground-elder, angelica and Yarrow.
 key_features:
   - organ: stem
-    de: Völlig kahl, bläulich bereift, unten rot gefleckt
-    en: Completely hairless, with a bluish bloom, red-spotted below
+    de: Stängel völlig kahl, bläulich bereift, unten rot gefleckt
+    en: Stem completely hairless, with a bluish bloom, red-spotted below
   - organ: fruit
-    de: Fast kugelig, mit wellig gekerbten Rippen
-    en: Almost globular, with wavy, notched ribs
+    de: Früchte fast kugelig, mit wellig gekerbten Rippen
+    en: Fruits almost globular, with wavy, notched ribs
   - organ: leaf
-    de: Fein gefiedert, nach Mäuseharn riechend
-    en: Finely divided, smelling of mice
+    de: Blätter fein gefiedert, nach Mäuseharn riechend
+    en: Leaves finely divided, smelling of mice
 morphology:
   de: >-
     Die hohe, gänzlich kahle Pflanze hat einen runden, hohlen, bereiften Stängel mit rotbraunen

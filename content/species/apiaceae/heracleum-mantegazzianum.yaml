@@ -28,11 +28,11 @@ key_features:
     de: Übermannshoch, Dolden bis über 50 cm breit
     en: Taller than a person, umbels 50 cm or more wide
   - organ: stem
-    de: Bis 10 cm dick, rot gefleckt
-    en: Up to 10 cm thick, red-spotted
+    de: Stängel bis 10 cm dick, rot gefleckt
+    en: Stem up to 10 cm thick, red-spotted
   - organ: leaf
-    de: Meterlang, tief geteilt, mit lang zugespitzten Abschnitten
-    en: A metre long, deeply cut, with long-pointed segments
+    de: Blätter meterlang, tief geteilt, mit lang zugespitzten Abschnitten
+    en: Leaves a metre long, deeply cut, with long-pointed segments
 morphology:
   de: >-
     Der hohle, gefurchte, borstige Stängel wird armdick und ist purpurn gesprenkelt. Die oft über

@@ -25,11 +25,11 @@ warning:
     burns.
 key_features:
   - organ: leaf
-    de: Groß, rauhaarig, grob gelappt bis gefiedert, Scheiden bauchig
-    en: Large, rough, coarsely lobed to pinnate, sheaths inflated
+    de: Blätter groß, rauhaarig, grob gelappt bis gefiedert, Scheiden bauchig
+    en: Leaves large, rough, coarsely lobed to pinnate, sheaths inflated
   - organ: stem
-    de: Kantig gefurcht, steifborstig, ungefleckt
-    en: Angled and furrowed, stiffly bristly, unspotted
+    de: Stängel kantig gefurcht, steifborstig, ungefleckt
+    en: Stem angled and furrowed, stiffly bristly, unspotted
   - organ: flower
     de: Randblüten mit vergrößerten, tief zweilappigen Kronblättern
     en: Outer flowers with enlarged, deeply two-lobed petals

@@ -21,8 +21,8 @@ key_features:
     de: Blaugrüne, breit eiförmige, gesägte Teilblätter mit herzförmigem Grund
     en: Blue-green, broadly ovate, serrate leaflets with heart-shaped bases
   - organ: fruit
-    de: Mit acht breiten, oft welligen Flügeln
-    en: With eight broad, often wavy wings
+    de: Früchte mit acht breiten, oft welligen Flügeln
+    en: Fruits with eight broad, often wavy wings
   - organ: flower
     de: Große Dolden mit vielblättriger Hülle
     en: Large umbels with many bracts

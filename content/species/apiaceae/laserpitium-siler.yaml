@@ -21,8 +21,8 @@ key_features:
     de: Teilblätter lanzettlich, ganzrandig, blaugrün, hell berandet
     en: Leaflets lanceolate, entire, blue-green, pale-edged
   - organ: fruit
-    de: Länglich, schmal geflügelt, streng würzig
-    en: Oblong, narrowly winged, pungently aromatic
+    de: Früchte länglich, schmal geflügelt, streng würzig
+    en: Fruits oblong, narrowly winged, pungently aromatic
 morphology:
   de: >-
     Die kahle, bläulich grüne Staude wächst aus einem dicken Stock mit grobem Faserschopf. Ihre

@@ -21,11 +21,11 @@ key_features:
     de: Kleine rosa bis purpurne Dolden, Hülle meist fehlend
     en: Small pink to purple umbels, bracts usually absent
   - organ: leaf
-    de: Fein gefiedert, kahl, würzig, fast alle grundständig
-    en: Finely divided, hairless, aromatic, nearly all basal
+    de: Blätter fein gefiedert, kahl, würzig, fast alle grundständig
+    en: Leaves finely divided, hairless, aromatic, nearly all basal
   - organ: stem
-    de: Am Grund mit Faserschopf
-    en: With a tuft of fibres at the base
+    de: Stängel am Grund mit Faserschopf
+    en: Stem with a tuft of fibres at the base
 morphology:
   de: >-
     Über einem braunen Faserschopf stehen kahle, im Umriss dreieckige, zwei- bis dreifach gefiederte

@@ -24,8 +24,8 @@ key_features:
     de: Gelbe Dolden ohne Hülle und Hüllchen
     en: Yellow umbels without bracts or bracteoles
   - organ: leaf
-    de: Einfach gefiedert, Fiedern eiförmig, gelappt und gekerbt
-    en: Once pinnate, leaflets ovate, lobed and crenate
+    de: Blätter einfach gefiedert, Fiedern eiförmig, gelappt und gekerbt
+    en: Leaves once pinnate, leaflets ovate, lobed and crenate
 morphology:
   de: >-
     Der meist kantig gefurchte, kurzhaarige Stängel trägt gelblich grüne, einfach gefiederte Blätter

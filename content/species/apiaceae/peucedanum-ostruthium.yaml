@@ -22,8 +22,8 @@ warning:
   en: The sap, rich in furanocoumarins, sensitises skin to light and can inflame it.
 key_features:
   - organ: leaf
-    de: Dreizählig, Teilblätter breit, gestielt, meist tief dreispaltig
-    en: Ternate, leaflets broad, stalked, usually deeply three-cleft
+    de: Blätter dreizählig, Teilblätter breit, gestielt, meist tief dreispaltig
+    en: Leaves ternate, leaflets broad, stalked, usually deeply three-cleft
   - organ: flower
     de: Große Dolden mit 30 bis 50 Strahlen, ohne Hülle
     en: Large umbels of 30 to 50 rays, without bracts

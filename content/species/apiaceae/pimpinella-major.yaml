@@ -20,11 +20,11 @@ toxicity_rejection: >-
   Furanocoumarins are mainly in the root; skin reactions in the field are not of practical significance.
 key_features:
   - organ: stem
-    de: Kantig gefurcht, hohl, kahl
-    en: Angled and furrowed, hollow, hairless
+    de: Stängel kantig gefurcht, hohl, kahl
+    en: Stem angled and furrowed, hollow, hairless
   - organ: leaf
-    de: Einfach gefiedert, Fiedern spitz, kurz gestielt
-    en: Once pinnate, leaflets pointed and short-stalked
+    de: Blätter einfach gefiedert, Fiedern spitz, kurz gestielt
+    en: Leaves once pinnate, leaflets pointed and short-stalked
   - organ: flower
     de: Dolden ohne Hülle und Hüllchen
     en: Umbels without bracts or bracteoles

@@ -20,8 +20,8 @@ toxicity_rejection: >-
   Only weak photosensitising by root constituents is reported, with no practical hazard from handling.
 key_features:
   - organ: stem
-    de: Rund, fein gerillt, oben fast blattlos
-    en: Round, finely grooved, almost leafless above
+    de: Stängel rund, fein gerillt, oben fast blattlos
+    en: Stem round, finely grooved, almost leafless above
   - organ: leaf
     de: Grundblätter mit rundlichen, sitzenden Fiedern, Stängelblätter schmalzipflig
     en: Basal leaflets roundish and sessile, stem leaves narrow-lobed

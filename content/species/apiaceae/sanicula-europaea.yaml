@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Grundständig, handförmig geteilt, dunkelgrün glänzend
-    en: Basal, palmately divided, glossy dark green
+    de: Blätter grundständig, handförmig geteilt, dunkelgrün glänzend
+    en: Leaves basal, palmately divided, glossy dark green
   - organ: flower
     de: Kleine, kopfige, weißliche Döldchen
     en: Small, head-like, whitish partial umbels
   - organ: fruit
-    de: Kugelig, mit hakigen Stacheln
-    en: Globular, with hooked spines
+    de: Früchte kugelig, mit hakigen Stacheln
+    en: Fruits globular, with hooked spines
 morphology:
   de: >-
     Die wintergrünen, lang gestielten Grundblätter sind kahl und handförmig in drei bis fünf keilige

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Rau von abwärts anliegenden Borsten, ungefleckt
-    en: Rough with downward-pressed bristles, unspotted
+    de: Stängel rau von abwärts anliegenden Borsten, ungefleckt
+    en: Stem rough with downward-pressed bristles, unspotted
   - organ: fruit
-    de: Eiförmig, dicht mit gebogenen Stacheln besetzt
-    en: Ovoid, densely covered in curved spines
+    de: Früchte eiförmig, dicht mit gebogenen Stacheln besetzt
+    en: Fruits ovoid, densely covered in curved spines
   - organ: flower
     de: Hülle aus mehreren schmalen, ungeteilten Blättern
     en: Several narrow, undivided bracts

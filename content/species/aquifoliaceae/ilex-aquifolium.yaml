@@ -25,8 +25,8 @@ warning:
     and diarrhoea.
 key_features:
   - organ: leaf
-    de: Immergrün, glänzend, wellig und stachelig gezähnt
-    en: Evergreen, glossy, wavy and spiny-toothed
+    de: Blätter immergrün, glänzend, wellig und stachelig gezähnt
+    en: Leaves evergreen, glossy, wavy and spiny-toothed
   - organ: fruit
     de: Korallenrote Steinfrüchte in den Blattachseln
     en: Coral-red drupes in the leaf axils

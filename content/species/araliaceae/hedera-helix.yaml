@@ -24,8 +24,8 @@ key_features:
     de: Immergrün, mit Haftwurzeln kletternd
     en: Evergreen, climbing by clinging roots
   - organ: leaf
-    de: Ledrig, drei- bis fünflappig, an Blühtrieben ungelappt
-    en: Leathery, three- to five-lobed, unlobed on flowering shoots
+    de: Blätter ledrig, drei- bis fünflappig, an Blühtrieben ungelappt
+    en: Leaves leathery, three- to five-lobed, unlobed on flowering shoots
   - organ: flower
     de: Gelbgrüne, kugelige Dolden im Herbst
     en: Yellow-green globular umbels in autumn

@@ -21,8 +21,8 @@ key_features:
     de: Hüllblätter mit breitem schwarzem Rand
     en: Involucral bracts with a broad black margin
   - organ: leaf
-    de: Fiederschnittig, Abschnitte meist drei- bis fünfspaltig
-    en: Deeply pinnate, segments mostly cleft into three to five
+    de: Blätter fiederschnittig, Abschnitte meist drei- bis fünfspaltig
+    en: Leaves deeply pinnate, segments mostly cleft into three to five
   - organ: habitat
     de: Feuchter Kalkschutt der alpinen Stufe
     en: Damp limestone scree in the alpine belt

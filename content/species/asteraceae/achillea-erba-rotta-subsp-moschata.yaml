@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Kammförmig fiederschnittig, drüsig punktiert, stark würzig
-    en: Comb-like, gland-dotted and strongly aromatic
+    de: Blätter kammförmig fiederschnittig, drüsig punktiert, stark würzig
+    en: Leaves comb-like, gland-dotted and strongly aromatic
   - organ: flower
     de: Sechs bis acht weiße Zungen, Hülle braun berandet
     en: Six to eight white rays, bracts edged brown

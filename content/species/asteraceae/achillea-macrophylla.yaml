@@ -18,8 +18,9 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Groß, fiederschnittig, mit breit lanzettlichen, eingeschnitten gesägten Abschnitten
-    en: Large, deeply pinnate, with broad, jaggedly serrate segments
+    de: >-
+      Blätter groß, fiederschnittig, mit breit lanzettlichen, eingeschnitten gesägten Abschnitten
+    en: Leaves large, deeply pinnate, with broad, jaggedly serrate segments
   - organ: flower
     de: Lockere Doldenrispe, Köpfchen mit fünf bis acht Zungen
     en: Loose corymb, heads with five to eight rays

@@ -23,8 +23,8 @@ warning:
   en: Do not confuse it with white umbellifers such as the deadly Hemlock.
 key_features:
   - organ: leaf
-    de: Schmal, zwei- bis dreifach fein fiederschnittig, würzig
-    en: Narrow, finely cut two or three times, aromatic
+    de: Blätter schmal, zwei- bis dreifach fein fiederschnittig, würzig
+    en: Leaves narrow, finely cut two or three times, aromatic
   - organ: flower
     de: Dichte Doldenrispe aus Köpfchen mit etwa fünf Zungen
     en: Dense corymb of heads with about five rays

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Ungeteilt, lineal-lanzettlich, fein und scharf gesägt
-    en: Undivided, linear-lanceolate, finely and sharply serrate
+    de: Blätter ungeteilt, lineal-lanzettlich, fein und scharf gesägt
+    en: Leaves undivided, linear-lanceolate, finely and sharply serrate
   - organ: flower
     de: Acht bis 13 weiße Zungen um grauweiße Scheibe
     en: Eight to 13 white rays round a greyish disc

@@ -21,8 +21,8 @@ warning:
   en: Contains pyrrolizidine alkaloids that damage the liver.
 key_features:
   - organ: leaf
-    de: Ungleich grob gezähnt, unterseits abwischbar graufilzig
-    en: Coarsely, unevenly toothed, grey felt beneath rubs off
+    de: Blätter ungleich grob gezähnt, unterseits abwischbar graufilzig
+    en: Leaves coarsely, unevenly toothed, grey felt beneath rubs off
   - organ: leaf
     de: Obere Stängelblätter am Grund geöhrt
     en: Upper stem leaves with auricles at the base

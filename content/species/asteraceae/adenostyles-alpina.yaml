@@ -21,8 +21,8 @@ warning:
   en: The whole plant carries pyrrolizidine alkaloids toxic to the liver.
 key_features:
   - organ: leaf
-    de: Gleichmäßig gezähnt, derb, nur auf den Nerven behaart
-    en: Evenly toothed, firm, hairy only on the veins
+    de: Blätter gleichmäßig gezähnt, derb, nur auf den Nerven behaart
+    en: Leaves evenly toothed, firm, hairy only on the veins
   - organ: leaf
     de: Auch obere Blätter gestielt und ohne Öhrchen
     en: Even upper leaves stalked and without auricles

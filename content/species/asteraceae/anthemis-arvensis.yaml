@@ -21,8 +21,8 @@ key_features:
     de: Köpfchenboden markig, mit lanzettlichen, spitzen Spreublättern
     en: Receptacle solid, with lanceolate, pointed scales
   - organ: leaf
-    de: Weich behaart, doppelt fiederteilig, kaum duftend
-    en: Softly hairy, twice pinnately cut, scarcely scented
+    de: Blätter weich behaart, doppelt fiederteilig, kaum duftend
+    en: Leaves softly hairy, twice pinnately cut, scarcely scented
 morphology:
   de: >-
     Die vom Grund an verzweigte, oft ausgebreitete Pflanze ist graugrün flaumig. Ihre doppelt

@@ -21,8 +21,8 @@ warning:
   en: The essential oil contains the neurotoxin thujone.
 key_features:
   - organ: leaf
-    de: Beidseits seidig graufilzig, mit stumpfen Zipfeln, stark riechend
-    en: Silky grey on both sides, blunt-lobed, strongly scented
+    de: Blätter beidseits seidig graufilzig, mit stumpfen Zipfeln, stark riechend
+    en: Leaves silky grey on both sides, blunt-lobed, strongly scented
   - organ: flower
     de: Gelbe, kugelige, nickende Köpfchen in Rispen
     en: Yellow, globular, nodding heads in panicles

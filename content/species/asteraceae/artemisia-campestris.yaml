@@ -21,11 +21,11 @@ warning:
   en: The plant is regarded as mildly poisonous because of its essential oil.
 key_features:
   - organ: leaf
-    de: Zipfel fädlich, höchstens 1 mm breit, verkahlend
-    en: Lobes thread-like, at most 1 mm wide, becoming hairless
+    de: Blattzipfel fädlich, höchstens 1 mm breit, verkahlend
+    en: Leaf lobes thread-like, at most 1 mm wide, becoming hairless
   - organ: stem
-    de: Rutenförmig, bogig aufsteigend, meist rotbraun
-    en: Wand-like, curving upwards, usually red-brown
+    de: Stängel rutenförmig, bogig aufsteigend, meist rotbraun
+    en: Stem wand-like, curving upwards, usually red-brown
 morphology:
   de: >-
     Aus einem holzigen Stock steigen kahle, meist rotbraune Ruten bogig auf. Die zwei- bis dreifach

@@ -25,8 +25,8 @@ warning:
     which are not felted beneath.
 key_features:
   - organ: leaf
-    de: Fiederteilig, oben dunkelgrün, unten weißfilzig
-    en: Pinnately cut, dark green above, white-felted beneath
+    de: Blätter fiederteilig, oben dunkelgrün, unten weißfilzig
+    en: Leaves pinnately cut, dark green above, white-felted beneath
   - organ: flower
     de: Winzige graufilzige Köpfchen in großer beblätterter Rispe
     en: Tiny grey-felted heads in a large leafy panicle

@@ -21,8 +21,8 @@ key_features:
     de: Ein großer Kopf, violette Zungen, goldgelbe Scheibe
     en: One large head, violet rays, golden disc
   - organ: leaf
-    de: Ganzrandig, spatelig, kurz behaart
-    en: Entire, spoon-shaped, shortly hairy
+    de: Blätter ganzrandig, spatelig, kurz behaart
+    en: Leaves entire, spoon-shaped, shortly hairy
 morphology:
   de: >-
     Der flaumige Stängel trägt wenige lanzettliche Blätter und fast immer nur einen Kopf von 3–4,5

@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Gegenständig, meist dreiteilig, mit kurzem geflügeltem Stiel
-    en: Opposite, usually three-parted, with a short winged stalk
+    de: Blätter gegenständig, meist dreiteilig, mit kurzem geflügeltem Stiel
+    en: Leaves opposite, usually three-parted, with a short winged stalk
   - organ: flower
     de: Braungelbe Köpfe ohne Zungen, äußere Hüllblätter laubartig
     en: Brownish-yellow rayless heads, outer bracts leafy
   - organ: fruit
-    de: Flach, mit zwei bis drei widerhakigen Grannen
-    en: Flat, with two or three barbed awns
+    de: Früchte flach, mit zwei bis drei widerhakigen Grannen
+    en: Fruits flat, with two or three barbed awns
 morphology:
   de: >-
     Der oft braunrote, fast kahle Stängel trägt gegenständige, dunkelgrüne Blätter aus meist drei

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Bis unter die Köpfe kraus und stachelig geflügelt
-    en: Crisped, spiny wings right up to the heads
+    de: Stängel bis unter die Köpfe kraus und stachelig geflügelt
+    en: Stem with crisped, spiny wings right up to the heads
   - organ: leaf
     de: Auch obere Blätter fiederspaltig, weichstachelig, unterseits filzig
     en: Even upper leaves lobed, softly spiny, felted beneath

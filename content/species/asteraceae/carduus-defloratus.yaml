@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Oben lang blattlos, ungeflügelt und ohne Stacheln
-    en: Long upper part leafless, wingless and spineless
+    de: Stängel oben lang blattlos, ungeflügelt und ohne Stacheln
+    en: Long upper part of stem leafless, wingless and spineless
   - organ: flower
     de: Purpurner Kopf einzeln, zuletzt nickend
     en: Purple head solitary, finally nodding

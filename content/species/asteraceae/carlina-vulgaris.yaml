@@ -21,8 +21,8 @@ key_features:
     de: Mehrere Köpfe mit strohgelben, strahlenden Hüllblättern
     en: Several heads with radiating straw-yellow bracts
   - organ: leaf
-    de: Lanzettlich, stachelig gezähnt, nicht herablaufend
-    en: Lanceolate, spiny-toothed, not running down the stem
+    de: Blätter lanzettlich, stachelig gezähnt, nicht herablaufend
+    en: Leaves lanceolate, spiny-toothed, not running down the stem
 morphology:
   de: >-
     Der steife, spinnwebige und oft rot überlaufene Stängel verzweigt sich oben doldentraubig.

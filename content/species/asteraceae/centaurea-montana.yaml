@@ -21,8 +21,8 @@ key_features:
     de: Große Köpfe, außen blau, innen rotviolett
     en: Large heads, blue outside, reddish violet within
   - organ: leaf
-    de: Breit lanzettlich, ganzrandig, am Stängel herablaufend
-    en: Broadly lanceolate, entire, running down the stem
+    de: Blätter breit lanzettlich, ganzrandig, am Stängel herablaufend
+    en: Leaves broadly lanceolate, entire, running down the stem
   - organ: flower
     de: Hüllblätter mit schwarzem, kurz gefranstem Saum
     en: Bracts with a black, shortly fringed border

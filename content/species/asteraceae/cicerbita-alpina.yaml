@@ -21,8 +21,8 @@ key_features:
     de: Blauviolette Zungenblütenköpfe in braunrot drüsiger Traube
     en: Blue-violet strap-flowered heads in a brown-glandular raceme
   - organ: leaf
-    de: Mit großem, dreieckig spießförmigem Endabschnitt
-    en: With a large, triangular, spear-shaped end lobe
+    de: Blätter mit großem, dreieckig spießförmigem Endabschnitt
+    en: Leaves with a large, triangular, spear-shaped end lobe
 morphology:
   de: >-
     Der hohle, milchende Stängel ist unverzweigt und oben dicht mit braunroten Drüsenhaaren besetzt.

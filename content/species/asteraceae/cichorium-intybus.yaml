@@ -22,8 +22,8 @@ key_features:
     de: Hellblaue Zungenblütenköpfe, seitlich an den Ästen sitzend
     en: Sky-blue strap-flowered heads sessile along the branches
   - organ: stem
-    de: Zäh, sparrig verzweigt, oben fast blattlos
-    en: Tough, stiffly branched, almost leafless above
+    de: Stängel zäh, sparrig verzweigt, oben fast blattlos
+    en: Stem tough, stiffly branched, almost leafless above
 morphology:
   de: >-
     Über einer Rosette schrotsägeförmiger, unterseits borstiger Blätter steht ein zäher, sparrig

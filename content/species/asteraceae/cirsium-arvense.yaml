@@ -21,8 +21,8 @@ key_features:
     de: Viele kleine, blasslila Köpfe in Doldenrispen
     en: Many small, pale lilac heads in corymbs
   - organ: stem
-    de: Ungeflügelt, ohne Stacheln, fast kahl
-    en: Unwinged, spineless, almost hairless
+    de: Stängel ungeflügelt, ohne Stacheln, fast kahl
+    en: Stem unwinged, spineless, almost hairless
   - organ: habit
     de: Bildet Herden aus Wurzelsprossen
     en: Forms colonies from root suckers

@@ -21,8 +21,8 @@ key_features:
     de: Blassgelbe Köpfe zwischen bleichen, eiförmigen Hochblättern
     en: Pale yellow heads among pallid, ovate leafy bracts
   - organ: leaf
-    de: Weich, hellgrün, kaum stechend
-    en: Soft, light green, scarcely prickly
+    de: Blätter weich, hellgrün, kaum stechend
+    en: Leaves soft, light green, scarcely prickly
 morphology:
   de: >-
     Der hohle, fast kahle Stängel ist entfernt beblättert und nicht geflügelt. Die weichen, borstig

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Hoch, schlank, durchgehend stachelig geflügelt, oft rotviolett
-    en: Tall, slender, spiny-winged throughout, often purplish
+    de: Stängel hoch, schlank, durchgehend stachelig geflügelt, oft rotviolett
+    en: Stem tall, slender, spiny-winged throughout, often purplish
   - organ: flower
     de: Kleine dunkelpurpurne Köpfe in dichten Knäueln
     en: Small dark purple heads in tight clusters

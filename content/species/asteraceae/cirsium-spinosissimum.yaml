@@ -21,8 +21,8 @@ key_features:
     de: Blassgelbe Köpfe zwischen bleichen, stark stacheligen Hochblättern
     en: Pale yellow heads among pallid, fiercely spiny bracts
   - organ: stem
-    de: Bis oben dicht und stechend beblättert
-    en: Densely clad in prickly leaves to the top
+    de: Stängel bis oben dicht und stechend beblättert
+    en: Stem densely clad in prickly leaves to the top
 morphology:
   de: >-
     Der dicke, meist unverzweigte Stängel trägt dicht gestellte, gelbgrüne, tief fiederspaltige

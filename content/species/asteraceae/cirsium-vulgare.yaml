@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Oberseits stachelborstig, Zipfel mit langem gelbem Stachel
-    en: Prickly-bristly above, lobes ending in a long yellow spine
+    de: Blätter oberseits stachelborstig, Zipfel mit langem gelbem Stachel
+    en: Leaves prickly-bristly above, lobes ending in a long yellow spine
   - organ: flower
     de: Große, eiförmige purpurne Köpfe mit abstehenden Hüllstacheln
     en: Large, ovoid purple heads with spreading spiny bracts

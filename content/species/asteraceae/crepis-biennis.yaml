@@ -21,8 +21,8 @@ key_features:
     de: Goldgelbe Köpfe 2,5–3,5 cm, äußere Hüllblätter abstehend
     en: Golden heads 2.5–3.5 cm, outer bracts spreading
   - organ: leaf
-    de: Schrotsägeförmig, obere sitzend ohne spitze Öhrchen
-    en: Backward-lobed, the upper sessile without pointed auricles
+    de: Blätter schrotsägeförmig, obere sitzend ohne spitze Öhrchen
+    en: Leaves backward-lobed, the upper sessile without pointed auricles
   - organ: fruit
     de: Pappus reinweiß, biegsam, ungefiedert
     en: Pappus pure white, pliable, not feathery

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Kahl, buchtig gezähnt, mit spitzen Öhrchen umfassend
-    en: Hairless, wavy-toothed, clasping with pointed auricles
+    de: Blätter kahl, buchtig gezähnt, mit spitzen Öhrchen umfassend
+    en: Leaves hairless, wavy-toothed, clasping with pointed auricles
   - organ: flower
     de: Hülle mit schwarzen Drüsenhaaren
     en: Involucre with black glandular hairs

@@ -21,8 +21,8 @@ key_features:
     de: Sehr schmale rosa Zungen, innen ein Ring Fadenblüten
     en: Very narrow pink rays with thread-like florets inside
   - organ: leaf
-    de: Beidseits abstehend behaart, ganzrandig
-    en: Spreading-hairy on both sides, entire
+    de: Blätter beidseits abstehend behaart, ganzrandig
+    en: Leaves spreading-hairy on both sides, entire
 morphology:
   de: >-
     Der oft rötliche, abstehend behaarte Stängel trägt einen bis fünf Köpfe von 1,5–2,5 cm Breite.

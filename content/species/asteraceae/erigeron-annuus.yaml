@@ -23,8 +23,8 @@ key_features:
     de: Sehr viele fadenschmale, weiße bis blasslila Zungen
     en: Very many thread-narrow white to pale lilac rays
   - organ: leaf
-    de: Ungeteilt, hellgrün, behaart, die unteren grob gezähnt
-    en: Undivided, light green, hairy, the lower coarsely toothed
+    de: Blätter ungeteilt, hellgrün, behaart, die unteren grob gezähnt
+    en: Leaves undivided, light green, hairy, the lower coarsely toothed
 morphology:
   de: >-
     Der aufrechte, abstehend behaarte Stängel verzweigt sich oben zu einer lockeren Doldenrispe.

@@ -21,8 +21,8 @@ key_features:
     de: Hunderte 3–5 mm kleine Köpfchen in langer Rispe
     en: Hundreds of 3–5 mm heads in a long panicle
   - organ: leaf
-    de: Schmal lanzettlich, dicht stehend, borstig bewimpert
-    en: Narrowly lanceolate, crowded, fringed with bristles
+    de: Blätter schmal lanzettlich, dicht stehend, borstig bewimpert
+    en: Leaves narrowly lanceolate, crowded, fringed with bristles
 morphology:
   de: >-
     Der straff aufrechte, steifhaarige Stängel ist dicht mit lineal-lanzettlichen, hellgrünen

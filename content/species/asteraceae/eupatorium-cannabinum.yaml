@@ -21,8 +21,8 @@ warning:
   en: The foliage contains pyrrolizidine alkaloids harmful to the liver.
 key_features:
   - organ: leaf
-    de: Gegenständig, handförmig drei- bis fünfteilig
-    en: Opposite, palmately divided into three to five
+    de: Blätter gegenständig, handförmig drei- bis fünfteilig
+    en: Leaves opposite, palmately divided into three to five
   - organ: flower
     de: Dichte altrosa Doldenrispen mit weit herausragenden Griffeln
     en: Dense dusky pink corymbs with long protruding styles

@@ -21,11 +21,11 @@ key_features:
     de: Winzige Köpfchen mit meist fünf kurzen, dreizähnigen Zungen
     en: Tiny heads, usually with five short, three-toothed rays
   - organ: leaf
-    de: Gegenständig, eiförmig, grob gezähnt
-    en: Opposite, ovate, coarsely toothed
+    de: Blätter gegenständig, eiförmig, grob gezähnt
+    en: Leaves opposite, ovate, coarsely toothed
   - organ: stem
-    de: Abstehend zottig, oben drüsig
-    en: Shaggy with spreading hairs, glandular above
+    de: Stängel abstehend zottig, oben drüsig
+    en: Stem shaggy with spreading hairs, glandular above
 morphology:
   de: >-
     Das reich verzweigte Kraut ist am Stängel dicht abstehend weiß behaart, an den Köpfchenstielen

@@ -21,8 +21,8 @@ key_features:
     de: Bräunliche Köpfchen in langer, beblätterter Ähre
     en: Brownish heads in a long, leafy spike
   - organ: leaf
-    de: Schmal, einnervig, oben verkahlend, unten weißfilzig
-    en: Narrow, one-veined, becoming hairless above, white-felted beneath
+    de: Blätter schmal, einnervig, oben verkahlend, unten weißfilzig
+    en: Leaves narrow, one-veined, becoming hairless above, white-felted beneath
 morphology:
   de: >-
     Neben blütenlosen Rosetten stehen steif aufrechte, unverzweigte, graufilzige Stängel. Die

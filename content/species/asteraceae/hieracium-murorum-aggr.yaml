@@ -22,8 +22,8 @@ key_features:
     de: Grundblätter gestielt, am Grund gestutzt bis herzförmig
     en: Basal leaves stalked, truncate to heart-shaped at the base
   - organ: stem
-    de: Blattlos oder mit nur einem, selten zwei Blättern
-    en: Leafless or with only one, rarely two leaves
+    de: Stängel blattlos oder mit nur einem, selten zwei Blättern
+    en: Stem leafless or with only one, rarely two leaves
   - organ: flower
     de: Hüllen und Kopfstiele schwarz drüsig
     en: Involucres and stalks black-glandular

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Oben mit langen Borsten, unten weißfilzig
-    en: Long bristles above, white felt beneath
+    de: Blätter oben mit langen Borsten, unten weißfilzig
+    en: Leaves with long bristles above, white felt beneath
   - organ: flower
     de: Ein zitronengelber Kopf, Zungen außen rot gestreift
     en: One lemon-yellow head, florets striped red outside

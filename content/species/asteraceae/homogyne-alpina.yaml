@@ -21,8 +21,8 @@ warning:
   en: The plant is regarded as poisonous on account of its pyrrolizidine alkaloids.
 key_features:
   - organ: leaf
-    de: Klein, nierenförmig, ledrig, glänzend, gekerbt-gezähnt
-    en: Small, kidney-shaped, leathery, glossy, bluntly toothed
+    de: Blätter klein, nierenförmig, ledrig, glänzend, gekerbt-gezähnt
+    en: Leaves small, kidney-shaped, leathery, glossy, bluntly toothed
   - organ: flower
     de: Ein schmutzig rosa Kopf ohne Zungen auf wolligem Schaft
     en: One dull pink rayless head on a woolly stalk

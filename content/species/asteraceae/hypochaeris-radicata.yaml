@@ -21,8 +21,8 @@ key_features:
     de: Lange Spreublätter zwischen den gelben Zungenblüten
     en: Long scales between the yellow strap florets
   - organ: stem
-    de: Blaugrün, kahl, gegabelt, nur mit Schuppenblättern
-    en: Blue-green, hairless, forked, with scale leaves only
+    de: Stängel blaugrün, kahl, gegabelt, nur mit Schuppenblättern
+    en: Stem blue-green, hairless, forked, with scale leaves only
   - organ: leaf
     de: Rosette flach, stumpf gebuchtet, borstig
     en: Rosette flat, bluntly lobed, bristly

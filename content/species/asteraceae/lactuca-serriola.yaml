@@ -21,8 +21,8 @@ warning:
   en: The bitter latex is mildly poisonous.
 key_features:
   - organ: leaf
-    de: Senkrecht gestellt, Mittelrippe unterseits mit Stachelreihe
-    en: Held on edge, midrib with a row of prickles beneath
+    de: Blätter senkrecht gestellt, Mittelrippe unterseits mit Stachelreihe
+    en: Leaves held on edge, midrib with a row of prickles beneath
   - organ: flower
     de: Viele kleine blassgelbe Köpfchen in sparriger Rispe
     en: Many small pale yellow heads in a spreading panicle

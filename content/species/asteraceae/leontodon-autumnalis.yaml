@@ -19,11 +19,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Gegabelt, unter den Köpfen verdickt und schuppig
-    en: Forked, thickened and scaly below the heads
+    de: Stängel gegabelt, unter den Köpfen verdickt und schuppig
+    en: Stem forked, thickened and scaly below the heads
   - organ: leaf
-    de: Fast kahl, mit schmalen, langen Fiederzipfeln
-    en: Almost hairless, with long, narrow side lobes
+    de: Blätter fast kahl, mit schmalen, langen Fiederzipfeln
+    en: Leaves almost hairless, with long, narrow side lobes
   - organ: flower
     de: Randblüten außen rötlich gestreift, keine Spreublätter
     en: Outer florets striped reddish beneath, no receptacle scales

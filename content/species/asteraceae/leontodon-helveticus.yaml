@@ -19,11 +19,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Einköpfig, mit mehreren Schuppenblättern, Knospe aufrecht
-    en: One-headed, with several scales, bud erect
+    de: Stängel einköpfig, mit mehreren Schuppenblättern, Knospe aufrecht
+    en: Stem one-headed, with several scales, bud erect
   - organ: leaf
-    de: Deutlich gestielt, seicht gezähnt, kahl oder einfach behaart
-    en: Distinctly stalked, shallowly toothed, hairless or with simple hairs
+    de: Blätter deutlich gestielt, seicht gezähnt, kahl oder einfach behaart
+    en: Leaves distinctly stalked, shallowly toothed, hairless or with simple hairs
 morphology:
   de: >-
     Die schmal verkehrt eiförmigen Rosettenblätter sind in einen deutlichen, oft rötlichen Stiel

@@ -21,8 +21,8 @@ key_features:
     de: Unverzweigter Schaft, Kopf vor dem Aufblühen nickend
     en: Unbranched scape, head nodding in bud
   - organ: leaf
-    de: Buchtig gezähnt, meist rau von Gabelhaaren
-    en: Wavy-toothed, usually rough with forked hairs
+    de: Blätter buchtig gezähnt, meist rau von Gabelhaaren
+    en: Leaves wavy-toothed, usually rough with forked hairs
   - organ: fruit
     de: Pappus gefiedert, schmutzig weiß, ungestielt
     en: Pappus feathery, dirty white, unstalked

@@ -21,8 +21,8 @@ key_features:
     de: Stern aus weißfilzigen Hochblättern um mehrere Köpfchen
     en: Star of white-felted leaves round several small heads
   - organ: leaf
-    de: Schmal lanzettlich, ganzrandig, graufilzig
-    en: Narrowly lanceolate, entire, grey-felted
+    de: Blätter schmal lanzettlich, ganzrandig, graufilzig
+    en: Leaves narrowly lanceolate, entire, grey-felted
 morphology:
   de: >-
     Der unverzweigte, wollige Stängel trägt schmale, vor allem unterseits filzige Blätter. An

@@ -25,8 +25,8 @@ key_features:
     de: Weiße Zungen bald herabgeschlagen, kräftiger Duft
     en: White rays soon turned down, strong sweet scent
   - organ: leaf
-    de: Kahl, in fädliche Zipfel zerteilt
-    en: Hairless, cut into thread-like lobes
+    de: Blätter kahl, in fädliche Zipfel zerteilt
+    en: Leaves hairless, cut into thread-like lobes
 morphology:
   de: >-
     Die kahle, verzweigte Einjährige hat zwei- bis dreifach fiederteilige Blätter mit kaum 0,5

@@ -22,8 +22,8 @@ key_features:
     de: Grüngelbe, kegelförmige Köpfchen ohne Zungen
     en: Greenish-yellow, conical heads without rays
   - organ: leaf
-    de: Fein zerteilt, zerrieben fruchtig duftend
-    en: Finely cut, with a fruity scent when crushed
+    de: Blätter fein zerteilt, zerrieben fruchtig duftend
+    en: Leaves finely cut, with a fruity scent when crushed
 morphology:
   de: >-
     Die gedrungene, kahle Pflanze ist dicht mit zwei- bis dreifach fiederteiligen Blättern besetzt.

@@ -21,8 +21,8 @@ key_features:
     de: Köpfchen mit nur fünf gelben Zungenblüten
     en: Heads with only five yellow strap florets
   - organ: leaf
-    de: Leierförmig, mit großem, eckigem Endabschnitt
-    en: Lyre-shaped, with a large, angular end lobe
+    de: Blätter leierförmig, mit großem, eckigem Endabschnitt
+    en: Leaves lyre-shaped, with a large, angular end lobe
 morphology:
   de: >-
     Die kahle, oft rötlich überlaufene Pflanze hat einen hohlen, bereiften Stängel. Ihre dünnen,

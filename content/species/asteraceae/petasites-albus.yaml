@@ -24,8 +24,8 @@ key_features:
     de: Gelblich weiße Köpfchen über bleichgrünen Schuppenblättern
     en: Yellowish-white heads above pale green scale leaves
   - organ: leaf
-    de: Rundlich herzförmig, doppelt spitz gezähnt, unterseits filzig
-    en: Rounded heart-shaped, doubly and sharply toothed, felted beneath
+    de: Blätter rundlich herzförmig, doppelt spitz gezähnt, unterseits filzig
+    en: Leaves rounded heart-shaped, doubly and sharply toothed, felted beneath
 morphology:
   de: >-
     Vor den Blättern erscheint ein dicker, bleichgrün beschuppter Schaft mit einer kurzen, dichten

@@ -24,8 +24,8 @@ key_features:
     de: Rötliche Köpfchen in dichter, kolbenartiger Traube
     en: Reddish heads in a dense, club-like raceme
   - organ: leaf
-    de: Riesig, Stielbucht von Seitennerven begrenzt
-    en: Huge, basal notch bordered by side veins
+    de: Blätter riesig, Stielbucht von Seitennerven begrenzt
+    en: Leaves huge, basal notch bordered by side veins
 morphology:
   de: >-
     Im Vorfrühling treibt das dicke Rhizom hohle Schäfte mit purpurnen Schuppen und einer walzlichen

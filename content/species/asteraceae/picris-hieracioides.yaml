@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Sehr rau von widerhakigen Borsten
-    en: Very rough with barbed bristles
+    de: Stängel sehr rau von widerhakigen Borsten
+    en: Stem very rough with barbed bristles
   - organ: flower
     de: Gelbe Köpfe, äußere Hüllblätter sparrig abstehend
     en: Yellow heads, outer bracts spreading widely

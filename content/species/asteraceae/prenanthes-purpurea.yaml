@@ -21,8 +21,8 @@ key_features:
     de: Nickende Köpfchen mit zwei bis fünf purpurnen Zungen
     en: Nodding heads of two to five purple florets
   - organ: leaf
-    de: Kahl, unterseits blaugrün, herzförmig umfassend
-    en: Hairless, blue-green beneath, clasping with a heart-shaped base
+    de: Blätter kahl, unterseits blaugrün, herzförmig umfassend
+    en: Leaves hairless, blue-green beneath, clasping with a heart-shaped base
 morphology:
   de: >-
     Die schlanke, kahle Waldstaude führt Milchsaft. Ihre dünnen, länglichen Blätter sind oft geigenförmig

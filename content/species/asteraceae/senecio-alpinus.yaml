@@ -21,8 +21,8 @@ warning:
   en: Pyrrolizidine alkaloids damage the liver of people and livestock, even in hay.
 key_features:
   - organ: leaf
-    de: Gestielt, herzförmig, grob gezähnt, unterseits graufilzig
-    en: Stalked, heart-shaped, coarsely toothed, grey-felted beneath
+    de: Blätter gestielt, herzförmig, grob gezähnt, unterseits graufilzig
+    en: Leaves stalked, heart-shaped, coarsely toothed, grey-felted beneath
   - organ: flower
     de: Goldgelbe, 3–4 cm breite Köpfe in Doldenrispen
     en: Golden heads 3–4 cm wide in corymbs

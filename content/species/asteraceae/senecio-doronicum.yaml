@@ -21,8 +21,8 @@ warning:
   en: Poisonous through pyrrolizidine alkaloids, which affect the liver.
 key_features:
   - organ: leaf
-    de: Ledrig, länglich, fein gezähnt, unterseits spinnwebig filzig
-    en: Leathery, oblong, finely toothed, cobwebby beneath
+    de: Blätter ledrig, länglich, fein gezähnt, unterseits spinnwebig filzig
+    en: Leaves leathery, oblong, finely toothed, cobwebby beneath
   - organ: flower
     de: Wenige große orangegelbe Köpfe mit langer Außenhülle
     en: Few large orange-yellow heads with long outer bracts

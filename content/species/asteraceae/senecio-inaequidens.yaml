@@ -21,8 +21,8 @@ warning:
   en: Its liver-damaging pyrrolizidine alkaloids can contaminate fodder and crops.
 key_features:
   - organ: leaf
-    de: Linealisch, nur 1–7 mm breit, fein gezähnelt
-    en: Linear, only 1–7 mm wide, finely toothed
+    de: Blätter linealisch, nur 1–7 mm breit, fein gezähnelt
+    en: Leaves linear, only 1–7 mm wide, finely toothed
   - organ: habit
     de: Buschig, am Grund verholzt, bis zum Winter gelb blühend
     en: Bushy, woody at the base, flowering yellow until winter

@@ -21,8 +21,8 @@ warning:
   en: Like its relatives, the species produces poisonous pyrrolizidine alkaloids.
 key_features:
   - organ: leaf
-    de: Grau- bis weißfilzig, stumpf fiederlappig
-    en: Grey- to white-felted, bluntly lobed
+    de: Blätter grau- bis weißfilzig, stumpf fiederlappig
+    en: Leaves grey- to white-felted, bluntly lobed
   - organ: flower
     de: Kleine dottergelbe Köpfe mit drei bis sechs Zungen
     en: Small yolk-yellow heads with three to six rays

@@ -25,8 +25,8 @@ warning:
     for St John's-wort and Tansy.
 key_features:
   - organ: leaf
-    de: Fiederteilig, Zipfel stumpf, vorn verbreitert, Öhrchen zerschlitzt
-    en: Deeply lobed, lobes blunt and widened, auricles slashed
+    de: Blätter fiederteilig, Zipfel stumpf, vorn verbreitert, Öhrchen zerschlitzt
+    en: Leaves deeply lobed, lobes blunt and widened, auricles slashed
   - organ: flower
     de: Flache Doldenrispe, Köpfe mit etwa 13 gelben Zungen
     en: Flat corymb, heads with about 13 yellow rays

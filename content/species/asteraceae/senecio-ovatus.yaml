@@ -28,8 +28,8 @@ key_features:
     de: Schmale Köpfchen mit meist fünf gelben Zungen
     en: Narrow heads, usually with five yellow rays
   - organ: leaf
-    de: Ungeteilt, lanzettlich, fein gesägt, fast kahl
-    en: Undivided, lanceolate, finely serrate, almost hairless
+    de: Blätter ungeteilt, lanzettlich, fein gesägt, fast kahl
+    en: Leaves undivided, lanceolate, finely serrate, almost hairless
 morphology:
   de: >-
     Der hohe, oft rotbraune Stängel ist gleichmäßig mit lanzettlichen, scharf gesägten Blättern

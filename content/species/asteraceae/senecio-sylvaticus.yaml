@@ -24,8 +24,8 @@ key_features:
     de: Schlanke Köpfchen mit sehr kurzen, zurückgerollten Zungen
     en: Slender heads with very short, rolled-back rays
   - organ: stem
-    de: Spinnwebig flaumig, nicht klebrig
-    en: Cobwebby and downy, not sticky
+    de: Stängel spinnwebig flaumig, nicht klebrig
+    en: Stem cobwebby and downy, not sticky
   - organ: fruit
     de: Früchte angedrückt behaart
     en: Fruits with appressed hairs

@@ -20,8 +20,8 @@ toxicity_rejection: Only allergic reactions are recorded; the plant is not regar
   to people.
 key_features:
   - organ: stem
-    de: Grün, zumindest oben dicht kurzhaarig
-    en: Green, densely downy at least above
+    de: Stängel grün, zumindest oben dicht kurzhaarig
+    en: Stem green, densely downy at least above
   - organ: flower
     de: Winzige gelbe Köpfchen einseitig auf gebogenen Rispenästen
     en: Tiny yellow heads along one side of arching branches

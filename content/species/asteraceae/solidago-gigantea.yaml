@@ -19,8 +19,8 @@ is_toxic: false
 toxicity_rejection: The listed hazard is allergy in sensitive people, not poisoning.
 key_features:
   - organ: stem
-    de: Unterhalb der Rispe kahl, bereift, oft rötlich
-    en: Hairless below the panicle, with a bloom, often reddish
+    de: Stängel unterhalb der Rispe kahl, bereift, oft rötlich
+    en: Stem hairless below the panicle, with a bloom, often reddish
   - organ: flower
     de: Gelbe Bogenrispe, Zungen länger als die Röhrenblüten
     en: Arching yellow panicle, rays longer than the disc florets

@@ -21,8 +21,8 @@ key_features:
     de: Köpfe 4–5 cm, Hülle und Stiele gelb drüsig
     en: Heads 4–5 cm, involucre and stalks yellow-glandular
   - organ: leaf
-    de: Glänzend, stachelig gezähnt, mit runden, angedrückten Öhrchen
-    en: Glossy, prickly-toothed, with rounded, appressed auricles
+    de: Blätter glänzend, stachelig gezähnt, mit runden, angedrückten Öhrchen
+    en: Leaves glossy, prickly-toothed, with rounded, appressed auricles
 morphology:
   de: >-
     Der hohle, stark milchende Stängel verzweigt sich erst im Blütenstand. Die glänzenden, lanzettlichen

@@ -21,8 +21,8 @@ key_features:
     de: Öhrchen rund, schneckenförmig, dem Stängel angedrückt
     en: Auricles rounded, coiled, pressed against the stem
   - organ: leaf
-    de: Derb, glänzend, stechend gezähnt
-    en: Firm, glossy, with prickly teeth
+    de: Blätter derb, glänzend, stechend gezähnt
+    en: Leaves firm, glossy, with prickly teeth
 morphology:
   de: >-
     Die steifen, glänzend dunkelgrünen Blätter sind ungeteilt oder fiederlappig und am krausen

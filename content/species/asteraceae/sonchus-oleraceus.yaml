@@ -21,8 +21,8 @@ key_features:
     de: Öhrchen zugespitzt, vom Stängel abstehend
     en: Auricles pointed, spreading from the stem
   - organ: leaf
-    de: Weich, matt blaugrün, mit großem dreieckigem Endlappen
-    en: Soft, dull blue-green, with a large triangular end lobe
+    de: Blätter weich, matt blaugrün, mit großem dreieckigem Endlappen
+    en: Leaves soft, dull blue-green, with a large triangular end lobe
 morphology:
   de: >-
     Der dicke, hohle Stängel bricht leicht und gibt reichlich Milchsaft ab. Die weichen, matten

@@ -28,8 +28,8 @@ key_features:
     de: Goldgelbe, knopfförmige Köpfchen ohne Zungen in flachem Schirm
     en: Golden, button-like rayless heads in a flat cluster
   - organ: leaf
-    de: Farnartig gefiedert, drüsig punktiert, streng würzig
-    en: Fern-like, gland-dotted, pungently aromatic
+    de: Blätter farnartig gefiedert, drüsig punktiert, streng würzig
+    en: Leaves fern-like, gland-dotted, pungently aromatic
 morphology:
   de: >-
     Die zähen, kantigen, oft braunroten Stängel stehen in Gruppen. Die dunkelgrünen Blätter sind

@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Grasartig, lang zugespitzt, am Grund bauchig umfassend
-    en: Grass-like, long-pointed, with a swollen clasping base
+    de: Blätter grasartig, lang zugespitzt, am Grund bauchig umfassend
+    en: Leaves grass-like, long-pointed, with a swollen clasping base
   - organ: flower
     de: Großer gelber Kopf, etwa acht Hüllblätter in einer Reihe
     en: Large yellow head, about eight bracts in one row
   - organ: fruit
-    de: Sehr große Kugel aus verwobenen Federschirmen
-    en: Very large globe of interwoven feathery parachutes
+    de: Fruchtstand eine sehr große Kugel verwobener Federschirme
+    en: Fruiting head a very large globe of interwoven feathery parachutes
 morphology:
   de: >-
     Die kahle, bläulich grüne Pflanze führt Milchsaft und hat ganzrandige, parallelnervige Blätter,

@@ -22,8 +22,8 @@ key_features:
     de: Köpfchenboden halbkugelig, markig, ohne Spreublätter
     en: Receptacle hemispherical, solid, without scales
   - organ: leaf
-    de: Kahl, fädlich zerteilt, fast geruchlos
-    en: Hairless, cut into threads, almost scentless
+    de: Blätter kahl, fädlich zerteilt, fast geruchlos
+    en: Leaves hairless, cut into threads, almost scentless
 morphology:
   de: >-
     Der kahle Stängel verzweigt sich meist erst oben und trägt zwei- bis dreifach fiederteilige

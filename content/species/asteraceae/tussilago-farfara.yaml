@@ -24,8 +24,8 @@ key_features:
     de: Gelber Kopf auf beschupptem Schaft, vor den Blättern
     en: Yellow head on a scaly stalk, before the leaves
   - organ: leaf
-    de: Eckig herzförmig, Zähne schwärzlich, unterseits weißfilzig
-    en: Angular heart-shaped, teeth blackish, white-felted beneath
+    de: Blätter eckig herzförmig, Zähne schwärzlich, unterseits weißfilzig
+    en: Leaves angular heart-shaped, teeth blackish, white-felted beneath
 morphology:
   de: >-
     Im Vorfrühling erscheinen spinnwebige Schäfte mit rötlichen Schuppenblättern und je einem

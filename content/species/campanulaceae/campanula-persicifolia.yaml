@@ -21,8 +21,8 @@ key_features:
     de: Wenige große, weit schalenförmige Glocken
     en: A few large, broadly bowl-shaped bells
   - organ: leaf
-    de: Schmal lanzettlich, kahl, derb, glänzend
-    en: Narrowly lanceolate, hairless, firm, glossy
+    de: Blätter schmal lanzettlich, kahl, derb, glänzend
+    en: Leaves narrowly lanceolate, hairless, firm, glossy
 morphology:
   de: >-
     Der schlanke, kahle Stängel ist unverzweigt und locker mit schmalen, dunkelgrün glänzenden,

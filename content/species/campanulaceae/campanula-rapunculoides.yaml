@@ -24,8 +24,8 @@ key_features:
     de: Kelchzipfel zurückgeschlagen
     en: Calyx lobes turned back
   - organ: stem
-    de: Rund bis stumpfkantig, kurz rauhaarig
-    en: Round to bluntly angled, with short rough hairs
+    de: Stängel rund bis stumpfkantig, kurz rauhaarig
+    en: Stem round to bluntly angled, with short rough hairs
 morphology:
   de: >-
     Die Pflanze bildet durch unterirdische Ausläufer Gruppen. Ihre kurzhaarigen, gekerbt-gesägten

@@ -24,8 +24,8 @@ key_features:
     de: Mehrere nickende Glocken, Knospen aufrecht
     en: Several nodding bells, buds erect
   - organ: stem
-    de: Am Grund ringsum fein flaumig
-    en: Finely downy all round at the base
+    de: Stängel am Grund ringsum fein flaumig
+    en: Stem finely downy all round at the base
 morphology:
   de: >-
     Die dünnen, nur unten feinflaumigen Stängel tragen schmale, ganzrandige Blätter. Die namengebenden,

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Herz-eiförmig, grob doppelt gesägt, steifhaarig
-    en: Heart-shaped to ovate, coarsely double-serrate, bristly
+    de: Blätter herz-eiförmig, grob doppelt gesägt, steifhaarig
+    en: Leaves heart-shaped to ovate, coarsely double-serrate, bristly
   - organ: stem
-    de: Scharfkantig und borstig
-    en: Sharply angled and bristly
+    de: Stängel scharfkantig und borstig
+    en: Stem sharply angled and bristly
   - organ: flower
     de: Große, innen bärtige Glocken in beblätterter Traube
     en: Large bells, bearded inside, in a leafy raceme

@@ -21,8 +21,8 @@ key_features:
     de: Himmelblaue Köpfchen, Knospen gerade, fünf schmale Kronzipfel
     en: Sky-blue heads, buds straight, five narrow corolla lobes
   - organ: leaf
-    de: Klein, länglich, am Rand wellig, steifhaarig
-    en: Small, oblong, wavy-edged, stiffly hairy
+    de: Blätter klein, länglich, am Rand wellig, steifhaarig
+    en: Leaves small, oblong, wavy-edged, stiffly hairy
 morphology:
   de: >-
     Die vom Grund an verzweigten Stängel sind unten rauhaarig und beblättert, oben lang nackt.

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Grasartig, nur 1–2 mm breit
-    en: Grass-like, only 1–2 mm wide
+    de: Blätter grasartig, nur 1–2 mm breit
+    en: Leaves grass-like, only 1–2 mm wide
   - organ: flower
     de: Blauviolettes Köpfchen aus krallenförmig gebogenen Blüten
     en: Violet-blue head of flowers curved like claws

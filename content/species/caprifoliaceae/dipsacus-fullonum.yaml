@@ -24,8 +24,8 @@ key_features:
     de: Stängelblätter paarweise zu Trichtern verwachsen
     en: Stem leaves fused in pairs to form cups
   - organ: stem
-    de: Kantig und bestachelt
-    en: Angled and prickly
+    de: Stängel kantig und bestachelt
+    en: Stem angled and prickly
 morphology:
   de: >-
     Stängel und Mittelrippen der Blätter sind mit Stacheln besetzt. Die länglichen, ungeteilten

@@ -21,11 +21,11 @@ key_features:
     de: Flaches lila Köpfchen, Kronen vierzipflig, ohne Spreublätter
     en: Flat lilac head, corollas four-lobed, no receptacle scales
   - organ: leaf
-    de: Gegenständig, graugrün, Stängelblätter meist fiederteilig
-    en: Opposite, grey-green, stem leaves usually deeply lobed
+    de: Blätter gegenständig, graugrün, am Stängel meist fiederteilig
+    en: Leaves opposite, grey-green, usually deeply lobed on the stem
   - organ: stem
-    de: Abstehend, unten rückwärts borstig behaart
-    en: Hairs spreading, bristly and pointing downwards near the base
+    de: Stängel abstehend, unten rückwärts borstig behaart
+    en: Stem hairs spreading, bristly and pointing downwards near the base
 morphology:
   de: >-
     Die matt graugrüne Staude hat einen rau behaarten Stängel. Ihre Grundblätter sind oft ungeteilt,

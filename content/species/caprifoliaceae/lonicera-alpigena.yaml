@@ -24,8 +24,8 @@ key_features:
     de: Glänzend rote, verwachsene Doppelbeere an langem Stiel
     en: Glossy red, fused double berry on a long stalk
   - organ: leaf
-    de: Groß, lang zugespitzt, unterseits glänzend
-    en: Large, long-pointed, glossy beneath
+    de: Blätter groß, lang zugespitzt, unterseits glänzend
+    en: Leaves large, long-pointed, glossy beneath
 morphology:
   de: >-
     Der niedrige Strauch hat dicke, markige Zweige und gegenständige, 7–12 cm lange, elliptische

@@ -21,8 +21,8 @@ warning:
   en: The currant-like fruits are poisonous, causing vomiting and abdominal pain.
 key_features:
   - organ: leaf
-    de: Gegenständig, breit elliptisch, beidseits weich behaart
-    en: Opposite, broadly elliptic, softly hairy on both sides
+    de: Blätter gegenständig, breit elliptisch, beidseits weich behaart
+    en: Leaves opposite, broadly elliptic, softly hairy on both sides
   - organ: fruit
     de: Zwei glasig rote, nicht verwachsene Beeren
     en: Two glassy red berries, not fused

@@ -24,8 +24,8 @@ key_features:
     de: Obere Blätter in schmale Zipfel fiederteilig
     en: Upper leaves cut into narrow lobes
   - organ: stem
-    de: Unter dem Köpfchen anliegend behaart
-    en: Appressed-hairy below the head
+    de: Stängel unter dem Köpfchen anliegend behaart
+    en: Stem appressed-hairy below the head
 morphology:
   de: >-
     Die Grundblätter sind spatelig und gekerbt oder leierförmig, die gegenständigen Stängelblätter

@@ -21,8 +21,8 @@ key_features:
     de: Halbkugelige, blauviolette Köpfchen ohne vergrößerte Randblüten
     en: Domed, violet-blue heads without enlarged outer flowers
   - organ: leaf
-    de: Gegenständig, ungeteilt, meist ganzrandig
-    en: Opposite, undivided, usually entire
+    de: Blätter gegenständig, ungeteilt, meist ganzrandig
+    en: Leaves opposite, undivided, usually entire
 morphology:
   de: >-
     Über einer Rosette elliptischer, etwas glänzender Blätter mit hellem Mittelnerv steht ein

@@ -28,8 +28,8 @@ warning:
     are alternate.
 key_features:
   - organ: leaf
-    de: Gegenständig, alle unpaarig gefiedert
-    en: Opposite, all pinnate with an end leaflet
+    de: Blätter gegenständig, alle unpaarig gefiedert
+    en: Leaves opposite, all pinnate with an end leaflet
   - organ: flower
     de: Blassrosa Schirmrispen, Blüten mit drei Staubblättern
     en: Pale pink corymbs, flowers with three stamens

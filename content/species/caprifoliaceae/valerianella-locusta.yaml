@@ -24,8 +24,8 @@ key_features:
     de: Winzige blassblaue Blüten in endständigen Knäueln
     en: Tiny pale blue flowers in terminal clusters
   - organ: fruit
-    de: Rundlich, seitlich abgeflacht, ohne Haarkranz
-    en: Roundish, flattened sideways, without a tuft
+    de: Früchte rundlich, seitlich abgeflacht, ohne Haarkranz
+    en: Fruits roundish, flattened sideways, without a tuft
 morphology:
   de: >-
     Aus einer Rosette spateliger, hellgrüner Blätter wächst ein kantiger Stängel, der sich mehrfach

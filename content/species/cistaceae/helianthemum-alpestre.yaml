@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Klein, gegenständig, beidseits grün, ohne Nebenblätter
-    en: Small, opposite, green on both sides, without stipules
+    de: Blätter klein, gegenständig, beidseits grün, ohne Nebenblätter
+    en: Leaves small, opposite, green on both sides, without stipules
   - organ: flower
-    de: Gelb, 1–2 cm breit, mit vielen Staubblättern
-    en: Yellow, 1–2 cm wide, with many stamens
+    de: Blüten gelb, 1–2 cm breit, mit vielen Staubblättern
+    en: Flowers yellow, 1–2 cm wide, with many stamens
 morphology:
   de: >-
     Der dicht verzweigte Zwergstrauch schmiegt sich dem Boden an. Seine lanzettlichen, meist nur

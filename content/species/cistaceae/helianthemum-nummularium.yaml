@@ -21,8 +21,8 @@ key_features:
     de: Fünf gelbe, zerknitterte Kronblätter, viele Staubblätter
     en: Five crumpled yellow petals, many stamens
   - organ: leaf
-    de: Gegenständig, ganzrandig, mit lanzettlichen Nebenblättern
-    en: Opposite, entire, with lanceolate stipules
+    de: Blätter gegenständig, ganzrandig, mit lanzettlichen Nebenblättern
+    en: Leaves opposite, entire, with lanceolate stipules
   - organ: flower
     de: Drei große gestreifte und zwei winzige Kelchblätter
     en: Three large striped sepals and two tiny ones

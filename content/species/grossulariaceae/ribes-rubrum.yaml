@@ -27,8 +27,8 @@ key_features:
     de: Flache, gelbgrüne Blüten in hängenden Trauben
     en: Flat, yellow-green flowers in hanging racemes
   - organ: leaf
-    de: Wechselständig, drei- bis fünflappig, geruchlos, Zweige stachellos
-    en: Alternate, three- to five-lobed, scentless, twigs unarmed
+    de: Blätter wechselständig, drei- bis fünflappig, geruchlos, Zweige stachellos
+    en: Leaves alternate, three- to five-lobed, scentless, twigs unarmed
 morphology:
   de: >-
     Der stachellose Strauch hat wechselständige, bis 8 cm breite Blätter mit drei bis fünf stumpfen,

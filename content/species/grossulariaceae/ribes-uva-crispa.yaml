@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Meist dreiteilige Stacheln unter den Blattbüscheln
-    en: Usually three-pronged spines below the leaf clusters
+    de: Zweige mit meist dreiteiligen Stacheln unter den Blattbüscheln
+    en: Twigs with usually three-pronged spines below the leaf clusters
   - organ: flower
-    de: Zu eins bis drei, Kelchzipfel zurückgeschlagen
-    en: One to three together, sepals turned back
+    de: Blüten zu eins bis drei, Kelchzipfel zurückgeschlagen
+    en: Flowers one to three together, sepals turned back
   - organ: fruit
     de: Grünliche, längs gestreifte, oft borstige Beere
     en: Greenish, striped, often bristly berry

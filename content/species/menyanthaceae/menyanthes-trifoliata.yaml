@@ -25,8 +25,8 @@ key_features:
     de: Weiße Kronzipfel innen dicht bärtig gefranst
     en: White corolla lobes densely bearded inside
   - organ: leaf
-    de: Groß, dreizählig, kahl, aus dem Wasser ragend
-    en: Large, trifoliate, hairless, held above the water
+    de: Blätter groß, dreizählig, kahl, aus dem Wasser ragend
+    en: Leaves large, trifoliate, hairless, held above the water
 morphology:
   de: >-
     Ein fingerdickes Rhizom kriecht durch Schlamm oder flaches Wasser. Es trägt lang gestielte,

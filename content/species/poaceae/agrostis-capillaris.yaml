@@ -46,7 +46,7 @@ traits:
   growth_form: [tuft, upright]
   life_span: [perennial]
   runners: [below_ground]
-  flower_color: [purple, brown]
+  flower_color: [purple, green]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [one]
   spikelet_length: [under_4_mm]

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Schilfartig, aber mit langem häutigem Blatthäutchen
-    en: Reed-like, but with a long membranous ligule
+    de: Blätter schilfartig, aber mit langem häutigem Blatthäutchen
+    en: Leaves reed-like, but with a long membranous ligule
   - organ: flower
     de: Geknäuelte Rispe, Ährchen einblütig, ohne Haarkranz
     en: Lobed panicle, spikelets one-flowered, without a hair ring

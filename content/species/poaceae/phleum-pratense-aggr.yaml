@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Lange, feste, raue Walze
-    en: Long, firm, rough cylinder
+    de: Ährenrispe eine lange, feste, raue Walze
+    en: Flower head a long, firm, rough cylinder
   - organ: flower
     de: Ährchen zweihörnig wie ein Stiefelknecht
     en: Spikelets two-horned like a bootjack

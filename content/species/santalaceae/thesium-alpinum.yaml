@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Winzig, innen weiß, meist vierzipflig, in einseitswendiger Traube
-    en: Tiny, white inside, usually four-lobed, in a one-sided raceme
+    de: Blüten winzig, innen weiß, meist vierzipflig, in einseitswendiger Traube
+    en: Flowers tiny, white inside, usually four-lobed, in a one-sided raceme
   - organ: flower
     de: Unter jeder Blüte drei schmale Hochblätter
     en: Three narrow bracts beneath each flower
   - organ: leaf
-    de: Linealisch, einnervig, gelblich grün
-    en: Linear, one-veined, yellowish green
+    de: Blätter linealisch, einnervig, gelblich grün
+    en: Leaves linear, one-veined, yellowish green
 morphology:
   de: >-
     Mehrere kahle, meist unverzweigte Stängel steigen bogig auf und tragen wechselständige, linealische

@@ -28,8 +28,8 @@ key_features:
     de: Immergrüner, kugeliger Busch auf Baumästen
     en: Evergreen, ball-shaped bush on tree branches
   - organ: stem
-    de: Gelbgrün, regelmäßig gabelig verzweigt
-    en: Yellow-green, regularly forked
+    de: Zweige gelbgrün, regelmäßig gabelig verzweigt
+    en: Twigs yellow-green, regularly forked
   - organ: fruit
     de: Weiße Beeren mit klebrigem Schleim
     en: White berries with sticky pulp
