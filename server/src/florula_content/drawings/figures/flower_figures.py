@@ -7,13 +7,16 @@ from florula_content.drawings.engine.curves import sample_bezier
 from florula_content.drawings.engine.model import Model, as_array, stack_layers, stack_points
 from florula_content.drawings.engine.solids import build_tube
 from florula_content.drawings.engine.transforms import FRONT, ORIGIN, UP, normalize, place
+from florula_content.drawings.habits.roots import build_roots
 from florula_content.drawings.habits.stems import build_stem
 from florula_content.drawings.organs import DrawingRecord
 
 SIDE_DIRECTION = (0.25, 1.0, -0.12)
 BILATERAL_SIDE_DIRECTION = (1.0, 0.2, 0.0)
 FRONT_DIRECTION = (0.08, 0.12, 1.0)
+OBLIQUE_DIRECTION = (1.0, 0.0, 0.42)
 PEDUNCLE_LENGTH = 45
+SESSILE_FLOWER_TILT = 0.3
 
 
 def mount_on_stalk(
@@ -69,3 +72,30 @@ def get_inflorescence_scale(plant: DrawingRecord, size: float) -> float:
 def build_inflorescence_figure(plant: DrawingRecord, size: float) -> Model:
     scale = get_inflorescence_scale(plant, size)
     return add_peduncle(plant, plant.inflorescence.build(plant, scale, variant=1), scale)
+
+
+def build_sessile_flower_figure(plant: DrawingRecord, size: float) -> Model:
+    """Show the flower without a stalk, tilted so that a long one fills an upright panel."""
+    direction = normalize(plant.flower.get_display_direction(plant))
+    flower = place(plant.flower.build(plant, size), direction=direction, facing=UP)
+    return place(flower, direction=(-SESSILE_FLOWER_TILT * (direction[0] > 0.7), 1, 0))
+
+
+def build_flower_oblique_figure(plant: DrawingRecord, size: float) -> Model:
+    """Show the face of a flower together with its spur or calyx."""
+    return place(plant.flower.build(plant, size), direction=OBLIQUE_DIRECTION, facing=UP)
+
+
+def build_flower_cluster_figure(plant: DrawingRecord, size: float) -> Model:
+    """Show a head or a short raceme without its peduncle."""
+    inflorescence = plant.inflorescence.model_copy(
+        update={"length": min(plant.inflorescence.length, size * 0.8)}
+    )
+    return inflorescence.build(plant, max(1.4, size / 200), variant=1)
+
+
+def build_underground_organ_figure(plant: DrawingRecord, size: float) -> Model:
+    stem = build_tube(
+        stack_points(0, np.linspace(0, size * 0.3, 4)), plant.stem.radius, plant.stem_color
+    )
+    return stem + build_roots(plant)

@@ -1,5 +1,6 @@
 """Bell, funnel, tube and urn flowers, as surfaces of revolution."""
 
+from dataclasses import replace
 from typing import ClassVar
 
 import numpy as np
@@ -13,18 +14,29 @@ from florula_content.drawings.engine.curves import (
     resample_path,
     sample_spline,
 )
+from florula_content.drawings.engine.hairs import build_hairs, build_spots
 from florula_content.drawings.engine.model import Model, Surface, group_by_depth, stack_points
-from florula_content.drawings.engine.transforms import FRONT, UP, compute_directions, place
+from florula_content.drawings.engine.solids import build_ellipsoid
+from florula_content.drawings.engine.transforms import (
+    FRONT,
+    UP,
+    compute_directions,
+    normalize,
+    place,
+)
 from florula_content.drawings.flowers.floral_parts import (
     FILAMENT_COLOR,
     MIN_SIZE_FOR_STAMENS,
     STAMEN_COUNTS,
+    anchor_whorl,
     build_bud,
     build_lobed_tube,
     build_pistil,
+    build_sepals,
     build_stamens,
     get_petal_count,
 )
+from florula_content.drawings.flowers.part_shapes import MIN_SIZE_FOR_MARKS
 from florula_content.drawings.organs import Defaults, DrawingRecord, Flower, FlowerStage
 from florula_content.drawings.palette import ANTHER_COLOR, HexColor
 from florula_content.drawings.traits import Traits
@@ -54,6 +66,13 @@ class TubularFlower(Flower):
     stamen_length: float = Field(default=0.45, ge=0, le=2)
     style_length: float = Field(default=0.68, ge=0, le=2)
     anther_color: HexColor = ANTHER_COLOR
+    lobe_count: int | None = Field(default=None, ge=3, le=40)  # for a fringed rim
+    lobe_exponent: float | None = Field(default=None, ge=0.5, le=1.5)
+    sepal_inclination: float | None = Field(default=None, ge=0, le=170)  # None is appressed
+    rim_hair_count: int = Field(default=0, ge=0, le=200)
+    spot_count: int = Field(default=0, ge=0, le=200)
+    spot_color: HexColor = "#4a2a45"
+    display_direction: tuple[float, float, float] | None = None
 
     @classmethod
     @override
@@ -70,6 +89,8 @@ class TubularFlower(Flower):
 
     @override
     def get_display_direction(self, plant: DrawingRecord) -> tuple[float, float, float]:
+        if self.display_direction:
+            return self.display_direction
         is_nodding = plant.traits.is_typically("flower_orientation", "nodding")
         return (0.35, -1.0, 0.4) if is_nodding else (0.35, 1.0, 0.55)
 
@@ -81,7 +102,15 @@ class TubularFlower(Flower):
         count = get_petal_count(traits)
         colors = (self.base_color or mix_colors(color, FILAMENT_COLOR, 0.4), color)
         exponent = 0.6 if traits.is_typically("petal_tip", "rounded", "notched") else 1.25
-        model = build_lobed_tube(self.profile, size, count, self.lobe_depth, colors, exponent)
+        model = build_lobed_tube(
+            self.profile,
+            size,
+            self.lobe_count or count,
+            self.lobe_depth,
+            colors,
+            self.lobe_exponent or exponent,
+        )
+        model += self._build_marks(plant, model, size)
         if size > MIN_SIZE_FOR_STAMENS:
             stamen_count = min(traits.look_up("stamen_count", STAMEN_COUNTS, 5), 10)
             model += build_stamens(
@@ -98,8 +127,34 @@ class TubularFlower(Flower):
             model += self._build_calyx(plant, size, count)
         return model
 
+    def _build_marks(self, plant: DrawingRecord, corolla: Model, size: float) -> Model:
+        random = plant.create_random("corolla marks")
+        model: Model = []
+        if self.rim_hair_count:
+            rim = replace(corolla[0], points=corolla[0].points[:, -2:])
+            model += build_hairs([rim], self.rim_hair_count, size / 13, random, lean=1.5)
+        if self.spot_count and size > MIN_SIZE_FOR_MARKS:
+            spots = build_spots(corolla, self.spot_count, size / 70, self.spot_color, random)
+            grid = spots[0].points
+            centres = grid.mean(axis=(1, 2), keepdims=True)
+            model += [replace(spots[0], points=grid + normalize(centres * (1, 0, 1)) * size * 0.04)]
+        return model
+
     def _build_calyx(self, plant: DrawingRecord, size: float, count: int) -> Model:
-        """Build sepals that follow the corolla's profile."""
+        """Build sepals that follow the corolla's profile, or spread at `sepal_inclination`."""
+        if self.sepal_inclination is not None:
+            sepals = build_sepals(
+                count,
+                size * self.sepal_length,
+                plant.stem_color,
+                self.sepal_inclination,
+                self.sepal_width,
+                15,
+            )
+            ovary = place(
+                build_ellipsoid(size * 0.16, size * 0.17, plant.stem_color), -UP * size * 0.08
+            )
+            return anchor_whorl(sepals, size * 0.1, size * 0.45) + ovary
         curve = resample_path(sample_spline(self.profile, 30), 30)
         rows = np.linspace(0, 1, count_samples(size * self.sepal_length, 6, 4, 12))[:, None]
         heights, radii = (

@@ -3,10 +3,13 @@
 from dataclasses import replace
 from typing import ClassVar
 
+import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
-from florula_content.drawings.engine.model import Model
+from florula_content.drawings.engine.blade_shape import BladeShape
+from florula_content.drawings.engine.colors import mix_colors
+from florula_content.drawings.engine.model import Model, Surface, stack_points
 from florula_content.drawings.engine.transforms import UP, place, warp
 from florula_content.drawings.leaves.blade_leaf import BladeLeaf
 from florula_content.drawings.leaves.outlines import TOOTH_COUNTS, TOOTH_DEPTHS
@@ -29,6 +32,7 @@ class DigitateLeaf(BladeLeaf):
     leaflet_count: int = Field(default=3, ge=2, le=17)
     spread: float = Field(default=82, ge=10, le=170)
     leaflet_lobe_count: int = Field(default=0, ge=0, le=10)
+    has_chevron: bool = False  # a pale V on each leaflet
     terminal_stalk: float = Field(default=0.0, ge=0, le=0.5)
 
     @classmethod
@@ -80,6 +84,8 @@ class DigitateLeaf(BladeLeaf):
             shape = replace(shape, width_ratio=0.68, base_exponent=1.0)
         stalk_length = length * self.terminal_stalk
         leaflet = self.build_blade(plant, shape, (length - stalk_length) * LEAFLET_RATIO)
+        if self.has_chevron:
+            leaflet += self._build_chevron(shape, (length - stalk_length) * LEAFLET_RATIO)
         leaflet = warp(leaflet, length, fold=0.15)
         if not stalk_length:
             return place_fan(
@@ -91,3 +97,9 @@ class DigitateLeaf(BladeLeaf):
             + laterals
             + place(leaflet, UP * stalk_length)
         )
+
+    def _build_chevron(self, shape: BladeShape, length: float) -> Model:
+        x = np.array([-0.36, 0, 0.36]) * shape.width_ratio
+        grid = stack_points(x, np.array([[0.38, 0.5, 0.38], [0.44, 0.64, 0.44]])) * length
+        color = mix_colors(self.color, self.spot_color, 0.75)
+        return [Surface(grid[None], color, outline="none", ink=0.0)]

@@ -1,0 +1,31 @@
+genera:
+  Asarum:
+    tints: {brown: "#642834"}
+    stem: {color: "#8c7858", radius: 4.4}
+    habit:
+      type: clump
+      shoots: [[40, 120]]
+      node_count: 0
+      basal_leaf_count: 3
+      basal_leaf_size: 520
+      basal_spread: 15
+      basal_droop: 14
+    basal_leaf: {petiole_ratio: 0.64}
+    inflorescence:
+      type: bracteate_raceme
+      flower_count: 1
+      length: 60
+      flower_inclination: 85
+      frontality: 0.6
+      pedicel_ratio: 0.4
+    flower:
+      profile: [[0, 0.06], [0.12, 0.26], [0.45, 0.32], [0.7, 0.3], [0.95, 0.4]]
+      lobe_depth: 0.36
+      base_color: "#8c8458"
+      rim_hair_count: 60
+      display_direction: [0.7, 0.3, 0.7]
+      stamen_length: 0.3
+      style_length: 0.3
+species:
+  Asarum europaeum:
+    inflorescence: {flower_size: 81}

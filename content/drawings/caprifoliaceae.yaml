@@ -1,0 +1,355 @@
+genera:
+  Dipsacus:
+    tints: {purple: "#c8a0dc"}
+    stem: {radius: 6}
+    views: {insets: [flower_cluster, stem_node]}
+    habit:
+      type: clump
+      shoots: [[0, 690]]
+      node_count: 3
+      leaf_size: 220
+      branch_count: 2
+      basal_leaf_count: 0
+      leaf_inclination: 48
+    inflorescence:
+      type: dense_head
+      flower_count: 190
+      width: 74
+      height: 128
+      coverage: 160
+      sweep: 0.25
+      length: 150
+      open_range: [0.36, 0.62]
+      bud_color: "#94a468"
+      core_color: "#84945c"
+      bract_count: 8
+      bract_length: 165
+      bract_width: 0.05
+      bract_inclination: 100
+      bract_bend: -105
+      view_tilt: 0
+  Knautia:
+    views: {insets: [flower_cluster, stem_leaf]}
+    habit:
+      type: clump
+      shoots: [[0, 670]]
+      node_count: 3
+      leaf_range: [0.15, 0.75]
+      leaf_size: 190
+      branch_count: 2
+    inflorescence:
+      type: dense_head
+      flower_count: 54
+      width: 100
+      height: 20
+      coverage: 100
+      sweep: 0.1
+      view_tilt: 48
+      marginal_scale: 1.5
+      bract_count: 10
+      bract_length: 58
+      length: 150
+    flower:
+      profile: [[0, 0.05], [0.3, 0.1], [0.5, 0.2], [0.66, 0.44]]
+      lobe_depth: 0.42
+      lobe_exponent: 0.55
+      sepal_length: 0.15
+      stamen_length: 0.6
+      style_length: 0.5
+      anther_color: "#d8a0cc"
+  Lonicera:
+    views: {insets: [sessile_flower, fruit]}
+    habit: {flower_position: lateral, cluster_count: 5, fruit_count: 2, flower_inclination: 50}
+    inflorescence:
+      type: bracteate_raceme
+      flower_count: 2
+      flowers_per_node: 2
+      bud_share: 0
+      flower_inclination: 48
+      pedicel_ratio: 0.05
+      length: 50
+    flower:
+      tube_length: 0.45
+      tube_radius: 0.09
+      calyx_length: 0.16
+      calyx_teeth: 0.2
+      hood_length: 0.5
+      upper_lobe_count: 4
+      hood_angle: 48
+      lip_length: 0.55
+      lip_width: 0.28
+      lip_lobe_count: 1
+      lip_notch: 0
+      lip_angle: 50
+      stamen_length: 0.55
+  Scabiosa:
+    tints: {purple: "#a8a0e4"}
+    stem: {radius: 2.6}
+    views: {insets: [flower_cluster, stem_leaf]}
+    habit:
+      type: clump
+      shoots: [[0, 670]]
+      node_count: 3
+      leaf_range: [0.2, 0.7]
+      leaf_size: 150
+      branch_count: 2
+      basal_leaf_count: 5
+      basal_leaf_size: 170
+    leaf:
+      division: multiply_divided
+      pair_counts: [4, 1]
+      segment_width: 0.12
+      lobe_count: 0
+      outline_width: 0.6
+    basal_leaf: {type: pinnately_lobed, terminal_lobe: 0.45, lobe_count: 3}
+    inflorescence:
+      type: dense_head
+      flower_count: 50
+      width: 84
+      height: 20
+      coverage: 100
+      sweep: 0.1
+      view_tilt: 48
+      marginal_scale: 1.7
+      bract_count: 10
+      bract_length: 58
+      length: 150
+      core_color: "#4c3c58"
+      bract_width: 0.14
+    flower:
+      profile: [[0, 0.05], [0.3, 0.1], [0.5, 0.2], [0.66, 0.44]]
+      lobe_depth: 0.42
+      lobe_exponent: 0.55
+      sepal_length: 0.15
+      stamen_length: 0.6
+      style_length: 0.5
+      anther_color: "#d8a0cc"
+  Succisa:
+    tints: {blue: "#7470d4"}
+    stem: {radius: 3}
+    views: {insets: [flower_cluster, leaf]}
+    habit:
+      type: clump
+      shoots: [[0, 680]]
+      node_count: 2
+      leaf_range: [0.25, 0.65]
+      leaf_size: 140
+      branch_count: 2
+      basal_leaf_count: 5
+      basal_leaf_size: 230
+    inflorescence:
+      type: dense_head
+      flower_count: 64
+      width: 64
+      height: 54
+      coverage: 120
+      sweep: 0.1
+      bract_count: 8
+      bract_length: 42
+      length: 150
+    flower:
+      profile: [[0, 0.04], [0.35, 0.07], [0.6, 0.14], [0.8, 0.36]]
+      lobe_depth: 0.42
+      lobe_exponent: 0.55
+      sepal_length: 0.15
+      stamen_length: 0.95
+      style_length: 0.9
+      anther_color: "#9c84d4"
+  Valeriana:
+    tints: {pink: "#f2ccd8"}
+    views: {insets: [stem_leaf, basal_leaf]}
+    habit:
+      type: clump
+      shoots: [[0, 670]]
+      branch_count: 0
+      node_count: 3
+      leaf_range: [0.2, 0.85]
+    inflorescence: {type: corymb, flower_count: 70, length: 150, dome: 0.55}
+    flower:
+      stamen_length: 0.75
+      sepal_length: 0
+      lobe_depth: 0.3
+      lobe_exponent: 0.55
+      anther_color: "#f4e8e8"
+      profile: [[0, 0.06], [0.3, 0.1], [0.5, 0.22], [0.6, 0.62]]
+      display_direction: [0.2, 0.6, 1]
+    fruit: {width_ratio: 0.4}
+  Valerianella:
+    tints: {blue: "#c8d4f4"}
+    views: {insets: [flower_cluster, leaf]}
+    habit:
+      type: clump
+      shoots: [[0, 640]]
+      node_count: 2
+      leaf_range: [0.35, 0.92]
+      leaf_size: 130
+      basal_leaf_count: 7
+      basal_leaf_size: 190
+      branch_count: 4
+    leaf: {petiole_ratio: 0, color: "#84b058"}
+    inflorescence:
+      type: dense_head
+      flower_count: 22
+      width: 38
+      height: 16
+      coverage: 90
+      view_tilt: 40
+      bract_count: 7
+      bract_length: 48
+      bract_width: 0.36
+      length: 110
+species:
+  Dipsacus fullonum:
+    inflorescence: {flower_size: 26}
+  Knautia arvensis:
+    tints: {purple: "#b898dc"}
+    habit: {basal_leaf_count: 4, basal_leaf_size: 200}
+    leaf: {lobe_count: 4, lobe_depth: 0.88, terminal_lobe: 0.3, color: "#809c74"}
+    basal_leaf: {division: simple}
+    inflorescence: {flower_size: 32}
+  Knautia dipsacifolia:
+    tints: {purple: "#b068c0"}
+    habit: {node_count: 4, leaf_size: 215, leaf_range: [0.15, 0.88], basal_leaf_count: 0}
+    leaf: {width_ratio: 0.36}
+    inflorescence: {flower_size: 32}
+  Lonicera alpigena:
+    tints: {red: "#a84434"}
+    habit: {leaf_size: 250, fruit_stalk: 110, fruit_count: 1}
+    inflorescence: {length: 105, flower_size: 86}
+    flower: {tube_color: "#c4b058"}
+    fruit:
+      type: assembled
+      is_pendent: true
+      accent_color: "#c41c24"
+      parts:
+        - form: shell
+          azimuths: [-90, 90]
+          path: [[0, 0.1], [0.8, 0.17]]
+          radii: [0, 0.3, 0.39, 0.3, 0]
+          color: accent
+          gloss: 0.7
+  Lonicera caerulea:
+    tints: {yellow: "#f2ecb4"}
+    views: {insets: [flower, fruit]}
+    habit: {fruit_count: 1, fruit_stalk: 20}
+    inflorescence: {length: 24, flower_inclination: 135, flower_size: 75}
+    fruit: {width_ratio: 0.7, calyx_ratio: 0}
+  Lonicera nigra:
+    tints: {pink: "#f2d0d8"}
+    habit: {fruit_stalk: 110, fruit_count: 1}
+    inflorescence: {length: 115, flower_size: 72}
+    fruit:
+      type: assembled
+      is_pendent: true
+      accent_color: "#282434"
+      parts:
+        - form: shell
+          azimuths: [-90, 90]
+          path: [[0, 0.3], [0.7, 0.36]]
+          radii: [0, 0.27, 0.35, 0.27, 0]
+          color: accent
+          gloss: 0.7
+  Lonicera periclymenum:
+    tints: {yellow: "#f8ecb4"}
+    stem: {color: "#94705c"}
+    views: {insets: [sessile_flower, leaf]}
+    habit:
+      type: leafy_shoots
+      posture: twining
+      node_count: 6
+      leaf_size: 150
+      flowering_range: [0.7, 1]
+      stalk_length: 95
+      stalk_inclination: 55
+      fruit_count: 0
+    inflorescence:
+      type: dense_head
+      flower_count: 11
+      width: 14
+      height: 12
+      coverage: 95
+      sweep: 0.2
+      length: 30
+      flower_size: 88
+    flower:
+      tube_length: 0.85
+      tube_radius: 0.045
+      tube_color: "#e4a494"
+      hood_length: 0.34
+      lip_length: 0.38
+      stamen_length: 0.45
+      calyx_length: 0.1
+      calyx_radius: 0.05
+  Lonicera xylosteum:
+    tints: {white: "#fbf4d4"}
+    habit: {fruit_count: 1}
+    inflorescence: {flower_size: 86}
+    fruit:
+      type: assembled
+      is_pendent: true
+      accent_color: "#d42428"
+      parts:
+        - form: shell
+          azimuths: [-90, 90]
+          path: [[0, 0.3], [0.7, 0.36]]
+          radii: [0, 0.27, 0.35, 0.27, 0]
+          color: accent
+          gloss: 0.7
+  Scabiosa columbaria:
+    inflorescence: {flower_size: 30}
+  Succisa pratensis:
+    inflorescence: {flower_size: 25}
+  Valeriana dioica:
+    habit:
+      shoots: [[0, 610]]
+      node_count: 2
+      leaf_range: [0.4, 0.78]
+      leaf_size: 135
+      basal_leaf_count: 4
+      basal_leaf_size: 170
+      runner_leaf_size: 55
+    leaf: {lobe_count: 3, lobe_depth: 0.93, terminal_lobe: 0.35, width_ratio: 0.7, lobe_gap: 0.5}
+    basal_leaf: {type: simple, division: simple, petiole_ratio: 0.55, width_ratio: 0.75}
+    inflorescence: {flower_count: 50, length: 90, flower_size: 21}
+  Valeriana montana:
+    tints: {pink: "#eebcd0"}
+    habit:
+      shoots: [[0, 610], [-140, 450]]
+      leaf_size: 130
+      basal_leaf_count: 4
+      basal_leaf_size: 200
+    leaf: {petiole_ratio: 0.05, width_ratio: 0.48}
+    basal_leaf: {petiole_ratio: 0.5, width_ratio: 0.8}
+    inflorescence: {flower_size: 24}
+  Valeriana officinalis:
+    stem: {radius: 5}
+    views: {insets: [flower, leaf]}
+    habit: {leaf_size: 250, branch_count: 2}
+    leaf: {pair_count: 7}
+    inflorescence: {flower_size: 33}
+  Valeriana tripteris:
+    habit:
+      shoots: [[0, 610], [-140, 450]]
+      node_count: 2
+      leaf_range: [0.4, 0.78]
+      leaf_size: 140
+      basal_leaf_count: 4
+      basal_leaf_size: 200
+    leaf:
+      petiole_ratio: 0.08
+      spread: 62
+      width_ratio: 0.3
+      terminal_stalk: 0.08
+      color: "#7ca080"
+      stipule_ratio: 0
+    basal_leaf:
+      type: simple
+      division: simple
+      shape: heart
+      petiole_ratio: 0.52
+      width_ratio: 0.85
+      tooth_count: 8
+      tooth_depth: 0.06
+    inflorescence: {flower_size: 23}
+  Valerianella locusta:
+    inflorescence: {flower_size: 19}
