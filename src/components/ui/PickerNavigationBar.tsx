@@ -17,7 +17,7 @@ export function PickerNavigationBar({ title, children }: PickerNavigationBarProp
       <BackButton />
       {/* Takes free space first, up to the picker's minimum width, which centres the title. */}
       <View className="max-w-21 grow-[100]" />
-      <Text role="heading" variant="headline" className="shrink grow text-center">
+      <Text role="heading" variant="headline" className="shrink grow px-3 text-center">
         {title}
       </Text>
       <View className="ml-auto min-w-32 max-w-full flex-row justify-end px-3">{children}</View>

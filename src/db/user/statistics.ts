@@ -81,7 +81,7 @@ export async function readRecallResults(
          SELECT local_date, species_id, started_at, 'mockExam', correct
          FROM mock_exam JOIN mock_exam_answer ON exam_id = mock_exam.id
          WHERE viewed AND correct IS NOT NULL AND ${FILTER_CONDITION}
-       ) GROUP BY local_date, species_id
+       ) GROUP BY species_id, local_date ORDER BY species_id, local_date
      )
      SELECT species_id AS speciesId, max(local_date), correct FROM first_answer
      WHERE mode != 'mc' GROUP BY species_id`,
