@@ -1,9 +1,10 @@
 genera:
   Sambucus:
     habit: {twig_color: "#a09478", fruit_count: 26, fruit_size: 17, leaf_size: 290}
-    leaf: {pair_count: 2, tooth_count: 18, tooth_depth: 0.03}
+    leaf: {pair_count: 2, tooth_count: 18, tooth_depth: 0.03, leaflet_ratio: 0.48}
     flower: {petal_inclination: 82, anther_color: "#e9dc8c", stamen_length: 0.3, stamen_spread: 65}
     views: {fruit: [fruiting_twig, fruit, seed]}
+    fruit: {chamber_count: 3}
   Viburnum:
     views: {fruit: [fruiting_twig, fruit, seed]}
 species:
@@ -14,6 +15,7 @@ species:
     inflorescence: {flower_count: 5, flower_size: 40, bract_ratio: 0}
     flower: {petal_inclination: 84, petal_width: 0.9}
     views: {insets: [inflorescence, basal_leaf]}
+    fruit: {chamber_count: 5}
   Sambucus nigra:
     tints: {white: "#fcf8e2"}
     inflorescence: {flower_count: 95, flower_size: 33, dome: 0.1, length: 130}

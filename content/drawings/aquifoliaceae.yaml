@@ -3,3 +3,7 @@ family:
   leaf: {petiole_ratio: 0.08, width_ratio: 0.58, tooth_count: 6, tooth_depth: 0.13, vein_angle: 65}
   inflorescence: {flower_count: 6, flower_size: 40, spread: 100}
   views: {fruit: [fruiting_twig, fruit, seed]}
+species:
+  Ilex aquifolium:
+    fruit: {chamber_count: 4}
+    views: {flower: [flower, flower_side, flowering_twig]}

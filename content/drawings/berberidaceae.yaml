@@ -9,3 +9,5 @@ species:
   Berberis vulgaris:
     inflorescence: {flower_size: 58, pedicel_ratio: 0.5, flower_count: 12, length: 190}
     flower: {petal_inclination: 55}
+    fruit: {chamber_count: 2}
+    views: {flower: [flowering_twig, flower]}

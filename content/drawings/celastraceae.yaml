@@ -15,4 +15,4 @@ species:
     inflorescence: {flower_size: 125}
     flower: {petal_width: 0.8, petal_widest_at: 0.52, vein_color: "#8a9a80", ovary_size: 0.2, stamen_length: 0.24, stamen_spread: 70, anther_color: "#dcd570", style_length: 0.02}
     fruit: {valve_count: 4}
-    views: {insets: [flower, basal_leaf]}
+    views: {insets: [flower, basal_leaf], fruit: [fruit, seed]}

@@ -8,6 +8,7 @@ species:
     leaf: {width_ratio: 0.5, apex_exponent: 1.3}
     inflorescence: {flower_count: 16, flower_size: 30, length: 44, spread: 110, bract_ratio: 0.5}
     fruit: {width_ratio: 0.58}
+    views: {flower: [flowering_twig, flower, flower_side]}
   Cornus sanguinea:
     habit: {twig_color: "#a53a36", leaf_size: 220, fruit_count: 12, fruit_size: 22}
     inflorescence: {flower_count: 32, flower_size: 46, length: 150, dome: 0.15}

@@ -120,8 +120,8 @@ species:
   Carex pendula:
     stem: {radius: 4.6}
     leaf: {color: "#4c7f48"}
-    habit: {culm_count: 1, basal_leaf_length: 420, basal_leaf_count: 18, leaf_arch: 100, culm_leaf_count: 2, sheath_color: "#964c40"}
-    inflorescence: {length: 470, male_length: 120, spike_count: 4, spike_range: [0.1, 0.86], spike_length: 190, spike_width: 15, flower_count: 110, peduncle_length: 80, droop: 150, nod: 50, bract_length: 250, bract_count: 3, glume_ratio: 0.6}
+    habit: {culm_count: 1, basal_leaf_length: 330, basal_leaf_count: 10, leaf_arch: 100, culm_leaf_count: 1, sheath_color: "#964c40", height: 860}
+    inflorescence: {length: 430, male_length: 120, spike_count: 4, spike_range: [0.1, 0.86], spike_length: 190, spike_width: 15, flower_count: 110, peduncle_length: 80, droop: 150, nod: 36, bract_length: 250, bract_count: 3, glume_ratio: 0.6}
   Carex pilulifera:
     views: {insets: [inflorescence, flower_detail]}
     stem: {radius: 2.5}

@@ -6,3 +6,4 @@ family:
 species:
   Hippophae rhamnoides:
     flower: {type: petaloid_calyx, sepal_count: 2, petal_width: 0.9}
+    views: {flower: [flower, flower_side]}

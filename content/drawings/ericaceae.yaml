@@ -4,7 +4,7 @@ genera:
   Erica:
     habit: {leaf_inclination: 78, leaf_size: 36}
     leaf: {width_ratio: 0.12}
-    views: {insets: [flower, leafy_twig]}
+    views: {insets: [flower, leafy_twig], leaf: [leafy_twig, leaf, leaf_underside]}
   Rhododendron:
     habit: {type: dwarf_shrub, shoot_count: 3, height: 640, leaf_size: 135, leaf_spacing: 0.26, leaf_start: 0.45}
     leaf: {petiole_ratio: 0.08}
@@ -24,18 +24,22 @@ species:
     leaf: {petiole_ratio: 0.1}
     inflorescence: {length: 60, flower_count: 6, flower_size: 34, nod: 70}
     flower: {sepal_length: 0.12, base_color: "#f0d5d5"}
-    fruit: {calyx_ratio: 0}
+    fruit: {calyx_ratio: 0, chamber_count: 5}
+    views: {fruit: [fruiting_twig, fruit, seed]}
   Calluna vulgaris:
     habit: {leaf_size: 17, leaf_spacing: 0.7, leaf_inclination: 26, twig_count: 7, leaf_start: 0.35}
     tints: {pink: "#d591c2"}
     inflorescence: {length: 230, flower_count: 26, flower_size: 27, pedicel_ratio: 0.6, is_secund: false}
     flower: {lobe_depth: 0.55, style_length: 1.1, sepal_length: 0.2}
-    views: {insets: [flower, leafy_twig]}
+    views: {insets: [flower, leafy_twig], leaf: [leafy_twig, leaf]}
   Empetrum nigrum subsp. hermaphroditum:
     habit: {height: 560, is_prostrate: true, leaves_per_node: 3, leaf_size: 34, leaf_spacing: 0.42, leaf_inclination: 66, leaf_start: 0.12, twig_count: 2, fruit_count: 2, fruit_size: 34, fruit_stalk: 2, cluster_count: 1}
     leaf: {width_ratio: 0.12, color: "#4f8544"}
     inflorescence: {flower_count: 1, flower_size: 14}
-    views: {insets: [fruit, leafy_twig]}
+    views: {insets: [fruit, leafy_twig], fruit: [fruit, seed], flower: [flower, flower_side], leaf: [leafy_twig, leaf]}
+    fruit: {chamber_count: 8}
+    flower: {type: petaloid_calyx, sepal_count: 3, stamen_length: 0.6}
+    tints: {red: "#a5485c"}
   Erica carnea:
     habit: {height: 700, leaf_spacing: 0.62, twig_count: 1}
     tints: {pink: "#e07fae"}
@@ -65,6 +69,7 @@ species:
     leaf: {color: "#7dab50", tooth_count: 20, tooth_depth: 0.025}
     tints: {pink: "#d5908c"}
     flower: {profile: [[0, 0.06], [0.12, 0.34], [0.42, 0.45], [0.72, 0.26], [0.78, 0.16], [0.82, 0.21]], base_color: "#b5c27c"}
+    views: {flower: [flower, flower_front]}
   Vaccinium uliginosum aggr.:
     habit: {twig_color: "#85604a", leaf_size: 88, leaf_spacing: 0.42, cluster_count: 1}
     tints: {blue: "#6f82b0"}

@@ -11,7 +11,7 @@ species:
   Castanea sativa:
     habit: {leaf_size: 300, leaf_spacing: 0.26, flower_position: terminal, fruit_count: 1, fruit_size: 88, fruit_stalk: 20}
     leaf: {width_ratio: 0.32, widest_at: 0.45, vein_count: 17, vein_angle: 55, tooth_count: 18, tooth_depth: 0.035, petiole_ratio: 0.08}
-    inflorescence: {texture: beaded, is_pendent: false, catkin_count: 4, length: 250, width: 14, anther_color: "#e9e0a0"}
+    inflorescence: {texture: beaded, is_pendent: false, catkin_count: 4, length: 250, width: 18, anther_color: "#e3d680"}
     fruit: {husk: spiny, color: "#74401f", width_ratio: 1, spine_count: 420, spine_length: 0.24}
     views: {insets: [sessile_fruit, leaf]}
   Fagus sylvatica:
@@ -21,7 +21,7 @@ species:
     fruit: {husk: spiny, husk_color: "#a5854c", color: "#8a5028", width_ratio: 0.62, rib_count: 3, spine_count: 130, spine_length: 0.16}
     views: {insets: [winter_twig, leaf]}
   Quercus petraea:
-    leaf: {lobe_count: 6, lobe_depth: 0.36, petiole_ratio: 0.17, widest_at: 0.55, base_exponent: 1, base_lobe: 0}
+    leaf: {lobe_count: 5, lobe_depth: 0.4, petiole_ratio: 0.17, widest_at: 0.55, base_exponent: 1, base_lobe: 0, lobe_gap: 0.12}
     fruit: {width_ratio: 0.74}
   Quercus pubescens:
     habit: {leaf_size: 205, twig_color: "#a09a85", fruit_size: 46}

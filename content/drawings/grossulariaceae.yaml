@@ -1,6 +1,9 @@
 family:
   leaf: {lobe_count: 5, lobe_exponent: 0.9, spread: 150}
   views: {fruit: [fruiting_twig, fruit, seed]}
+genera:
+  Ribes:
+    views: {fruit: [fruiting_twig, fruit]}
 species:
   Ribes rubrum:
     habit: {leaf_size: 245, flower_position: lateral, flower_inclination: 160, cluster_count: 1, fruit_size: 26, fruit_position: 0.42, leaf_spacing: 0.5}
@@ -12,4 +15,4 @@ species:
     habit: {leaf_size: 165, thorn_length: 36, thorns_per_node: 3, twig_color: "#a5987c", fruit_count: 1, fruit_size: 58, fruit_stalk: 30, cluster_count: 2, flower_inclination: 110}
     leaf: {lobe_depth: 0.45, lobe_exponent: 0.6, tooth_count: 15, tooth_depth: 0.06}
     fruit: {width_ratio: 0.85, rib_count: 12}
-    views: {insets: [flower, fruit]}
+    views: {insets: [flower, fruit], flower: [flower, flower_front]}

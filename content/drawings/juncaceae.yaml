@@ -5,7 +5,7 @@ family:
 genera:
   Luzula:
     habit: {culm_leaf_count: 3, culm_leaf_length: 110, basal_spread: 48, basal_leaf_length: 250}
-    views: {insets: [flower_detail, leaf_sheath]}
+    views: {insets: [flower_detail, leaf_sheath], fruit: [fruit, inflorescence]}
 species:
   Juncus acutiflorus:
     leaf: {width: 6}

@@ -3,7 +3,7 @@ genera:
     flower: {petal_width: 0.78, petal_widest_at: 0.8, stamen_spread: 12, stamen_length: 0.2, anther_color: "#f0dfe6", ovary_size: 0.05}
     fruit: {type: schizocarp, part_count: 12, width_ratio: 0.6, beak_ratio: 0, rib_count: 0}
   Tilia:
-    habit: {crown: oval, zigzag: 8, flower_position: lateral, flower_inclination: 140, cluster_count: 2, fruit_count: 0, fruit_size: 24, fruit_stalk: 100, fruit_pedicel: 40, has_fruit_bract: true}
+    habit: {crown: oval, zigzag: 8, flower_position: lateral, flower_inclination: 140, cluster_count: 2, fruit_count: 3, fruit_size: 24, fruit_stalk: 70, fruit_pedicel: 40, has_fruit_bract: true, fruit_position: 0.22}
     tints: {yellow: "#f0e48c"}
     leaf: {width_ratio: 0.98, widest_at: 0.34, apex_exponent: 1.3, tooth_count: 34, tooth_depth: 0.02, petiole_ratio: 0.27}
     inflorescence: {type: bracted_cyme, length: 190, flower_size: 74}

@@ -54,7 +54,7 @@ species:
     tints: {green: "#c2bd62"}
     habit: {culm_count: 3, basal_leaf_length: 190, culm_leaf_count: 2, culm_leaf_length: 95, culm_leaf_range: [0.25, 0.55]}
     inflorescence: {length: 135, width: 32, outline: tapering, spikelet_size: 28, spikelet_angle: 42, anther_count: 14}
-    flower: {width_ratio: 0.22, anther_color: "#b79ab5"}
+    flower: {width_ratio: 0.22, anther_color: "#b79ab5", stamen_count: 2}
   Apera spica-venti:
     habit: {culm_count: 1, basal_leaf_count: 4}
     inflorescence: {length: 410, node_count: 9, branches_per_node: 5, spikelet_size: 8, spikelets_per_branch: 10, pedicel_ratio: 1, nod: 22, branch_angle: 48}
@@ -127,7 +127,7 @@ species:
     views: {insets: [inflorescence, flower_detail]}
   Dactylis glomerata:
     leaf: {color: "#7aa07a"}
-    inflorescence: {node_count: 6, branches_per_node: 1, branch_angle: 50, branch_ratio: 0.36, bare_share: 0.45, spikelets_per_branch: 30, spikelet_size: 27, length: 215, pedicel_ratio: 0.3}
+    inflorescence: {node_count: 7, branches_per_node: 1, branch_angle: 42, branch_ratio: 0.36, bare_share: 0.45, spikelets_per_branch: 22, spikelet_size: 27, length: 215, pedicel_ratio: 0.3}
     flower: {floret_count: 4, awn_length: 0.1, glume_length: 0.6}
   Danthonia decumbens:
     habit: {culm_count: 4, culm_spread: 1.8, height: 640, basal_leaf_length: 190, culm_leaf_length: 120, leaf_arch: 25}
@@ -233,9 +233,10 @@ species:
   Nardus stricta:
     stem: {radius: 2.4}
     tints: {purple: "#5f4f70"}
-    habit: {culm_count: 5, height: 700, basal_leaf_count: 80, basal_spread: 55, leaf_arch: 12, base_width: 44, dead_leaf_count: 26, sheath_color: "#dccfa0", culm_leaf_count: 0}
+    habit: {culm_count: 5, height: 700, basal_leaf_count: 80, basal_spread: 46, leaf_arch: 12, base_width: 34, dead_leaf_count: 26, sheath_color: "#dccfa0", culm_leaf_count: 0}
     inflorescence: {length: 210, spikelet_count: 16, spikelet_size: 34, is_secund: true, spikelet_angle: 42}
     flower: {width_ratio: 0.13, glume_count: 0, base_color: "#707a78"}
+    leaf: {color: "#86a575"}
   Phalaris arundinacea:
     stem: {radius: 5}
     tints: {green: "#ccc8a0"}
@@ -297,6 +298,7 @@ species:
     habit: {culm_count: 4, basal_leaf_count: 24, basal_leaf_length: 260, leaf_arch: 35, culm_leaf_count: 1, culm_leaf_length: 42, dead_leaf_count: 6, height: 720}
     inflorescence: {length: 78, width: 32, outline: ovoid, spikelet_size: 21, anther_count: 10}
     flower: {width_ratio: 0.5, awn_length: 0.1, base_color: "#aab4b0"}
+    tints: {blue: "#7482a5"}
   Setaria viridis:
     habit: {culm_count: 3, is_geniculate: true, basal_leaf_count: 3, basal_leaf_length: 170, culm_leaf_angle: 40, culm_leaf_length: 170, culm_arch: 14}
     inflorescence: {length: 165, width: 26, spikelet_size: 11, spikelet_angle: 62}

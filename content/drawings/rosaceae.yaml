@@ -28,8 +28,8 @@ genera:
     habit: {leaf_size: 245, leaf_spacing: 0.42, fruit_count: 2, fruit_size: 58, fruit_pedicel: 30}
     leaf: {stipule_ratio: 0.1, petiole_ratio: 0.2}
     inflorescence: {flower_size: 235, length: 130}
-    flower: {petal_width: 1.15, petal_widest_at: 0.72, petal_inclination: 76, center_color: "#fbf0e6", stamen_length: 0.13, stamen_spread: 75, sepal_length: 0.42, sepal_width: 0.25}
-    views: {insets: [fruit, leaf], fruit: [fruiting_twig, fruit, seed]}
+    flower: {petal_width: 1.02, petal_widest_at: 0.72, petal_inclination: 76, center_color: "#fbf0e6", stamen_length: 0.17, stamen_spread: 75, sepal_length: 0.42, sepal_width: 0.25}
+    views: {insets: [fruit, leaf], fruit: [fruiting_twig, fruit]}
   Rubus:
     habit: {leaf_size: 265, leaf_spacing: 0.5, fruit_count: 3, fruit_size: 48, fruit_pedicel: 50, crown: mat}
     leaf: {tooth_count: 24, tooth_depth: 0.04}
@@ -42,10 +42,11 @@ genera:
     inflorescence: {type: burnet_head}
     flower: {type: petaloid_calyx, petal_inclination: 66, petal_width: 0.75, sepal_length: 0}
     views: {insets: [inflorescence, basal_leaf], fruit: [fruit, seed]}
+    fruit: {rib_count: 4, beak_ratio: 0}
   Sorbus:
     inflorescence: {flower_count: 40, flower_size: 42, length: 140}
     flower: {petal_width: 0.95, stamen_length: 0.36, anther_color: "#e9dca0", petal_inclination: 78}
-    fruit: {calyx_ratio: 0.18}
+    fruit: {calyx_ratio: 0.18, chamber_count: 3}
     views: {fruit: [fruiting_twig, fruit, seed]}
 species:
   Agrimonia eupatoria:
@@ -89,7 +90,9 @@ species:
     leaf: {width_ratio: 0.72, petiole_ratio: 0.1, widest_at: 0.42}
     tints: {pink: "#f0c5cc"}
     inflorescence: {type: fascicle, flower_count: 2, flower_size: 32, length: 50, spread: 25}
-    views: {insets: [flower, leaf_underside], fruit: [fruiting_twig, fruit, seed]}
+    views: {insets: [flower_side, leaf_underside], fruit: [fruiting_twig, fruit, seed], flower: [flower_side, flowering_twig]}
+    fruit: {chamber_count: 3}
+    flower: {type: radial, petal_inclination: 32, petal_bend: -25, petal_width: 0.95, stamen_spread: 18}
   Crataegus laevigata:
     leaf: {type: traced, petiole_ratio: 0.22, stipule_ratio: 0.1, vein_angle: 38, is_rounded: true, tooth_count: 24, tooth_depth: 0.025, tooth_start: 0.25, vein_tips: [3, 6], outline: [[0, 0], [0.16, 0.16], [0.33, 0.4], [0.42, 0.63], [0.36, 0.73], [0.21, 0.66], [0.23, 0.85], [0.13, 0.97], [0, 1.02]]}
     fruit: {chamber_count: 2}
@@ -103,7 +106,7 @@ species:
     inflorescence: {length: 260, flower_size: 82}
     flower: {many_petal_count: 8, petal_width: 0.6, stamen_spread: 60}
     fruit: {type: plumed_head}
-    views: {insets: [fruit, leaf_underside]}
+    views: {insets: [fruit, leaf_underside], fruit: [fruit, seed]}
   Filipendula ulmaria:
     tints: {white: "#fbf6dc"}
     stem: {color: "#a59468", radius: 3}
@@ -123,13 +126,14 @@ species:
     habit: {height: 520, shoot_count: 2, basal_leaf_count: 6, leaf_scale: 0.4}
     flower: {petal_width: 1.05, petal_inclination: 72}
     fruit: {type: plumed_head, color: "#b5786a"}
+    views: {fruit: [fruit, seed]}
   Geum rivale:
     stem: {color: "#8a5a50"}
     tints: {red: "#dc9482"}
     habit: {height: 720, node_count: 2, leaf_scale: 0.75, basal_spread: 50, basal_leaf_scale: 1.5}
     inflorescence: {flower_count: 3, flower_size: 100}
     flower: {type: radial, petal_inclination: 20, petal_bend: -10, petal_width: 0.9, sepal_color: "#74343c", sepal_length: 0.46, sepal_width: 0.6, stamen_spread: 14, stamen_length: 0.42}
-    views: {insets: [flower_side, basal_leaf]}
+    views: {insets: [flower_side, basal_leaf], flower: [flower_side, inflorescence]}
   Geum urbanum:
     habit: {height: 740, node_count: 3, leaf_scale: 1.05, basal_spread: 55}
     leaf: {stipule_ratio: 0.24, petiole_ratio: 0.32, spread: 75, width_ratio: 0.5}
@@ -148,7 +152,7 @@ species:
     habit: {type: stoloniferous, leaf_size: 330}
     leaf: {pair_count: 7, has_intercalary_leaflets: true, basal_scale: 0.45, tooth_count: 8, tooth_depth: 0.14, petiole_ratio: 0.1, stipule_ratio: 0}
     stem: {color: "#b5604a"}
-    views: {insets: [flower, leaf_underside]}
+    views: {insets: [flower, leaf_underside], fruit: [fruit, seed]}
   Potentilla argentea:
     stem: {color: "#b5bda5"}
     leaf: {width_ratio: 0.36, tooth_count: 5, tooth_depth: 0.2, widest_at: 0.75, color: "#4f7d4a"}
@@ -175,6 +179,7 @@ species:
     leaf: {tooth_count: 10, tooth_depth: 0.06, stipule_ratio: 0}
     basal_leaf: {petiole_ratio: 0.62}
     stem: {color: "#a57a54"}
+    views: {fruit: [fruit, seed]}
   Potentilla sterilis:
     habit: {height: 400, basal_leaf_count: 6, shoot_count: 2, basal_leaf_scale: 1.4}
     leaf: {width_ratio: 0.72, tooth_count: 7, tooth_depth: 0.08, tooth_start: 0.35}
@@ -191,7 +196,7 @@ species:
     inflorescence: {flower_count: 6, flower_size: 125, length: 115, bract_ratio: 0.15}
   Prunus mahaleb:
     habit: {leaf_size: 155, fruit_count: 4, fruit_size: 22, fruit_pedicel: 32}
-    leaf: {width_ratio: 0.82, widest_at: 0.42, apex_exponent: 0.95, petiole_ratio: 0.24, vein_count: 6}
+    leaf: {width_ratio: 0.82, widest_at: 0.42, apex_exponent: 1.1, petiole_ratio: 0.24, vein_count: 6}
     inflorescence: {flower_count: 8, flower_size: 66, length: 110}
     flower: {petal_width: 0.65}
   Prunus padus:
@@ -211,6 +216,7 @@ species:
     inflorescence: {type: fascicle, flower_count: 2, flower_size: 70, length: 50, pedicel_ratio: 0.4}
     flower: {petal_width: 0.62, anther_color: "#e39a3a"}
     fruit: {gloss: 0.1}
+    views: {flower: [flowering_twig, flower, flower_side]}
   Pyrus pyraster:
     habit: {leaf_size: 185, fruit_count: 1, fruit_size: 78, fruit_stalk: 65, crown: oval}
     leaf: {width_ratio: 0.84, petiole_ratio: 0.44, apex_exponent: 0.9, widest_at: 0.42, tooth_count: 36, tooth_depth: 0.01}

@@ -65,6 +65,7 @@ species:
     habit: {leaf_size: 190, twig_color: "#96384a", leaves_per_node: 2, leaf_spacing: 0.42, cluster_count: 7, leaf_inclination: 36}
     leaf: {width_ratio: 0.19, widest_at: 0.72, apex_exponent: 0.85, petiole_ratio: 0.04, tooth_depth: 0.01}
     inflorescence: {length: 78, width: 22, anther_color: "#b5384a", scale_color: "#4a3a3c"}
+    flower: {has_fused_stamens: true}
   Salix reticulata:
     habit: {height: 460, leaf_size: 140, leaf_start: 0.55, leaf_spacing: 0.45, leaf_inclination: 62, flower_position: terminal}
     leaf: {width_ratio: 0.8, vein_count: 5, vein_angle: 36, petiole_ratio: 0.3, has_sunken_veins: true}

@@ -3,7 +3,7 @@ genera:
     habit: {leaf_size: 300, leaf_spacing: 0.72, flower_position: terminal, fruit_count: 1, fruit_size: 120, fruit_stalk: 70, fruit_position: 0.24}
     leaf: {petiole_ratio: 0.33}
     inflorescence: {length: 120, flower_size: 40, flower_count: 16}
-    flower: {type: radial, petal_width: 0.5, petal_inclination: 72, ovary_size: 0.2, sepal_length: 0.42, stamen_length: 0.28}
+    flower: {type: radial, petal_width: 0.5, petal_inclination: 72, ovary_size: 0.2, sepal_length: 0.42, stamen_length: 0.28, sepal_color: "#b5c260"}
     fruit: {form: paired}
     views: {insets: [sessile_fruit, leaf]}
 species:
@@ -35,6 +35,6 @@ species:
     habit: {leaf_size: 310, leaf_spacing: 0.9, leaf_inclination: 62, fruit_count: 1, fruit_size: 80, fruit_stalk: 40, fruit_position: 0.2}
     leaf: {leaflet_count: 7, spread: 125, vein_count: 16, tooth_count: 36, tooth_depth: 0.02, widest_at: 0.75, apex_exponent: 1.1, petiole_ratio: 0.42}
     inflorescence: {length: 300, flower_count: 40, flower_size: 56, width_ratio: 0.5}
-    flower: {type: radial, petal_width: 0.85, center_color: "#e8707c", stamen_length: 0.55, stamen_spread: 20, anther_color: "#c9703a"}
+    flower: {type: radial, petal_width: 0.85, center_color: "#e8707c", stamen_length: 0.4, stamen_spread: 20, anther_color: "#c9703a"}
     fruit: {type: nut, husk: spiny, width_ratio: 1, spine_count: 46, spine_length: 0.13, color: "#74381c", is_pendent: true}
     views: {insets: [flower, sessile_fruit]}

@@ -7,6 +7,7 @@ species:
     tints: {pink: "#dc6fae"}
     habit: {twig_color: "#a09478", leaf_size: 190, leaf_spacing: 0.2, leaf_inclination: 40, cluster_count: 11, flower_inclination: 70, fruit_count: 8, fruit_size: 27, fruit_stalk: 0, has_fruit_spike: true}
     inflorescence: {flower_count: 3, flower_size: 56, pedicel_ratio: 0.25, spread: 70}
+    views: {flower: [flowering_twig, flower, flower_side]}
   Daphne striata:
     tints: {pink: "#eb9cc2"}
     habit: {height: 540, is_prostrate: true, leaf_size: 85, leaf_start: 0.62, leaf_spacing: 0.14}

@@ -53,10 +53,10 @@ def build_strobilus_shoot_figure(plant: DrawingRecord, size: float) -> Model:
     path = trace_arcs(ORIGIN, -6, size, 12)[0]
     shoot = needle.build_shoots(plant, [path], size * 0.036 / needle.length**0.55)
     if not isinstance(plant.habit, ClubmossHabit):
-        cone = plant.flower.build(plant, size * 0.16)
+        cone = plant.flower.build(plant, size * min(0.16, needle.length / 400 + 0.02))
         return shoot + place(
             cone,
-            interpolate_path(path, np.linspace(0.85, 0.5, 9)) + FRONT * 60,
+            interpolate_path(path, np.linspace(0.85, 0.35, 9)) + FRONT * 60,
             compute_directions(0, alternate_signs(9) * 52),
         )
     if plant.habit.cone_length:

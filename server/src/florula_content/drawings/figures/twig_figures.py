@@ -34,7 +34,7 @@ def build_flowering_twig_figure(plant: DrawingRecord, size: float) -> Model:
     scale = 1.7 if is_main else 1.2
     path = trace_arcs(ORIGIN, 14, TWIG_LENGTH * (1.5 if is_main else 0.4), -16)[0]
     if habit.flower_position == "terminal":
-        path = path * 0.4
+        path = path * 0.25
         flowers = place(plant.inflorescence.build(plant, habit.flower_scale * scale), path[-1])
     else:
         flowers = habit.build_lateral_flowers(
@@ -52,7 +52,7 @@ def build_fruiting_twig_figure(plant: DrawingRecord, size: float) -> Model:
     is_main = size > TWIG_LENGTH
     path = trace_arcs(ORIGIN, 50, TWIG_LENGTH * (0.7 if is_main else 0.25), -25)[0]
     model = habit.build_wood(plant, path, 6) + habit.build_fruits(
-        plant, path[-3], 1, FRUIT_ENLARGEMENT
+        plant, path[-4], 1, FRUIT_ENLARGEMENT
     )
     if is_main:
         leafy = habit.model_copy(
@@ -60,8 +60,7 @@ def build_fruiting_twig_figure(plant: DrawingRecord, size: float) -> Model:
         )
         model += leafy.build_foliage(
             plant,
-            [(path, np.array([0.3, 0.6, 1.0][habit.leaves_per_node > 1 :]))],
-            has_end_leaf=True,
+            [(path, np.array([1.0] if habit.leaves_per_node > 1 else [1.0, 0.85]))],
         )
     return model
 

@@ -25,11 +25,12 @@ from florula_content.drawings.traits import Traits
 
 
 class CatkinFlower(Flower):
-    figures: ClassVar[tuple[str, ...]] = ("flowering_twig", "inflorescence_detail", "flower")
+    figures: ClassVar[tuple[str, ...]] = ("flowering_twig", "inflorescence_detail", "flower_detail")
 
     type: str = "catkin_flower"
     anther_color: HexColor | None = None
     has_bract: bool = True
+    has_fused_stamens: bool = False
     stamen_length: float = Field(default=0.55, gt=0, le=1.5)
 
     @classmethod
@@ -56,7 +57,7 @@ class CatkinFlower(Flower):
             bract = build_pistil(2, size * 0.3, size * 0.3)
         count = min(plant.traits.look_up("stamen_count", STAMEN_COUNTS, 4), 12)
         if plant.traits.is_typically("stamen_count", "one_to_three"):
-            count = 2
+            count = 1 if self.has_fused_stamens else 2
         paths = trace_arcs(
             FRONT * size * 0.05,
             np.linspace(-1, 1, count) * min(9 * count, 42),

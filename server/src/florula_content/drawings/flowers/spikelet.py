@@ -38,7 +38,7 @@ MAX_WIDTH_FOR_ANTHERS = 0.5
 class Spikelet(Flower):
     """Lengths are multiples of the spikelet's length without awns."""
 
-    figures: ClassVar[tuple[str, ...]] = ("inflorescence", "flower_detail", "floret")
+    figures: ClassVar[tuple[str, ...]] = ("inflorescence", "flower_detail", "grass_floret")
 
     type: str = "spikelet"
     floret_count: int = Field(default=5, ge=1, le=16)
@@ -54,6 +54,7 @@ class Spikelet(Flower):
     is_hairy: bool = False
     is_viviparous: bool = False
     base_color: HexColor = SPIKELET_GREEN
+    stamen_count: int = Field(default=3, ge=1, le=3)
     anther_color: HexColor = "#e3c65a"
 
     @classmethod
@@ -146,6 +147,7 @@ class Spikelet(Flower):
             np.array([125, 105, 85]),
             7,
         )
+        filaments = filaments[: self.stamen_count]
         anther = build_lens(size * 0.15, size * 0.04, self.anther_color, bluntness=1)
         return build_lines(filaments, SEED_HAIR_COLOR) + place(
             anther, filaments[:, -1], (0.1, -1, 0)

@@ -31,6 +31,7 @@ class Cone(Fruit):
     scale_form: Literal["rounded", "pointed", "shield", "hooked"] = "rounded"
     bract_length: float = Field(default=0.0, ge=0, le=3)  # in multiples of a scale's length
     bract_prong_count: int = Field(default=1, ge=1, le=3)
+    lateral_wing_ratio: float = Field(default=0.22, gt=0, le=1)
     seed_wing: Literal["terminal", "lateral", "none"] = "terminal"
 
     @classmethod
@@ -120,7 +121,7 @@ class Cone(Fruit):
         is_lateral = self.seed_wing == "lateral"
         wing = build_blade(
             BladeShape(0.95 if is_lateral else 0.38, 0.68, 0.7, 0.5, venation="fan", vein_angle=20),
-            size * (0.32 if is_lateral else 1),
+            size * (self.lateral_wing_ratio if is_lateral else 1),
             BladePaint("#dcc08c", vein_color="#a98652"),
         )
         if is_lateral:

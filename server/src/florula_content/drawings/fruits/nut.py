@@ -111,6 +111,8 @@ class Nut(Fruit):
             return stack_layers(kernel + build_lines(furrows, SEED_COLOR, size / 130, 0.55) + seam)
         if self.husk == "none":
             return build_seed(size)
+        if self.rib_count:
+            return kernel
         hilum = stretch(build_disc(size * self.width_ratio * 0.28, HILUM_COLOR), y=0.4)
         return stack_layers(kernel + place(hilum, UP * size * 0.09))
 

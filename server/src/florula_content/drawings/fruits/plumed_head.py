@@ -6,7 +6,7 @@ from typing_extensions import override
 
 from florula_content.drawings.engine.arcs import alternate_signs, trace_arcs
 from florula_content.drawings.engine.colors import deepen_color
-from florula_content.drawings.engine.curves import compute_tangents
+from florula_content.drawings.engine.curves import compute_tangents, count_samples
 from florula_content.drawings.engine.model import Array, Model, stack_layers
 from florula_content.drawings.engine.patches import build_lens
 from florula_content.drawings.engine.solids import build_lines
@@ -16,7 +16,6 @@ from florula_content.drawings.organs import DrawingRecord, Fruit
 from florula_content.drawings.palette import PISTIL_COLOR, SEED_COLOR, HexColor
 
 PLUME_COUNT = 24
-PLUME_SAMPLE_COUNT = 20
 
 
 class PlumedHead(Fruit):
@@ -33,7 +32,7 @@ class PlumedHead(Fruit):
             headings,
             size * random.uniform(0.7, 1, PLUME_COUNT),
             35 - headings * 0.6,
-            PLUME_SAMPLE_COUNT,
+            count_samples(size, 8, 10, 50),
         )
         achenes = place(
             build_lens(size * 0.2, size * 0.06, PISTIL_COLOR, self.color),
@@ -45,7 +44,7 @@ class PlumedHead(Fruit):
 
     @override
     def build_detail(self, plant: DrawingRecord, size: float) -> Model:
-        path = trace_arcs(UP * size * 0.15, 0, size, 55, PLUME_SAMPLE_COUNT * 3)
+        path = trace_arcs(UP * size * 0.15, 0, size, 55, 60)
         return stack_layers(
             self._build_plumes(path, size * 1.5)
             + build_lens(size * 0.2, size * 0.07, SEED_COLOR, self.color)
@@ -59,6 +58,6 @@ class PlumedHead(Fruit):
             * size
             * 0.04
         )
-        return build_lines(np.stack([roots, tips], axis=1), self.color, opacity=0.55) + build_lines(
-            paths, deepen_color(self.color, 0.4)
-        )
+        return build_lines(
+            np.stack([roots, tips], axis=1), self.color, max(1, size / 300), 0.7
+        ) + build_lines(paths, deepen_color(self.color, 0.4), max(1, size / 220))

@@ -22,6 +22,7 @@ from florula_content.drawings.engine.transforms import (
 from florula_content.drawings.flowers.sori import SORUS_COLOR
 from florula_content.drawings.fruits.seeds import build_seed_group
 from florula_content.drawings.habits.fern import SPORANGIUM_COLOR
+from florula_content.drawings.leaves.needle import get_needle
 from florula_content.drawings.organs import DrawingRecord, Fruit
 from florula_content.drawings.palette import LEAF_COLORS, PISTIL_COLOR, SEED_COLOR, STRAW_COLOR
 from florula_content.drawings.traits import Traits
@@ -75,7 +76,9 @@ class Sporangium(Fruit):
                     + case
                     + slit
                 )
-            shape = BladeShape(0.5, 0.25, 0.5, 1.4, margin="toothed", venation="midrib_only")
+            shape = BladeShape(
+                0.5, 0.25, 0.5, 1.4, margin=get_needle(plant).edge, venation="midrib_only"
+            )
             return stack_layers(build_blade(shape, size, BladePaint("#a9b85e")) + case + slit)
         centre = UP * size * 0.68
         spokes = compute_directions(0, np.linspace(-165, 70, 17))

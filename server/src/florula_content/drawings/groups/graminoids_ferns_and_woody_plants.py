@@ -134,7 +134,7 @@ GROUP = OrganGroup(
         "leafy_twig": build_leafy_twig_figure,
         "bark": build_bark_figure,
         "flower_detail": build_flower_detail_figure,
-        "floret": build_floret_figure,
+        "grass_floret": build_floret_figure,
         "ripe_inflorescence": build_ripe_inflorescence_figure,
         "female_spike": build_female_spike_figure,
         "leaf_sheath": build_leaf_sheath_figure,

@@ -229,7 +229,11 @@ class GraminoidHabit(Habit):
             return model
         radius = plant.stem.radius * 0.62
         spans = (
-            interpolate_path(path, fractions[:, None] - np.linspace(0.5 / max(count, 3), 0, 4))
+            interpolate_path(
+                path,
+                fractions[:, None]
+                - np.linspace(0.7 * float(np.ptp(fractions) or 0.25) / max(count - 1, 1), 0, 4),
+            )
             + FRONT * 3
         )
         sheaths = build_tube(spans, radius * 1.45, get_grass_blade(plant).color)

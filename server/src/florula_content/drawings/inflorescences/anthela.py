@@ -105,7 +105,13 @@ class Anthela(Inflorescence):
         offsets = np.linspace(-1, 1, self.flowers_per_head) * min(
             16 * (self.flowers_per_head - 1), 150
         )
-        return place(flower, direction=compute_directions(0, offsets))
+        index = np.arange(self.flowers_per_head)
+        return place(
+            flower,
+            stack_points(0, index % 3 * size * 0.15, index % 3),
+            compute_directions(0, offsets),
+            scale=1 - index % 2 * 0.2,
+        )
 
     def _build_bracts(self, plant: DrawingRecord, scale: float) -> Model:
         if self.is_lateral:

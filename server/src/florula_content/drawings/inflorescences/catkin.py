@@ -120,10 +120,9 @@ class Catkin(Inflorescence):
             count, width * 0.55, body_length - width * 0.3, (0, 160)
         )
         roots = positions + base + UP * body_length / 2
-        tips = (
-            roots
-            + normalize(normals + UP * 0.3 + random.normal(0, 0.12, normals.shape)) * width * 0.26
-        )
+        tips = roots + normalize(
+            normals + UP * 0.3 + random.normal(0, 0.12, normals.shape)
+        ) * width * random.uniform(0.12, 0.3, (count, 1))
         body = place(
             build_ellipsoid(
                 body_length * 0.9, width * 0.62, mix_colors(SILK_COLOR, self.scale_color, 0.4)

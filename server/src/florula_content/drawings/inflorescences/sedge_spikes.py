@@ -174,7 +174,7 @@ class SedgeSpikes(Inflorescence):
             starts,
             headings + sides * self.spike_angle,
             self.peduncle_length * scale * np.linspace(1, 0.5, self.spike_count) + 1,
-            sides * self.droop * (0.95 if self.spike_length > self.peduncle_length * 1.2 else 0.8),
+            sides * self.droop * 0.88 - headings * np.abs(sides) * self.droop / 150,
         )
         model += build_lines(peduncles, deepen_color(plant.stem_color, 0.4), 1.3 * max(scale, 1))
         spike = self.build_spike(plant, organ_scale)
