@@ -21,6 +21,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles colour placeholders with this shade.
+      gray: { 400: 'var(--textMuted)' },
       ...mapToObject(Object.keys(LIGHT_COLORS), (token) => `var(--${token})`),
     },
     spacing: { px: '1px', ...mapToObject(SPACING_STEPS, (step) => `${step * 4}px`) },

@@ -41,7 +41,7 @@ export function TextField({ label, error, hint, isScientific, ...inputProps }: T
           inputProps.onBlur?.(event);
         }}
         className={clsx(
-          'rounded-field border-[1.5px] px-4 py-3 text-text placeholder:text-textMuted',
+          'rounded-field border-[1.5px] px-4 py-3 text-text',
           isScientific ? 'font-serifItalic text-scientificField' : 'font-regular text-headline',
           inputProps.multiline ? 'min-h-32' : 'min-h-13',
           error ? 'border-danger' : borderClass,
