@@ -42,7 +42,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
         <Pressable
           role="combobox"
           aria-label={`${label}: ${selectedLabel}`}
-          className="min-h-11 justify-center active:opacity-60"
+          className="min-h-11 min-w-11 justify-center active:opacity-60"
         >
           {children}
         </Pressable>
