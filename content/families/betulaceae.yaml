@@ -20,8 +20,8 @@ features:
     de: Einhäusige Gehölze mit dichten, hängenden männlichen Kätzchen
     en: Monoecious woody plants with dense, hanging male catkins
   - organ: leaf
-    de: Wechselständig, ungeteilt, meist doppelt gesägt
-    en: Alternate, undivided, mostly doubly serrate
+    de: Blätter wechselständig, ungeteilt, meist doppelt gesägt
+    en: Leaves alternate, undivided, mostly doubly serrate
   - organ: fruit
     de: Geflügelte Nüsschen oder Nüsse in blattartiger Hülle
     en: Winged nutlets, or nuts in a leafy husk

@@ -16,8 +16,8 @@ intro:
     flowers are densely set with resin glands.
 features:
   - organ: leaf
-    de: Rau, handförmig gelappt oder gefingert, mit Nebenblättern
-    en: Rough, palmately lobed or digitate, with stipules
+    de: Blätter rau, handförmig gelappt oder gefingert, mit Nebenblättern
+    en: Leaves rough, palmately lobed or digitate, with stipules
   - organ: flower
     de: Zweihäusig, männliche Blüten fünfzählig in lockeren Rispen
     en: Dioecious, male flowers five-parted in loose panicles

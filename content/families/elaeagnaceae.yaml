@@ -16,11 +16,11 @@ intro:
     colonise sand and gravel. The flesh of the fruit develops from the flower tube.
 features:
   - organ: leaf
-    de: Ganzrandig, mit silbrigen oder rostigen Schildhaaren
-    en: Entire, with silvery or rusty scales
+    de: Blätter ganzrandig, mit silbrigen oder rostigen Schildhaaren
+    en: Leaves entire, with silvery or rusty scales
   - organ: flower
-    de: Ohne Krone, mit zwei oder vier Kelchzipfeln
-    en: Without petals, with two or four calyx lobes
+    de: Blüten ohne Krone, mit zwei oder vier Kelchzipfeln
+    en: Flowers without petals, with two or four calyx lobes
   - organ: fruit
     de: Oft dornige Sträucher mit steinfruchtartigen Scheinfrüchten
     en: Often thorny shrubs with drupe-like false fruits

@@ -17,11 +17,11 @@ intro:
     neither. All the native members are poisonous.
 features:
   - organ: flower
-    de: Eingeschlechtig, grünlich, ohne Krone, oft in Scheinblüten
-    en: Unisexual, greenish, petalless, often in false flowers
+    de: Blüten eingeschlechtig, grünlich, ohne Krone, oft in Scheinblüten
+    en: Flowers unisexual, greenish, petalless, often in false flowers
   - organ: fruit
     de: Drei- oder zweiknöpfige, aufspringende Kapsel
     en: Three- or two-lobed, bursting capsule
   - organ: stem
-    de: Häufig mit weißem Milchsaft
-    en: Frequently with white latex
+    de: Stängel häufig mit weißem Milchsaft
+    en: Stem frequently with white latex

@@ -26,5 +26,5 @@ features:
     de: Hülse aus einem Fruchtblatt, ohne Scheidewand
     en: Pod from one carpel, without a partition
   - organ: leaf
-    de: Wechselständig, meist gefiedert oder dreizählig, mit Nebenblättern
-    en: Alternate, mostly pinnate or trifoliate, with stipules
+    de: Blätter wechselständig, meist gefiedert oder dreizählig, mit Nebenblättern
+    en: Leaves alternate, mostly pinnate or trifoliate, with stipules

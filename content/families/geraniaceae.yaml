@@ -16,11 +16,11 @@ intro:
     the South African window-box geranium.
 features:
   - organ: fruit
-    de: Lang geschnäbelt, in fünf begrannte Teile zerfallend
-    en: Long-beaked, splitting into five awned parts
+    de: Frucht lang geschnäbelt, in fünf begrannte Teile zerfallend
+    en: Fruit long-beaked, splitting into five awned parts
   - organ: flower
     de: Fünf freie Kronblätter, fünf oder zehn Staubbeutel
     en: Five free petals, five or ten anthers
   - organ: leaf
-    de: Handförmig geteilt oder gefiedert, mit Nebenblättern
-    en: Palmately divided or pinnate, with stipules
+    de: Blätter handförmig geteilt oder gefiedert, mit Nebenblättern
+    en: Leaves palmately divided or pinnate, with stipules

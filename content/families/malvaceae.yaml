@@ -19,8 +19,8 @@ features:
     de: Viele Staubblätter, zur Säule verwachsen oder gebündelt
     en: Many stamens, fused into a column or bundled
   - organ: leaf
-    de: Wechselständig, handnervig, mit Nebenblättern
-    en: Alternate, palmately veined, with stipules
+    de: Blätter wechselständig, handnervig, mit Nebenblättern
+    en: Leaves alternate, palmately veined, with stipules
   - organ: fruit
     de: Scheibenförmige Spaltfrucht oder Nüsschen mit Flügelblatt
     en: Disc-shaped splitting fruit, or nutlets with a wing-like bract

@@ -23,8 +23,8 @@ features:
     de: Unteres Kronblatt mit gefranstem oder gelapptem Anhängsel
     en: Lower petal with a fringed or lobed appendage
   - organ: leaf
-    de: Einfach, ganzrandig, ohne Nebenblätter
-    en: Simple, entire, without stipules
+    de: Blätter einfach, ganzrandig, ohne Nebenblätter
+    en: Leaves simple, entire, without stipules
   - organ: fruit
     de: Flache, herzförmige, zweisamige Kapsel
     en: Flat, heart-shaped, two-seeded capsule

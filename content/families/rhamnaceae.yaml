@@ -16,8 +16,8 @@ intro:
     feed on this family alone.
 features:
   - organ: flower
-    de: Klein, grünlich, vier- oder fünfzählig, in Achselbüscheln
-    en: Small, greenish, four- or five-parted, in axillary clusters
+    de: Blüten klein, grünlich, vier- oder fünfzählig, in Achselbüscheln
+    en: Flowers small, greenish, four- or five-parted, in axillary clusters
   - organ: flower
     de: Staubblätter stehen vor den winzigen Kronblättern
     en: Stamens stand in front of the tiny petals

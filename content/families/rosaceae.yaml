@@ -17,14 +17,14 @@ intro:
     fertilisation and therefore split into numerous microspecies.
 features:
   - organ: flower
-    de: Radiär, meist fünf freie Kronblätter und viele Staubblätter
-    en: Radial, usually five free petals and many stamens
+    de: Blüten radiär, meist fünf freie Kronblätter und viele Staubblätter
+    en: Flowers radial, usually five free petals and many stamens
   - organ: flower
     de: Staubblätter am Rand eines Blütenbechers, oft mit Außenkelch
     en: Stamens on the rim of a floral cup, often with an epicalyx
   - organ: leaf
-    de: Wechselständig, meist gesägt, mit Nebenblättern
-    en: Alternate, mostly serrate, with stipules
+    de: Blätter wechselständig, meist gesägt, mit Nebenblättern
+    en: Leaves alternate, mostly serrate, with stipules
   - organ: fruit
     de: Nüsschen, Stein-, Kern- oder Sammelfrüchte
     en: Achenes, drupes, pomes or aggregate fruits

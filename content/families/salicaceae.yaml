@@ -22,5 +22,5 @@ features:
     de: Kapseln mit winzigen Samen mit Haarschopf
     en: Capsules of tiny seeds with a tuft of hairs
   - organ: leaf
-    de: Einfach, fast immer wechselständig, sommergrün
-    en: Simple, nearly always alternate, deciduous
+    de: Blätter einfach, fast immer wechselständig, sommergrün
+    en: Leaves simple, nearly always alternate, deciduous

@@ -19,8 +19,8 @@ features:
     de: Bäume mit sehr großen, wechselständigen, drüsentragenden Fiederblättern
     en: Trees with very large, alternate, gland-bearing pinnate leaves
   - organ: flower
-    de: Klein, fünfzählig, meist eingeschlechtig, in großen Rispen
-    en: Small, five-parted, mostly unisexual, in large panicles
+    de: Blüten klein, fünfzählig, meist eingeschlechtig, in großen Rispen
+    en: Flowers small, five-parted, mostly unisexual, in large panicles
   - organ: fruit
     de: Bis zu fünf getrennte Flügelnüsse je Blüte
     en: Up to five separate samaras per flower

@@ -16,8 +16,8 @@ intro:
     here, now belongs to the hemp family.
 features:
   - organ: leaf
-    de: Zweizeilig, doppelt gesägt, am Grund asymmetrisch
-    en: Two-ranked, doubly serrate, asymmetric at the base
+    de: Blätter zweizeilig, doppelt gesägt, am Grund asymmetrisch
+    en: Leaves two-ranked, doubly serrate, asymmetric at the base
   - organ: flower
     de: Bäume mit zwittrigen Blütenbüscheln vor dem Laub
     en: Trees with clusters of bisexual flowers before the leaves

@@ -16,11 +16,11 @@ intro:
     fibres. Dead-nettles look similar but belong to the mint family.
 features:
   - organ: flower
-    de: Winzig, grün, vierzählig, meist eingeschlechtig, in den Blattachseln
-    en: Tiny, green, four-parted, mostly unisexual, in the leaf axils
+    de: Blüten winzig, grün, vierzählig, meist eingeschlechtig, in den Blattachseln
+    en: Flowers tiny, green, four-parted, mostly unisexual, in the leaf axils
   - organ: leaf
-    de: Einfach, oft gegenständig und mit Brennhaaren
-    en: Simple, often opposite and with stinging hairs
+    de: Blätter einfach, oft gegenständig und mit Brennhaaren
+    en: Leaves simple, often opposite and with stinging hairs
   - organ: fruit
     de: Kräuter mit einsamigen Nüsschen
     en: Herbs with one-seeded achenes

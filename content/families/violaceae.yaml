@@ -25,5 +25,5 @@ features:
     de: Dreiklappige Kapsel
     en: Three-valved capsule
   - organ: leaf
-    de: Gestielt, gekerbt, mit Nebenblättern
-    en: Stalked, crenate, with stipules
+    de: Blätter gestielt, gekerbt, mit Nebenblättern
+    en: Leaves stalked, crenate, with stipules

@@ -17,5 +17,5 @@ features:
     de: Spaltfrucht aus zwei geflügelten Nüsschen
     en: Fruit splitting into two winged nutlets
   - organ: leaf
-    de: Gegenständig, meist handförmig gelappt
-    en: Opposite, usually palmately lobed
+    de: Blätter gegenständig, meist handförmig gelappt
+    en: Leaves opposite, usually palmately lobed

@@ -14,8 +14,8 @@ intro:
     poisonous.
 features:
   - organ: leaf
-    de: Gegenständig und gefingert
-    en: Opposite and digitate
+    de: Blätter gegenständig und gefingert
+    en: Leaves opposite and digitate
   - organ: flower
-    de: Zweiseitig symmetrisch, in aufrechten Rispen
-    en: Bilaterally symmetrical, in upright panicles
+    de: Blüten zweiseitig symmetrisch, in aufrechten Rispen
+    en: Flowers bilaterally symmetrical, in upright panicles

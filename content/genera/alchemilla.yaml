@@ -14,8 +14,8 @@ intro:
     cloak of the Virgin Mary.
 features:
   - organ: flower
-    de: Klein, gelbgrün, vierzählig, kronlos, mit Außenkelch
-    en: Small, yellow-green, four-parted, petalless, with an epicalyx
+    de: Blüten klein, gelbgrün, vierzählig, kronlos, mit Außenkelch
+    en: Flowers small, yellow-green, four-parted, petalless, with an epicalyx
   - organ: leaf
-    de: Rundlich, handförmig gelappt bis gefingert
-    en: Roundish, palmately lobed to digitate
+    de: Blätter rundlich, handförmig gelappt bis gefingert
+    en: Leaves roundish, palmately lobed to digitate

@@ -12,8 +12,8 @@ intro:
     are so close to the lady's-mantles that some floras unite both genera under Alchemilla.
 features:
   - organ: flower
-    de: Knäuel den Blättern gegenüber, nur ein Staubblatt
-    en: Clusters opposite the leaves, only one stamen
+    de: Blütenknäuel den Blättern gegenüber, nur ein Staubblatt
+    en: Flower clusters opposite the leaves, only one stamen
   - organ: habit
     de: Einjährig, mit kleinen, dreispaltigen Blättern
     en: Annual, with small, three-cleft leaves

@@ -15,8 +15,8 @@ features:
     de: Schiffchen stumpf, ohne aufgesetztes Spitzchen
     en: Keel blunt, without an added point
   - organ: leaf
-    de: Unpaarig gefiedert, ohne Ranke
-    en: Odd-pinnate, without a tendril
+    de: Blätter unpaarig gefiedert, ohne Ranke
+    en: Leaves odd-pinnate, without a tendril
   - organ: fruit
     de: Hülse ungegliedert, oft aufgeblasen oder längs gefächert
     en: Pod unjointed, often inflated or divided lengthwise

@@ -17,5 +17,5 @@ features:
     de: Wenigstens die unteren Blätter dreizählig
     en: At least the lower leaves trifoliate
   - organ: flower
-    de: Gelb, Kelch zweilippig mit sehr kurzen Zähnen
-    en: Yellow, calyx two-lipped with very short teeth
+    de: Blüten gelb, Kelch zweilippig mit sehr kurzen Zähnen
+    en: Flowers yellow, calyx two-lipped with very short teeth

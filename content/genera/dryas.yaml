@@ -17,5 +17,5 @@ features:
     de: Meist acht Kronblätter, Griffel zur Fruchtzeit federig
     en: Usually eight petals, styles feathery in fruit
   - organ: leaf
-    de: Ungeteilt, immergrün, unterseits weiß
-    en: Undivided, evergreen, white beneath
+    de: Blätter ungeteilt, immergrün, unterseits weiß
+    en: Leaves undivided, evergreen, white beneath

@@ -14,8 +14,8 @@ intro:
     like a hygrometer.
 features:
   - organ: leaf
-    de: Gefiedert, länger als breit
-    en: Pinnate, longer than wide
+    de: Blätter gefiedert, länger als breit
+    en: Leaves pinnate, longer than wide
   - organ: fruit
     de: Grannen schraubig gedreht
     en: Awns spirally twisted

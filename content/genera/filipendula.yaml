@@ -16,5 +16,5 @@ features:
     de: Viele kleine, cremeweiße Blüten in Trichterrispen
     en: Many small, creamy flowers in funnel-shaped panicles
   - organ: leaf
-    de: Unterbrochen gefiedert, mit großen Nebenblättern
-    en: Interruptedly pinnate, with large stipules
+    de: Blätter unterbrochen gefiedert, mit großen Nebenblättern
+    en: Leaves interruptedly pinnate, with large stipules

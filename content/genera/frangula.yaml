@@ -17,5 +17,5 @@ features:
     de: Winterknospen nackt und behaart
     en: Winter buds naked and hairy
   - organ: flower
-    de: Fünfzählig, zwittrig, Griffel ungeteilt
-    en: Five-parted, bisexual, style undivided
+    de: Blüten fünfzählig, zwittrig, Griffel ungeteilt
+    en: Flowers five-parted, bisexual, style undivided

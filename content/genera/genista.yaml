@@ -17,5 +17,5 @@ features:
     de: Blätter fast immer ungeteilt und ganzrandig
     en: Leaves nearly always undivided and entire
   - organ: flower
-    de: Gelb, Oberlippe des Kelchs tief zweispaltig
-    en: Yellow, upper lip of the calyx deeply cleft
+    de: Blüten gelb, Oberlippe des Kelchs tief zweispaltig
+    en: Flowers yellow, upper lip of the calyx deeply cleft

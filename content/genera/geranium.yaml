@@ -14,11 +14,11 @@ intro:
     decide.
 features:
   - organ: leaf
-    de: Handförmig gelappt oder geteilt
-    en: Palmately lobed or divided
+    de: Blätter handförmig gelappt oder geteilt
+    en: Leaves palmately lobed or divided
   - organ: flower
-    de: Meist paarweise, mit zehn Staubblättern
-    en: Usually in pairs, with ten stamens
+    de: Blüten meist paarweise, mit zehn Staubblättern
+    en: Flowers usually in pairs, with ten stamens
   - organ: fruit
     de: Grannen rollen sich bogig nach oben
     en: Awns curl upwards in an arc

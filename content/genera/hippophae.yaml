@@ -14,8 +14,8 @@ intro:
     stabilise banks.
 features:
   - organ: flower
-    de: Zweihäusig, unscheinbar, mit zwei Kelchzipfeln
-    en: Dioecious, inconspicuous, with two calyx lobes
+    de: Blüten zweihäusig, unscheinbar, mit zwei Kelchzipfeln
+    en: Flowers dioecious, inconspicuous, with two calyx lobes
   - organ: fruit
-    de: Orange, saftig, einsamig
-    en: Orange, juicy, one-seeded
+    de: Frucht orange, saftig, einsamig
+    en: Fruit orange, juicy, one-seeded

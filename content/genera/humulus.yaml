@@ -13,8 +13,8 @@ intro:
     has been grown for brewing since the Middle Ages, today above all in the Hallertau in Bavaria.
 features:
   - organ: stem
-    de: Windend, mit Klimmhaaren
-    en: Twining, with gripping hairs
+    de: Stängel windend, mit Klimmhaaren
+    en: Stem twining, with gripping hairs
   - organ: fruit
     de: Zapfenartige Fruchtstände
     en: Cone-like fruit clusters

@@ -14,8 +14,8 @@ intro:
     poisonous alkaloids.
 features:
   - organ: leaf
-    de: Vielzählig gefingert
-    en: Digitate with many leaflets
+    de: Blätter vielzählig gefingert
+    en: Leaves digitate with many leaflets
   - organ: flower
     de: Aufrechte, endständige Trauben
     en: Upright, terminal racemes

@@ -17,5 +17,5 @@ features:
     de: Staubbeutel gelb, Griffel am Grund verwachsen
     en: Anthers yellow, styles joined at the base
   - organ: fruit
-    de: Am Stiel eingesenkt, ohne Steinzellen
-    en: Sunken at the stalk, without grit cells
+    de: Frucht am Stiel eingesenkt, ohne Steinzellen
+    en: Fruit sunken at the stalk, without grit cells

@@ -17,8 +17,8 @@ features:
     de: Hülse gekrümmt oder gewunden, den Kelch überragend
     en: Pod curved or coiled, exceeding the calyx
   - organ: leaf
-    de: Dreizählig, Blättchen mit Spitzchen
-    en: Trifoliate, leaflets with a small point
+    de: Blätter dreizählig, Blättchen mit Spitzchen
+    en: Leaves trifoliate, leaflets with a small point
   - organ: flower
     de: Krone nach dem Verblühen abfallend
     en: Corolla falling after flowering

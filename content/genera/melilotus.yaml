@@ -17,8 +17,8 @@ features:
     de: Kleine, hängende Blüten in langen, schmalen Trauben
     en: Small, hanging flowers in long, narrow racemes
   - organ: leaf
-    de: Dreizählig und gezähnt
-    en: Trifoliate and toothed
+    de: Blätter dreizählig und gezähnt
+    en: Leaves trifoliate and toothed
   - organ: fruit
     de: Kurze, eiförmige, runzelige Hülse
     en: Short, ovoid, wrinkled pod

@@ -14,11 +14,11 @@ intro:
     on separate plants.
 features:
   - organ: leaf
-    de: Gegenständig, ohne Milchsaft
-    en: Opposite, without latex
+    de: Blätter gegenständig, ohne Milchsaft
+    en: Leaves opposite, without latex
   - organ: flower
-    de: Grün, dreizählig, männliche in Scheinähren
-    en: Green, three-parted, the males in spikes
+    de: Blüten grün, dreizählig, männliche in Scheinähren
+    en: Flowers green, three-parted, the males in spikes
   - organ: fruit
     de: Zweiteilige Kapsel
     en: Two-lobed capsule

@@ -14,8 +14,8 @@ intro:
     in Europe.
 features:
   - organ: flower
-    de: Groß, gelb, mit langer Blütenröhre
-    en: Large, yellow, with a long flower tube
+    de: Blüten groß, gelb, mit langer Blütenröhre
+    en: Flowers large, yellow, with a long flower tube
   - organ: fruit
     de: Samen ohne Haarschopf
     en: Seeds without a tuft of hairs

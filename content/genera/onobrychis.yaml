@@ -14,8 +14,8 @@ intro:
     of standard and keel.
 features:
   - organ: flower
-    de: Rosa, gestreift, mit sehr kurzen Flügeln
-    en: Pink, striped, with very short wings
+    de: Blüten rosa, gestreift, mit sehr kurzen Flügeln
+    en: Flowers pink, striped, with very short wings
   - organ: fruit
     de: Einsamige, geschlossene Hülse mit gezähntem Kamm
     en: One-seeded, closed pod with a toothed crest

@@ -14,8 +14,8 @@ intro:
     bees.
 features:
   - organ: leaf
-    de: Ein- bis dreizählig, gezähnt, drüsig
-    en: With one to three toothed, glandular leaflets
+    de: Blätter ein- bis dreizählig, gezähnt, drüsig
+    en: Leaves with one to three toothed, glandular leaflets
   - organ: flower
     de: Blüten blattachselständig, alle zehn Staubfäden verwachsen
     en: Flowers in the leaf axils, all ten filaments fused

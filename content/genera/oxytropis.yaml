@@ -16,5 +16,5 @@ features:
     de: Schiffchen mit aufgesetztem Spitzchen
     en: Keel with an added point
   - organ: leaf
-    de: Unpaarig gefiedert, Blättchen meist spitz
-    en: Odd-pinnate, leaflets usually pointed
+    de: Blätter unpaarig gefiedert, Blättchen meist spitz
+    en: Leaves odd-pinnate, leaflets usually pointed

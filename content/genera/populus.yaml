@@ -17,8 +17,8 @@ features:
     de: Hängende, windblütige Kätzchen mit zerschlitzten Tragblättern
     en: Hanging, wind-pollinated catkins with ragged scales
   - organ: leaf
-    de: Breit und lang gestielt
-    en: Broad and long-stalked
+    de: Blätter breit und lang gestielt
+    en: Leaves broad and long-stalked
   - organ: stem
     de: Knospen mit mehreren Schuppen
     en: Buds with several scales

@@ -13,8 +13,8 @@ intro:
     buttercups but are not glossy and have an epicalyx. Leaf division and hairs mark the species.
 features:
   - organ: leaf
-    de: Gefingert, dreizählig oder gefiedert
-    en: Digitate, trifoliate or pinnate
+    de: Blätter gefingert, dreizählig oder gefiedert
+    en: Leaves digitate, trifoliate or pinnate
   - organ: flower
     de: Außenkelch, Kronblätter oft ausgerandet
     en: Epicalyx present, petals often notched

@@ -20,5 +20,5 @@ features:
     de: Ein Fruchtknoten frei im Blütenbecher, ein Griffel
     en: One ovary free in the floral cup, one style
   - organ: leaf
-    de: Ungeteilt, gesägt, oft mit Stieldrüsen
-    en: Undivided, serrate, often with stalk glands
+    de: Blätter ungeteilt, gesägt, oft mit Stieldrüsen
+    en: Leaves undivided, serrate, often with stalk glands

@@ -17,8 +17,8 @@ features:
     de: Eichel in schuppigem, offenem Becher
     en: Acorn in a scaly, open cup
   - organ: leaf
-    de: Bei unseren Arten fiederlappig
-    en: Pinnately lobed in our species
+    de: Blätter bei unseren Arten fiederlappig
+    en: Leaves pinnately lobed in our species
   - organ: stem
     de: Knospen an der Zweigspitze gehäuft
     en: Buds clustered at the twig tip

@@ -16,5 +16,5 @@ features:
     de: Winterknospen mit Schuppen
     en: Winter buds with scales
   - organ: flower
-    de: Meist vierzählig und eingeschlechtig, Griffel gespalten
-    en: Mostly four-parted and unisexual, style cleft
+    de: Blüten meist vierzählig und eingeschlechtig, Griffel gespalten
+    en: Flowers mostly four-parted and unisexual, style cleft

@@ -12,8 +12,8 @@ intro:
     Europe and often wrongly called acacia; true acacias, however, do not have pea flowers.
 features:
   - organ: leaf
-    de: Unpaarig gefiedert, mit Nebenblattdornen
-    en: Odd-pinnate, with stipular spines
+    de: Blätter unpaarig gefiedert, mit Nebenblattdornen
+    en: Leaves odd-pinnate, with stipular spines
   - organ: flower
     de: Bäume mit hängenden, weißen oder rosa Trauben
     en: Trees with hanging white or pink racemes

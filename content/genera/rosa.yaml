@@ -17,8 +17,8 @@ features:
     de: 'Hagebutte: Nüsschen in fleischigem Blütenbecher'
     en: 'Hip: achenes inside a fleshy floral cup'
   - organ: leaf
-    de: Unpaarig gefiedert, Nebenblätter am Stiel angewachsen
-    en: Odd-pinnate, stipules joined to the stalk
+    de: Blätter unpaarig gefiedert, Nebenblätter am Stiel angewachsen
+    en: Leaves odd-pinnate, stipules joined to the stalk
   - organ: stem
     de: Zweige meist mit Stacheln
     en: Stems usually with prickles

@@ -16,8 +16,8 @@ features:
     de: Sammelfrucht aus saftigen Steinfrüchtchen
     en: Aggregate of juicy drupelets
   - organ: flower
-    de: Ohne Außenkelch, Blütenboden gewölbt
-    en: No epicalyx, receptacle domed
+    de: Blüten ohne Außenkelch, Blütenboden gewölbt
+    en: Flowers without an epicalyx, receptacle domed
   - organ: leaf
-    de: Drei- bis siebenzählig, oft bestachelt
-    en: With three to seven leaflets, often prickly
+    de: Blätter drei- bis siebenzählig, oft bestachelt
+    en: Leaves with three to seven leaflets, often prickly

@@ -20,5 +20,5 @@ features:
     de: Meist aufrechte Kätzchen mit Nektar und ganzrandigen Tragblättern
     en: Mostly upright catkins with nectar and entire scales
   - organ: leaf
-    de: Meist kurz gestielt, nie gelappt
-    en: Mostly short-stalked, never lobed
+    de: Blätter meist kurz gestielt, nie gelappt
+    en: Leaves mostly short-stalked, never lobed

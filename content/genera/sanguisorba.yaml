@@ -17,5 +17,5 @@ features:
     de: Dichte Köpfe aus kronlosen, vierzähligen Blüten
     en: Dense heads of petalless, four-parted flowers
   - organ: leaf
-    de: Unpaarig gefiedert, mit gestielten, gezähnten Blättchen
-    en: Odd-pinnate, with stalked, toothed leaflets
+    de: Blätter unpaarig gefiedert, mit gestielten, gezähnten Blättchen
+    en: Leaves odd-pinnate, with stalked, toothed leaflets

@@ -16,5 +16,5 @@ features:
     de: Vielblütige, kranzförmige Dolden, bei uns rosa-weiß
     en: Many-flowered, crown-like umbels, pink and white here
   - organ: stem
-    de: Krautig, kantig gerillt, mit rankenlosen Fiederblättern
-    en: Herbaceous, ridged, with pinnate leaves lacking tendrils
+    de: Stängel krautig, kantig gerillt, mit rankenlosen Fiederblättern
+    en: Stem herbaceous, ridged, with pinnate leaves lacking tendrils

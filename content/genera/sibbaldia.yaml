@@ -15,5 +15,5 @@ features:
     de: Winzige Kronblätter, meist nur fünf Staubblätter
     en: Tiny petals, usually only five stamens
   - organ: leaf
-    de: Dreizählig, Blättchen vorn dreizähnig
-    en: Trifoliate, leaflets three-toothed at the tip
+    de: Blätter dreizählig, Blättchen vorn dreizähnig
+    en: Leaves trifoliate, leaflets three-toothed at the tip

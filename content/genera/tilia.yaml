@@ -17,5 +17,5 @@ features:
     de: Blütenstand mit zungenförmigem Flügelblatt verwachsen
     en: Inflorescence fused to a tongue-shaped bract
   - organ: leaf
-    de: Schief herzförmig, gesägt, zweizeilig
-    en: Obliquely heart-shaped, serrate, two-ranked
+    de: Blätter schief herzförmig, gesägt, zweizeilig
+    en: Leaves obliquely heart-shaped, serrate, two-ranked

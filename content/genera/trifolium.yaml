@@ -14,8 +14,8 @@ intro:
     helps to disperse the fruit.
 features:
   - organ: leaf
-    de: Dreizählig, Nebenblätter mit dem Stiel verwachsen
-    en: Trifoliate, stipules joined to the stalk
+    de: Blätter dreizählig, Nebenblätter mit dem Stiel verwachsen
+    en: Leaves trifoliate, stipules joined to the stalk
   - organ: flower
     de: Köpfe, Krone bleibt vertrocknet erhalten
     en: Heads, corolla persisting when dry

@@ -14,8 +14,8 @@ intro:
     soil.
 features:
   - organ: leaf
-    de: Gegenständig, grob gesägt, mit Nebenblättern
-    en: Opposite, coarsely serrate, with stipules
+    de: Blätter gegenständig, grob gesägt, mit Nebenblättern
+    en: Leaves opposite, coarsely serrate, with stipules
   - organ: stem
-    de: Vierkantig, mit Brennhaaren
-    en: Square, with stinging hairs
+    de: Stängel vierkantig, mit Brennhaaren
+    en: Stem square, with stinging hairs

@@ -590,6 +590,37 @@
       second:
         de: verkehrt eiförmig, kahl
         en: obovate, hairless
+- species: [Trifolium pratense, Trifolium repens]
+  differences:
+    - character:
+        de: Stängel
+        en: Stem
+      first:
+        de: aufsteigend, behaart
+        en: ascending, hairy
+      second:
+        de: kriechend, wurzelnd, kahl
+        en: creeping, rooting, hairless
+    - character:
+        de: Blättchen
+        en: Leaflets
+      first:
+        de: fast ganzrandig, gewimpert
+        en: almost entire, fringed
+      second:
+        de: fein gezähnt, kahl
+        en: finely toothed, hairless
+- species: [Vicia cracca, Medicago sativa]
+  differences:
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: vielpaarig gefiedert, mit Ranke
+        en: pinnate with many pairs and tendril
+      second:
+        de: dreizählig, ohne Ranke
+        en: trifoliate, without a tendril
 - species: [Vicia cracca, Vicia sepium]
   differences:
     - character:

@@ -72,3 +72,23 @@
       second:
         de: fast sitzend, kahl
         en: almost sessile, hairless
+- species: [Quercus robur, Quercus rubra]
+  differences:
+    - character:
+        de: Blattlappen
+        en: Leaf lobes
+      first:
+        de: abgerundet
+        en: rounded
+      second:
+        de: spitz, mit Grannen
+        en: pointed, with bristles
+    - character:
+        de: Blattstiel
+        en: Leaf stalk
+      first:
+        de: wenige Millimeter
+        en: a few millimetres
+      second:
+        de: 2–5 cm
+        en: 2–5 cm

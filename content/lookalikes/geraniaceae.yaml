@@ -18,6 +18,26 @@
       second:
         de: paarweise
         en: in pairs
+- species: [Geranium dissectum, Geranium molle]
+  differences:
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: fast bis zum Grund zerschlitzt
+        en: slit almost to the base
+      second:
+        de: etwa bis zur Mitte gespalten
+        en: cut to about the middle
+    - character:
+        de: Teilfrüchte
+        en: Mericarps
+      first:
+        de: drüsig behaart
+        en: glandular-hairy
+      second:
+        de: kahl
+        en: hairless
 - species: [Geranium dissectum, Geranium pusillum]
   differences:
     - character:
@@ -138,6 +158,26 @@
       second:
         de: zehn
         en: ten
+- species: [Geranium pusillum, Geranium rotundifolium]
+  differences:
+    - character:
+        de: Kronblätter
+        en: Petals
+      first:
+        de: ausgerandet, blasslila
+        en: notched, pale lilac
+      second:
+        de: abgerundet, rosa
+        en: rounded, pink
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: bis über die Mitte gespalten
+        en: cut beyond the middle
+      second:
+        de: höchstens bis zur Mitte gelappt
+        en: lobed halfway at most
 - species: [Geranium sanguineum, Geranium sylvaticum]
   differences:
     - character:

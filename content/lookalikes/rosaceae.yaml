@@ -302,6 +302,26 @@
       second:
         de: kaum kleiner
         en: scarcely smaller
+- species: [Potentilla aurea, Potentilla erecta]
+  differences:
+    - character:
+        de: Kronblätter
+        en: Petals
+      first:
+        de: fünf
+        en: five
+      second:
+        de: vier
+        en: four
+    - character:
+        de: Blätter
+        en: Leaves
+      first:
+        de: fünfzählig, mit Silberrand
+        en: five-fingered, silver-edged
+      second:
+        de: dreizählig, mit großen Nebenblättern
+        en: trifoliate, with large stipules
 - species: [Potentilla crantzii, Potentilla verna]
   differences:
     - character:

@@ -102,6 +102,26 @@
       second:
         de: dicht weißfilzig
         en: densely white-felted
+- species: [Salix aurita, Salix caprea]
+  differences:
+    - character:
+        de: Geschältes Holz
+        en: Peeled wood
+      first:
+        de: mit Längsstriemen
+        en: ridged lengthwise
+      second:
+        de: glatt
+        en: smooth
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: 2–5 cm, verkehrt eiförmig
+        en: 2–5 cm, obovate
+      second:
+        de: 5–12 cm, breit elliptisch
+        en: 5–12 cm, broadly elliptic
 - species: [Salix aurita, Salix cinerea]
   differences:
     - character:
@@ -204,6 +224,17 @@
       second:
         de: oberirdisch kriechend
         en: creeping above ground
+- species: [Salix purpurea, Salix viminalis]
+  differences:
+    - character:
+        de: Blattunterseite
+        en: Leaf underside
+      first:
+        de: kahl, blaugrün
+        en: hairless, blue-green
+      second:
+        de: silbrig seidig
+        en: silvery-silky
 - species: [Salix reticulata, Salix retusa]
   differences:
     - character:

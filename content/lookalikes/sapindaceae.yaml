@@ -29,6 +29,26 @@
       second:
         de: groß, Lappen fein zugespitzt
         en: large, lobes finely pointed
+- species: [Acer campestre, Acer pseudoplatanus]
+  differences:
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: stumpf gelappt, mit Milchsaft
+        en: bluntly lobed, with milky sap
+      second:
+        de: grob gesägt, ohne Milchsaft
+        en: coarsely serrate, no milky sap
+    - character:
+        de: Fruchtflügel
+        en: Fruit wings
+      first:
+        de: waagrecht gespreizt
+        en: spread horizontally
+      second:
+        de: etwa rechtwinklig
+        en: at about a right angle
 - species: [Acer opalus, Acer pseudoplatanus]
   differences:
     - character:

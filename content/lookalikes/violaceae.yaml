@@ -49,6 +49,26 @@
       second:
         de: duftend, dunkelviolett
         en: scented, deep violet
+- species: [Viola hirta, Viola reichenbachiana]
+  differences:
+    - character:
+        de: Blütenstiele
+        en: Flower stalks
+      first:
+        de: alle grundständig
+        en: all basal
+      second:
+        de: an beblättertem Stängel
+        en: on a leafy stem
+    - character:
+        de: Blattstiel
+        en: Leaf stalk
+      first:
+        de: abstehend behaart
+        en: with spreading hairs
+      second:
+        de: fast kahl
+        en: almost hairless
 - species: [Viola hirta, Viola riviniana]
   differences:
     - character:

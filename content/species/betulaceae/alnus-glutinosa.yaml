@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Rundlich, vorn gestutzt oder ausgerandet, jung klebrig
-    en: Roundish, cut off or notched at the tip, sticky when young
+    de: Blätter rundlich, vorn gestutzt oder ausgerandet, jung klebrig
+    en: Leaves roundish, cut off or notched at the tip, sticky when young
   - organ: fruit
     de: Holzige Zäpfchen deutlich gestielt
     en: Woody little cones distinctly stalked
@@ -60,10 +60,10 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [obovate, round]
   leaf_division: [simple]
-  leaf_margin: [double_serrate, toothed]
+  leaf_margin: [double_serrate]
   leaf_length: [5_to_15_cm]
   leaf_tip: [notched, rounded]
-  leaf_base: [tapering]
+  leaf_base: [tapering, rounded]
   leaf_attachment: [stalked]
   leaf_venation: [pinnate]
   leaf_hairs: [hairless]
@@ -80,6 +80,6 @@ traits:
   fruit_appendage: [wing]
   habitat: [water, forest, wetland]
   altitude: [colline, montane]
-  soil_moisture: [wet]
+  soil_moisture: [wet, damp]
   soil_reaction: [neutral, acidic]
   light: [half_shade, sun]

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Zugespitzt, doppelt gesägt, unterseits graugrün behaart
-    en: Pointed, doubly serrate, grey-green and hairy beneath
+    de: Blätter zugespitzt, doppelt gesägt, unterseits graugrün behaart
+    en: Leaves pointed, doubly serrate, grey-green and hairy beneath
   - organ: stem
     de: Glatte, hellgraue Rinde, Zäpfchen fast sitzend
     en: Smooth, light grey bark, cones almost sessile

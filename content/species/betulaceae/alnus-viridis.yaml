@@ -22,8 +22,8 @@ key_features:
     de: Vielstämmiger Strauch mit Zäpfchen an Berghängen
     en: Many-stemmed shrub with little cones on mountain slopes
   - organ: leaf
-    de: Spitz, fein doppelt gesägt, beiderseits grün
-    en: Pointed, finely double-serrate, green on both sides
+    de: Blätter spitz, fein doppelt gesägt, beiderseits grün
+    en: Leaves pointed, finely double-serrate, green on both sides
   - organ: stem
     de: Knospen spitz und ungestielt
     en: Buds pointed and unstalked

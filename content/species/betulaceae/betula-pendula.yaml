@@ -21,8 +21,8 @@ key_features:
     de: Weiße Rinde, Zweige hängend, kahl und warzig
     en: White bark, twigs hanging, hairless and warty
   - organ: leaf
-    de: Dreieckig bis rautenförmig, lang zugespitzt, doppelt gesägt
-    en: Triangular to diamond-shaped, long-pointed, doubly serrate
+    de: Blätter dreieckig bis rautenförmig, lang zugespitzt, doppelt gesägt
+    en: Leaves triangular to diamond-shaped, long-pointed, doubly serrate
 morphology:
   de: >-
     Die weiße Rinde reißt am Stammfuß zu einer groben, schwarzen Borke auf. Von spitzwinklig aufsteigenden

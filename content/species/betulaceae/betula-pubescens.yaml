@@ -21,8 +21,8 @@ key_features:
     de: Junge Zweige flaumig, nicht hängend, Rinde mattweiß
     en: Young twigs downy, not hanging, bark dull white
   - organ: leaf
-    de: Eiförmig mit gerundeten Ecken, kurz zugespitzt
-    en: Ovate with rounded corners, short-pointed
+    de: Blätter eiförmig mit gerundeten Ecken, kurz zugespitzt
+    en: Leaves ovate with rounded corners, short-pointed
 morphology:
   de: >-
     Die grau- bis gelblich weiße Rinde bleibt bis weit hinab glatt und ringelt sich quer ab. Die

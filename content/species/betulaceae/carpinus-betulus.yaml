@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Doppelt gesägt, entlang der Nerven gefaltet
-    en: Doubly serrate, pleated along the veins
+    de: Blätter doppelt gesägt, entlang der Nerven gefaltet
+    en: Leaves doubly serrate, pleated along the veins
   - organ: fruit
     de: Nüsschen an dreilappigem Flügel
     en: Nutlet on a three-lobed wing

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Rundlich herzförmig, plötzlich zugespitzt, weich behaart
-    en: Roundish heart-shaped, abruptly pointed, softly hairy
+    de: Blätter rundlich herzförmig, plötzlich zugespitzt, weich behaart
+    en: Leaves roundish heart-shaped, abruptly pointed, softly hairy
   - organ: fruit
     de: Nuss in zerschlitzter, blattartiger Hülle
     en: Nut in a ragged, leafy husk
@@ -60,7 +60,7 @@ traits:
   flower_sex: [monoecious]
   flowering_stage: [before_leaves]
   leaf_arrangement: [alternate]
-  leaf_shape: [round, heart]
+  leaf_shape: [round, heart, obovate]
   leaf_division: [simple]
   leaf_margin: [double_serrate]
   leaf_length: [5_to_15_cm]

@@ -21,8 +21,8 @@ key_features:
     de: Hängende, bleiche Zapfen aus sackartigen Hüllen
     en: Hanging, pale cones of bladder-like husks
   - organ: leaf
-    de: Scharf doppelt gesägt, untere Seitennerven verzweigt
-    en: Sharply double-serrate, lower side veins branched
+    de: Blätter scharf doppelt gesägt, untere Seitennerven verzweigt
+    en: Leaves sharply double-serrate, lower side veins branched
 morphology:
   de: >-
     Der oft mehrstämmige Baum bekommt im Alter eine dunkle, rissig abschuppende Borke. Seine Knospen

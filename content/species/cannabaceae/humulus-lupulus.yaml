@@ -25,11 +25,11 @@ warning:
     with those of highly poisonous White Bryony.
 key_features:
   - organ: stem
-    de: Windend, rau durch Klimmhaken, ohne Ranken
-    en: Twining, rough with tiny hooks, without tendrils
+    de: Stängel windend, rau durch Klimmhaken, ohne Ranken
+    en: Stem twining, rough with tiny hooks, without tendrils
   - organ: leaf
-    de: Gegenständig, drei- bis fünflappig, rau
-    en: Opposite, three- to five-lobed, rough
+    de: Blätter gegenständig, drei- bis fünflappig, rau
+    en: Leaves opposite, three- to five-lobed, rough
   - organ: fruit
     de: Hängende, gelbgrüne, papierartige Zapfen
     en: Hanging, yellow-green, papery cones

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Linealisch, unterseits silbern beschuppt, an Dornzweigen
-    en: Linear, silver-scaled beneath, on thorny twigs
+    de: Blätter linealisch, unterseits silbern beschuppt, an Dornzweigen
+    en: Leaves linear, silver-scaled beneath, on thorny twigs
   - organ: fruit
     de: Orange Früchte dicht an den Zweigen
     en: Orange fruits packed along the twigs

@@ -22,8 +22,8 @@ warning:
     All parts contain poisonous latex that strongly irritates skin, mucous membranes and eyes.
 key_features:
   - organ: leaf
-    de: Spatelförmig, vorn fein gesägt, mit Milchsaft
-    en: Spoon-shaped, finely serrate at the tip, with milky sap
+    de: Blätter spatelförmig, vorn fein gesägt, mit Milchsaft
+    en: Leaves spoon-shaped, finely serrate at the tip, with milky sap
   - organ: flower
     de: Fünfstrahlige Dolde, Drüsen oval ohne Hörner
     en: Five-rayed umbel, glands oval without horns

@@ -25,8 +25,8 @@ warning:
     which has no milky sap.
 key_features:
   - organ: leaf
-    de: Gestielt, ganzrandig, verkehrt eiförmig, mit Milchsaft
-    en: Stalked, entire, obovate, with milky sap
+    de: Blätter gestielt, ganzrandig, verkehrt eiförmig, mit Milchsaft
+    en: Leaves stalked, entire, obovate, with milky sap
   - organ: flower
     de: Dreistrahlige grüne Dolde, Drüsen mit langen Hörnern
     en: Three-rayed green umbel, glands with long horns
@@ -57,7 +57,7 @@ traits:
   scent: [none]
   milky_sap: [white]
   armature: [none]
-  flower_color: [green]
+  flower_color: [green, yellow]
   flower_shape: [inconspicuous]
   flower_size: [under_5_mm]
   inflorescence: [umbel]

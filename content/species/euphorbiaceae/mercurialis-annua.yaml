@@ -22,8 +22,8 @@ warning:
   en: All parts are poisonous, especially to livestock, in which they destroy red blood cells.
 key_features:
   - organ: stem
-    de: Verzweigt, stumpf vierkantig, gegenständig beblättert, ohne Milchsaft
-    en: Branched, bluntly four-angled, opposite-leaved, without milky sap
+    de: Stängel verzweigt, stumpf vierkantig, gegenständig beblättert, ohne Milchsaft
+    en: Stem branched, bluntly four-angled, opposite-leaved, without milky sap
   - organ: flower
     de: Männliche Blüten in Ähren, weibliche fast sitzend
     en: Male flowers in spikes, female ones almost sessile

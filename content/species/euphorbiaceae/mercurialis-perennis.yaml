@@ -26,8 +26,8 @@ key_features:
     de: Unverzweigte Stängel in dichten Herden am Waldboden
     en: Unbranched stems in dense carpets on the forest floor
   - organ: leaf
-    de: Gegenständig, dunkelgrün, oben gehäuft, ohne Milchsaft
-    en: Opposite, dark green, crowded above, without milky sap
+    de: Blätter gegenständig, dunkelgrün, oben gehäuft, ohne Milchsaft
+    en: Leaves opposite, dark green, crowded above, without milky sap
 morphology:
   de: >-
     Dem kriechenden Rhizom entspringen einfache, runde Stängel, die unten nur Schuppen tragen.

@@ -45,7 +45,7 @@ facts:
     in the wind.
 traits:
   plant_group: [herb]
-  growth_form: [ascending]
+  growth_form: [ascending, creeping]
   life_span: [perennial]
   underground_organ: [taproot]
   runners: [none]
@@ -58,7 +58,7 @@ traits:
   flower_size: [10_to_20_mm]
   inflorescence: [head]
   flower_symmetry: [bilateral]
-  flower_count: [over_20]
+  flower_count: [over_20, 6_to_20]
   flower_orientation: [upright, sideways]
   petal_fusion: [free]
   flower_markings: [plain]
@@ -76,7 +76,7 @@ traits:
   leaf_tip: [rounded]
   leaf_base: [tapering]
   leaf_attachment: [stalked]
-  leaf_venation: [pinnate]
+  leaf_venation: [midrib_only]
   leaf_hairs: [sparse]
   leaf_color: [green]
   leaf_underside: [green]

@@ -52,7 +52,7 @@ traits:
   scent: [none]
   milky_sap: [none]
   armature: [none]
-  flower_color: [purple, red]
+  flower_color: [purple, pink]
   flower_shape: [pea]
   petal_count: [five]
   flower_size: [10_to_20_mm]

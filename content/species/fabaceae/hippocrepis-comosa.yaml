@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Unpaarig gefiedert mit vier bis sieben Paaren
-    en: Odd-pinnate with four to seven pairs
+    de: Blätter unpaarig gefiedert mit vier bis sieben Paaren
+    en: Leaves odd-pinnate with four to seven pairs
   - organ: flower
     de: Gelbe Blüten kranzförmig in lang gestielter Dolde
     en: Yellow flowers in a long-stalked, wreath-like umbel

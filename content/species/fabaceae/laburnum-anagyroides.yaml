@@ -28,8 +28,8 @@ key_features:
     de: Lange, hängende, goldgelbe Trauben
     en: Long, hanging, golden racemes
   - organ: leaf
-    de: Dreizählig, unterseits anliegend seidenhaarig
-    en: Trifoliate, with appressed silky hairs beneath
+    de: Blätter dreizählig, unterseits anliegend seidenhaarig
+    en: Leaves trifoliate, with appressed silky hairs beneath
 morphology:
   de: >-
     Der Großstrauch oder kleine Baum hat eine glatte, olivgrüne Rinde und anliegend grau behaarte

@@ -90,7 +90,7 @@ traits:
   fruit_type: [pod]
   fruit_shape: [flat, elongated]
   fruit_appendage: [none]
-  habitat: [meadow, wetland]
+  habitat: [meadow, wetland, forest_edge]
   altitude: [colline, montane, subalpine]
   soil_moisture: [fresh, damp]
   soil_reaction: [neutral]

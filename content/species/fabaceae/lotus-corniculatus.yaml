@@ -47,7 +47,7 @@ facts:
     main larval plant of the Common Blue. Its straight pods spread like a bird's toes.
 traits:
   plant_group: [herb]
-  growth_form: [ascending]
+  growth_form: [ascending, creeping]
   life_span: [perennial]
   underground_organ: [taproot]
   runners: [none]
@@ -88,7 +88,7 @@ traits:
   leaflet_count: [5_to_9]
   leaf_end: [leaflet]
   stem_section: [ridged]
-  stem_hairs: [hairless]
+  stem_hairs: [hairless, appressed]
   stem_branching: [from_base]
   stem_leafiness: [leafy]
   fruit_type: [pod]

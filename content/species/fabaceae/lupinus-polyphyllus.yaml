@@ -21,8 +21,8 @@ warning:
   en: The seeds above all contain poisonous alkaloids such as lupanine.
 key_features:
   - organ: leaf
-    de: Gefingert mit neun bis siebzehn Blättchen
-    en: Digitate with nine to seventeen leaflets
+    de: Blätter gefingert mit neun bis siebzehn Blättchen
+    en: Leaves digitate with nine to seventeen leaflets
   - organ: flower
     de: Lange, aufrechte, meist blaue Traube
     en: Long, upright, usually blue raceme

@@ -24,8 +24,8 @@ key_features:
     de: Kleine weiße, hängende Blüten in langen, schmalen Trauben
     en: Small white hanging flowers in long, slender racemes
   - organ: leaf
-    de: Dreizählig, gezähnt, Mittelblättchen gestielt
-    en: Trifoliate, toothed, middle leaflet stalked
+    de: Blätter dreizählig, gezähnt, Mittelblättchen gestielt
+    en: Leaves trifoliate, toothed, middle leaflet stalked
 morphology:
   de: >-
     Die sparrig verzweigte, fast kahle Pflanze wird oft mannshoch. Ihre drei länglichen Blättchen

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Dunkelrosa, gestreift, Fahne kürzer als das Schiffchen
-    en: Deep pink, striped, standard shorter than the keel
+    de: Blüten dunkelrosa, gestreift, Fahne kürzer als das Schiffchen
+    en: Flowers deep pink, striped, standard shorter than the keel
   - organ: leaf
     de: Nur drei bis acht Fiederpaare, Wuchs niederliegend
     en: Only three to eight leaflet pairs, sprawling growth

@@ -19,8 +19,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Einfarbig purpurviolett, Schiffchen mit Spitzchen
-    en: Uniformly purple-violet, keel with a small point
+    de: Blüten einfarbig purpurviolett, Schiffchen mit Spitzchen
+    en: Flowers uniformly purple-violet, keel with a small point
   - organ: leaf
     de: Bis zwanzig Paare spitzer Fiedern, Stiel oft rot
     en: Up to twenty pairs of pointed leaflets, stalk often red

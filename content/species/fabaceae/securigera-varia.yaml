@@ -25,8 +25,8 @@ key_features:
     de: Rosa-weiße Blüten in kranzförmiger Dolde
     en: Pink-and-white flowers in a crown-like umbel
   - organ: leaf
-    de: Unpaarig gefiedert, ohne Ranke
-    en: Odd-pinnate, without a tendril
+    de: Blätter unpaarig gefiedert, ohne Ranke
+    en: Leaves odd-pinnate, without a tendril
 morphology:
   de: >-
     Die kahlen, kantigen Stängel liegen nieder oder stützen sich auf Nachbarpflanzen. Die Blätter

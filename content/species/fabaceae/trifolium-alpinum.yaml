@@ -21,8 +21,8 @@ key_features:
     de: Wenige, zwei Zentimeter lange, rosapurpurne, duftende Blüten
     en: Few scented, rose-purple flowers two centimetres long
   - organ: leaf
-    de: Grundständig, mit drei schmal lanzettlichen Blättchen
-    en: Basal, with three narrowly lanceolate leaflets
+    de: Blätter grundständig, mit drei schmal lanzettlichen Blättchen
+    en: Leaves basal, with three narrowly lanceolate leaflets
 morphology:
   de: >-
     Die kahle Pflanze entspringt einer mächtigen, oben faserschopfigen Pfahlwurzel. Alle Blätter

@@ -89,7 +89,7 @@ traits:
   leaflet_count: [10_to_20]
   leaf_end: [tendril]
   stem_section: [ridged]
-  stem_hairs: [hairless]
+  stem_hairs: [hairless, appressed]
   stem_branching: [unbranched]
   stem_leafiness: [leafy]
   fruit_type: [pod]

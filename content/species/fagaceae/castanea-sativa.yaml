@@ -25,8 +25,8 @@ warning:
     a few short spines.
 key_features:
   - organ: leaf
-    de: Lang lanzettlich, mit grannig zugespitzten Zähnen
-    en: Long-lanceolate, with bristle-tipped teeth
+    de: Blätter lang lanzettlich, mit grannig zugespitzten Zähnen
+    en: Leaves long-lanceolate, with bristle-tipped teeth
   - organ: fruit
     de: Fruchtbecher dicht und lang bestachelt
     en: Husk densely covered in long spines

@@ -24,8 +24,8 @@ key_features:
     de: Glatte, silbergraue Rinde, lange spindelförmige Knospen
     en: Smooth, silver-grey bark, long spindle-shaped buds
   - organ: leaf
-    de: Fast ganzrandig, wellig, jung seidig gewimpert
-    en: Almost entire, wavy, silky-fringed when young
+    de: Blätter fast ganzrandig, wellig, jung seidig gewimpert
+    en: Leaves almost entire, wavy, silky-fringed when young
 morphology:
   de: >-
     Der säulenförmige Stamm bleibt zeitlebens glatt und grau. Die braunen, spitzen Knospen spreizen

@@ -21,8 +21,8 @@ warning:
   en: Acorns and foliage are mildly poisonous through tannins, above all to livestock.
 key_features:
   - organ: leaf
-    de: Rund gelappt, Stiel über ein Zentimeter, Grund keilig
-    en: Round-lobed, stalk over one centimetre, base wedge-shaped
+    de: Blätter rund gelappt, Stiel 1–3 cm lang, Grund keilig
+    en: Leaves round-lobed, stalk 1–3 cm long, base wedge-shaped
   - organ: fruit
     de: Eicheln fast ungestielt, zu mehreren gehäuft
     en: Acorns almost stalkless, several together

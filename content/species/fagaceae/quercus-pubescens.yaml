@@ -24,8 +24,8 @@ key_features:
     de: Junge Zweige und Knospen graufilzig
     en: Young twigs and buds grey-felted
   - organ: leaf
-    de: Buchtig gelappt, gestielt, unterseits weich behaart
-    en: Lobed, stalked, softly hairy beneath
+    de: Blätter buchtig gelappt, gestielt, unterseits weich behaart
+    en: Leaves lobed, stalked, softly hairy beneath
 morphology:
   de: >-
     Der meist niedrige, krummwüchsige Baum hat eine grob gefelderte Borke. Diesjährige Zweige,

@@ -21,8 +21,8 @@ warning:
   en: Mildly poisonous through tannins; green acorns can poison horses and cattle.
 key_features:
   - organ: leaf
-    de: Fast sitzend, rund gelappt, am Grund geöhrt
-    en: Almost sessile, round-lobed, eared at the base
+    de: Blätter fast sitzend, rund gelappt, am Grund geöhrt
+    en: Leaves almost sessile, round-lobed, eared at the base
   - organ: fruit
     de: Eicheln an langem gemeinsamem Stiel
     en: Acorns on a long common stalk

@@ -21,8 +21,8 @@ warning:
   en: The acorns contain much tannin and are mildly poisonous.
 key_features:
   - organ: leaf
-    de: Groß, mit spitzen, grannig auslaufenden Lappen
-    en: Large, with pointed, bristle-tipped lobes
+    de: Blätter groß, mit spitzen, grannig auslaufenden Lappen
+    en: Leaves large, with pointed, bristle-tipped lobes
   - organ: fruit
     de: Breite Eicheln in flachem, tellerartigem Becher
     en: Broad acorns in a shallow, saucer-like cup

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Gefiedert, mit fein fiederspaltigen Blättchen
-    en: Pinnate, with finely cut leaflets
+    de: Blätter gefiedert, mit fein fiederspaltigen Blättchen
+    en: Leaves pinnate, with finely cut leaflets
   - organ: fruit
-    de: Langer Schnabel, Grannen korkenzieherartig gedreht
-    en: Long beak, awns twisted like a corkscrew
+    de: Frucht lang geschnäbelt, Grannen korkenzieherartig gedreht
+    en: Fruit long-beaked, awns twisted like a corkscrew
 morphology:
   de: >-
     Aus einer flachen Rosette wachsen liegende bis aufsteigende, abstehend behaarte, oft rote
@@ -86,7 +86,7 @@ traits:
   leaflet_count: [10_to_20]
   leaf_end: [leaflet]
   stem_section: [round]
-  stem_hairs: [spreading]
+  stem_hairs: [spreading, glandular]
   stem_branching: [from_base]
   stem_leafiness: [few_leaves]
   fruit_type: [split_fruit]

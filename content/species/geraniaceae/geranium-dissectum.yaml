@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Fast bis zum Grund in linealische Zipfel zerschlitzt
-    en: Slit almost to the base into linear segments
+    de: Blätter fast bis zum Grund in linealische Zipfel zerschlitzt
+    en: Leaves slit almost to the base into linear segments
   - organ: flower
-    de: Klein, purpurrot, kurz gestielt, das Laub nicht überragend
-    en: Small, purple-red, short-stalked, not overtopping the leaves
+    de: Blüten klein, purpurrot, kurz gestielt, das Laub nicht überragend
+    en: Flowers small, purple-red, short-stalked, not overtopping the leaves
 morphology:
   de: >-
     Der ästige Stängel ist rückwärts abstehend behaart und oben drüsig. Die rundlichen Blätter

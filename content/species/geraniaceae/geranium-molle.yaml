@@ -21,8 +21,8 @@ key_features:
     de: Stängel mit langen, weichen, abstehenden Haaren
     en: Stem with long, soft, spreading hairs
   - organ: flower
-    de: Kräftig rosa, Kronblätter tief ausgerandet
-    en: Bright pink, petals deeply notched
+    de: Blüten kräftig rosa, Kronblätter tief ausgerandet
+    en: Flowers bright pink, petals deeply notched
 morphology:
   de: >-
     Die liegenden bis aufsteigenden Stängel tragen neben kurzen auch ein bis zwei Millimeter lange,

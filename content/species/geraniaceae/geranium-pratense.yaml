@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Groß, hell blauviolett, Stiele nach der Blüte herabgebogen
-    en: Large, light violet-blue, stalks bent down after flowering
+    de: Blüten groß, hell blauviolett, Stiele später herabgebogen
+    en: Flowers large, light violet-blue, stalks later bent down
   - organ: leaf
-    de: Fast bis zum Grund in schmale, fiederspaltige Abschnitte geteilt
-    en: Cut almost to the base into narrow, pinnatifid segments
+    de: Blätter fast bis zum Grund in schmale, fiederspaltige Abschnitte geteilt
+    en: Leaves cut almost to the base into narrow, pinnatifid segments
 morphology:
   de: >-
     Die kräftige Staude ist im Blütenstand dicht drüsig behaart. Ihre großen Blätter sind tief

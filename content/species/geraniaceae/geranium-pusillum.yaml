@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Blasslila, nur etwa fünf Millimeter breit
-    en: Pale lilac, only about five millimetres wide
+    de: Blüten blasslila, nur etwa fünf Millimeter breit
+    en: Flowers pale lilac, only about five millimetres wide
   - organ: stem
     de: Stängel nur sehr kurz samtig behaart
     en: Stem with very short, velvety hairs only

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Violett, tief herzförmige Kronblätter doppelt so lang wie der Kelch
-    en: Violet, deeply notched petals twice as long as the sepals
+    de: Kronblätter violett, tief ausgerandet, doppelt so lang wie der Kelch
+    en: Petals violet, deeply notched, twice as long as the sepals
   - organ: leaf
-    de: Rundlich, bis zur Mitte in stumpfe Lappen geteilt
-    en: Roundish, cut halfway into blunt lobes
+    de: Blätter rundlich, bis zur Mitte in stumpfe Lappen geteilt
+    en: Leaves roundish, cut halfway into blunt lobes
 morphology:
   de: >-
     Die ausdauernde, weich behaarte Pflanze hat lange, aufsteigende Stängel mit gegenständigen

@@ -21,8 +21,8 @@ key_features:
     de: Drei bis fünf gestielte, fiederspaltige Blättchen, streng riechend
     en: Three to five stalked, deeply cut leaflets, rank-smelling
   - organ: flower
-    de: Rosa mit hellen Streifen, Kronblätter nicht ausgerandet
-    en: Pink with pale stripes, petals not notched
+    de: Blüten rosa mit hellen Streifen, Kronblätter nicht ausgerandet
+    en: Flowers pink with pale stripes, petals not notched
 morphology:
   de: >-
     Die zerbrechlichen, drüsig behaarten Stängel sind an den Knoten verdickt und oft blutrot.
@@ -68,7 +68,7 @@ traits:
   style_count: [four_or_five]
   ovary_position: [superior]
   flower_sex: [bisexual]
-  leaf_arrangement: [opposite]
+  leaf_arrangement: [opposite, basal]
   leaf_shape: [triangular]
   leaf_division: [palmately_divided, multiply_divided]
   leaf_margin: [toothed]

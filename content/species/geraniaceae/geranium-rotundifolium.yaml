@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Rosa, am Grund hell, Kronblätter vorn abgerundet
-    en: Pink, pale at the base, petals rounded at the tip
+    de: Blüten rosa, am Grund hell, Kronblätter vorn abgerundet
+    en: Flowers pink, pale at the base, petals rounded at the tip
   - organ: leaf
-    de: Nur seicht gelappt, oft rote Punkte in den Buchten
-    en: Only shallowly lobed, often with red dots in the bays
+    de: Blätter nur seicht gelappt, oft rote Punkte in den Buchten
+    en: Leaves only shallowly lobed, often with red dots in the bays
 morphology:
   de: >-
     Die weichhaarige Einjährige trägt an Stängeln und Blattstielen rotköpfige Drüsenhaare. Ihre

@@ -21,8 +21,8 @@ key_features:
     de: Große, leuchtend purpurrote Blüten, einzeln stehend
     en: Large, vivid magenta flowers borne singly
   - organ: leaf
-    de: Bis fast zum Grund in linealische Zipfel geteilt
-    en: Divided almost to the base into linear lobes
+    de: Blätter bis fast zum Grund in linealische Zipfel geteilt
+    en: Leaves divided almost to the base into linear lobes
 morphology:
   de: >-
     Aus dem kriechenden Rhizom wachsen gabelig verzweigte, lang abstehend behaarte, drüsenlose
@@ -52,7 +52,7 @@ traits:
   scent: [none]
   milky_sap: [none]
   armature: [none]
-  flower_color: [purple, red]
+  flower_color: [purple, pink]
   flower_shape: [star]
   petal_count: [five]
   flower_size: [20_to_40_mm]

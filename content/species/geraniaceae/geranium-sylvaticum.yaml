@@ -25,11 +25,11 @@ warning:
     but have no stipules.
 key_features:
   - organ: flower
-    de: Rotviolett mit weißer Mitte, Stiele bleiben aufrecht
-    en: Red-violet with a white centre, stalks staying upright
+    de: Blüten rotviolett mit weißer Mitte, Stiele bleiben aufrecht
+    en: Flowers red-violet with a white centre, stalks staying upright
   - organ: leaf
-    de: Handförmig geteilt, Abschnitte breit und grob gezähnt
-    en: Palmately divided, segments broad and coarsely toothed
+    de: Blätter handförmig geteilt, Abschnitte breit und grob gezähnt
+    en: Leaves palmately divided, segments broad and coarsely toothed
 morphology:
   de: >-
     Der aufrechte Stängel gabelt sich oben in einen reichen, drüsig behaarten Blütenstand. Die
@@ -76,7 +76,7 @@ traits:
   style_count: [four_or_five]
   ovary_position: [superior]
   flower_sex: [bisexual]
-  leaf_arrangement: [opposite, basal]
+  leaf_arrangement: [opposite, alternate, basal]
   leaf_shape: [round]
   leaf_division: [palmately_divided]
   leaf_margin: [toothed]

@@ -21,8 +21,8 @@ key_features:
     de: Stängelblätter bis zum Grund in schmale Zipfel geteilt
     en: Stem leaves cut to the base into narrow segments
   - organ: flower
-    de: Groß, hellrosa, Außenkelchblätter schmal linealisch
-    en: Large, light pink, epicalyx segments narrowly linear
+    de: Blüten groß, hellrosa, Außenkelchblätter schmal linealisch
+    en: Flowers large, light pink, epicalyx segments narrowly linear
 morphology:
   de: >-
     Der aufrechte Stängel trägt einfache, abstehende Haare. Die Grundblätter sind rundlich gelappt,

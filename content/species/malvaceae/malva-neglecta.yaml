@@ -21,8 +21,8 @@ key_features:
     de: Niederliegend, mit rundlichen, kaum gelappten Blättern
     en: Prostrate, with roundish, scarcely lobed leaves
   - organ: flower
-    de: Blassrosa bis weiß, höchstens gut zwei Zentimeter breit
-    en: Pale pink to white, about two centimetres wide at most
+    de: Blüten blassrosa bis weiß, höchstens gut zwei Zentimeter breit
+    en: Flowers pale pink to white, about two centimetres wide at most
 morphology:
   de: >-
     Von einer Pfahlwurzel breiten sich liegende bis aufsteigende Stängel aus. Die lang gestielten,

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Purpurrosa mit dunklen Streifen, tief ausgerandet
-    en: Purplish pink with dark stripes, deeply notched
+    de: Kronblätter purpurrosa mit dunklen Streifen, tief ausgerandet
+    en: Petals purplish pink with dark stripes, deeply notched
   - organ: leaf
-    de: Rundlich, mit drei bis sieben gekerbten Lappen
-    en: Roundish, with three to seven crenate lobes
+    de: Blätter rundlich, mit drei bis sieben gekerbten Lappen
+    en: Leaves roundish, with three to seven crenate lobes
 morphology:
   de: >-
     Der rauhaarige Stängel wächst aufsteigend bis aufrecht. Seine Blätter sind efeuähnlich gelappt,

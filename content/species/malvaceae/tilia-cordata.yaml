@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Herzförmig, unterseits blaugrün mit rostbraunen Achselbärten
-    en: Heart-shaped, blue-green beneath with rusty tufts
+    de: Blätter herzförmig, unterseits blaugrün mit rostbraunen Achselbärten
+    en: Leaves heart-shaped, blue-green beneath with rusty tufts
   - organ: fruit
     de: Nüsschen dünnschalig, zerdrückbar, kaum gerippt
     en: Nutlets thin-shelled, crushable, scarcely ribbed

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Herzförmig, weich behaart, mit weißlichen Achselbärten
-    en: Heart-shaped, softly hairy, with whitish tufts
+    de: Blätter herzförmig, weich behaart, mit weißlichen Achselbärten
+    en: Leaves heart-shaped, softly hairy, with whitish tufts
   - organ: fruit
     de: Nüsschen hart, mit fünf deutlichen Rippen
     en: Nutlets hard, with five distinct ribs

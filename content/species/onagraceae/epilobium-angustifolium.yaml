@@ -21,8 +21,8 @@ key_features:
     de: Lange Kerze aus großen, purpurrosa, vierzähligen Blüten
     en: Long spire of large, purplish-pink, four-petalled flowers
   - organ: leaf
-    de: Alle wechselständig, lanzettlich, unterseits blaugrün geadert
-    en: All alternate, lanceolate, blue-green and veined beneath
+    de: Blätter alle wechselständig, lanzettlich, unterseits blaugrün geadert
+    en: Leaves all alternate, lanceolate, blue-green and veined beneath
 morphology:
   de: >-
     Der hohe, fast kahle, meist unverzweigte Stängel ist dicht wechselständig beblättert. Die

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Über zwei Zentimeter breit, purpurrosa, weiße vierteilige Narbe
-    en: Over two centimetres wide, purplish pink, white four-lobed stigma
+    de: Blüten über zwei Zentimeter breit, purpurrosa, weiße vierteilige Narbe
+    en: Flowers over two centimetres wide, purplish pink, white four-lobed stigma
   - organ: leaf
-    de: Weichhaarig, halb stängelumfassend, scharf gezähnt
-    en: Softly hairy, half clasping, sharply toothed
+    de: Blätter weichhaarig, halb stängelumfassend, scharf gezähnt
+    en: Leaves softly hairy, half clasping, sharply toothed
 morphology:
   de: >-
     Die reich verzweigte Hochstaude ist mit langen, abstehenden Haaren und kurzen Drüsen bedeckt.

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Eiförmig, gezähnt, kurz gestielt, meist gegenständig
-    en: Ovate, toothed, short-stalked, mostly opposite
+    de: Blätter eiförmig, gezähnt, kurz gestielt, meist gegenständig
+    en: Leaves ovate, toothed, short-stalked, mostly opposite
   - organ: stem
     de: Stängel rund, fast kahl; Narbe vierteilig
     en: Stem round, almost hairless; stigma four-lobed

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Schmal, ganzrandig, am Rand umgerollt
-    en: Narrow, entire, rolled under at the edge
+    de: Blätter schmal, ganzrandig, am Rand umgerollt
+    en: Leaves narrow, entire, rolled under at the edge
   - organ: flower
-    de: Klein, blassrosa, nickend, mit keuliger Narbe
-    en: Small, pale pink, nodding, with a club-shaped stigma
+    de: Blüten klein, blassrosa, nickend, mit keuliger Narbe
+    en: Flowers small, pale pink, nodding, with a club-shaped stigma
 morphology:
   de: >-
     Die schlanke Pflanze hat einen runden, oben kurz flaumigen Stängel ohne erhabene Leisten.

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Abstehend weichhaarig, Blätter sitzend, nicht umfassend
-    en: Softly spreading-hairy, leaves sessile but not clasping
+    de: Stängel abstehend weichhaarig, Blätter sitzend, nicht umfassend
+    en: Stem softly spreading-hairy, leaves sessile but not clasping
   - organ: flower
-    de: Hellrosa, etwa ein Zentimeter breit, Narbe vierteilig
-    en: Light pink, about a centimetre wide, stigma four-lobed
+    de: Blüten hellrosa, etwa einen Zentimeter breit, Narbe vierteilig
+    en: Flowers light pink, about a centimetre wide, stigma four-lobed
 morphology:
   de: >-
     Der runde Stängel ist unten zottig und oben drüsig, die ganze Pflanze wirkt graugrün. Die

@@ -21,8 +21,8 @@ key_features:
     de: Weiße oder purpurne Flügel, gelbes Schiffchen
     en: White or purple wings, yellow keel
   - organ: leaf
-    de: Immergrün, ledrig, mit Stachelspitze
-    en: Evergreen, leathery, with a small point
+    de: Blätter immergrün, ledrig, mit Stachelspitze
+    en: Leaves evergreen, leathery, with a small point
 morphology:
   de: >-
     Der kriechende Zwergstrauch trägt wechselständige, elliptische, ganzrandige Lederblätter.

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Meist blau, mit zwei Flügeln und weißem Fransenbüschel
-    en: Usually blue, with two wings and a white fringed crest
+    de: Blüten meist blau, mit zwei Flügeln und weißem Fransenbüschel
+    en: Flowers usually blue, with two wings and a white fringed crest
   - organ: leaf
-    de: Wechselständig, nach oben länger, keine Rosette
-    en: Alternate, longer towards the top, no rosette
+    de: Blätter wechselständig, nach oben länger, keine Rosette
+    en: Leaves alternate, longer towards the top, no rosette
 morphology:
   de: >-
     Die dünnen, aufsteigenden Stängel tragen unten kleine, elliptische und oben längere, lanzettliche

@@ -25,14 +25,14 @@ warning:
     fruits resemble those of Bird Cherry.
 key_features:
   - organ: leaf
-    de: Wechselständig, ganzrandig, mit sieben bis neun Nervenpaaren
-    en: Alternate, entire, with seven to nine vein pairs
+    de: Blätter wechselständig, ganzrandig, mit sieben bis neun Nervenpaaren
+    en: Leaves alternate, entire, with seven to nine vein pairs
   - organ: fruit
     de: Grüne, rote und schwarze Früchte gleichzeitig
     en: Green, red and black fruits at the same time
   - organ: stem
-    de: Dornenlos, hell getüpfelt, Knospen ohne Schuppen
-    en: Thornless, pale-speckled, buds without scales
+    de: Zweige dornenlos, hell getüpfelt, Knospen ohne Schuppen
+    en: Twigs thornless, pale-speckled, buds without scales
 morphology:
   de: >-
     Der lockere Strauch hat eine dunkle Rinde mit weißlichen Korkwarzen und nackte, braunfilzige

@@ -24,8 +24,8 @@ warning:
     Fruits and bark are poisonous and violently purgative; children mistake the fruits for sloes.
 key_features:
   - organ: leaf
-    de: Fast gegenständig, fein gesägt, drei bis vier Bogennervenpaare
-    en: Nearly opposite, finely serrate, three or four arched vein pairs
+    de: Blätter fast gegenständig, fein gesägt, drei bis vier Bogennervenpaare
+    en: Leaves nearly opposite, finely serrate, three or four arched vein pairs
   - organ: stem
     de: Zweige enden in einem Dorn zwischen zwei Knospen
     en: Twigs end in a thorn between two buds

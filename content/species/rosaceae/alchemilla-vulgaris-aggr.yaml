@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Rundlich, gefaltet, mit sieben bis elf gezähnten Lappen
-    en: Rounded, pleated, with seven to eleven toothed lobes
+    de: Blätter rundlich, gefaltet, mit sieben bis elf gezähnten Lappen
+    en: Leaves rounded, pleated, with seven to eleven toothed lobes
   - organ: flower
     de: Winzige gelbgrüne Blüten ohne Kronblätter
     en: Tiny yellow-green flowers without petals

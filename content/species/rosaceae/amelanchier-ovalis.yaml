@@ -24,8 +24,8 @@ key_features:
     de: Fünf lange, schmale, weit getrennte weiße Kronblätter
     en: Five long, narrow, widely spaced white petals
   - organ: leaf
-    de: Oval, fein gesägt, jung unterseits weißfilzig
-    en: Oval, finely serrate, white-felted beneath when young
+    de: Blätter oval, fein gesägt, jung unterseits weißfilzig
+    en: Leaves oval, finely serrate, white-felted beneath when young
 morphology:
   de: >-
     Der lockere, dornenlose Strauch treibt weißwollig aus und verkahlt später. Seine zwei bis

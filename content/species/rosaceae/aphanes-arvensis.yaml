@@ -21,8 +21,8 @@ key_features:
     de: Kleine, fächerförmige, dreispaltige, graugrüne Blätter
     en: Small, fan-shaped, three-cleft, grey-green leaves
   - organ: flower
-    de: Winzige grüne Knäuel in tütenförmigen Nebenblättern
-    en: Tiny green clusters in cup-like stipules
+    de: Winzige grüne Blütenknäuel in tütenförmigen Nebenblättern
+    en: Tiny green flower clusters in cup-like stipules
 morphology:
   de: >-
     Das behaarte, graugrüne Pflänzchen verzweigt sich vom Grund an. Seine kaum zentimetergroßen,

@@ -21,8 +21,8 @@ warning:
   en: Mildly poisonous; the seeds in particular contain cyanogenic glycosides.
 key_features:
   - organ: leaf
-    de: Ganzrandig, oben kahl, unten filzig
-    en: Entire, hairless above, felted beneath
+    de: Blätter ganzrandig, oben kahl, unten filzig
+    en: Leaves entire, hairless above, felted beneath
   - organ: fruit
     de: Rote, kahle, nickende Früchte mit kahlem Kelch
     en: Red, hairless, nodding fruits with a hairless calyx

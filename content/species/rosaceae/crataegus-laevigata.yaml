@@ -21,8 +21,8 @@ key_features:
     de: Zwei bis drei Griffel, Frucht mit ebenso vielen Kernen
     en: Two or three styles, fruit with as many stones
   - organ: leaf
-    de: Nur vorn seicht gelappt, Lappen stumpf und gesägt
-    en: Shallowly lobed near the tip, lobes blunt and serrate
+    de: Blätter nur vorn seicht gelappt, Lappen stumpf und gesägt
+    en: Leaves shallowly lobed near the tip, lobes blunt and serrate
 morphology:
   de: >-
     Der dornige Strauch hat verkehrt eiförmige, oberseits glänzende Blätter mit keiligem Grund.

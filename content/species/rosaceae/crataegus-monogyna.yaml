@@ -21,8 +21,8 @@ key_features:
     de: Ein Griffel, rote Frucht mit einem Kern
     en: One style, red fruit with a single stone
   - organ: leaf
-    de: Tief fiederspaltig, Lappen nur vorn gezähnt
-    en: Deeply lobed, lobes toothed only at the tip
+    de: Blätter tief fiederspaltig, Lappen nur vorn gezähnt
+    en: Leaves deeply lobed, lobes toothed only at the tip
 morphology:
   de: >-
     Der Strauch oder kleine Baum ist mit spitzen Sprossdornen bewehrt. Seine ei- bis rautenförmigen,

@@ -21,8 +21,8 @@ key_features:
     de: Weiße Einzelblüten mit meist acht Kronblättern
     en: Solitary white flowers, usually with eight petals
   - organ: leaf
-    de: Ledrig, gekerbt, unterseits weißfilzig
-    en: Leathery, crenate, white-felted beneath
+    de: Blätter ledrig, gekerbt, unterseits weißfilzig
+    en: Leaves leathery, crenate, white-felted beneath
 morphology:
   de: >-
     Der Spalierstrauch überzieht den Boden mit verholzten, wurzelnden Zweigen. Seine immergrünen,

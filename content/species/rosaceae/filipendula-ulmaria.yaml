@@ -21,8 +21,8 @@ key_features:
     de: Cremeweiße, schaumige, stark duftende Trichterrispen
     en: Creamy, frothy, strongly scented flower sprays
   - organ: leaf
-    de: Unterbrochen gefiedert, Endfieder groß und gelappt
-    en: Interruptedly pinnate, terminal leaflet large and lobed
+    de: Blätter unterbrochen gefiedert, Endfieder groß und gelappt
+    en: Leaves interruptedly pinnate, terminal leaflet large and lobed
 morphology:
   de: >-
     Die Hochstaude hat kantige, oft rote Stängel. Ihre Blätter bestehen aus zwei bis fünf Paaren

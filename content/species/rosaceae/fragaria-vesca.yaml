@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Dreizählig, Endzahn so lang wie die Nachbarzähne oder länger
-    en: Trifoliate, end tooth at least as long as its neighbours
+    de: Blätter dreizählig, Endzahn so lang wie die Nachbarzähne oder länger
+    en: Leaves trifoliate, end tooth at least as long as its neighbours
   - organ: fruit
     de: Rote Scheinfrucht mit abstehendem Kelch
     en: Red false fruit with spreading sepals

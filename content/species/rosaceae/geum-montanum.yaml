@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Leierförmig gefiedert mit sehr großer Endfieder
-    en: Lyrate, with a very large terminal leaflet
+    de: Blätter leierförmig gefiedert mit sehr großer Endfieder
+    en: Leaves lyrate, with a very large terminal leaflet
   - organ: flower
     de: Große gelbe Einzelblüte, später federiger Fruchtschopf
     en: Large solitary yellow flower, later a feathery seed head

@@ -21,11 +21,11 @@ warning:
   en: The pips contain the cyanogenic glycoside amygdalin and are mildly poisonous.
 key_features:
   - organ: flower
-    de: Außen rosa überlaufen, Staubbeutel gelb
-    en: Flushed pink outside, anthers yellow
+    de: Blüten außen rosa überlaufen, Staubbeutel gelb
+    en: Flowers flushed pink outside, anthers yellow
   - organ: leaf
-    de: Breit eiförmig, unterseits kahl, wenige bogige Nerven
-    en: Broadly ovate, hairless beneath, with few curved veins
+    de: Blätter breit eiförmig, unterseits kahl, wenige bogige Nerven
+    en: Leaves broadly ovate, hairless beneath, with few curved veins
   - organ: fruit
     de: Gelbgrüne Kernfrucht, am Stiel eingesenkt
     en: Yellow-green pome, sunken at the stalk

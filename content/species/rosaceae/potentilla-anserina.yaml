@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Vielpaarig gefiedert, unterseits silbrig seidig
-    en: Pinnate with many pairs, silvery-silky beneath
+    de: Blätter vielpaarig gefiedert, unterseits silbrig seidig
+    en: Leaves pinnate with many pairs, silvery-silky beneath
   - organ: habit
     de: Rote Ausläufer mit gelben Einzelblüten
     en: Red runners with solitary yellow flowers

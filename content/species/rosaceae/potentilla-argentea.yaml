@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Fünfzählig gefingert, unterseits weißfilzig, Rand umgerollt
-    en: Five-fingered, white-felted beneath, margin rolled under
+    de: Blätter fünfzählig gefingert, unterseits weißfilzig, Rand umgerollt
+    en: Leaves five-fingered, white-felted beneath, margin rolled under
   - organ: stem
     de: Filziger Stängel mit vielen kleinen gelben Blüten
     en: Felted stem with many small yellow flowers

@@ -21,8 +21,8 @@ key_features:
     de: Fünf glänzende Blättchen mit silbrig seidigem Rand
     en: Five glossy leaflets with a silvery, silky edge
   - organ: flower
-    de: Goldgelb, am Grund oft orange gefleckt
-    en: Golden, often with an orange basal spot
+    de: Kronblätter goldgelb, am Grund oft orange gefleckt
+    en: Petals golden, often with an orange basal spot
 morphology:
   de: >-
     Die bogig aufsteigenden Stängel sind anliegend behaart und wenigblütig. Die fünfzählig gefingerten

@@ -21,8 +21,8 @@ key_features:
     de: Fünf matte, abstehend behaarte Blättchen ohne Silberrand
     en: Five matt leaflets with spreading hairs, no silver edge
   - organ: leaf
-    de: Zähne stumpf, Endzahn kaum kleiner
-    en: Teeth blunt, end tooth scarcely smaller
+    de: Blattzähne stumpf, Endzahn kaum kleiner
+    en: Leaf teeth blunt, end tooth scarcely smaller
 morphology:
   de: >-
     Die lockeren Stöcke bilden keine wurzelnden Triebe. Ihre Grundblätter haben fünf breit keilförmige,
@@ -72,7 +72,7 @@ traits:
   leaf_arrangement: [basal, alternate]
   leaf_shape: [obovate]
   leaf_division: [digitate]
-  leaf_margin: [toothed]
+  leaf_margin: [serrate]
   leaf_length: [2_to_5_cm]
   leaf_tip: [rounded]
   leaf_base: [tapering]

@@ -21,8 +21,8 @@ key_features:
     de: Gelbe Blüten mit nur vier Kronblättern
     en: Yellow flowers with only four petals
   - organ: leaf
-    de: Sitzend, dreizählig, mit zwei großen Nebenblättern
-    en: Sessile, trifoliate, with two large stipules
+    de: Blätter sitzend, dreizählig, mit zwei großen Nebenblättern
+    en: Leaves sessile, trifoliate, with two large stipules
 morphology:
   de: >-
     Dem knollig verdickten Rhizom entspringen dünne, aufsteigende Stängel, die nie wurzeln. Die
@@ -74,7 +74,7 @@ traits:
   leaf_division: [trifoliate]
   leaf_margin: [serrate]
   leaf_length: [under_2_cm, 2_to_5_cm]
-  leaf_tip: [pointed]
+  leaf_tip: [pointed, rounded]
   leaf_base: [tapering]
   leaf_attachment: [sessile]
   leaf_venation: [pinnate]

@@ -21,8 +21,8 @@ key_features:
     de: Meterlange, an den Knoten wurzelnde Ausläufer
     en: Metre-long runners rooting at the nodes
   - organ: leaf
-    de: Lang gestielt, fünfzählig gefingert, beiderseits grün
-    en: Long-stalked, five-fingered, green on both sides
+    de: Blätter lang gestielt, fünfzählig gefingert, beiderseits grün
+    en: Leaves long-stalked, five-fingered, green on both sides
 morphology:
   de: >-
     Die oft roten Stängel kriechen bis über einen Meter weit und schlagen an den Knoten Wurzeln.

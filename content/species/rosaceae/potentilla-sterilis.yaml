@@ -21,8 +21,8 @@ key_features:
     de: Weiße, ausgerandete Kronblätter berühren sich nicht
     en: White, notched petals do not touch
   - organ: leaf
-    de: Dreizählig, blaugrün, Endzahn kürzer als die Nachbarn
-    en: Trifoliate, bluish green, end tooth shorter than its neighbours
+    de: Blätter dreizählig, blaugrün, Endzahn kürzer als die Nachbarn
+    en: Leaves trifoliate, bluish green, end tooth shorter than its neighbours
 morphology:
   de: >-
     Die niedrige, abstehend weich behaarte Staude bildet kurze Ausläufer. Ihre drei breit verkehrt

@@ -72,7 +72,7 @@ traits:
   leaf_arrangement: [basal, alternate]
   leaf_shape: [obovate]
   leaf_division: [digitate]
-  leaf_margin: [toothed]
+  leaf_margin: [serrate]
   leaf_length: [under_2_cm, 2_to_5_cm]
   leaf_tip: [rounded]
   leaf_base: [tapering]

@@ -21,8 +21,8 @@ warning:
   en: The kernels contain cyanogenic glycosides, bark and foliage coumarin; mildly poisonous.
 key_features:
   - organ: leaf
-    de: Klein, rundlich, glänzend, kurz zugespitzt
-    en: Small, roundish, glossy, with a short point
+    de: Blätter klein, rundlich, glänzend, kurz zugespitzt
+    en: Leaves small, roundish, glossy, with a short point
   - organ: flower
     de: Vier bis zwölf Blüten in aufrechter Schirmtraube
     en: Four to twelve flowers in an upright corymb

@@ -28,8 +28,8 @@ key_features:
     de: Lange, überhängende weiße Trauben zur Zeit des Laubaustriebs
     en: Long, drooping white racemes as the leaves unfold
   - organ: leaf
-    de: Matt, weich, mit eingesenkten Nerven
-    en: Matt, soft, with sunken veins
+    de: Blätter matt, weich, mit eingesenkten Nerven
+    en: Leaves matt, soft, with sunken veins
 morphology:
   de: >-
     Der oft mehrstämmige Baum hat eine dunkle, angeritzt streng riechende Rinde und lange, spitze

@@ -23,8 +23,8 @@ warning:
     Leaves, bark and kernels are rich in cyanogenic glycosides; wilted foliage endangers livestock.
 key_features:
   - organ: leaf
-    de: Ledrig glänzend, Mittelrippe unterseits rostig behaart
-    en: Leathery and glossy, midrib rusty-haired beneath
+    de: Blätter ledrig glänzend, Mittelrippe unterseits rostig behaart
+    en: Leaves leathery and glossy, midrib rusty-haired beneath
   - organ: fruit
     de: Schwarze Früchte in Trauben, Kelch bleibend
     en: Black fruits in racemes, calyx persistent

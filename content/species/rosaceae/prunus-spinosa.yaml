@@ -100,4 +100,4 @@ traits:
   altitude: [colline, montane]
   soil_moisture: [dry, fresh]
   soil_reaction: [neutral, calcareous]
-  light: [sun]
+  light: [sun, half_shade]

@@ -21,8 +21,8 @@ key_features:
     de: Reinweiße Blüten mit roten Staubbeuteln
     en: Pure white flowers with red anthers
   - organ: leaf
-    de: Rundlich, glänzend, Stiel etwa so lang wie die Spreite
-    en: Roundish, glossy, stalk about as long as the blade
+    de: Blätter rundlich, glänzend, Stiel etwa so lang wie die Spreite
+    en: Leaves roundish, glossy, stalk about as long as the blade
 morphology:
   de: >-
     Der Baum hat dornige Zweige und eine in kleine Würfel zerrissene Borke. Seine rundlichen,

@@ -21,8 +21,8 @@ key_features:
     de: Bogige Zweige mit kräftigen, hakigen Stacheln
     en: Arching stems with stout, hooked prickles
   - organ: flower
-    de: Blassrosa, Kelchblätter gefiedert und später zurückgeschlagen
-    en: Pale pink, sepals lobed and later bent back
+    de: Blüten blassrosa, Kelchblätter gefiedert und später zurückgeschlagen
+    en: Flowers pale pink, sepals lobed and later bent back
 morphology:
   de: >-
     Die überhängenden Zweige tragen gleichartige, sichelförmige Stacheln mit breitem Grund. Die

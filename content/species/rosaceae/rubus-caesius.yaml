@@ -24,8 +24,8 @@ key_features:
     de: Wenige große, blau bereifte Teilfrüchte
     en: Few large drupelets with a blue bloom
   - organ: leaf
-    de: Dreizählig, beiderseits grün
-    en: Trifoliate, green on both sides
+    de: Blätter dreizählig, beiderseits grün
+    en: Leaves trifoliate, green on both sides
 morphology:
   de: >-
     Die stielrunden, abwischbar bereiften Schösslinge kriechen oder wachsen in flachen Bögen und

@@ -21,8 +21,8 @@ key_features:
     de: Kantige, bogige Triebe mit derben Stacheln
     en: Angled, arching canes with stout prickles
   - organ: leaf
-    de: Meist handförmig fünfzählig, oft wintergrün
-    en: Mostly five-fingered, often wintergreen
+    de: Blätter meist handförmig fünfzählig, oft wintergrün
+    en: Leaves mostly five-fingered, often wintergreen
   - organ: fruit
     de: Glänzend schwarze Sammelfrucht
     en: Glossy black aggregate fruit

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Gefiedert mit drei bis sieben unterseits weißfilzigen Blättchen
-    en: Pinnate, three to seven leaflets white-felted beneath
+    de: Blätter gefiedert mit drei bis sieben unterseits weißfilzigen Blättchen
+    en: Leaves pinnate, three to seven leaflets white-felted beneath
   - organ: fruit
     de: Rote, samtige Frucht löst sich vom Zapfen
     en: Red, velvety fruit slips off its core

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Dreizählig, jedes Blättchen vorn mit drei Zähnen
-    en: Trifoliate, each leaflet tipped with three teeth
+    de: Blätter dreizählig, jedes Blättchen vorn mit drei Zähnen
+    en: Leaves trifoliate, each leaflet tipped with three teeth
   - organ: flower
     de: Gelbgrüne Kronblätter winzig, kürzer als der Kelch
     en: Yellow-green petals tiny, shorter than the sepals
@@ -79,7 +79,7 @@ traits:
   leaf_attachment: [stalked]
   leaf_venation: [pinnate]
   leaf_hairs: [sparse]
-  leaf_color: [blue_green, gray]
+  leaf_color: [blue_green]
   leaf_underside: [green]
   leaf_texture: [soft]
   basal_rosette: [present]

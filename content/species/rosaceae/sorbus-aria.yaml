@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Ungeteilt, doppelt gesägt, unterseits dicht weißfilzig
-    en: Undivided, doubly serrate, densely white-felted beneath
+    de: Blätter ungeteilt, doppelt gesägt, unterseits dicht weißfilzig
+    en: Leaves undivided, doubly serrate, densely white-felted beneath
   - organ: fruit
     de: Orangerote Früchte in Schirmrispen
     en: Orange-red fruits in flat clusters
@@ -91,6 +91,6 @@ traits:
   fruit_color: [red, orange]
   habitat: [forest, forest_edge, rock]
   altitude: [colline, montane, subalpine]
-  soil_moisture: [dry]
+  soil_moisture: [dry, fresh]
   soil_reaction: [calcareous]
   light: [sun, half_shade]

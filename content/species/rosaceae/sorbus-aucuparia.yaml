@@ -21,8 +21,8 @@ warning:
   en: The raw fruits irritate stomach and gut with parasorbic acid; mildly poisonous.
 key_features:
   - organ: leaf
-    de: Wechselständig, gefiedert, mit scharf gesägten Blättchen
-    en: Alternate, pinnate, with sharply serrate leaflets
+    de: Blätter wechselständig, gefiedert, mit scharf gesägten Blättchen
+    en: Leaves alternate, pinnate, with sharply serrate leaflets
   - organ: fruit
     de: Erbsengroße, korallenrote Früchte in dichten Schirmen
     en: Pea-sized, coral-red fruits in dense flat clusters

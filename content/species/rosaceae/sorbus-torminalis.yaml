@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Wechselständig, spitz gelappt, unterste Lappen abspreizend
-    en: Alternate, with pointed lobes, the lowest spreading
+    de: Blätter wechselständig, spitz gelappt, unterste Lappen abspreizend
+    en: Leaves alternate, with pointed lobes, the lowest spreading
   - organ: fruit
     de: Braune, hell punktierte Früchte
     en: Brown fruits with pale dots

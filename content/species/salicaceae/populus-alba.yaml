@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Buchtig gelappt, unterseits schneeweiß filzig
-    en: Wavy-lobed, snow-white and felted beneath
+    de: Blätter buchtig gelappt, unterseits schneeweiß filzig
+    en: Leaves wavy-lobed, snow-white and felted beneath
   - organ: stem
     de: Weißgraue Rinde mit rautenförmigen Korkwarzen
     en: Whitish-grey bark with diamond-shaped lenticels

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Rautenförmig bis dreieckig, lang zugespitzt, kahl
-    en: Diamond-shaped to triangular, long-pointed, hairless
+    de: Blätter rautenförmig bis dreieckig, lang zugespitzt, kahl
+    en: Leaves diamond-shaped to triangular, long-pointed, hairless
   - organ: stem
     de: Tief netzig gefurchte Borke, oft mit Maserknollen
     en: Deeply furrowed, netted bark, often with burrs

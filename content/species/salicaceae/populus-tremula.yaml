@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Fast kreisrund, grob stumpf gezähnt, kahl
-    en: Almost circular, coarsely blunt-toothed, hairless
+    de: Blätter fast kreisrund, grob stumpf gezähnt, kahl
+    en: Leaves almost circular, coarsely blunt-toothed, hairless
   - organ: leaf
     de: Blattstiel lang und seitlich abgeflacht
     en: Leaf stalk long and flattened sideways

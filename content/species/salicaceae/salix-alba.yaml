@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Lanzettlich, fein gesägt, silbrig seidig behaart
-    en: Lanceolate, finely serrate, silvery-silky
+    de: Blätter lanzettlich, fein gesägt, silbrig seidig behaart
+    en: Leaves lanceolate, finely serrate, silvery-silky
   - organ: habit
     de: Hoher Uferbaum mit biegsamen Zweigen
     en: Tall riverside tree with pliant twigs

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Lang verkehrt eiförmig, runzelig, über zwölf Nervenpaare
-    en: Long-obovate, wrinkled, with over twelve vein pairs
+    de: Blätter lang verkehrt eiförmig, runzelig, über zwölf Nervenpaare
+    en: Leaves long-obovate, wrinkled, with over twelve vein pairs
   - organ: leaf
     de: Große, nierenförmige Nebenblätter
     en: Large, kidney-shaped stipules

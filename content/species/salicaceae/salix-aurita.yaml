@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Klein, stark runzelig, mit verdrehter Spitze
-    en: Small, strongly wrinkled, with a twisted tip
+    de: Blätter klein, stark runzelig, mit verdrehter Spitze
+    en: Leaves small, strongly wrinkled, with a twisted tip
   - organ: stem
     de: Dünne, verkahlende, rotbraune Zweige mit großen Nebenblättern
     en: Thin, soon hairless, red-brown twigs with large stipules
@@ -60,7 +60,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [obovate]
   leaf_division: [simple]
-  leaf_margin: [wavy, serrate]
+  leaf_margin: [wavy, crenate]
   leaf_length: [2_to_5_cm]
   leaf_tip: [pointed, rounded]
   leaf_base: [tapering]

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Breit elliptisch, unterseits samtig graufilzig
-    en: Broadly elliptic, velvety grey-felted beneath
+    de: Blätter breit elliptisch, unterseits samtig graufilzig
+    en: Leaves broadly elliptic, velvety grey-felted beneath
   - organ: flower
     de: Dicke, silberpelzige Kätzchen vor dem Laub
     en: Fat, silver-furred catkins before the leaves
@@ -75,7 +75,7 @@ traits:
   leaf_texture: [wrinkled]
   stipules: [small]
   leaf_persistence: [deciduous]
-  stem_hairs: [hairless]
+  stem_hairs: [hairless, spreading]
   bark: [smooth, furrowed]
   bud_color: [brown, red]
   fruit_type: [capsule]

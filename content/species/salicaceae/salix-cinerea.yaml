@@ -21,8 +21,8 @@ key_features:
     de: Zweige und Knospen grausamtig, Holz mit Striemen
     en: Twigs and buds grey-velvety, wood ridged
   - organ: leaf
-    de: Verkehrt eilanzettlich, matt graugrün
-    en: Oblanceolate to obovate, dull grey-green
+    de: Blätter verkehrt eilanzettlich, matt graugrün
+    en: Leaves oblanceolate to obovate, dull grey-green
 morphology:
   de: >-
     Der dichte Strauch wächst zu einer flachen Halbkugel heran. Seine kräftigen Zweige bleiben
@@ -59,7 +59,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [obovate, elliptic]
   leaf_division: [simple]
-  leaf_margin: [wavy, serrate]
+  leaf_margin: [wavy, crenate]
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]
   leaf_base: [tapering]
@@ -79,6 +79,6 @@ traits:
   fruit_appendage: [hair_tuft]
   habitat: [wetland, water]
   altitude: [colline, montane]
-  soil_moisture: [wet]
+  soil_moisture: [wet, damp]
   soil_reaction: [neutral, acidic]
   light: [sun]

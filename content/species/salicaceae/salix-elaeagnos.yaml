@@ -19,8 +19,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Linealisch, Rand umgerollt, unterseits matt weißfilzig
-    en: Linear, margin rolled under, matt white felt beneath
+    de: Blätter linealisch, Rand umgerollt, unterseits matt weißfilzig
+    en: Leaves linear, margin rolled under, matt white felt beneath
   - organ: habitat
     de: Auf Kiesbänken der Alpenflüsse
     en: On gravel bars of Alpine rivers

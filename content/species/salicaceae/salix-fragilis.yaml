@@ -21,8 +21,8 @@ key_features:
     de: Zweige brechen am Ansatz knackend ab
     en: Twigs snap off at the base with a crack
   - organ: leaf
-    de: Lanzettlich, kahl, glänzend, lang zugespitzt
-    en: Lanceolate, hairless, glossy, long-pointed
+    de: Blätter lanzettlich, kahl, glänzend, lang zugespitzt
+    en: Leaves lanceolate, hairless, glossy, long-pointed
 morphology:
   de: >-
     Der oft krummstämmige Baum hat eine grob gefurchte Borke und kahle, glänzend lehmgelbe, weit

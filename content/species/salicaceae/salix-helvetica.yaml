@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Oben dunkelgrün, unten dicht weißfilzig
-    en: Dark green above, densely white-felted beneath
+    de: Blätter oben dunkelgrün, unten dicht weißfilzig
+    en: Leaves dark green above, densely white-felted beneath
   - organ: habit
     de: Hüfthoher Strauch auf Silikatblockhalden der Waldgrenze
     en: Waist-high shrub on silicate boulder slopes at the tree line

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Rundlich, fein gekerbt, beiderseits glänzend grün
-    en: Roundish, finely crenate, shiny green on both sides
+    de: Blätter rundlich, fein gekerbt, beiderseits glänzend grün
+    en: Leaves roundish, finely crenate, shiny green on both sides
   - organ: habit
     de: Nur zweiblättrige Triebspitzen ragen aus dem Boden
     en: Only two-leaved shoot tips emerge from the soil

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Kahl, blaugrün, vorn am breitesten, oft gegenständig
-    en: Hairless, blue-green, broadest near the tip, often opposite
+    de: Blätter kahl, blaugrün, vorn am breitesten, oft gegenständig
+    en: Leaves hairless, blue-green, broadest near the tip, often opposite
   - organ: flower
     de: Schlanke Kätzchen mit anfangs purpurnen Staubbeuteln
     en: Slim catkins with anthers purple at first

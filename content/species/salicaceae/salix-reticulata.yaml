@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Rundlich, mit tief eingesenktem Adernetz, unterseits weißlich
-    en: Roundish, with deeply sunken net veins, whitish beneath
+    de: Blätter rundlich, mit tief eingesenktem Adernetz, unterseits weißlich
+    en: Leaves roundish, with deeply sunken net veins, whitish beneath
   - organ: flower
     de: Rötliche Kätzchen auf langem, blattlosem Stiel
     en: Reddish catkins on a long, leafless stalk

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Klein, keilig verkehrt eiförmig, vorn stumpf oder ausgerandet
-    en: Small, wedge-shaped, blunt or notched at the tip
+    de: Blätter klein, keilig verkehrt eiförmig, vorn stumpf oder ausgerandet
+    en: Leaves small, wedge-shaped, blunt or notched at the tip
   - organ: habit
     de: Knorrige Zweige als Teppich über Fels und Schutt
     en: Gnarled branches carpeting rock and scree

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Sehr lang und schmal, unterseits silbrig schimmernd
-    en: Very long and narrow, shimmering silver beneath
+    de: Blätter sehr lang und schmal, unterseits silbrig schimmernd
+    en: Leaves very long and narrow, shimmering silver beneath
   - organ: stem
     de: Lange, gerade, biegsame, gelbgrüne Ruten
     en: Long, straight, pliant, yellow-green rods

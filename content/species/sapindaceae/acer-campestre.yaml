@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Klein, gegenständig, mit drei bis fünf stumpfen Lappen
-    en: Small, opposite, with three to five blunt lobes
+    de: Blätter klein, gegenständig, mit drei bis fünf stumpfen Lappen
+    en: Leaves small, opposite, with three to five blunt lobes
   - organ: fruit
     de: Fruchtflügel waagrecht in einer Linie
     en: Fruit wings spread in a straight line

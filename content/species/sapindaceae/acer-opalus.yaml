@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Drei bis fünf kurze, breite, stumpf gezähnte Lappen
-    en: Three to five short, broad, bluntly toothed lobes
+    de: Blätter mit drei bis fünf kurzen, stumpf gezähnten Lappen
+    en: Leaves with three to five short, bluntly toothed lobes
   - organ: flower
     de: Hellgelbe Blüten in schlaff hängenden Büscheln
     en: Pale yellow flowers in limply hanging clusters

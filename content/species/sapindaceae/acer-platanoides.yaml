@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Lappen fein zugespitzt, Buchten rund, Stiel mit Milchsaft
-    en: Lobes finely pointed, bays rounded, stalk with milky sap
+    de: Blattlappen fein zugespitzt, Buchten rund, Stiel mit Milchsaft
+    en: Leaf lobes finely pointed, bays rounded, stalk with milky sap
   - organ: flower
-    de: Gelbgrüne, aufrechte Sträuße vor dem Laub
-    en: Yellow-green upright bunches before the leaves
+    de: Gelbgrüne, aufrechte Blütensträuße vor dem Laub
+    en: Upright bunches of yellow-green flowers before the leaves
 morphology:
   de: >-
     Die Borke ist fein längsrissig und schuppt nicht ab, die Knospen sind weinrot. Die gegenständigen,

@@ -24,8 +24,8 @@ warning:
     Seeds and seedlings contain hypoglycin A, which can kill horses and is also poisonous to people.
 key_features:
   - organ: leaf
-    de: Fünflappig, grob gesägt, mit spitzen Buchten
-    en: Five-lobed, coarsely serrate, with acute bays
+    de: Blätter fünflappig, grob gesägt, mit spitzen Buchten
+    en: Leaves five-lobed, coarsely serrate, with acute bays
   - organ: flower
     de: Gelbgrüne Blüten in hängenden, traubigen Rispen
     en: Yellow-green flowers in hanging, raceme-like panicles

@@ -25,8 +25,8 @@ warning:
     Chestnut.
 key_features:
   - organ: leaf
-    de: Gegenständig, gefingert mit fünf bis sieben großen Blättchen
-    en: Opposite, digitate with five to seven large leaflets
+    de: Blätter gegenständig, gefingert mit fünf bis sieben großen Blättchen
+    en: Leaves opposite, digitate with five to seven large leaflets
   - organ: flower
     de: Weiße, gelb oder rot gefleckte Blüten in Kerzen
     en: White flowers blotched yellow or red, in candles

@@ -21,8 +21,8 @@ warning:
   en: Bark, leaves and seeds are poisonous; the sap can inflame the skin.
 key_features:
   - organ: leaf
-    de: Sehr lang gefiedert, Fiedern am Grund mit Drüsenzähnen
-    en: Very long and pinnate, leaflets with glandular basal teeth
+    de: Sehr lange Fiederblätter, Fiedern am Grund mit Drüsenzähnen
+    en: Very long pinnate leaves, leaflets with glandular basal teeth
   - organ: fruit
     de: Gedrehte Flügelfrüchte mit dem Samen in der Mitte
     en: Twisted winged fruits with the seed in the middle

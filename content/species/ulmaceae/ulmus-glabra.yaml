@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Groß, sehr rau, schiefgrundig, oft dreispitzig
-    en: Large, very rough, lopsided at the base, often three-pointed
+    de: Blätter groß, sehr rau, schiefgrundig, oft dreispitzig
+    en: Leaves large, very rough, lopsided at the base, often three-pointed
   - organ: fruit
     de: Same in der Mitte des runden Flügels
     en: Seed in the centre of the round wing

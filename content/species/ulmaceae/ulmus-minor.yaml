@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Schiefgrundig, oberseits meist glatt, deutlich gestielt
-    en: Lopsided at the base, mostly smooth above, distinctly stalked
+    de: Blätter schiefgrundig, oberseits meist glatt, deutlich gestielt
+    en: Leaves lopsided at the base, mostly smooth above, distinctly stalked
   - organ: fruit
     de: Same nahe am oberen Einschnitt des Flügels
     en: Seed close to the notch at the top of the wing

@@ -24,8 +24,8 @@ warning:
   en: The stinging hairs raise painful weals on contact.
 key_features:
   - organ: leaf
-    de: Gegenständig, herzförmig zugespitzt, mit Brennhaaren
-    en: Opposite, heart-shaped and pointed, with stinging hairs
+    de: Blätter gegenständig, herzförmig zugespitzt, mit Brennhaaren
+    en: Leaves opposite, heart-shaped and pointed, with stinging hairs
   - organ: flower
     de: Hängende grüne Rispen, länger als die Blattstiele
     en: Hanging green panicles, longer than the leaf stalks

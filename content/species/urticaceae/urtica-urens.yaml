@@ -24,8 +24,8 @@ warning:
   en: Contact stings fiercely and leaves itching weals.
 key_features:
   - organ: leaf
-    de: Klein, eiförmig, tief gesägt, Endzahn nicht verlängert
-    en: Small, ovate, deeply serrate, end tooth not elongated
+    de: Blätter klein, eiförmig, tief gesägt, Endzahn nicht verlängert
+    en: Leaves small, ovate, deeply serrate, end tooth not elongated
   - organ: flower
     de: Blütenknäuel meist kürzer als die Blattstiele
     en: Flower clusters usually shorter than the leaf stalks

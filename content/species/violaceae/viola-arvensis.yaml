@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Klein, cremeweiß, Krone höchstens so lang wie der Kelch
-    en: Small, cream, petals no longer than the sepals
+    de: Blüten klein, cremeweiß, Krone höchstens so lang wie der Kelch
+    en: Flowers small, cream, petals no longer than the sepals
   - organ: leaf
     de: Nebenblätter groß und fiederspaltig
     en: Stipules large and pinnately cut

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Klein, leuchtend gelb mit braunen Strichen
-    en: Small, bright yellow with brown lines
+    de: Blüten klein, leuchtend gelb mit braunen Strichen
+    en: Flowers small, bright yellow with brown lines
   - organ: leaf
-    de: Zart, nierenförmig, gekerbt
-    en: Delicate, kidney-shaped, crenate
+    de: Blätter zart, nierenförmig, gekerbt
+    en: Leaves delicate, kidney-shaped, crenate
 morphology:
   de: >-
     Der dünne Stängel trägt zwei bis vier breit nierenförmige, hellgrüne Blätter mit kleinen,

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Länglich herzförmig, Stiel abstehend behaart
-    en: Elongated heart-shaped, stalk with spreading hairs
+    de: Blätter länglich herzförmig, Stiel abstehend behaart
+    en: Leaves elongated heart-shaped, stalk with spreading hairs
   - organ: habit
     de: Ohne Ausläufer, duftlose Blüten direkt aus der Rosette
     en: No runners, scentless flowers straight from the rosette

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Dunkelviolett, duftend, mit stumpfen Kelchblättern
-    en: Deep violet, scented, with blunt sepals
+    de: Blüten dunkelviolett, duftend, mit stumpfen Kelchblättern
+    en: Flowers deep violet, scented, with blunt sepals
   - organ: habit
     de: Rosetten mit wurzelnden oberirdischen Ausläufern
     en: Rosettes with rooting runners above ground

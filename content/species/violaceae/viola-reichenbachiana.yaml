@@ -62,7 +62,7 @@ traits:
   flower_orientation: [sideways, nodding]
   petal_fusion: [free]
   flower_markings: [veined]
-  spur: [long]
+  spur: [short]
   calyx: [free]
   stamen_count: [five]
   style_count: [one]

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Violett, gelb und weiß, Krone länger als der Kelch
-    en: Violet, yellow and white, petals longer than the sepals
+    de: Blüten violett, gelb und weiß, Krone länger als der Kelch
+    en: Flowers violet, yellow and white, petals longer than the sepals
   - organ: leaf
     de: Gekerbte Blätter mit großen, tief zerteilten Nebenblättern
     en: Crenate leaves with large, deeply divided stipules
