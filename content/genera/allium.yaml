@@ -14,8 +14,8 @@ intro:
     bulbils. They formerly made up the family Alliaceae.
 features:
   - organ: leaf
-    de: Zerrieben mit Zwiebel- oder Knoblauchgeruch
-    en: Smelling of onion or garlic when crushed
+    de: Blätter zerrieben mit Zwiebel- oder Knoblauchgeruch
+    en: Leaves smelling of onion or garlic when crushed
   - organ: flower
     de: Scheindolde mit häutiger Hülle, Fruchtknoten oberständig
     en: Umbel with a papery spathe, ovary superior

@@ -17,5 +17,5 @@ features:
     de: Nickende weiße Glocke aus sechs gleichen Perigonblättern
     en: Nodding white bell of six equal tepals
   - organ: flower
-    de: Jeder Zipfel mit grünem oder gelbem Fleck
-    en: Each tip with a green or yellow spot
+    de: Jedes Perigonblatt mit grünem oder gelbem Spitzenfleck
+    en: Each tepal tipped with a green or yellow spot

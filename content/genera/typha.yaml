@@ -5,7 +5,7 @@ common_names:
   en: Bulrushes
 intro:
   de: >-
-    Weltweit verbreitete Röhrichtpflanzen mit stärkereichen Rhizomen und zigarrenförmigen Fruchtständen.
+    Weltweit verbreitete Röhrichtpflanzen mit kräftigen Rhizomen und zigarrenförmigen Fruchtständen.
     Die Arten unterscheidet man nach der Blattbreite und danach, ob zwischen weiblichem und männlichem
     Kolben eine Lücke bleibt.
   en: >-

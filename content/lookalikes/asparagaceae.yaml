@@ -18,6 +18,26 @@
       second:
         de: vierzählige Sterne
         en: four-parted stars
+- species: [Convallaria majalis, Polygonatum multiflorum]
+  differences:
+    - character:
+        de: Blätter
+        en: Leaves
+      first:
+        de: meist zwei, grundständig
+        en: usually two, basal
+      second:
+        de: viele, zweizeilig am Stängel
+        en: many, in two rows on the stem
+    - character:
+        de: Beeren
+        en: Berries
+      first:
+        de: rot
+        en: red
+      second:
+        de: blauschwarz
+        en: blue-black
 - species: [Convallaria majalis, Polygonatum odoratum]
   differences:
     - character:

@@ -18,6 +18,17 @@
       second:
         de: 2–6 mm
         en: 2–6 mm
+- species: [Iris pseudacorus, Sparganium erectum]
+  differences:
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: flach, schwertförmig reitend
+        en: flat, sword-shaped, in fans
+      second:
+        de: gekielt, unten dreikantig
+        en: keeled, three-sided below
 - species: [Iris pseudacorus, Typha latifolia]
   differences:
     - character:

@@ -111,6 +111,46 @@
       second:
         de: waagrecht bis aufwärts
         en: horizontal to upwards
+- species: [Epipactis helleborine, Listera ovata]
+  differences:
+    - character:
+        de: Blätter
+        en: Leaves
+      first:
+        de: mehrere, wechselständig
+        en: several, alternate
+      second:
+        de: zwei, fast gegenständig
+        en: two, almost opposite
+    - character:
+        de: Lippe
+        en: Lip
+      first:
+        de: kurz, mit Nektarnapf
+        en: short, with a nectar cup
+      second:
+        de: lang, zweispaltig
+        en: long, forked
+- species: [Gymnadenia conopsea, Orchis mascula]
+  differences:
+    - character:
+        de: Sporn
+        en: Spur
+      first:
+        de: fadenförmig, abwärts gebogen
+        en: thread-like, curved down
+      second:
+        de: dick, waagrecht bis aufwärts
+        en: stout, horizontal to upwards
+    - character:
+        de: Lippe
+        en: Lip
+      first:
+        de: ungezeichnet
+        en: unmarked
+      second:
+        de: in der Mitte punktiert
+        en: dotted in the centre
 - species: [Gymnadenia conopsea, Traunsteinera globosa]
   differences:
     - character:

@@ -48,7 +48,7 @@ facts:
     are unrelated.
 traits:
   plant_group: [herb]
-  growth_form: [rosette, upright]
+  growth_form: [rosette]
   life_span: [perennial]
   underground_organ: [rhizome]
   runners: [none]

@@ -53,7 +53,7 @@ facts:
     again by June. The leaves twist on their stalks, so that the true underside faces upwards.
 traits:
   plant_group: [herb]
-  growth_form: [rosette, upright]
+  growth_form: [rosette]
   life_span: [perennial]
   underground_organ: [bulb]
   runners: [none]
@@ -87,7 +87,7 @@ traits:
   leaf_attachment: [stalked]
   leaf_venation: [parallel]
   leaf_hairs: [hairless]
-  leaf_color: [green]
+  leaf_color: [green, dark_glossy]
   leaf_underside: [green]
   leaf_texture: [soft]
   basal_rosette: [present]

@@ -46,7 +46,7 @@ facts:
     a few riverside and ravine woods and elsewhere a garden escape. Galanthus means milk flower.
 traits:
   plant_group: [herb]
-  growth_form: [rosette, upright]
+  growth_form: [rosette]
   life_span: [perennial]
   underground_organ: [bulb]
   runners: [none]

@@ -47,7 +47,7 @@ facts:
     the Snowdrop. Leucojum means white violet and alludes to the scent of the flowers.
 traits:
   plant_group: [herb]
-  growth_form: [rosette, upright]
+  growth_form: [rosette]
   life_span: [perennial]
   underground_organ: [bulb]
   runners: [none]

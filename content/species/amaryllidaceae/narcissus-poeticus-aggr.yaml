@@ -47,7 +47,7 @@ facts:
     moths pollinate it.
 traits:
   plant_group: [herb]
-  growth_form: [rosette, upright]
+  growth_form: [rosette]
   life_span: [perennial]
   underground_organ: [bulb]
   runners: [none]

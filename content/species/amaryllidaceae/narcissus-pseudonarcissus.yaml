@@ -50,7 +50,7 @@ facts:
     is an old name.
 traits:
   plant_group: [herb]
-  growth_form: [rosette, upright]
+  growth_form: [rosette]
   life_span: [perennial]
   underground_organ: [bulb]
   runners: [none]

@@ -19,10 +19,10 @@ is_toxic: true
 warning:
   de: >-
     Alle Teile, auch die roten Beeren, sind stark giftig und reizen Haut und Schleimhäute; junge
-    Blätter werden mit Bärlauch verwechselt.
+    Blätter werden mit Bärlauch, Sauerampfer und Gutem Heinrich verwechselt.
   en: >-
     All parts, including the red berries, are highly poisonous and irritate skin and mucous membranes;
-    young leaves get mistaken for Ramsons.
+    young leaves get mistaken for Ramsons, Common Sorrel and Good-King-Henry.
 key_features:
   - organ: flower
     de: Bleiches, tütenförmiges Hochblatt um einen braunvioletten Kolben

@@ -47,7 +47,7 @@ facts:
     later.
 traits:
   plant_group: [herb]
-  growth_form: [rosette, upright]
+  growth_form: [rosette]
   life_span: [perennial]
   underground_organ: [rhizome]
   runners: [none]

@@ -51,7 +51,7 @@ facts:
     seeds.
 traits:
   plant_group: [herb]
-  growth_form: [rosette, upright]
+  growth_form: [rosette]
   life_span: [perennial]
   underground_organ: [rhizome]
   runners: [below_ground]

@@ -18,11 +18,11 @@ origin:
 is_toxic: true
 warning:
   de: >-
-    Tödlich giftig durch Colchicin in allen Teilen, die Wirkung setzt erst nach Stunden ein; im
-    Frühling werden die Blätter mit Bärlauch verwechselt.
+    Tödlich giftig durch Colchicin in allen Teilen, die Wirkung setzt erst nach Stunden ein. Die
+    Blätter werden im Frühling mit Bärlauch verwechselt, die Blüten mit denen des Krokus.
   en: >-
-    Deadly poisonous owing to colchicine in all parts, with symptoms delayed for hours; in spring
-    the leaves get mistaken for Ramsons.
+    Deadly poisonous owing to colchicine in all parts, with symptoms delayed for hours. In spring
+    the leaves get mistaken for Ramsons; the flowers are mistaken for a crocus.
 key_features:
   - organ: flower
     de: Rosa Trichterblüte mit sechs Staubblättern, im Herbst blattlos
@@ -95,9 +95,9 @@ traits:
   stem_branching: [unbranched]
   stem_leafiness: [leafless]
   fruit_type: [capsule]
-  fruit_shape: [egg]
+  fruit_shape: [egg, three_sided]
   fruit_appendage: [none]
-  habitat: [meadow, wetland]
+  habitat: [meadow, wetland, forest]
   altitude: [colline, montane, subalpine]
   soil_moisture: [fresh, damp]
   soil_reaction: [neutral, calcareous]

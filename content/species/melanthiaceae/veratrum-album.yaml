@@ -82,7 +82,7 @@ traits:
   leaf_margin: [entire]
   leaf_length: [over_15_cm]
   leaf_tip: [pointed, rounded]
-  leaf_base: [tapering]
+  leaf_base: [tapering, rounded]
   leaf_attachment: [sheathing, clasping]
   leaf_venation: [parallel]
   leaf_hairs: [soft]

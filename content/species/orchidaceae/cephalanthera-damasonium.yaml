@@ -67,7 +67,7 @@ traits:
   style_count: [one]
   ovary_position: [inferior]
   flower_sex: [bisexual]
-  orchid_lip: [three_lobed]
+  orchid_lip: [undivided]
   leaf_arrangement: [alternate]
   leaf_shape: [ovate, elliptic]
   leaf_division: [simple]

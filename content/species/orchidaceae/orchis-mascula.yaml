@@ -47,7 +47,7 @@ facts:
     empty. Orchis is Greek for testicle and, like mascula, alludes to the pair of rounded tubers.
 traits:
   plant_group: [herb]
-  growth_form: [upright, rosette]
+  growth_form: [upright]
   life_span: [perennial]
   underground_organ: [tuber]
   runners: [none]
