@@ -19,8 +19,8 @@ features:
     de: Zwei früh abfallende Kelchblätter, vier Kronblätter
     en: Two sepals that fall early, four petals
   - organ: stem
-    de: Mit Milchsaft, oder wässrig und Blüten gespornt
-    en: With latex, or watery and the flowers spurred
+    de: Pflanzen mit Milchsaft, oder ohne ihn und Blüten gespornt
+    en: Plants with latex, or without it and the flowers spurred
   - organ: leaf
-    de: Wechselständig, geteilt, oft blaugrün, ohne Nebenblätter
-    en: Alternate, divided, often blue-green, without stipules
+    de: Blätter wechselständig, geteilt, oft blaugrün, ohne Nebenblätter
+    en: Leaves alternate, divided, often blue-green, without stipules

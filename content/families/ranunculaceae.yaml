@@ -22,8 +22,8 @@ features:
     de: Meist mehrere bis viele freie, oberständige Fruchtblätter
     en: Usually several to many free, superior carpels
   - organ: leaf
-    de: Meist wechselständig, geteilt, ohne Nebenblätter
-    en: Mostly alternate, divided, without stipules
+    de: Blätter meist wechselständig, geteilt, ohne Nebenblätter
+    en: Leaves mostly alternate, divided, without stipules
   - organ: fruit
     de: Bälge oder ein Köpfchen aus Nüsschen
     en: Follicles or a head of achenes

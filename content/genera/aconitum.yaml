@@ -13,11 +13,11 @@ intro:
     flowers fit bumblebees so closely that the range of the genus lies within that of its pollinators.
 features:
   - organ: flower
-    de: Zweiseitig symmetrisch, oberstes Blütenblatt ein Helm
-    en: Bilateral, the uppermost tepal forming a hood
+    de: Blüten zweiseitig symmetrisch, oberstes Blütenblatt ein Helm
+    en: Flowers bilateral, the uppermost tepal forming a hood
   - organ: leaf
-    de: Wechselständig, handförmig geteilt
-    en: Alternate, palmately divided
+    de: Blätter wechselständig, handförmig geteilt
+    en: Leaves alternate, palmately divided
   - organ: fruit
     de: Meist drei Bälge
     en: Usually three follicles

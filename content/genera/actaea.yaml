@@ -17,5 +17,5 @@ features:
     de: Beere aus einem einzigen Fruchtblatt
     en: Berry formed from a single carpel
   - organ: flower
-    de: Klein, weiß, in kurzer Traube
-    en: Small, white, in a short raceme
+    de: Blüten klein, weiß, in kurzer Traube
+    en: Flowers small, white, in a short raceme

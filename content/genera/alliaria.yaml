@@ -12,8 +12,8 @@ intro:
     derives from Allium, with which it has nothing in common but the smell.
 features:
   - organ: leaf
-    de: Ungeteilt, herzförmig, gestielt, mit Knoblauchgeruch
-    en: Undivided, heart-shaped, stalked, garlic-scented
+    de: Blätter ungeteilt, herzförmig, gestielt, mit Knoblauchgeruch
+    en: Leaves undivided, heart-shaped, stalked, garlic-scented
   - organ: fruit
     de: Vierkantige Schote auf dickem Stiel
     en: Four-angled pod on a thick stalk

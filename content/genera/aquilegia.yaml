@@ -13,8 +13,8 @@ intro:
     and villages.
 features:
   - organ: flower
-    de: Radiär, nickend, mit fünf Spornen
-    en: Radial, nodding, with five spurs
+    de: Blüten radiär, nickend, mit fünf Spornen
+    en: Flowers radial, nodding, with five spurs
   - organ: leaf
-    de: Doppelt dreizählig mit stumpfen Lappen
-    en: Twice ternate with blunt lobes
+    de: Blätter doppelt dreizählig mit stumpfen Lappen
+    en: Leaves twice ternate with blunt lobes

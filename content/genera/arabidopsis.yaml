@@ -16,5 +16,5 @@ features:
     de: Sehr schmale, abstehende Schoten
     en: Very narrow, spreading pods
   - organ: leaf
-    de: Mit Gabelhaaren, Stängelblätter nicht umfassend
-    en: With forked hairs, stem leaves not clasping
+    de: Blätter mit Gabelhaaren, Stängelblätter nicht umfassend
+    en: Leaves with forked hairs, stem leaves not clasping

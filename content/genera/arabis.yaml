@@ -15,5 +15,5 @@ features:
     de: Lange, abgeflachte Schoten mit einreihigen Samen
     en: Long, flattened pods with seeds in one row
   - organ: leaf
-    de: Ungeteilt, meist sternhaarig, am Stängel sitzend
-    en: Undivided, mostly star-haired, sessile on the stem
+    de: Blätter ungeteilt, meist sternhaarig, am Stängel sitzend
+    en: Leaves undivided, mostly star-haired, sessile on the stem

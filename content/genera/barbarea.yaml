@@ -14,11 +14,11 @@ intro:
     pods.
 features:
   - organ: leaf
-    de: Glänzend, leierförmig, geöhrt stängelumfassend
-    en: Glossy, lyre-shaped, clasping with auricles
+    de: Blätter glänzend, leierförmig, geöhrt stängelumfassend
+    en: Leaves glossy, lyre-shaped, clasping with auricles
   - organ: flower
-    de: Gelb, in dichten Trauben
-    en: Yellow, in dense racemes
+    de: Blüten gelb, in dichten Trauben
+    en: Flowers yellow, in dense racemes
   - organ: fruit
     de: Vierkantige Schote ohne Schnabel
     en: Four-angled pod without a beak

@@ -14,8 +14,8 @@ intro:
     hard to define.
 features:
   - organ: fruit
-    de: Zwei flache, runde, einsamige Scheiben nebeneinander
-    en: Two flat, round, one-seeded discs side by side
+    de: Frucht aus zwei flachen, runden, einsamigen Scheiben
+    en: Fruit of two flat, round, one-seeded discs
   - organ: leaf
-    de: Ungeteilt, meist rau, überwiegend grundständig
-    en: Undivided, mostly rough, largely basal
+    de: Blätter ungeteilt, meist rau, überwiegend grundständig
+    en: Leaves undivided, mostly rough, largely basal

@@ -15,8 +15,8 @@ features:
     de: Einfache gelbe Hülle ohne Nektarblätter
     en: Single yellow perianth without honey-leaves
   - organ: leaf
-    de: Ungeteilt, herz- bis nierenförmig
-    en: Undivided, heart- to kidney-shaped
+    de: Blätter ungeteilt, herz- bis nierenförmig
+    en: Leaves undivided, heart- to kidney-shaped
   - organ: fruit
     de: Mehrere Bälge
     en: Several follicles

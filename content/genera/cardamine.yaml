@@ -16,5 +16,5 @@ features:
     de: Flache Schote, Klappen rollen sich explosiv auf
     en: Flat pod whose valves coil up explosively
   - organ: leaf
-    de: Meist gefiedert oder gefingert
-    en: Mostly pinnate or digitate
+    de: Blätter meist gefiedert oder gefingert
+    en: Leaves mostly pinnate or digitate

@@ -16,8 +16,8 @@ features:
     de: Milchsaft orange
     en: Latex orange
   - organ: flower
-    de: Gelb, in wenigblütigen Dolden
-    en: Yellow, in few-flowered umbels
+    de: Blüten gelb, in wenigblütigen Dolden
+    en: Flowers yellow, in few-flowered umbels
   - organ: fruit
     de: Schotenförmige, zweiklappige Kapsel
     en: Pod-like, two-valved capsule

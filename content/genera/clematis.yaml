@@ -14,8 +14,8 @@ intro:
     flowers have the typical structure.
 features:
   - organ: leaf
-    de: Gegenständig, meist mit rankenden Stielen
-    en: Opposite, mostly with twining stalks
+    de: Blätter gegenständig, meist mit rankenden Stielen
+    en: Leaves opposite, mostly with twining stalks
   - organ: flower
     de: Meist vier Perigonblätter
     en: Usually four tepals

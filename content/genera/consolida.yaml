@@ -14,8 +14,8 @@ intro:
     included again.
 features:
   - organ: flower
-    de: Zweiseitig symmetrisch mit einem langen Sporn
-    en: Bilateral with one long spur
+    de: Blüten zweiseitig symmetrisch mit einem langen Sporn
+    en: Flowers bilateral with one long spur
   - organ: fruit
     de: Nur ein Balg je Blüte
     en: Only one follicle per flower

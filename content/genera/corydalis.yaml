@@ -12,8 +12,8 @@ intro:
     them, look at the shape of the bracts and for a scale leaf at the base of the stem.
 features:
   - organ: flower
-    de: Zweiseitig symmetrisch, deutlich gespornt
-    en: Bilateral, distinctly spurred
+    de: Blüten zweiseitig symmetrisch, deutlich gespornt
+    en: Flowers bilateral, distinctly spurred
   - organ: fruit
     de: Mehrsamige, schotenförmige Kapsel
     en: Many-seeded, pod-like capsule

@@ -13,8 +13,8 @@ intro:
     fruit.
 features:
   - organ: flower
-    de: Klein, kurz gespornt, mit dunkler Spitze
-    en: Small, short-spurred, dark-tipped
+    de: Blüten klein, kurz gespornt, mit dunkler Spitze
+    en: Flowers small, short-spurred, dark-tipped
   - organ: fruit
     de: Kugeliges, einsamiges Nüsschen
     en: Globose, one-seeded nutlet

@@ -14,8 +14,8 @@ intro:
     caused by the powdered root.
 features:
   - organ: leaf
-    de: Fußförmig geteilt, derb
-    en: Pedately divided, tough
+    de: Blätter fußförmig geteilt, derb
+    en: Leaves pedately divided, tough
   - organ: flower
     de: Fünf bleibende Perigonblätter, tütenförmige Nektarblätter
     en: Five persistent tepals, cornet-shaped nectaries

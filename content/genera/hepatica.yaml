@@ -13,8 +13,8 @@ intro:
     the flower.
 features:
   - organ: leaf
-    de: Grundständig, dreilappig, überwinternd
-    en: Basal, three-lobed, overwintering
+    de: Blätter grundständig, dreilappig, überwinternd
+    en: Leaves basal, three-lobed, overwintering
   - organ: flower
     de: Drei ungeteilte Hochblätter bilden einen Scheinkelch
     en: Three undivided bracts form a false calyx

@@ -15,5 +15,5 @@ features:
     de: Fast kugeliges, kahles Schötchen
     en: Almost spherical, hairless fruit
   - organ: flower
-    de: Weiß, längere Staubfäden knieförmig gebogen
-    en: White, the longer filaments sharply bent
+    de: Blüten weiß, längere Staubfäden knieförmig gebogen
+    en: Flowers white, the longer filaments sharply bent

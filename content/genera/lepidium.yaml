@@ -17,5 +17,5 @@ features:
     de: Schötchen mit nur einem Samen je Fach
     en: Short fruit with only one seed in each cell
   - organ: flower
-    de: Sehr klein, meist weiß, in reichen Trauben
-    en: Very small, mostly white, in many-flowered racemes
+    de: Blüten sehr klein, meist weiß, in reichen Trauben
+    en: Flowers very small, mostly white, in many-flowered racemes

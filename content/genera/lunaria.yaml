@@ -14,8 +14,8 @@ intro:
     escapes from gardens.
 features:
   - organ: fruit
-    de: Sehr groß, flach, über dem Kelchansatz gestielt
-    en: Very large, flat, stalked above the sepal scar
+    de: Frucht sehr groß, flach, über dem Kelchansatz gestielt
+    en: Fruit very large, flat, stalked above the sepal scar
   - organ: leaf
-    de: Groß, herzförmig, gezähnt
-    en: Large, heart-shaped, toothed
+    de: Blätter groß, herzförmig, gezähnt
+    en: Leaves large, heart-shaped, toothed

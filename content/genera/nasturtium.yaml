@@ -14,11 +14,11 @@ intro:
     family.
 features:
   - organ: stem
-    de: Hohl, an den Knoten wurzelnd
-    en: Hollow, rooting at the nodes
+    de: Stängel hohl, an den Knoten wurzelnd
+    en: Stem hollow, rooting at the nodes
   - organ: flower
-    de: Weiß, Staubbeutel gelb
-    en: White, anthers yellow
+    de: Blüten weiß, Staubbeutel gelb
+    en: Flowers white, anthers yellow
   - organ: leaf
-    de: Gefiedert, ohne Rosette
-    en: Pinnate, without a rosette
+    de: Blätter gefiedert, ohne Rosette
+    en: Leaves pinnate, without a rosette

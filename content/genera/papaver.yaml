@@ -17,5 +17,5 @@ features:
     de: Porenkapsel mit strahliger Narbenscheibe
     en: Capsule with pores beneath a rayed stigma disc
   - organ: flower
-    de: Einzeln, Knospe nickend, Kronblätter zerknittert
-    en: Solitary, nodding in bud, petals crumpled
+    de: Blüten einzeln, Knospe nickend, Kronblätter zerknittert
+    en: Flowers solitary, nodding in bud, petals crumpled

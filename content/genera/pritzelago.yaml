@@ -14,8 +14,8 @@ intro:
     and is now usually placed in Hornungia.
 features:
   - organ: leaf
-    de: Gefiedert, nur in grundständiger Rosette
-    en: Pinnate, only in a basal rosette
+    de: Blätter gefiedert, nur in grundständiger Rosette
+    en: Leaves pinnate, only in a basal rosette
   - organ: fruit
     de: Ungeflügeltes Schötchen mit ein bis zwei Samen je Fach
     en: Unwinged fruit with one or two seeds per cell

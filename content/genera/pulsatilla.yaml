@@ -17,8 +17,8 @@ features:
     de: Nüsschen mit langem, fedrigem Griffel
     en: Achenes with a long, feathery style
   - organ: flower
-    de: Einzeln, groß, sechs außen behaarte Perigonblätter
-    en: Solitary, large, six tepals hairy outside
+    de: Blüten einzeln, groß, sechs außen behaarte Perigonblätter
+    en: Flowers solitary, large, six tepals hairy outside
   - organ: leaf
     de: Hochblattquirl am sonst blattlosen Stängel
     en: Whorl of bracts on an otherwise leafless stem

@@ -19,5 +19,5 @@ features:
     de: Köpfchen kurz geschnäbelter Nüsschen
     en: Head of short-beaked achenes
   - organ: leaf
-    de: Oft handförmig geteilt, ohne Hochblattquirl
-    en: Often palmately divided, no whorl of bracts
+    de: Blätter oft handförmig geteilt, ohne Hochblattquirl
+    en: Leaves often palmately divided, no whorl of bracts

@@ -12,8 +12,8 @@ intro:
     to identify them, compare the petals with the sepals and the fruit with its stalk.
 features:
   - organ: fruit
-    de: Kurz, stielrund, Klappen ohne deutlichen Mittelnerv
-    en: Short, round in section, valves without a clear midrib
+    de: Frucht kurz, stielrund, Klappen ohne deutlichen Mittelnerv
+    en: Fruit short, round in section, valves without a clear midrib
   - organ: flower
-    de: Klein, gelb, Kelch abstehend
-    en: Small, yellow, sepals spreading
+    de: Blüten klein, gelb, Kelch abstehend
+    en: Flowers small, yellow, sepals spreading

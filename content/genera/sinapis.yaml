@@ -13,8 +13,8 @@ intro:
     cabbages.
 features:
   - organ: flower
-    de: Gelb, Kelchblätter waagrecht spreizend
-    en: Yellow, sepals spreading horizontally
+    de: Blüten gelb, Kelchblätter waagrecht spreizend
+    en: Flowers yellow, sepals spreading horizontally
   - organ: fruit
     de: Lang geschnäbelte Schote, Klappen drei- bis fünfnervig
     en: Long-beaked pod, valves with three to five veins

@@ -17,8 +17,8 @@ features:
     de: Ungeschnäbelte Schote mit dreinervigen Klappen
     en: Beakless pod with three-veined valves
   - organ: leaf
-    de: Meist fiederteilig, mit einfachen Haaren, nicht umfassend
-    en: Mostly pinnately lobed, with simple hairs, not clasping
+    de: Blätter meist fiederteilig, mit einfachen Haaren, nicht umfassend
+    en: Leaves mostly pinnately lobed, with simple hairs, not clasping
   - organ: flower
-    de: Klein, gelb
-    en: Small, yellow
+    de: Blüten klein, gelb
+    en: Flowers small, yellow

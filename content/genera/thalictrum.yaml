@@ -16,8 +16,8 @@ features:
     de: Hülle hinfällig, Staubblätter in auffälligen Büscheln
     en: Perianth soon falling, stamens in showy tufts
   - organ: leaf
-    de: Wechselständig, mehrfach gefiedert
-    en: Alternate, repeatedly pinnate
+    de: Blätter wechselständig, mehrfach gefiedert
+    en: Leaves alternate, repeatedly pinnate
   - organ: fruit
     de: Gerippte oder geflügelte Nüsschen
     en: Ribbed or winged achenes

@@ -16,5 +16,5 @@ features:
     de: Geflügeltes oder gekieltes Schötchen, Fächer mehrsamig
     en: Winged or keeled fruit, cells with several seeds
   - organ: leaf
-    de: Ungeteilt, kahl, geöhrt stängelumfassend
-    en: Undivided, hairless, clasping with auricles
+    de: Blätter ungeteilt, kahl, geöhrt stängelumfassend
+    en: Leaves undivided, hairless, clasping with auricles

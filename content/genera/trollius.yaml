@@ -20,5 +20,5 @@ features:
     de: Zahlreiche Bälge
     en: Numerous follicles
   - organ: leaf
-    de: Handförmig geteilt
-    en: Palmately divided
+    de: Blätter handförmig geteilt
+    en: Leaves palmately divided

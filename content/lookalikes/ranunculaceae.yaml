@@ -119,6 +119,26 @@
       second:
         de: 2–5 cm
         en: 2–5 cm
+- species: [Caltha palustris, Trollius europaeus]
+  differences:
+    - character:
+        de: Blüte
+        en: Flower
+      first:
+        de: offene Schale, fünf Perigonblätter
+        en: open bowl, five tepals
+      second:
+        de: geschlossene Kugel, zehn bis fünfzehn
+        en: closed globe, ten to fifteen
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: ungeteilt, nierenförmig
+        en: undivided, kidney-shaped
+      second:
+        de: handförmig geteilt
+        en: palmately divided
 - species: [Hepatica nobilis, Anemone nemorosa]
   differences:
     - character:

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Herzförmig, buchtig gezähnt, zerrieben nach Knoblauch riechend
-    en: Heart-shaped, wavy-toothed, smelling of garlic when crushed
+    de: Blätter herzförmig, buchtig gezähnt, zerrieben nach Knoblauch riechend
+    en: Leaves heart-shaped, wavy-toothed, smelling of garlic when crushed
   - organ: fruit
     de: Lange Schoten auf kurzen, dicken Stielen
     en: Long pods on short, thick stalks

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Grob gezähnt, sternhaarig rau, herzförmig stängelumfassend
-    en: Coarsely toothed, rough with star hairs, clasping
+    de: Blätter grob gezähnt, sternhaarig rau, herzförmig stängelumfassend
+    en: Leaves coarsely toothed, rough with star hairs, clasping
   - organ: fruit
     de: Lange, flache, abstehende Schoten
     en: Long, flat, spreading pods

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Glänzend, leierförmig, die oberen ungeteilt und geöhrt
-    en: Glossy, lyre-shaped, the upper undivided and eared
+    de: Blätter glänzend, leierförmig, die oberen ungeteilt und geöhrt
+    en: Leaves glossy, lyre-shaped, the upper undivided and eared
   - organ: flower
-    de: Goldgelb, in dichten Trauben
-    en: Golden yellow, in dense racemes
+    de: Blüten goldgelb, in dichten Trauben
+    en: Flowers golden yellow, in dense racemes
 morphology:
   de: >-
     Kahle Pflanze mit kantigem, oben ästigem Stängel und dunkelgrün glänzendem Laub. Die Grundblätter

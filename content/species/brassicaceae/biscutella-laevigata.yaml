@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: fruit
-    de: Flach, aus zwei kreisrunden Hälften wie eine Brille
-    en: Flat, two round halves like a pair of spectacles
+    de: Frucht flach, aus zwei kreisrunden Hälften wie eine Brille
+    en: Fruit flat, two round halves like a pair of spectacles
   - organ: flower
-    de: Hellgelb, in locker verzweigten Trauben
-    en: Light yellow, in loosely branched racemes
+    de: Blüten hellgelb, in locker verzweigten Trauben
+    en: Flowers light yellow, in loosely branched racemes
 morphology:
   de: >-
     Die länglichen, ganzrandigen bis buchtig gezähnten Grundblätter sind meist steif behaart und

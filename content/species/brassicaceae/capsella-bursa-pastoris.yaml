@@ -45,7 +45,7 @@ facts:
     to shoes and tyres.
 traits:
   plant_group: [herb]
-  growth_form: [upright]
+  growth_form: [upright, rosette]
   life_span: [annual, biennial]
   underground_organ: [taproot]
   runners: [none]

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Weiß mit purpurvioletten Staubbeuteln
-    en: White with purple-violet anthers
+    de: Blüten weiß mit purpurvioletten Staubbeuteln
+    en: Flowers white with purple-violet anthers
   - organ: stem
-    de: Kantig, markig, ohne Grundrosette
-    en: Ridged, pithy, without a basal rosette
+    de: Stängel kantig, markig, ohne Grundrosette
+    en: Stem ridged, pithy, without a basal rosette
 morphology:
   de: >-
     Die Staude kriecht mit Ausläufern und bildet keine Grundrosette. Ihr kantiger, markgefüllter

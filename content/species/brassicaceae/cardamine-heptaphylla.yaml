@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Groß, gefiedert mit meist sieben gesägten Blättchen
-    en: Large, pinnate with usually seven serrate leaflets
+    de: Blätter groß, gefiedert mit meist sieben gesägten Blättchen
+    en: Leaves large, pinnate with usually seven serrate leaflets
   - organ: flower
-    de: Weiß bis blasslila, etwa zwei Zentimeter lang
-    en: White to pale lilac, about two centimetres long
+    de: Blüten weiß bis blasslila, etwa zwei Zentimeter lang
+    en: Flowers white to pale lilac, about two centimetres long
 morphology:
   de: >-
     Aus dem dicken, mit kurzen Schuppen besetzten Rhizom steigt ein unverzweigter, unten blattloser

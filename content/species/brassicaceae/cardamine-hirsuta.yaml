@@ -21,8 +21,8 @@ key_features:
     de: Aufrechte Schoten überragen die Blüten
     en: Erect pods overtop the flowers
   - organ: flower
-    de: Winzig, weiß, meist nur vier Staubblätter
-    en: Tiny, white, usually only four stamens
+    de: Blüten winzig, weiß, meist nur vier Staubblätter
+    en: Flowers tiny, white, usually only four stamens
   - organ: leaf
     de: Dichte Rosette gefiederter Blätter mit runden Blättchen
     en: Dense rosette of pinnate leaves with round leaflets

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Blasslila, dunkler geadert, Staubbeutel gelb
-    en: Pale lilac, darker-veined, anthers yellow
+    de: Blüten blasslila, dunkler geadert, Staubbeutel gelb
+    en: Flowers pale lilac, darker-veined, anthers yellow
   - organ: leaf
     de: Fiedern der Grundblätter rund, der Stängelblätter linealisch
     en: Leaflets round on basal leaves, linear on stem leaves

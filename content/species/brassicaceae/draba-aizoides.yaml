@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Starr, linealisch, kammartig bewimpert, in kugeligen Rosetten
-    en: Stiff, linear, fringed with bristles, in rounded rosettes
+    de: Blätter starr, linealisch, kammartig bewimpert, in kugeligen Rosetten
+    en: Leaves stiff, linear, fringed with bristles, in rounded rosettes
   - organ: flower
-    de: Goldgelb, vierzählig, auf blattlosem, kahlem Schaft
-    en: Golden, four-petalled, on a leafless, hairless stalk
+    de: Blüten goldgelb, vierzählig, auf blattlosem, kahlem Schaft
+    en: Flowers golden, four-petalled, on a leafless, hairless stalk
 morphology:
   de: >-
     Die dichten, halbkugeligen Rosetten schließen sich zu kleinen Polstern zusammen. Ihre ledrigen,

@@ -45,7 +45,7 @@ traits:
   plant_group: [herb]
   growth_form: [rosette]
   life_span: [annual]
-  underground_organ: [fibrous]
+  underground_organ: [taproot]
   runners: [none]
   scent: [none]
   milky_sap: [none]

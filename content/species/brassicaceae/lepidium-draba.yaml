@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Klein, weiß, in dichter, flacher Schirmrispe
-    en: Small, white, in a dense, flat-topped cluster
+    de: Blüten klein, weiß, in dichter, flacher Schirmrispe
+    en: Flowers small, white, in a dense, flat-topped cluster
   - organ: leaf
-    de: Graugrün, pfeilförmig stängelumfassend
-    en: Grey-green, clasping with an arrow-shaped base
+    de: Blätter graugrün, pfeilförmig stängelumfassend
+    en: Leaves grey-green, clasping with an arrow-shaped base
   - organ: fruit
-    de: Herzförmig, ungeflügelt, geschlossen bleibend
-    en: Heart-shaped, unwinged, not splitting open
+    de: Frucht herzförmig, ungeflügelt, geschlossen bleibend
+    en: Fruit heart-shaped, unwinged, not splitting open
 morphology:
   de: >-
     Graugrüne, kurz anliegend behaarte Staude, die durch Wurzelsprosse dichte Herden bildet. Die

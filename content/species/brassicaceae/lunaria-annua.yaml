@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: fruit
-    de: Talergroß, flach, an beiden Enden abgerundet
-    en: Coin-like, flat, rounded at both ends
+    de: Frucht talergroß, flach, an beiden Enden abgerundet
+    en: Fruit coin-like, flat, rounded at both ends
   - organ: flower
-    de: Purpurviolett, vierzählig, groß
-    en: Purple-violet, four-petalled, large
+    de: Blüten purpurviolett, vierzählig, groß
+    en: Flowers purple-violet, four-petalled, large
   - organ: leaf
-    de: Herzförmig, grob gezähnt, die oberen sitzend
-    en: Heart-shaped, coarsely toothed, the upper ones sessile
+    de: Blätter herzförmig, grob gezähnt, die oberen sitzend
+    en: Leaves heart-shaped, coarsely toothed, the upper ones sessile
 morphology:
   de: >-
     Der kräftige Stängel ist steif abstehend behaart. Die großen, herzförmigen Blätter sind unregelmäßig

@@ -28,11 +28,11 @@ warning:
     whose foliage looks similar.
 key_features:
   - organ: flower
-    de: Weiß mit gelben Staubbeuteln
-    en: White with yellow anthers
+    de: Blüten weiß mit gelben Staubbeuteln
+    en: Flowers white with yellow anthers
   - organ: stem
-    de: Hohl, im Wasser kriechend und wurzelnd
-    en: Hollow, creeping and rooting in water
+    de: Stängel hohl, im Wasser kriechend und wurzelnd
+    en: Stem hollow, creeping and rooting in water
   - organ: fruit
     de: Kurze, gebogene Schoten mit zweireihigen Samen
     en: Short, curved pods with seeds in two rows

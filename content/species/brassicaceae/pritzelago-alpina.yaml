@@ -19,11 +19,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Klein, regelmäßig gefiedert, alle grundständig
-    en: Small, neatly pinnate, all basal
+    de: Blätter klein, regelmäßig gefiedert, alle grundständig
+    en: Leaves small, neatly pinnate, all basal
   - organ: flower
-    de: Reinweiß, vierzählig, auf blattlosem Stängel
-    en: Pure white, four-petalled, on a leafless stem
+    de: Blüten reinweiß, vierzählig, auf blattlosem Stängel
+    en: Flowers pure white, four-petalled, on a leafless stem
 morphology:
   de: >-
     Die Zwergstaude bildet lockere Polster aus Rosetten dunkelgrüner Blätter, die bis zur Mittelrippe

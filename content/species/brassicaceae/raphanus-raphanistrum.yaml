@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Weiß oder hellgelb, dunkel geadert, Kelch aufrecht
-    en: White or pale yellow, dark-veined, sepals erect
+    de: Kronblätter weiß oder hellgelb, dunkel geadert, Kelch aufrecht
+    en: Petals white or pale yellow, dark-veined, sepals erect
   - organ: fruit
-    de: Perlschnurartig eingeschnürt, lang geschnäbelt
-    en: Constricted like a string of beads, long-beaked
+    de: Frucht perlschnurartig eingeschnürt, lang geschnäbelt
+    en: Fruit constricted like a string of beads, long-beaked
 morphology:
   de: >-
     Einjährige, unten steifhaarige Pflanze mit dünner Wurzel. Die unteren Blätter sind leierförmig

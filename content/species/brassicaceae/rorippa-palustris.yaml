@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Blassgelb, Kronblätter höchstens so lang wie der Kelch
-    en: Pale yellow, petals no longer than the sepals
+    de: Blüten blassgelb, Kronblätter höchstens so lang wie der Kelch
+    en: Flowers pale yellow, petals no longer than the sepals
   - organ: fruit
-    de: Gedunsen wurstförmig, etwa so lang wie ihr Stiel
-    en: Plump, sausage-shaped, about as long as its stalk
+    de: Frucht gedunsen wurstförmig, etwa so lang wie ihr Stiel
+    en: Fruit plump, sausage-shaped, about as long as its stalk
 morphology:
   de: >-
     Meist einjährige, fast kahle Pflanze mit aufrechtem, kantigem Stängel und ohne Ausläufer.

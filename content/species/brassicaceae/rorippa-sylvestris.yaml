@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Goldgelb, Kronblätter deutlich länger als der Kelch
-    en: Golden, petals clearly longer than the sepals
+    de: Blüten goldgelb, Kronblätter deutlich länger als der Kelch
+    en: Flowers golden, petals clearly longer than the sepals
   - organ: leaf
-    de: Tief fiederteilig mit schmalen, gezähnten Abschnitten
-    en: Deeply pinnately cut into narrow, toothed segments
+    de: Blätter tief fiederteilig mit schmalen, gezähnten Abschnitten
+    en: Leaves deeply pinnately cut into narrow, toothed segments
   - organ: habit
     de: Durch Wurzelsprosse in Herden
     en: Forming patches from root buds

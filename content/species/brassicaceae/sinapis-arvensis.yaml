@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Gelb, Kelchblätter waagrecht abstehend
-    en: Yellow, sepals spreading horizontally
+    de: Blüten gelb, Kelchblätter waagrecht abstehend
+    en: Flowers yellow, sepals spreading horizontally
   - organ: leaf
-    de: Rau, die oberen ungeteilt und nicht umfassend
-    en: Rough, the upper undivided and not clasping
+    de: Blätter rau, die oberen ungeteilt und nicht umfassend
+    en: Leaves rough, the upper undivided and not clasping
   - organ: fruit
     de: Schote mit geradem, kegeligem Schnabel
     en: Pod with a straight, conical beak
@@ -77,7 +77,7 @@ traits:
   leaf_division: [simple, pinnately_lobed]
   leaf_margin: [toothed]
   leaf_length: [5_to_15_cm]
-  leaf_tip: [pointed]
+  leaf_tip: [pointed, rounded]
   leaf_base: [tapering]
   leaf_attachment: [sessile, stalked]
   leaf_venation: [pinnate]
@@ -87,7 +87,7 @@ traits:
   leaf_texture: [soft]
   basal_rosette: [absent]
   stipules: [none]
-  stem_section: [round]
+  stem_section: [round, ridged]
   stem_hairs: [bristly]
   stem_branching: [above]
   stem_leafiness: [leafy]

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: fruit
-    de: Fast kreisrund, ringsum breit geflügelt, oben tief ausgerandet
-    en: Almost circular, broadly winged, deeply notched at the top
+    de: Frucht fast kreisrund, ringsum breit geflügelt, oben tief ausgerandet
+    en: Fruit almost circular, broadly winged, deeply notched at the top
   - organ: leaf
-    de: Kahl, gelbgrün, pfeilförmig sitzend, keine Rosette
-    en: Hairless, yellow-green, arrow-based, no rosette
+    de: Blätter kahl, gelbgrün, pfeilförmig sitzend, keine Rosette
+    en: Leaves hairless, yellow-green, arrow-based, no rosette
 morphology:
   de: >-
     Völlig kahles, gelblich grünes Kraut mit kantigem Stängel, das zerrieben lauchartig riecht.

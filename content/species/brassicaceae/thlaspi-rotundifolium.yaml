@@ -19,11 +19,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Lila, duftend, in dichten, halbkugeligen Trauben
-    en: Lilac, scented, in dense, domed racemes
+    de: Blüten lila, duftend, in dichten, halbkugeligen Trauben
+    en: Flowers lilac, scented, in dense, domed racemes
   - organ: leaf
-    de: Rundlich, fleischig, blaugrün
-    en: Rounded, fleshy, blue-green
+    de: Blätter rundlich, fleischig, blaugrün
+    en: Leaves rounded, fleshy, blue-green
   - organ: habitat
     de: Beweglicher Kalkschutt
     en: Mobile limestone scree

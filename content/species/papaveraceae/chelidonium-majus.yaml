@@ -21,14 +21,14 @@ warning:
   en: Highly poisonous; the latex irritates skin and eyes, and its alkaloids damage the liver.
 key_features:
   - organ: stem
-    de: Mit orangegelbem Milchsaft
-    en: With orange-yellow latex
+    de: Stängel mit orangegelbem Milchsaft
+    en: Stem with orange-yellow latex
   - organ: flower
     de: Vier gelbe Kronblätter und viele Staubblätter
     en: Four yellow petals and many stamens
   - organ: leaf
-    de: Gefiedert, rundlich gelappt, unterseits blaugrün
-    en: Pinnate with rounded lobes, blue-green beneath
+    de: Blätter gefiedert, rundlich gelappt, unterseits blaugrün
+    en: Leaves pinnate with rounded lobes, blue-green beneath
 morphology:
   de: >-
     Der brüchige, zerstreut abstehend behaarte Stängel führt wie alle Teile orangegelben Milchsaft.

@@ -21,11 +21,11 @@ warning:
   en: Poisonous, above all the tuber, through alkaloids such as bulbocapnine.
 key_features:
   - organ: flower
-    de: Lang gespornt, purpurn oder weiß, Tragblätter ganzrandig
-    en: Long-spurred, purple or white, bracts entire
+    de: Blüten lang gespornt, purpurn oder weiß, Tragblätter ganzrandig
+    en: Flowers long-spurred, purple or white, bracts entire
   - organ: leaf
-    de: Zwei, doppelt dreizählig, blaugrün, zart
-    en: Two, twice ternate, blue-green, delicate
+    de: Zwei zarte, blaugrüne, doppelt dreizählige Blätter
+    en: Two delicate, blue-green, twice ternate leaves
 morphology:
   de: >-
     Aus einer hohl werdenden Knolle treibt ein kahler, unverzweigter Stängel ohne Schuppenblatt

@@ -21,11 +21,11 @@ warning:
   en: Contains alkaloids and is mildly poisonous.
 key_features:
   - organ: flower
-    de: Klein, rosa mit schwarzroter Spitze, kurz gespornt
-    en: Small, pink tipped blackish red, short-spurred
+    de: Blüten klein, rosa mit schwarzroter Spitze, kurz gespornt
+    en: Flowers small, pink tipped blackish red, short-spurred
   - organ: leaf
-    de: Graugrün, fein doppelt gefiedert
-    en: Grey-green, finely twice pinnate
+    de: Blätter graugrün, fein doppelt gefiedert
+    en: Leaves grey-green, finely twice pinnate
 morphology:
   de: >-
     Zartes, kahles, bläulich bereiftes Kraut mit ästigem, aufsteigendem Stängel. Die Blätter sind

@@ -21,8 +21,8 @@ warning:
   en: Its alkaloid-bearing latex makes the plant mildly poisonous.
 key_features:
   - organ: fruit
-    de: Kahl, keulenförmig, mindestens doppelt so lang wie breit
-    en: Hairless, club-shaped, at least twice as long as wide
+    de: Frucht kahl, keulenförmig, mindestens doppelt so lang wie breit
+    en: Fruit hairless, club-shaped, at least twice as long as wide
   - organ: stem
     de: Blütenstiele oben anliegend behaart
     en: Flower stalks with appressed hairs above

@@ -21,11 +21,11 @@ warning:
   en: Mildly poisonous, especially the latex and unripe capsules.
 key_features:
   - organ: flower
-    de: Scharlachrot, am Grund oft schwarz gefleckt
-    en: Scarlet, often blotched black at the base
+    de: Kronblätter scharlachrot, am Grund oft schwarz gefleckt
+    en: Petals scarlet, often blotched black at the base
   - organ: fruit
-    de: Kahl, kaum länger als breit, unten abgerundet
-    en: Hairless, barely longer than wide, rounded below
+    de: Frucht kahl, kaum länger als breit, unten abgerundet
+    en: Fruit hairless, barely longer than wide, rounded below
   - organ: stem
     de: Blütenstiele abstehend borstig
     en: Flower stalks with spreading bristles

@@ -24,11 +24,11 @@ warning:
     Crane's-bill.
 key_features:
   - organ: flower
-    de: Blassgelb, Helm etwa dreimal so hoch wie breit
-    en: Pale yellow, hood about three times as tall as wide
+    de: Blüten blassgelb, Helm etwa dreimal so hoch wie breit
+    en: Flowers pale yellow, hood about three times as tall as wide
   - organ: leaf
-    de: Handförmig geteilt mit breit rautenförmigen Abschnitten
-    en: Palmately divided into broad, diamond-shaped segments
+    de: Blätter handförmig geteilt mit breit rautenförmigen Abschnitten
+    en: Leaves palmately divided into broad, diamond-shaped segments
 morphology:
   de: >-
     Hohe, oben kurz behaarte Staude mit locker verzweigtem Blütenstand. Die Blätter sind handförmig
@@ -73,7 +73,7 @@ traits:
   style_count: [three]
   ovary_position: [superior]
   flower_sex: [bisexual]
-  leaf_arrangement: [alternate]
+  leaf_arrangement: [alternate, basal]
   leaf_shape: [round]
   leaf_division: [palmately_divided]
   leaf_margin: [toothed]
@@ -86,7 +86,7 @@ traits:
   leaf_color: [green]
   leaf_underside: [green]
   leaf_texture: [soft]
-  basal_rosette: [absent]
+  basal_rosette: [present]
   stipules: [none]
   stem_section: [round]
   stem_hairs: [appressed]
@@ -97,6 +97,6 @@ traits:
   fruit_appendage: [beak]
   habitat: [forest, tall_herbs]
   altitude: [montane, subalpine]
-  soil_moisture: [damp]
+  soil_moisture: [damp, fresh]
   soil_reaction: [neutral, calcareous]
   light: [half_shade, shade]

@@ -24,11 +24,11 @@ warning:
     Deadly poisonous, even through the skin; young leaves have been mistaken for Mugwort and umbellifers.
 key_features:
   - organ: flower
-    de: Tiefblau, Helm breiter als hoch
-    en: Deep blue, hood wider than tall
+    de: Blüten tiefblau, Helm breiter als hoch
+    en: Flowers deep blue, hood wider than tall
   - organ: leaf
-    de: Bis zum Grund handförmig geteilt, Zipfel schmal
-    en: Palmately cut to the base, lobes narrow
+    de: Blätter bis zum Grund handförmig geteilt, Zipfel schmal
+    en: Leaves palmately cut to the base, lobes narrow
 morphology:
   de: >-
     Aus einer rübenförmigen Knolle steigt ein steifer, dicht beblätterter Stängel auf. Die dunkelgrünen

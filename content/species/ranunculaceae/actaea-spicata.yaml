@@ -24,11 +24,11 @@ key_features:
     de: Glänzend schwarze, eiförmige Beeren in kurzer Traube
     en: Glossy black, ovoid berries in a short raceme
   - organ: flower
-    de: Klein, weiß, Staubblätter länger als die Blütenhülle
-    en: Small, white, stamens longer than the perianth
+    de: Blüten klein, weiß, Staubblätter länger als die Blütenhülle
+    en: Flowers small, white, stamens longer than the perianth
   - organ: leaf
-    de: Groß, dreiteilig mit gefiederten Abschnitten
-    en: Large, ternate with pinnate divisions
+    de: Blätter groß, dreiteilig mit gefiederten Abschnitten
+    en: Leaves large, ternate with pinnate divisions
 morphology:
   de: >-
     Fast kahle Waldstaude mit wenigen großen, dreiteiligen Blättern, deren Abschnitte nochmals

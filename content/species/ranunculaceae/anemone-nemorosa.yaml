@@ -21,8 +21,8 @@ warning:
   en: The fresh sap contains protoanemonin, which is poisonous and irritates the skin.
 key_features:
   - organ: flower
-    de: Einzeln, weiß, mit sechs bis acht kahlen Perigonblättern
-    en: Solitary, white, with six to eight hairless tepals
+    de: Blüten einzeln, weiß, mit sechs bis acht kahlen Perigonblättern
+    en: Flowers solitary, white, with six to eight hairless tepals
   - organ: leaf
     de: Quirl aus drei deutlich gestielten, geteilten Hochblättern
     en: Whorl of three clearly stalked, divided bracts

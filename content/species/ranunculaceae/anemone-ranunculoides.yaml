@@ -21,8 +21,8 @@ warning:
   en: All fresh parts are poisonous and irritate the skin.
 key_features:
   - organ: flower
-    de: Gelb, oft zu zweit, ohne Kelch, außen behaart
-    en: Yellow, often paired, without calyx, hairy outside
+    de: Blüten gelb, oft zu zweit, ohne Kelch, außen behaart
+    en: Flowers yellow, often paired, without calyx, hairy outside
   - organ: leaf
     de: Drei fast sitzende Hochblätter im Quirl
     en: Three almost stalkless bracts in a whorl

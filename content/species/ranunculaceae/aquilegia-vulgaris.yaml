@@ -21,11 +21,11 @@ warning:
   en: Mildly poisonous, above all the seeds.
 key_features:
   - organ: flower
-    de: Nickend, blauviolett, mit fünf hakigen Spornen
-    en: Nodding, violet-blue, with five hooked spurs
+    de: Blüten nickend, blauviolett, mit fünf hakigen Spornen
+    en: Flowers nodding, violet-blue, with five hooked spurs
   - organ: leaf
-    de: Doppelt dreizählig, Blättchen rundlich gelappt, unten blaugrün
-    en: Twice ternate, leaflets round-lobed, blue-green beneath
+    de: Blätter doppelt dreizählig, Blättchen rundlich gelappt, unten blaugrün
+    en: Leaves twice ternate, leaflets round-lobed, blue-green beneath
 morphology:
   de: >-
     Die lang gestielten Grundblätter sind doppelt dreizählig, ihre Blättchen stumpf gelappt und

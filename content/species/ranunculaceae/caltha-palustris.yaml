@@ -24,8 +24,8 @@ key_features:
     de: Fünf glänzend gelbe Perigonblätter, kein Kelch
     en: Five shining yellow tepals, no calyx
   - organ: leaf
-    de: Groß, herz- bis nierenförmig, gekerbt, glänzend
-    en: Large, heart- to kidney-shaped, crenate, glossy
+    de: Blätter groß, herz- bis nierenförmig, gekerbt, glänzend
+    en: Leaves large, heart- to kidney-shaped, crenate, glossy
   - organ: fruit
     de: Sternförmig ausgebreitete Bälge
     en: Follicles spreading like a star

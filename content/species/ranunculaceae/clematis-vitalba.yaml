@@ -27,8 +27,8 @@ key_features:
     de: Wollige Köpfe aus Nüsschen mit fedrigem Griffel
     en: Woolly heads of achenes with feathery styles
   - organ: leaf
-    de: Gegenständig, unpaarig gefiedert
-    en: Opposite and odd-pinnate
+    de: Blätter gegenständig, unpaarig gefiedert
+    en: Leaves opposite and odd-pinnate
 morphology:
   de: >-
     Liane mit kantigen Trieben und längsfaserig abschilfernder Borke. Die gegenständigen Blätter

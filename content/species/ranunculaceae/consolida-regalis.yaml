@@ -21,11 +21,11 @@ warning:
   en: Contains poisonous alkaloids, chiefly in the seeds.
 key_features:
   - organ: flower
-    de: Dunkelblau mit einem langen, geraden Sporn
-    en: Dark blue with one long, straight spur
+    de: Blüten dunkelblau mit einem langen, geraden Sporn
+    en: Flowers dark blue with one long, straight spur
   - organ: leaf
-    de: In fadenförmige Zipfel zerteilt
-    en: Dissected into thread-like lobes
+    de: Blätter in fadenförmige Zipfel zerteilt
+    en: Leaves dissected into thread-like lobes
   - organ: fruit
     de: Ein einziger kahler Balg
     en: A single hairless follicle

@@ -24,8 +24,8 @@ key_features:
     de: Grüne, hängende Glocken, oft mit rotem Saum
     en: Green, hanging bells, often rimmed red
   - organ: leaf
-    de: Wintergrün, ledrig, fußförmig geteilt
-    en: Wintergreen, leathery, pedately divided
+    de: Blätter wintergrün, ledrig, fußförmig geteilt
+    en: Leaves wintergreen, leathery, pedately divided
 morphology:
   de: >-
     Der kräftige, am Grund verholzende Stängel trägt überwinternde, dunkelgrüne Blätter, die fußförmig

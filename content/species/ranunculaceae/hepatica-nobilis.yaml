@@ -21,11 +21,11 @@ warning:
   en: Mildly poisonous and a skin irritant when fresh.
 key_features:
   - organ: leaf
-    de: Dreilappig, ganzrandig, ledrig, unterseits oft violett
-    en: Three-lobed, entire, leathery, often purple beneath
+    de: Blätter dreilappig, ganzrandig, ledrig, unterseits oft violett
+    en: Leaves three-lobed, entire, leathery, often purple beneath
   - organ: flower
-    de: Blau, dicht darunter drei kelchartige Hochblätter
-    en: Blue, with three sepal-like bracts just beneath
+    de: Blüten blau, dicht darunter drei kelchartige Hochblätter
+    en: Flowers blue, with three sepal-like bracts just beneath
 morphology:
   de: >-
     Alle Blätter sind grundständig, ledrig und in drei ganzrandige Lappen geteilt; sie überwintern

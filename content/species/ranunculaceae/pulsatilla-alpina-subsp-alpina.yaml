@@ -21,8 +21,8 @@ warning:
   en: The fresh plant is poisonous and irritates skin and eyes.
 key_features:
   - organ: flower
-    de: Groß, weiß, außen oft bläulich und behaart
-    en: Large, white, often bluish and hairy outside
+    de: Blüte groß, weiß, außen oft bläulich und behaart
+    en: Flower large, white, often bluish and hairy outside
   - organ: leaf
     de: Drei gestielte Hochblätter, wie die Grundblätter zerteilt
     en: Three stalked bracts, dissected like the basal leaves

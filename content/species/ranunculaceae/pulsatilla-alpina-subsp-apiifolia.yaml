@@ -21,8 +21,8 @@ warning:
   en: Poisonous owing to protoanemonin; the sap can inflame the skin.
 key_features:
   - organ: flower
-    de: Einzeln, schwefelgelb, vier bis sechs Zentimeter breit
-    en: Solitary, sulphur-yellow, four to six centimetres across
+    de: Blüten einzeln, schwefelgelb, vier bis sechs Zentimeter breit
+    en: Flowers solitary, sulphur-yellow, four to six centimetres across
   - organ: leaf
     de: Fein zerteilte, gestielte Hochblätter im Quirl
     en: Finely cut, stalked bracts in a whorl

@@ -21,11 +21,11 @@ warning:
   en: Fresh parts are poisonous and caustic to the skin.
 key_features:
   - organ: flower
-    de: Innen weiß, außen violett mit goldbraunem Pelz
-    en: White inside, violet outside with golden-brown fur
+    de: Blüten innen weiß, außen violett mit goldbraunem Pelz
+    en: Flowers white inside, violet outside with golden-brown fur
   - organ: leaf
-    de: Überwinternd, ledrig, nur einfach gefiedert
-    en: Overwintering, leathery, only once pinnate
+    de: Blätter überwinternd, ledrig, nur einfach gefiedert
+    en: Leaves overwintering, leathery, only once pinnate
 morphology:
   de: >-
     Die ledrigen, dem Boden anliegenden Grundblätter überwintern und sind einfach gefiedert, mit

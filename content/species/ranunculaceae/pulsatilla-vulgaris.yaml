@@ -24,8 +24,8 @@ key_features:
     de: Violette, fast aufrechte Glocke, außen seidig behaart
     en: Violet, nearly upright bell, silky outside
   - organ: leaf
-    de: Mehrfach gefiedert mit linealischen Zipfeln
-    en: Repeatedly pinnate with linear lobes
+    de: Blätter mehrfach gefiedert mit linealischen Zipfeln
+    en: Leaves repeatedly pinnate with linear lobes
 morphology:
   de: >-
     Silbrig behaarte Staude mit einer aufrechten bis schwach geneigten, violetten Glockenblüte,

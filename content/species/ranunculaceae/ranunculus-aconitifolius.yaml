@@ -21,11 +21,11 @@ warning:
   en: Poisonous to people and livestock when fresh.
 key_features:
   - organ: leaf
-    de: Bis zum Stielansatz geteilt, Mittelabschnitt frei
-    en: Divided right to the stalk, middle segment free
+    de: Blätter bis zum Stielansatz geteilt, Mittelabschnitt frei
+    en: Leaves divided right to the stalk, middle segment free
   - organ: flower
-    de: Weiß, Stiele unter der Blüte behaart
-    en: White, stalks hairy below the flower
+    de: Blüten weiß, ihre Stiele oben behaart
+    en: Flowers white, their stalks hairy at the top
 morphology:
   de: >-
     Die Staude verzweigt sich spreizend und trägt zahlreiche weiße Blüten. Ihre Blätter sind bis

@@ -24,8 +24,8 @@ key_features:
     de: Blütenstiel rund, ungefurcht, Kelch anliegend
     en: Flower stalk round, unfurrowed, sepals appressed
   - organ: leaf
-    de: Handförmig tief geteilt, Mittelabschnitt ungestielt
-    en: Deeply palmately cut, middle segment unstalked
+    de: Blätter handförmig tief geteilt, Mittelabschnitt ungestielt
+    en: Leaves deeply palmately cut, middle segment unstalked
 morphology:
   de: >-
     Aufrechte, reich verzweigte und meist anliegend behaarte Wiesenstaude ohne Ausläufer. Die
@@ -78,7 +78,7 @@ traits:
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]
   leaf_base: [heart]
-  leaf_attachment: [stalked]
+  leaf_attachment: [stalked, sessile]
   leaf_venation: [palmate]
   leaf_hairs: [soft, sparse]
   leaf_color: [green]

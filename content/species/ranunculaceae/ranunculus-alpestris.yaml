@@ -21,11 +21,11 @@ warning:
   en: Contains poisonous protoanemonin, a skin irritant.
 key_features:
   - organ: leaf
-    de: Rundlich, gelappt, glänzend, mit eingesenkten Nerven
-    en: Rounded, lobed, glossy, with sunken veins
+    de: Blätter rundlich, gelappt, glänzend, mit eingesenkten Nerven
+    en: Leaves rounded, lobed, glossy, with sunken veins
   - organ: flower
-    de: Weiß, meist einzeln, Kelch kahl
-    en: White, usually solitary, sepals hairless
+    de: Blüten weiß, meist einzeln, Kelch kahl
+    en: Flowers white, usually solitary, sepals hairless
 morphology:
   de: >-
     Völlig kahle Zwergstaude mit rundlichen, drei- bis fünflappigen, grob gekerbten Grundblättern,

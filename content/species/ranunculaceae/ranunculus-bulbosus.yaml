@@ -24,8 +24,8 @@ key_features:
     de: Kelchblätter zurückgeschlagen, Blütenstiel gefurcht
     en: Sepals reflexed, flower stalk furrowed
   - organ: stem
-    de: Am Grund knollig verdickt, ohne Ausläufer
-    en: Swollen into a corm at the base, no runners
+    de: Stängel am Grund knollig verdickt, ohne Ausläufer
+    en: Stem swollen into a corm at the base, no runners
 morphology:
   de: >-
     Der unten abstehend behaarte Stängel ist dicht unter der Erdoberfläche knollig verdickt. Die
@@ -58,7 +58,7 @@ traits:
   flower_size: [20_to_40_mm]
   inflorescence: [cyme]
   flower_symmetry: [radial]
-  flower_count: [2_to_5]
+  flower_count: [2_to_5, 6_to_20]
   flower_orientation: [upright]
   petal_fusion: [free]
   petal_tip: [rounded]
@@ -71,7 +71,7 @@ traits:
   flower_sex: [bisexual]
   leaf_arrangement: [basal, alternate]
   leaf_shape: [ovate]
-  leaf_division: [trifoliate]
+  leaf_division: [trifoliate, palmately_divided]
   leaf_margin: [toothed]
   leaf_length: [2_to_5_cm, 5_to_15_cm]
   leaf_tip: [pointed]

@@ -25,8 +25,8 @@ key_features:
     de: Acht bis zwölf schmale Kronblätter, drei Kelchblätter
     en: Eight to twelve narrow petals, three sepals
   - organ: leaf
-    de: Herzförmig, fettig glänzend, oft mit Brutknöllchen
-    en: Heart-shaped, glossy, often with axillary bulbils
+    de: Blätter herzförmig, fettig glänzend, oft mit Brutknöllchen
+    en: Leaves heart-shaped, glossy, often with axillary bulbils
 morphology:
   de: >-
     Kahle, niederliegend aufsteigende Pflanze mit keulenförmigen Wurzelknollen. Die etwas fleischigen

@@ -21,11 +21,11 @@ warning:
   en: The burning, acrid sap is poisonous, to grazing animals too.
 key_features:
   - organ: leaf
-    de: Ungeteilt, lanzettlich, fast ganzrandig
-    en: Undivided, lanceolate, almost entire
+    de: Blätter ungeteilt, lanzettlich, fast ganzrandig
+    en: Leaves undivided, lanceolate, almost entire
   - organ: flower
-    de: Gelb, unter zwei Zentimeter breit, Stiel gefurcht
-    en: Yellow, under two centimetres across, stalk furrowed
+    de: Blüten gelb, unter zwei Zentimeter breit, Stiel gefurcht
+    en: Flowers yellow, under two centimetres across, stalk furrowed
 morphology:
   de: >-
     Der kahle, oft rötliche Stängel steigt bogig auf und wurzelt nur an den untersten Knoten.
@@ -85,7 +85,7 @@ traits:
   leaf_texture: [soft]
   basal_rosette: [absent]
   stipules: [none]
-  stem_section: [round]
+  stem_section: [round, ridged]
   stem_hairs: [hairless]
   stem_branching: [above]
   stem_leafiness: [leafy]

@@ -21,11 +21,11 @@ warning:
   en: The acrid sap is poisonous to people.
 key_features:
   - organ: flower
-    de: Weiß, später rosa, Kelch rotbraun behaart
-    en: White, later pink, sepals with red-brown hairs
+    de: Blüten weiß, später rosa, Kelch rotbraun behaart
+    en: Flowers white, later pink, sepals with red-brown hairs
   - organ: leaf
-    de: Fleischig, bis zum Grund dreiteilig
-    en: Fleshy, divided to the base into three
+    de: Blätter fleischig, bis zum Grund dreiteilig
+    en: Leaves fleshy, divided to the base into three
 morphology:
   de: >-
     Die dicken, aufsteigenden Stängel tragen fleischige, dunkelgrüne Blätter, die bis zum Grund

@@ -21,11 +21,11 @@ warning:
   en: Fresh leaves and stems are poisonous.
 key_features:
   - organ: leaf
-    de: Schmal lanzettlich, ganzrandig, parallelnervig, blaugrün
-    en: Narrowly lanceolate, entire, parallel-veined, blue-green
+    de: Blätter schmal lanzettlich, ganzrandig, parallelnervig, blaugrün
+    en: Leaves narrowly lanceolate, entire, parallel-veined, blue-green
   - organ: flower
-    de: Weiß, Kronblätter oft unvollständig, Kelch kahl
-    en: White, petals often incomplete, sepals hairless
+    de: Blüten weiß, Kronblätter oft unvollständig, Kelch kahl
+    en: Flowers white, petals often incomplete, sepals hairless
 morphology:
   de: >-
     Die bläulich grünen Blätter sind ungeteilt, schmal lanzettlich und längsnervig, sodass sie

@@ -24,8 +24,8 @@ key_features:
     de: Stängelblätter sitzend, fingerförmig in schmale Zipfel geteilt
     en: Stem leaves sessile, cut into narrow finger-like lobes
   - organ: flower
-    de: Ein bis drei, goldgelb, Blütenboden behaart
-    en: One to three, golden, receptacle hairy
+    de: Ein bis drei goldgelbe Blüten, Blütenboden behaart
+    en: One to three golden flowers, receptacle hairy
 morphology:
   de: >-
     Niedrige Staude mit kurzem Rhizom und meist nur einer bis drei goldgelben Blüten auf runden

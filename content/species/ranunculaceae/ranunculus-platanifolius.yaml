@@ -21,11 +21,11 @@ warning:
   en: Poisonous; the sap may irritate the skin on picking.
 key_features:
   - organ: leaf
-    de: Abschnitte am Grund breit miteinander verbunden
-    en: Segments broadly joined at the base
+    de: Blattabschnitte am Grund breit miteinander verbunden
+    en: Leaf segments broadly joined at the base
   - organ: flower
-    de: Weiß, auf langen, kahlen Stielen
-    en: White, on long, hairless stalks
+    de: Blüten weiß, auf langen, kahlen Stielen
+    en: Flowers white, on long, hairless stalks
 morphology:
   de: >-
     Stattliche Staude mit steif aufwärts gerichteten Ästen. Die großen Grundblätter sind fünf-

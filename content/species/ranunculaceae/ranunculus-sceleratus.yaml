@@ -27,8 +27,8 @@ key_features:
     de: Walzliches Köpfchen aus sehr vielen winzigen Nüsschen
     en: Cylindrical head of very many tiny achenes
   - organ: flower
-    de: Klein, blassgelb, Kelch zurückgeschlagen
-    en: Small, pale yellow, sepals reflexed
+    de: Blüten klein, blassgelb, Kelch zurückgeschlagen
+    en: Flowers small, pale yellow, sepals reflexed
 morphology:
   de: >-
     Einjährige, fast kahle Pflanze mit dickem, hohlem, gerieftem Stängel. Die glänzenden, etwas
@@ -81,7 +81,7 @@ traits:
   leaf_length: [2_to_5_cm]
   leaf_tip: [rounded]
   leaf_base: [heart]
-  leaf_attachment: [stalked]
+  leaf_attachment: [stalked, sessile]
   leaf_venation: [palmate]
   leaf_hairs: [hairless]
   leaf_color: [green]

@@ -21,8 +21,8 @@ key_features:
     de: Lila Büschel aus keulig verdickten Staubfäden
     en: Lilac tufts of club-shaped filaments
   - organ: leaf
-    de: Mehrfach gefiedert, Blättchen rundlich, blaugrün
-    en: Repeatedly pinnate, leaflets rounded, blue-green
+    de: Blätter mehrfach gefiedert, Blättchen rundlich, blaugrün
+    en: Leaves repeatedly pinnate, leaflets rounded, blue-green
   - organ: fruit
     de: Gestielte, hängende, dreikantig geflügelte Nüsschen
     en: Stalked, hanging, three-winged achenes

@@ -24,8 +24,8 @@ key_features:
     de: Gelbe, geschlossene Kugel aus zehn bis fünfzehn Perigonblättern
     en: Closed yellow globe of ten to fifteen tepals
   - organ: leaf
-    de: Kahl, bis zum Grund handförmig geteilt
-    en: Hairless, palmately divided to the base
+    de: Blätter kahl, bis zum Grund handförmig geteilt
+    en: Leaves hairless, palmately divided to the base
 morphology:
   de: >-
     Kahle Staude mit meist unverzweigtem, einblütigem Stängel. Die Blätter sind handförmig in
