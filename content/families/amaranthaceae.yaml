@@ -16,11 +16,11 @@ intro:
     flowering in high summer.
 features:
   - organ: flower
-    de: Winzig, grünlich, mit einfacher Hülle, in Knäueln
-    en: Tiny, greenish, with a single perianth, in clusters
+    de: Blüten winzig, grünlich, mit einfacher Hülle, in Knäueln
+    en: Flowers tiny, greenish, with a single perianth, in clusters
   - organ: leaf
-    de: Meist wechselständig, oft mehlig, ohne Nebenblattscheide
-    en: Mostly alternate, often mealy, without a stipular sheath
+    de: Blätter meist wechselständig, oft mehlig, ohne Nebenblattscheide
+    en: Leaves mostly alternate, often mealy, without a stipular sheath
   - organ: fruit
-    de: Einsamig, mit linsenförmigem, meist schwarzem Samen
-    en: One-seeded, the seed lens-shaped and usually black
+    de: Früchte einsamig, mit linsenförmigem, meist schwarzem Samen
+    en: Fruits one-seeded, the seed lens-shaped and usually black

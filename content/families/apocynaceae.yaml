@@ -16,11 +16,11 @@ intro:
     flowers, are now included as a subfamily.
 features:
   - organ: leaf
-    de: Gegenständig, ungeteilt, ganzrandig
-    en: Opposite, undivided, entire
+    de: Blätter gegenständig, ungeteilt, ganzrandig
+    en: Leaves opposite, undivided, entire
   - organ: flower
-    de: Fünfzählig, verwachsen, in der Knospe gedreht
-    en: Five-parted, fused, twisted in bud
+    de: Blüten fünfzählig, verwachsen, in der Knospe gedreht
+    en: Flowers five-parted, fused, twisted in bud
   - organ: flower
     de: Staubbeutel liegen einem verdickten Griffelkopf an
     en: Anthers pressed against a thickened style head

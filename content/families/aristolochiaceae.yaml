@@ -16,11 +16,11 @@ intro:
     and cause cancer, and should all be regarded as poisonous.
 features:
   - organ: flower
-    de: Einfache, verwachsene Hülle, dreizipfelig oder röhrig
-    en: Single, fused perianth, three-lobed or tubular
+    de: Blütenhülle einfach, verwachsen, dreizipfelig oder röhrig
+    en: Perianth single, fused, three-lobed or tubular
   - organ: flower
     de: Fruchtknoten unterständig, sechs oder zwölf Staubblätter
     en: Ovary inferior, six or twelve stamens
   - organ: leaf
-    de: Herz- bis nierenförmig, ganzrandig, gestielt
-    en: Heart- to kidney-shaped, entire, stalked
+    de: Blätter herz- bis nierenförmig, ganzrandig, gestielt
+    en: Leaves heart- to kidney-shaped, entire, stalked

@@ -19,8 +19,8 @@ features:
     de: Sori meist länglich, haken- oder hufeisenförmig
     en: Sori mostly oblong, hooked or horseshoe-shaped
   - organ: stem
-    de: Zwei bandförmige Leitbündel im Stielgrund
-    en: Two strap-shaped vascular bundles in the stalk base
+    de: Zwei bandförmige Leitbündel im Grund des Wedelstiels
+    en: Two strap-shaped vascular bundles in the base of the frond stalk
   - organ: habit
     de: Große Trichter weicher, fein gefiederter, sommergrüner Wedel
     en: Large shuttlecocks of soft, finely cut, deciduous fronds

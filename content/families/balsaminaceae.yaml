@@ -15,11 +15,11 @@ intro:
     air. Their anthers sit like a cap over the stigma and expose it only when they drop off.
 features:
   - organ: stem
-    de: Saftig, glasig durchscheinend, an den Knoten verdickt
-    en: Juicy, translucent, swollen at the nodes
+    de: Stängel saftig, glasig durchscheinend, an den Knoten verdickt
+    en: Stem juicy, translucent, swollen at the nodes
   - organ: flower
-    de: Zweiseitig symmetrisch, mit gefärbtem, gesporntem Kelchblatt
-    en: Bilateral, with a coloured, spurred sepal
+    de: Blüten zweiseitig symmetrisch, mit gefärbtem, gesporntem Kelchblatt
+    en: Flowers bilateral, with a coloured, spurred sepal
   - organ: fruit
     de: Kapsel, die bei Berührung explodiert
     en: Capsule that explodes when touched

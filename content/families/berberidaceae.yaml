@@ -16,7 +16,7 @@ intro:
     in woods.
 features:
   - organ: flower
-    de: Hülle in dreizähligen Kreisen, meist sechs Staubblätter
+    de: Blütenhülle in dreizähligen Kreisen, meist sechs Staubblätter
     en: Perianth in whorls of three, usually six stamens
   - organ: flower
     de: Staubbeutel öffnen sich mit Klappen, ein Fruchtblatt

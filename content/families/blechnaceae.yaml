@@ -20,5 +20,5 @@ features:
     de: Aufrechte Sporenwedel inmitten liegender Laubwedel
     en: Upright fertile fronds amid spreading sterile ones
   - organ: leaf
-    de: Ledrig, kammartig einfach geteilt
-    en: Leathery, once divided like a comb
+    de: Wedel ledrig, kammartig einfach geteilt
+    en: Fronds leathery, once divided like a comb

@@ -18,14 +18,14 @@ intro:
     different.
 features:
   - organ: leaf
-    de: Wechselständig, ungeteilt, meist steif behaart
-    en: Alternate, undivided, usually stiffly hairy
+    de: Blätter wechselständig, ungeteilt, meist steif behaart
+    en: Leaves alternate, undivided, usually stiffly hairy
   - organ: flower
-    de: In anfangs schneckenartig eingerollten Wickeln
-    en: In cymes coiled like a snail at first
+    de: Blüten in anfangs schneckenartig eingerollten Wickeln
+    en: Flowers in cymes coiled like a snail at first
   - organ: flower
-    de: Fünfzählig, verwachsen, oft mit Schlundschuppen
-    en: Five-parted, fused, often with throat scales
+    de: Blüten fünfzählig, verwachsen, oft mit Schlundschuppen
+    en: Flowers five-parted, fused, often with throat scales
   - organ: fruit
     de: Vier einsamige Teilfrüchte
     en: Four one-seeded nutlets

@@ -16,8 +16,8 @@ intro:
     the genus.
 features:
   - organ: leaf
-    de: Gegenständig, ungeteilt, ganzrandig, an verdickten Knoten
-    en: Opposite, simple, entire, at swollen nodes
+    de: Blätter gegenständig, ungeteilt, ganzrandig, an verdickten Knoten
+    en: Leaves opposite, simple, entire, at swollen nodes
   - organ: habit
     de: Blütenstand gabelig mit Endblüte in jeder Gabel
     en: Inflorescence forked, with a flower in each fork

@@ -22,8 +22,8 @@ features:
     de: Vier oder fünf freie, grünliche oder weiße Kronblätter
     en: Four or five free, greenish or white petals
   - organ: flower
-    de: Mit breiter Nektarscheibe oder gefransten Nektarschuppen
-    en: With a broad nectar disc or fringed nectar scales
+    de: Blüten mit breiter Nektarscheibe oder gefransten Nektarschuppen
+    en: Flowers with a broad nectar disc or fringed nectar scales
   - organ: fruit
     de: Kapsel, Samen oft mit leuchtend gefärbtem Mantel
     en: Capsule, seeds often with a brightly coloured aril

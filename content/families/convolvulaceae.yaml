@@ -16,14 +16,14 @@ intro:
     are highly modified members.
 features:
   - organ: stem
-    de: Windend oder niederliegend, oft mit Milchsaft
-    en: Twining or trailing, often with milky sap
+    de: Stängel windend oder niederliegend, oft mit Milchsaft
+    en: Stem twining or trailing, often with milky sap
   - organ: leaf
-    de: Wechselständig, pfeil- bis herzförmig oder verkümmert
-    en: Alternate, arrow- to heart-shaped, or vestigial
+    de: Blätter wechselständig, pfeil- bis herzförmig oder verkümmert
+    en: Leaves alternate, arrow- to heart-shaped, or vestigial
   - organ: flower
-    de: Meist ein großer, kaum gelappter Trichter
-    en: Usually a large, scarcely lobed funnel
+    de: Krone meist ein großer, kaum gelappter Trichter
+    en: Corolla usually a large, scarcely lobed funnel
   - organ: fruit
     de: Kapsel mit meist vier Samen
     en: Capsule with usually four seeds

@@ -16,11 +16,11 @@ intro:
     them from the similarly veined Buckthorn.
 features:
   - organ: leaf
-    de: Gegenständig, ganzrandig, bogennervig, beim Zerreißen Fäden ziehend
-    en: Opposite, entire, arch-veined, drawing threads when torn
+    de: Blätter gegenständig, ganzrandig, bogennervig, beim Zerreißen Fäden ziehend
+    en: Leaves opposite, entire, arch-veined, drawing threads when torn
   - organ: flower
-    de: Klein, mit vier freien Kronblättern und vier Staubblättern
-    en: Small, with four free petals and four stamens
+    de: Blüten klein, mit vier freien Kronblättern und vier Staubblättern
+    en: Flowers small, with four free petals and four stamens
   - organ: fruit
     de: Steinfrucht aus unterständigem Fruchtknoten
     en: Drupe from an inferior ovary

@@ -16,11 +16,11 @@ intro:
     plants shrivel.
 features:
   - organ: leaf
-    de: Dickfleischig, ungeteilt, ohne Nebenblätter
-    en: Thick and fleshy, simple, without stipules
+    de: Blätter dickfleischig, ungeteilt, ohne Nebenblätter
+    en: Leaves thick and fleshy, simple, without stipules
   - organ: flower
-    de: Sternförmig, meist doppelt so viele Staub- wie Kronblätter
-    en: Starry, usually twice as many stamens as petals
+    de: Blüten sternförmig, meist doppelt so viele Staub- wie Kronblätter
+    en: Flowers starry, usually twice as many stamens as petals
   - organ: fruit
     de: So viele fast freie Bälge wie Kronblätter
     en: As many almost free follicles as petals

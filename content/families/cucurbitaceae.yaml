@@ -19,11 +19,11 @@ features:
     de: Krautige Kletterer mit Spiralranken neben den Blättern
     en: Herbaceous climbers with coiled tendrils beside the leaves
   - organ: leaf
-    de: Wechselständig, handförmig gelappt, rau
-    en: Alternate, palmately lobed, rough
+    de: Blätter wechselständig, handförmig gelappt, rau
+    en: Leaves alternate, palmately lobed, rough
   - organ: flower
-    de: Eingeschlechtig, fünfzipfelig, Fruchtknoten unterständig
-    en: Unisexual, five-lobed, ovary inferior
+    de: Blüten eingeschlechtig, fünfzipfelig, Fruchtknoten unterständig
+    en: Flowers unisexual, five-lobed, ovary inferior
   - organ: fruit
     de: Beere, oft mit harter Schale
     en: Berry, often with a hard rind

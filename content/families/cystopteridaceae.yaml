@@ -19,8 +19,8 @@ features:
     de: Kleine, zarte, sommergrüne Wedel, zwei- bis dreifach gefiedert
     en: Small, delicate, deciduous fronds, twice to thrice pinnate
   - organ: stem
-    de: Stiel dünn, kaum beschuppt, mit zwei Leitbündeln
-    en: Stalk thin, barely scaly, with two vascular bundles
+    de: Wedelstiel dünn, kaum beschuppt, mit zwei Leitbündeln
+    en: Frond stalk thin, barely scaly, with two vascular bundles
   - organ: fruit
     de: Sori rund, nackt oder mit hinfälligem, gewölbtem Schleier
     en: Sori round, naked or with a short-lived, domed indusium

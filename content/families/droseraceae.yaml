@@ -19,8 +19,8 @@ features:
     de: Fangblätter mit gestielten Klebdrüsen, jung eingerollt
     en: Trap leaves with stalked sticky glands, coiled when young
   - organ: flower
-    de: Radiär, fünfzählig, ungespornt, in Wickeln
-    en: Radial, five-parted, unspurred, in coiled cymes
+    de: Blüten radiär, fünfzählig, ungespornt, in Wickeln
+    en: Flowers radial, five-parted, unspurred, in coiled cymes
   - organ: habitat
     de: Kleine Rosetten in nassen Mooren
     en: Small rosettes in wet bogs

@@ -16,11 +16,11 @@ intro:
     only briefly.
 features:
   - organ: stem
-    de: Hohl, gerippt, aus ineinandersteckenden Gliedern
-    en: Hollow, ribbed, made of interlocking joints
+    de: Stängel hohl, gerippt, aus ineinandersteckenden Gliedern
+    en: Stem hollow, ribbed, made of interlocking joints
   - organ: leaf
-    de: Schuppenförmig, quirlig zu gezähnten Scheiden verwachsen
-    en: Scale-like, whorled and fused into toothed sheaths
+    de: Blätter schuppenförmig, quirlig zu gezähnten Scheiden verwachsen
+    en: Leaves scale-like, whorled and fused into toothed sheaths
   - organ: fruit
     de: Endständige Ähre aus sechseckigen Sporenschildchen
     en: Terminal cone of hexagonal spore-bearing shields

@@ -21,8 +21,8 @@ features:
     de: Meist Zwergsträucher saurer Böden
     en: Mostly dwarf shrubs of acid soil
   - organ: leaf
-    de: Ungeteilt, oft immergrün, ledrig oder nadelförmig
-    en: Undivided, often evergreen, leathery or needle-like
+    de: Blätter ungeteilt, oft immergrün, ledrig oder nadelförmig
+    en: Leaves undivided, often evergreen, leathery or needle-like
   - organ: flower
     de: Meist krug- oder glockenförmig verwachsen, vier- bis fünfzählig
     en: Usually fused into an urn or bell, four- or five-parted

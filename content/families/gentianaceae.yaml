@@ -16,11 +16,11 @@ intro:
     shaken. Bogbean, formerly included here, now has a family of its own.
 features:
   - organ: leaf
-    de: Gegenständig, ganzrandig, kahl, meist sitzend
-    en: Opposite, entire, hairless, usually sessile
+    de: Blätter gegenständig, ganzrandig, kahl, meist sitzend
+    en: Leaves opposite, entire, hairless, usually sessile
   - organ: flower
-    de: Radiär, verwachsen, in der Knospe gedreht
-    en: Radial, fused, twisted in bud
+    de: Blüten radiär, verwachsen, in der Knospe gedreht
+    en: Flowers radial, fused, twisted in bud
   - organ: flower
     de: Staubblätter so viele wie Kronzipfel, zwischen diesen stehend
     en: Stamens as many as the corolla lobes, set between them

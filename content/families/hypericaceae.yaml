@@ -16,8 +16,8 @@ intro:
     nectar but abundant pollen for bees and hoverflies.
 features:
   - organ: leaf
-    de: Gegenständig, ganzrandig, durchscheinend oder schwarz punktiert
-    en: Opposite, entire, with translucent or black dots
+    de: Blätter gegenständig, ganzrandig, durchscheinend oder schwarz punktiert
+    en: Leaves opposite, entire, with translucent or black dots
   - organ: flower
     de: Fünf freie, gelbe Kronblätter
     en: Five free, yellow petals

@@ -18,14 +18,14 @@ intro:
     it holds four nutlets rather than a capsule.
 features:
   - organ: stem
-    de: Vierkantig
-    en: Square in section
+    de: Stängel vierkantig
+    en: Stem square in section
   - organ: leaf
-    de: Kreuzgegenständig, ohne Nebenblätter, oft aromatisch
-    en: In crossed pairs, without stipules, often aromatic
+    de: Blätter kreuzgegenständig, ohne Nebenblätter, oft aromatisch
+    en: Leaves in crossed pairs, without stipules, often aromatic
   - organ: flower
-    de: Verwachsen, meist mit Ober- und Unterlippe, in Scheinquirlen
-    en: Fused, usually with an upper and a lower lip, in whorls
+    de: Krone verwachsen, meist zweilippig; Blüten in Scheinquirlen
+    en: Corolla fused, usually two-lipped; flowers in whorls
   - organ: fruit
     de: Vier Teilfrüchte am Grund des Kelchs
     en: Four nutlets at the bottom of the calyx

@@ -17,11 +17,11 @@ intro:
     and both decline with drainage and fertiliser. Only the flowers reveal their kinship.
 features:
   - organ: leaf
-    de: Mit klebriger Oberfläche oder mit Fangblasen
-    en: With a sticky surface or with bladder traps
+    de: Blätter mit klebriger Oberfläche oder mit Fangblasen
+    en: Leaves with a sticky surface or with bladder traps
   - organ: flower
-    de: Zweilippig, gespornt, mit zwei Staubblättern
-    en: Two-lipped, spurred, with two stamens
+    de: Blüten zweilippig, gespornt, mit zwei Staubblättern
+    en: Flowers two-lipped, spurred, with two stamens
   - organ: habitat
     de: Moore, Quellfluren und stehende Gewässer
     en: Mires, flushes and still water

@@ -21,8 +21,8 @@ features:
     de: Fünf am Grund verbundene Staubblätter, meist fünf Griffel
     en: Five stamens joined at the base, usually five styles
   - organ: leaf
-    de: Schmal, sitzend, ganzrandig
-    en: Narrow, sessile, entire
+    de: Blätter schmal, sitzend, ganzrandig
+    en: Leaves narrow, sessile, entire
   - organ: fruit
     de: Kugelige, zehnsamige Kapsel
     en: Globose, ten-seeded capsule

@@ -19,8 +19,8 @@ features:
     de: Immergrüne, derbe, gabelig verzweigte Sprosse
     en: Evergreen, tough, forking shoots
   - organ: leaf
-    de: Dicht stehend, nadel- oder schuppenförmig, einnervig
-    en: Crowded, needle- or scale-like, one-veined
+    de: Blätter dicht stehend, nadel- oder schuppenförmig, einnervig
+    en: Leaves crowded, needle- or scale-like, one-veined
   - organ: fruit
     de: Sporangien einzeln am Blattgrund, alle Sporen gleich
     en: Sporangia single at the leaf base, all spores alike

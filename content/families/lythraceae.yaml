@@ -22,5 +22,5 @@ features:
     de: Zwischenzähne am Kelch, Fruchtknoten frei, ein Griffel
     en: Extra teeth between the sepals, ovary free, one style
   - organ: leaf
-    de: Meist gegenständig, ungeteilt, ganzrandig
-    en: Mostly opposite, simple, entire
+    de: Blätter meist gegenständig, ungeteilt, ganzrandig
+    en: Leaves mostly opposite, simple, entire

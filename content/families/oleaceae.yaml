@@ -19,11 +19,11 @@ features:
     de: Bäume und Sträucher
     en: Trees and shrubs
   - organ: leaf
-    de: Gegenständig, einfach oder gefiedert, ohne Nebenblätter
-    en: Opposite, simple or pinnate, without stipules
+    de: Blätter gegenständig, einfach oder gefiedert, ohne Nebenblätter
+    en: Leaves opposite, simple or pinnate, without stipules
   - organ: flower
-    de: Vierzählig oder ohne Hülle, meist in Rispen
-    en: Four-parted or without perianth, usually in panicles
+    de: Blüten vierzählig oder ohne Hülle, meist in Rispen
+    en: Flowers four-parted or without perianth, usually in panicles
   - organ: flower
     de: Nur zwei Staubblätter, Fruchtknoten oberständig
     en: Only two stamens, ovary superior

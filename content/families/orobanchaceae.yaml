@@ -20,8 +20,8 @@ features:
     de: Wurzelschmarotzer, grün oder ohne Blattgrün
     en: Root parasites, green or without chlorophyll
   - organ: flower
-    de: Zweilippig, ungespornt, Oberlippe meist helmförmig
-    en: Two-lipped, unspurred, upper lip usually hooded
+    de: Blüten zweilippig, ungespornt, Oberlippe meist helmförmig
+    en: Flowers two-lipped, unspurred, upper lip usually hooded
   - organ: flower
     de: Vier Staubblätter; Blüten in Ähren oder Trauben
     en: Four stamens; flowers in spikes or racemes

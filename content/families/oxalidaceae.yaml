@@ -16,11 +16,11 @@ intro:
     their similar leaves.
 features:
   - organ: leaf
-    de: Dreizählig, Blättchen verkehrt herzförmig und faltbar
-    en: Trifoliate, leaflets heart-shaped and folding
+    de: Blätter dreizählig, Blättchen verkehrt herzförmig und faltbar
+    en: Leaves trifoliate, leaflets heart-shaped and folding
   - organ: flower
-    de: Radiär, fünf Kronblätter, zehn Staubblätter, fünf Griffel
-    en: Radial, five petals, ten stamens, five styles
+    de: Blüten radiär, fünf Kronblätter, zehn Staubblätter, fünf Griffel
+    en: Flowers radial, five petals, ten stamens, five styles
   - organ: fruit
     de: Fünfkantige Kapsel mit Schleudersamen
     en: Five-angled capsule with explosively ejected seeds

@@ -18,8 +18,8 @@ intro:
     independent nutrition from the broomrape family.
 features:
   - organ: flower
-    de: 'Verwachsen: vierzipflig radförmig, gespornt, glockig oder trockenhäutig'
-    en: 'Fused: a four-lobed wheel, spurred, bell-shaped or papery'
+    de: 'Krone verwachsen: vierzipflig radförmig, gespornt, glockig oder trockenhäutig'
+    en: 'Corolla fused: a four-lobed wheel, spurred, bell-shaped or papery'
   - organ: flower
     de: Zwei oder vier Staubblätter, ein Griffel
     en: Two or four stamens, one style

@@ -21,8 +21,8 @@ features:
     de: Fünf Staubblätter vor den Kronblättern, fünf Griffel
     en: Five stamens opposite the petals, five styles
   - organ: leaf
-    de: Ganzrandig, in grundständiger Rosette
-    en: Entire, in a basal rosette
+    de: Blätter ganzrandig, in grundständiger Rosette
+    en: Leaves entire, in a basal rosette
   - organ: fruit
-    de: Einsamig, im Kelch eingeschlossen
-    en: One-seeded, enclosed in the calyx
+    de: Früchte einsamig, im Kelch eingeschlossen
+    en: Fruits one-seeded, enclosed in the calyx

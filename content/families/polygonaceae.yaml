@@ -16,14 +16,14 @@ intro:
     or wet ground.
 features:
   - organ: stem
-    de: Knotig, mit häutiger, röhriger Nebenblattscheide
-    en: Knotted, with a membranous, tubular stipular sheath
+    de: Stängel knotig, mit häutiger, röhriger Nebenblattscheide
+    en: Stem knotted, with a membranous, tubular stipular sheath
   - organ: leaf
-    de: Wechselständig, ungeteilt, jung nach unten eingerollt
-    en: Alternate, simple, rolled backwards when young
+    de: Blätter wechselständig, ungeteilt, jung nach unten eingerollt
+    en: Leaves alternate, simple, rolled backwards when young
   - organ: flower
-    de: Klein, mit einfacher, vier- bis sechsteiliger Hülle
-    en: Small, with a single perianth of four to six parts
+    de: Blüten klein, mit einfacher, vier- bis sechsteiliger Hülle
+    en: Flowers small, with a single perianth of four to six parts
   - organ: fruit
     de: Dreikantige oder linsenförmige Nuss
     en: Three-sided or lens-shaped nut

@@ -18,8 +18,8 @@ features:
     de: Große, runde Sori ohne Schleier
     en: Large, round sori without an indusium
   - organ: leaf
-    de: Wintergrün, ledrig, einfach fiederteilig
-    en: Evergreen, leathery, once pinnately lobed
+    de: Wedel wintergrün, ledrig, einfach fiederteilig
+    en: Fronds evergreen, leathery, once pinnately lobed
   - organ: habit
     de: Wedel einzeln auf kriechendem, beschupptem Rhizom
     en: Fronds single on a creeping, scaly rhizome

@@ -17,14 +17,14 @@ intro:
     pimpernels and cyclamens were for a time moved to Myrsinaceae, which is now included again.
 features:
   - organ: flower
-    de: Radiär, fünfzählig, Kronblätter verwachsen
-    en: Radial, five-parted, petals fused
+    de: Blüten radiär, fünfzählig, Kronblätter verwachsen
+    en: Flowers radial, five-parted, petals fused
   - organ: flower
     de: Fünf Staubblätter vor den Kronzipfeln, ein Griffel
     en: Five stamens opposite the corolla lobes, one style
   - organ: leaf
-    de: Ungeteilt, in Grundrosette oder gegenständig bis quirlig
-    en: Undivided, in a basal rosette or opposite to whorled
+    de: Blätter ungeteilt, in Grundrosette oder gegenständig bis quirlig
+    en: Leaves undivided, in a basal rosette or opposite to whorled
   - organ: fruit
     de: Oberständige, einfächerige Kapsel
     en: Superior, one-chambered capsule

@@ -15,8 +15,8 @@ intro:
     in quarries.
 features:
   - organ: flower
-    de: Klein, zweiseitig symmetrisch, Kronblätter zerschlitzt
-    en: Small, bilateral, petals deeply slashed
+    de: Blüten klein, zweiseitig symmetrisch, Kronblätter zerschlitzt
+    en: Flowers small, bilateral, petals deeply slashed
   - organ: fruit
     de: Fruchtknoten und Kapsel oben offen
     en: Ovary and capsule open at the top

@@ -17,14 +17,14 @@ intro:
     two branches arise from a node. The name recalls the red root dye of madder.
 features:
   - organ: leaf
-    de: Ungeteilt, ganzrandig, scheinbar in Quirlen
-    en: Undivided, entire, apparently in whorls
+    de: Blätter ungeteilt, ganzrandig, scheinbar in Quirlen
+    en: Leaves undivided, entire, apparently in whorls
   - organ: stem
-    de: Meist vierkantig, oft rau
-    en: Usually square, often rough
+    de: Stängel meist vierkantig, oft rau
+    en: Stem usually square, often rough
   - organ: flower
-    de: Klein, verwachsen, meist vierzipflig, Fruchtknoten unterständig
-    en: Small, fused, usually four-lobed, ovary inferior
+    de: Blüten klein, verwachsen, meist vierzipflig, Fruchtknoten unterständig
+    en: Flowers small, fused, usually four-lobed, ovary inferior
   - organ: fruit
     de: In zwei kugelige Teilfrüchte zerfallend
     en: Splitting into two globular halves

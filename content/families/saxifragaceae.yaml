@@ -16,8 +16,8 @@ intro:
     in having only two carpels, joined below.
 features:
   - organ: flower
-    de: Radiär, meist fünf freie Kronblätter und zehn Staubblätter
-    en: Radial, usually five free petals and ten stamens
+    de: Blüten radiär, meist fünf freie Kronblätter und zehn Staubblätter
+    en: Flowers radial, usually five free petals and ten stamens
   - organ: fruit
     de: Zwei unten verwachsene Fruchtblätter, Kapsel zweihörnig
     en: Two carpels joined below, capsule two-horned

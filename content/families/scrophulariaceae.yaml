@@ -20,8 +20,8 @@ features:
     de: Hohe, nicht schmarotzende Kräuter oder Sträucher, oft filzig
     en: Tall, non-parasitic herbs or shrubs, often felted
   - organ: flower
-    de: 'Verwachsen, ungespornt: radförmig, bauchig oder engröhrig'
-    en: 'Fused, unspurred: wheel-shaped, pot-bellied or narrow-tubed'
+    de: 'Krone verwachsen, ungespornt: radförmig, bauchig oder engröhrig'
+    en: 'Corolla fused, unspurred: wheel-shaped, pot-bellied or narrow-tubed'
   - organ: flower
     de: Vier oder fünf Staubblätter, teils mit wolligen Fäden
     en: Four or five stamens, sometimes with woolly filaments

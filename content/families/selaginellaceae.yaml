@@ -19,8 +19,8 @@ features:
     de: Zarte, moosähnliche Sprosse mit echten Wurzeln
     en: Delicate, moss-like shoots with true roots
   - organ: leaf
-    de: Wenige Millimeter lang, mit winzigem Blatthäutchen
-    en: A few millimetres long, with a minute ligule
+    de: Blätter wenige Millimeter lang, mit winzigem Blatthäutchen
+    en: Leaves a few millimetres long, with a minute ligule
   - organ: fruit
     de: Zweierlei Sporen in endständigen Ähren
     en: Two kinds of spore in terminal cones

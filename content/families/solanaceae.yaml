@@ -17,11 +17,11 @@ intro:
     stem for some distance, leaves often stand in pairs and flowers away from the axils.
 features:
   - organ: leaf
-    de: Wechselständig, ohne Nebenblätter, oft unangenehm riechend
-    en: Alternate, without stipules, often ill-smelling
+    de: Blätter wechselständig, ohne Nebenblätter, oft unangenehm riechend
+    en: Leaves alternate, without stipules, often ill-smelling
   - organ: flower
-    de: Radiär, fünfzählig, stern- bis glockenförmig verwachsen
-    en: Radial, five-parted, fused into a star or bell
+    de: Blüten radiär, fünfzählig, stern- bis glockenförmig verwachsen
+    en: Flowers radial, five-parted, fused into a star or bell
   - organ: flower
     de: Fünf Staubblätter, oft kegelig zusammenneigend
     en: Five stamens, often meeting in a cone

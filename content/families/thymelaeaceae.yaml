@@ -19,11 +19,11 @@ features:
     de: Meist Kleinsträucher mit biegsamen Zweigen und zähem Bast
     en: Mostly small shrubs with pliant twigs and tough inner bark
   - organ: flower
-    de: Kronartige Röhre mit vier Zipfeln, oft stark duftend
-    en: Petal-like tube with four lobes, often strongly scented
+    de: Kronartige Kelchröhre mit vier Zipfeln, oft stark duftend
+    en: Petal-like calyx tube with four lobes, often strongly scented
   - organ: flower
     de: Acht Staubblätter in der Röhre, Kronblätter fehlend
     en: Eight stamens inside the tube, petals absent
   - organ: leaf
-    de: Meist wechselständig, ungeteilt, ganzrandig
-    en: Usually alternate, undivided, entire
+    de: Blätter meist wechselständig, ungeteilt, ganzrandig
+    en: Leaves usually alternate, undivided, entire

@@ -16,14 +16,14 @@ intro:
     stand singly along spikes and the style arises from the top of the ovary.
 features:
   - organ: stem
-    de: Vierkantig, mit gegenständigen, oft eingeschnittenen Blättern
-    en: Square, with opposite, often deeply cut leaves
+    de: Stängel vierkantig, mit gegenständigen, oft eingeschnittenen Blättern
+    en: Stem square, with opposite, often deeply cut leaves
   - organ: flower
-    de: Klein, fünflappig, nur schwach zweilippig
-    en: Small, five-lobed, only faintly two-lipped
+    de: Blüten klein, fünflappig, nur schwach zweilippig
+    en: Flowers small, five-lobed, only faintly two-lipped
   - organ: flower
-    de: In Ähren, nicht in Scheinquirlen; Griffel endständig
-    en: In spikes, not whorls; style terminal
+    de: Blüten in Ähren, nicht in Scheinquirlen; Griffel endständig
+    en: Flowers in spikes, not whorls; style terminal
   - organ: fruit
-    de: Zerfällt erst reif in vier Teile
-    en: Splits into four parts only when ripe
+    de: Frucht zerfällt erst reif in vier Teile
+    en: Fruit splits into four parts only when ripe

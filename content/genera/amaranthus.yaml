@@ -14,8 +14,8 @@ intro:
     fruits.
 features:
   - organ: flower
-    de: Eingeschlechtig, trockenhäutig, oft mit stechenden Vorblättern
-    en: Unisexual, papery, often with prickly bracteoles
+    de: Blüten eingeschlechtig, trockenhäutig, oft mit stechenden Vorblättern
+    en: Flowers unisexual, papery, often with prickly bracteoles
   - organ: leaf
-    de: Ganzrandig, gestielt, nie bemehlt
-    en: Entire, stalked, never mealy
+    de: Blätter ganzrandig, gestielt, nie bemehlt
+    en: Leaves entire, stalked, never mealy

@@ -16,5 +16,5 @@ features:
     de: Kugelige Kapsel, die sich mit einem Deckel öffnet
     en: Globular capsule opening by a lid
   - organ: flower
-    de: Einzeln in den Blattachseln, Staubfäden behaart
-    en: Solitary in the leaf axils, filaments hairy
+    de: Blüten einzeln in den Blattachseln, Staubfäden behaart
+    en: Flowers solitary in the leaf axils, filaments hairy

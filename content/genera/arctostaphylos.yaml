@@ -14,8 +14,8 @@ intro:
     red autumn foliage.
 features:
   - organ: flower
-    de: Krugförmig, fünfzähnig, Fruchtknoten oberständig
-    en: Urn-shaped, five-toothed, ovary superior
+    de: Blüten krugförmig, fünfzähnig, Fruchtknoten oberständig
+    en: Flowers urn-shaped, five-toothed, ovary superior
   - organ: fruit
     de: Steinfrucht mit mehreren Kernen, ohne Kelchkrönchen
     en: Drupe with several stones, not crowned by the calyx

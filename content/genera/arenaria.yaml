@@ -18,5 +18,5 @@ features:
     de: Kapsel mit sechs Zähnen, Samen ohne Anhängsel
     en: Capsule with six teeth, seeds without an appendage
   - organ: leaf
-    de: Klein, eiförmig bis rundlich
-    en: Small, ovate to rounded
+    de: Blätter klein, eiförmig bis rundlich
+    en: Leaves small, ovate to rounded

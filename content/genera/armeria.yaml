@@ -16,5 +16,5 @@ features:
     de: Köpfchen auf blattlosem Schaft, darunter eine häutige Scheide
     en: Head on a leafless scape, a papery sheath below
   - organ: leaf
-    de: Grundständig, grasartig schmal
-    en: Basal, narrow and grass-like
+    de: Blätter grundständig, grasartig schmal
+    en: Leaves basal, narrow and grass-like

@@ -14,8 +14,8 @@ intro:
     hidden.
 features:
   - organ: flower
-    de: Radiär, dreizipfelig, bodennah
-    en: Radial, three-lobed, close to the ground
+    de: Blüten radiär, dreizipfelig, bodennah
+    en: Flowers radial, three-lobed, close to the ground
   - organ: leaf
-    de: Paarweise, nierenförmig, wintergrün
-    en: Paired, kidney-shaped, evergreen
+    de: Blätter paarweise, nierenförmig, wintergrün
+    en: Leaves paired, kidney-shaped, evergreen

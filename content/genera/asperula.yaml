@@ -14,8 +14,8 @@ intro:
     long placed in this genus.
 features:
   - organ: flower
-    de: Trichterförmig, Röhre mindestens so lang wie die Zipfel
-    en: Funnel-shaped, tube at least as long as the lobes
+    de: Blüten trichterförmig, Röhre mindestens so lang wie die Zipfel
+    en: Flowers funnel-shaped, tube at least as long as the lobes
   - organ: fruit
-    de: Ohne Hakenborsten und ohne Kelchzähne
-    en: Without hooked bristles or calyx teeth
+    de: Früchte ohne Hakenborsten und ohne Kelchzähne
+    en: Fruits without hooked bristles or calyx teeth

@@ -14,8 +14,8 @@ intro:
     of the fruit.
 features:
   - organ: fruit
-    de: Von zwei vergrößerten Vorblättern umschlossen
-    en: Enclosed by two enlarged bracteoles
+    de: Früchte von zwei vergrößerten Vorblättern umschlossen
+    en: Fruits enclosed by two enlarged bracteoles
   - organ: flower
-    de: Eingeschlechtig, die weiblichen meist ohne Hülle
-    en: Unisexual, the females mostly without a perianth
+    de: Blüten eingeschlechtig, die weiblichen meist ohne Hülle
+    en: Flowers unisexual, the females mostly without a perianth

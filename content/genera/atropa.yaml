@@ -14,8 +14,8 @@ intro:
     the pupils and causes a racing heart and delirium.
 features:
   - organ: flower
-    de: Einzeln, röhrig-glockig, mit getrennten Staubbeuteln
-    en: Solitary, tubular to bell-shaped, with separate anthers
+    de: Blüten einzeln, röhrig-glockig, mit getrennten Staubbeuteln
+    en: Flowers solitary, tubular to bell-shaped, with separate anthers
   - organ: fruit
     de: Beere auf vergrößertem, ausgebreitetem Kelch
     en: Berry on an enlarged, spreading calyx

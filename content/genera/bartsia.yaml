@@ -14,8 +14,8 @@ intro:
     by a rootstock.
 features:
   - organ: flower
-    de: Dunkelviolett, lang röhrig, mit vierzipfligem Kelch
-    en: Dark violet, long-tubed, with a four-lobed calyx
+    de: Blüten dunkelviolett, lang röhrig, mit vierzipfligem Kelch
+    en: Flowers dark violet, long-tubed, with a four-lobed calyx
   - organ: leaf
-    de: Gegenständig, ungeteilt, die oberen gefärbt
-    en: Opposite, undivided, the upper ones coloured
+    de: Blätter gegenständig, ungeteilt, die oberen gefärbt
+    en: Leaves opposite, undivided, the upper ones coloured

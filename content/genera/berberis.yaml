@@ -15,5 +15,5 @@ features:
     de: Blattdornen an den Langtrieben, Holz gelb
     en: Leaf spines on the long shoots, wood yellow
   - organ: leaf
-    de: Ungeteilt, büschelig an Kurztrieben
-    en: Simple, tufted on short shoots
+    de: Blätter ungeteilt, büschelig an Kurztrieben
+    en: Leaves simple, tufted on short shoots

@@ -15,5 +15,5 @@ features:
     de: Sporenwedel und Laubwedel verschieden gestaltet
     en: Fertile and sterile fronds differ in form
   - organ: leaf
-    de: Kammförmig mit ganzrandigen Abschnitten
-    en: Comb-like with entire segments
+    de: Wedel kammförmig mit ganzrandigen Abschnitten
+    en: Fronds comb-like with entire segments

@@ -17,5 +17,5 @@ features:
     de: Sträucher mit meist gegenständigen, unterseits filzigen Blättern
     en: Shrubs with usually opposite leaves, felted beneath
   - organ: flower
-    de: Regelmäßig vierzipflig, engröhrig, mit vier Staubblättern
-    en: Regularly four-lobed, narrow-tubed, with four stamens
+    de: Blüten regelmäßig vierzipflig, engröhrig, mit vier Staubblättern
+    en: Flowers regularly four-lobed, narrow-tubed, with four stamens

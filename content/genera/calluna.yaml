@@ -14,8 +14,8 @@ intro:
     leaves and a short calyx.
 features:
   - organ: leaf
-    de: Winzige, gegenständige, anliegende Schuppen
-    en: Minute, opposite, appressed scales
+    de: Winzige, gegenständige, anliegende Schuppenblätter
+    en: Minute, opposite, appressed scale leaves
   - organ: flower
     de: Kelch kronartig gefärbt, die tief geteilte Krone überragend
     en: Calyx coloured like petals, exceeding the deeply divided corolla

@@ -14,8 +14,8 @@ intro:
     knapweeds of the genus Centaurea.
 features:
   - organ: flower
-    de: Rosa, stieltellerförmig, in gabeligen Trugdolden
-    en: Pink, salver-shaped, in forked cymes
+    de: Blüten rosa, stieltellerförmig, in gabeligen Trugdolden
+    en: Flowers pink, salver-shaped, in forked cymes
   - organ: flower
     de: Griffel fadenförmig; Staubbeutel zuletzt schraubig gedreht
     en: Style thread-like; anthers finally twisted into spirals

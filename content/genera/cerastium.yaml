@@ -20,5 +20,5 @@ features:
     de: Walzliche, gebogene Kapsel mit zehn Zähnen
     en: Cylindrical, curved capsule with ten teeth
   - organ: leaf
-    de: Sitzend und behaart
-    en: Sessile and hairy
+    de: Blätter sitzend und behaart
+    en: Leaves sessile and hairy

@@ -14,8 +14,8 @@ intro:
     glandular hairs and gaping throat set it apart.
 features:
   - organ: flower
-    de: Kurz gespornt, Gaumen den Schlund nicht ganz verschließend
-    en: Short-spurred, the palate not quite closing the throat
+    de: Blüten kurz gespornt, Gaumen den Schlund nicht ganz verschließend
+    en: Flowers short-spurred, the palate not quite closing the throat
   - organ: flower
-    de: Lang gestielt in den Achseln schmaler Blätter
-    en: Long-stalked in the axils of narrow leaves
+    de: Blüten lang gestielt in den Achseln schmaler Blätter
+    en: Flowers long-stalked in the axils of narrow leaves

@@ -14,8 +14,8 @@ intro:
     Lipandra. Often only the seeds are decisive.
 features:
   - organ: flower
-    de: Meist zwittrig, mit krautiger Hülle, ohne Vorblätter
-    en: Mostly bisexual, with a green perianth, without bracteoles
+    de: Blüten meist zwittrig, mit krautiger Hülle, ohne Vorblätter
+    en: Flowers mostly bisexual, with a green perianth, without bracteoles
   - organ: leaf
-    de: Flach, gestielt, oft mehlig
-    en: Flat, stalked, often mealy
+    de: Blätter flach, gestielt, oft mehlig
+    en: Leaves flat, stalked, often mealy

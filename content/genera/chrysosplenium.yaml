@@ -14,8 +14,8 @@ intro:
     leaves.
 features:
   - organ: flower
-    de: Vierzählig, ohne Kronblätter, acht Staubblätter
-    en: Four-parted, without petals, eight stamens
+    de: Blüten vierzählig, ohne Kronblätter, acht Staubblätter
+    en: Flowers four-parted, without petals, eight stamens
   - organ: leaf
-    de: Rundlich, gekerbt, die obersten gelb
-    en: Rounded, crenate, the uppermost yellow
+    de: Blätter rundlich, gekerbt, die obersten gelb
+    en: Leaves rounded, crenate, the uppermost yellow

@@ -14,8 +14,8 @@ intro:
     the hard wood.
 features:
   - organ: leaf
-    de: Ganzrandig, Seitennerven bogig zur Spitze laufend
-    en: Entire, side veins arching towards the tip
+    de: Blätter ganzrandig, Seitennerven bogig zur Spitze laufend
+    en: Leaves entire, side veins arching towards the tip
   - organ: flower
-    de: Vierzählig, in Dolden oder Schirmrispen
-    en: Four-parted, in umbels or flat-topped clusters
+    de: Blüten vierzählig, in Dolden oder Schirmrispen
+    en: Flowers four-parted, in umbels or flat-topped clusters

@@ -14,8 +14,8 @@ intro:
     cluster.
 features:
   - organ: leaf
-    de: Stets zu viert im Quirl
-    en: Always four to a whorl
+    de: Blätter stets zu viert im Quirl
+    en: Leaves always four to a whorl
   - organ: flower
-    de: Gelb, nur blattachselständig, kürzer als die Blätter
-    en: Yellow, only in the axils, shorter than the leaves
+    de: Blüten gelb, nur blattachselständig, kürzer als die Blätter
+    en: Flowers yellow, only in the axils, shorter than the leaves

@@ -14,8 +14,8 @@ intro:
     often the first clue to the species.
 features:
   - organ: stem
-    de: Fadenförmig, gelb oder rot, ohne grüne Blätter
-    en: Thread-like, yellow or red, without green leaves
+    de: Stängel fadenförmig, gelb oder rot, ohne grüne Blätter
+    en: Stem thread-like, yellow or red, without green leaves
   - organ: flower
-    de: Winzig, fleischig, in Knäueln
-    en: Tiny, fleshy, in tight clusters
+    de: Blüten winzig, fleischig, in Knäueln
+    en: Flowers tiny, fleshy, in tight clusters

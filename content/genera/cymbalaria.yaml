@@ -14,8 +14,8 @@ intro:
     a cymbal.
 features:
   - organ: leaf
-    de: Lang gestielt, handnervig, meist gelappt
-    en: Long-stalked, palmately veined, usually lobed
+    de: Blätter lang gestielt, handnervig, meist gelappt
+    en: Leaves long-stalked, palmately veined, usually lobed
   - organ: flower
     de: Gespornte Maskenblüten einzeln in den Blattachseln
     en: Spurred snapdragon flowers singly in the leaf axils

@@ -20,5 +20,5 @@ features:
     de: Kronblätter gezähnt oder zerschlitzt, zwei Griffel
     en: Petals toothed or fringed, two styles
   - organ: leaf
-    de: Grasartig, paarweise verwachsen
-    en: Grass-like, joined in pairs
+    de: Blätter grasartig, paarweise verwachsen
+    en: Leaves grass-like, joined in pairs

@@ -14,8 +14,8 @@ intro:
     the bottom upwards and are pollinated by bumblebees.
 features:
   - organ: flower
-    de: Hängende, ungespornte Röhrenglocken mit schiefem Saum
-    en: Hanging, unspurred tubular bells with an oblique rim
+    de: Blüten hängende, ungespornte Röhrenglocken mit schiefem Saum
+    en: Flowers hanging, unspurred tubular bells with an oblique rim
   - organ: habit
     de: Lange, einseitswendige Traube über wechselständigen Blättern
     en: Long, one-sided raceme above alternate leaves

@@ -16,5 +16,5 @@ features:
     de: In Rosetten, mit beweglichen roten Klebtentakeln
     en: In rosettes, with mobile, sticky red tentacles
   - organ: flower
-    de: Klein, weiß, auf blattlosem Schaft
-    en: Small, white, on a leafless scape
+    de: Blüten klein, weiß, auf blattlosem Schaft
+    en: Flowers small, white, on a leafless scape

@@ -17,5 +17,5 @@ features:
     de: Schleier nierenförmig, in der Bucht angeheftet
     en: Indusium kidney-shaped, attached at the notch
   - organ: stem
-    de: Stiel beschuppt, mit fünf bis acht Leitbündeln
-    en: Stalk scaly, with five to eight vascular bundles
+    de: Wedelstiel beschuppt, mit fünf bis acht Leitbündeln
+    en: Frond stalk scaly, with five to eight vascular bundles

@@ -14,8 +14,8 @@ intro:
     the odd one out in the family.
 features:
   - organ: flower
-    de: Schief trichterförmig, ohne Schlundschuppen
-    en: Obliquely funnel-shaped, without throat scales
+    de: Blüten schief trichterförmig, ohne Schlundschuppen
+    en: Flowers obliquely funnel-shaped, without throat scales
   - organ: flower
     de: Staubblätter ungleich lang, herausragend
     en: Stamens unequal, protruding

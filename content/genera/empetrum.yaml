@@ -14,8 +14,8 @@ intro:
     placed in a family of their own, Empetraceae.
 features:
   - organ: flower
-    de: Unscheinbar, dreizählig, mit freien Kronblättern
-    en: Inconspicuous, three-parted, with free petals
+    de: Blüten unscheinbar, dreizählig, mit freien Kronblättern
+    en: Flowers inconspicuous, three-parted, with free petals
   - organ: fruit
     de: Beerenartige Steinfrüchte zwischen nadelförmigen Blättern
     en: Berry-like drupes among needle-shaped leaves

@@ -14,8 +14,8 @@ intro:
     of the stem.
 features:
   - organ: stem
-    de: Gegliedert, gerippt, an den Knoten auseinanderziehbar
-    en: Jointed, ribbed, pulling apart at the nodes
+    de: Stängel gegliedert, gerippt, an den Knoten auseinanderziehbar
+    en: Stem jointed, ribbed, pulling apart at the nodes
   - organ: leaf
     de: Zu gezähnten Scheiden verwachsen
     en: Fused into toothed sheaths

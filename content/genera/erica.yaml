@@ -14,8 +14,8 @@ intro:
     spring species and Atlantic summer-flowering ones.
 features:
   - organ: leaf
-    de: Nadelförmig, in Quirlen zu drei bis vier
-    en: Needle-like, in whorls of three to four
+    de: Blätter nadelförmig, in Quirlen zu drei bis vier
+    en: Leaves needle-like, in whorls of three to four
   - organ: flower
     de: Krone krugförmig, vierzähnig, länger als der Kelch
     en: Corolla urn-shaped, four-toothed, longer than the calyx

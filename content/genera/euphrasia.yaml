@@ -20,5 +20,5 @@ features:
     de: Rand der Oberlippe zurückgeschlagen
     en: Edge of the upper lip turned back
   - organ: leaf
-    de: Klein, sitzend, grob gezähnt
-    en: Small, sessile, coarsely toothed
+    de: Blätter klein, sitzend, grob gezähnt
+    en: Leaves small, sessile, coarsely toothed

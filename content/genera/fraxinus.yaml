@@ -14,8 +14,8 @@ intro:
     and Walnut, which are also pinnate.
 features:
   - organ: leaf
-    de: Gegenständig, unpaarig gefiedert
-    en: Opposite, pinnate with a terminal leaflet
+    de: Blätter gegenständig, unpaarig gefiedert
+    en: Leaves opposite, pinnate with a terminal leaflet
   - organ: fruit
     de: Einsamige Nuss mit länglichem Flügel
     en: One-seeded nut with an oblong wing

@@ -14,8 +14,8 @@ intro:
     milk, which some species are said to curdle.
 features:
   - organ: leaf
-    de: In Quirlen zu vier bis zwölf
-    en: In whorls of four to twelve
+    de: Blätter in Quirlen zu vier bis zwölf
+    en: Leaves in whorls of four to twelve
   - organ: flower
-    de: Winzig, meist flach vierzipflig, ohne Kelch, in Rispen
-    en: Tiny, usually flat and four-lobed, without calyx, in panicles
+    de: Blüten winzig, meist flach vierzipflig, ohne Kelch, in Rispen
+    en: Flowers tiny, usually flat and four-lobed, without calyx, in panicles

@@ -14,8 +14,8 @@ intro:
     as Gentianella.
 features:
   - organ: flower
-    de: Glockig bis stieltellerförmig, selten sternförmig; blau, violett oder gelb
-    en: Bell- to salver-shaped, rarely starry; blue, purple or yellow
+    de: Blüten glockig bis stieltellerförmig, selten sternförmig; blau, violett oder gelb
+    en: Flowers bell- to salver-shaped, rarely starry; blue, purple or yellow
   - organ: flower
     de: Zwischen den Kronzipfeln meist Falten, sonst Schlund oft bärtig
     en: Usually pleats between the lobes, otherwise throat often bearded

@@ -14,8 +14,8 @@ intro:
     and two-lipped florets distinguish them from rampions and sheep's-bits.
 features:
   - organ: flower
-    de: Blaue, kugelige Köpfchen mit Hüllblättern
-    en: Blue, globular heads with an involucre
+    de: Blaue, kugelige Blütenköpfchen mit Hüllblättern
+    en: Blue, globular flower heads with an involucre
   - organ: leaf
-    de: Ledrig, spatelig, in Rosetten
-    en: Leathery, spoon-shaped, in rosettes
+    de: Blätter ledrig, spatelig, in Rosetten
+    en: Leaves leathery, spoon-shaped, in rosettes

@@ -12,8 +12,8 @@ intro:
     family. The name goes back to an old, mistaken belief concerning hernias.
 features:
   - organ: flower
-    de: Winzig, grün, in achselständigen Knäueln
-    en: Minute, green, in axillary clusters
+    de: Blüten winzig, grün, in achselständigen Knäueln
+    en: Flowers minute, green, in axillary clusters
   - organ: leaf
-    de: Elliptisch, mit kleinen häutigen Nebenblättern
-    en: Elliptic, with small papery stipules
+    de: Blätter elliptisch, mit kleinen häutigen Nebenblättern
+    en: Leaves elliptic, with small papery stipules

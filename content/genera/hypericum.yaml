@@ -14,8 +14,8 @@ intro:
     of the sepals lead to the species.
 features:
   - organ: flower
-    de: Gelb, fünfzählig, Staubblätter in Büscheln
-    en: Yellow, five-parted, stamens in bundles
+    de: Blüten gelb, fünfzählig, Staubblätter in Büscheln
+    en: Flowers yellow, five-parted, stamens in bundles
   - organ: leaf
-    de: Gegenständig, ganzrandig, mit hellen oder schwarzen Drüsen
-    en: Opposite, entire, with clear or black glands
+    de: Blätter gegenständig, ganzrandig, mit hellen oder schwarzen Drüsen
+    en: Leaves opposite, entire, with clear or black glands

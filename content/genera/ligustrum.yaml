@@ -14,8 +14,8 @@ intro:
     poisonous to people but are dispersed by birds.
 features:
   - organ: leaf
-    de: Ungeteilt, ganzrandig, oft wintergrün
-    en: Undivided, entire, often semi-evergreen
+    de: Blätter ungeteilt, ganzrandig, oft wintergrün
+    en: Leaves undivided, entire, often semi-evergreen
   - organ: fruit
     de: Schwarze Beeren in endständigen Rispen
     en: Black berries in terminal panicles

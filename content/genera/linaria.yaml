@@ -14,8 +14,8 @@ intro:
     in the spur.
 features:
   - organ: flower
-    de: Gespornt, Schlund durch einen Gaumen verschlossen
-    en: Spurred, the throat closed by a palate
+    de: Blüten gespornt, Schlund durch einen Gaumen verschlossen
+    en: Flowers spurred, the throat closed by a palate
   - organ: leaf
-    de: Schmal, sitzend, ganzrandig; Blüten in endständigen Trauben
-    en: Narrow, sessile, entire; flowers in terminal racemes
+    de: Blätter schmal, sitzend, ganzrandig; Blüten in endständigen Trauben
+    en: Leaves narrow, sessile, entire; flowers in terminal racemes

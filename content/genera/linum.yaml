@@ -12,8 +12,8 @@ intro:
     The wild species flower blue, pink, yellow or white and grow mainly in poor limestone grassland.
 features:
   - organ: flower
-    de: Durchgehend fünfzählig, Kronblätter rasch abfallend
-    en: In fives throughout, petals soon falling
+    de: Blüten durchgehend fünfzählig, Kronblätter rasch abfallend
+    en: Flowers in fives throughout, petals soon falling
   - organ: fruit
     de: Kugelige Kapsel mit zehn Samen
     en: Globose capsule with ten seeds

@@ -14,8 +14,8 @@ intro:
     species, where the German checklist has it.
 features:
   - organ: leaf
-    de: Winzig, gegenständig, immergrün, an Spalierzweigen
-    en: Tiny, opposite, evergreen, on mat-forming twigs
+    de: Blätter winzig, gegenständig, immergrün, an Spalierzweigen
+    en: Leaves tiny, opposite, evergreen, on mat-forming twigs
   - organ: flower
-    de: Offen glockig, mit nur fünf Staubblättern
-    en: Openly bell-shaped, with only five stamens
+    de: Blüten offen glockig, mit nur fünf Staubblättern
+    en: Flowers openly bell-shaped, with only five stamens

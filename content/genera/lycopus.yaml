@@ -14,8 +14,8 @@ intro:
     stamens are vestigial.
 features:
   - organ: flower
-    de: Klein, weiß, vierzipflig, mit zwei Staubblättern
-    en: Small, white, four-lobed, with two stamens
+    de: Blüten klein, weiß, vierzipflig, mit zwei Staubblättern
+    en: Flowers small, white, four-lobed, with two stamens
   - organ: leaf
-    de: Grob gesägt bis fiederspaltig, nicht aromatisch
-    en: Coarsely serrate to pinnately cut, not aromatic
+    de: Blätter grob gesägt bis fiederspaltig, nicht aromatisch
+    en: Leaves coarsely serrate to pinnately cut, not aromatic

@@ -14,11 +14,11 @@ intro:
     the corolla lobes reveal the kinship.
 features:
   - organ: flower
-    de: Gelb, radförmig, fast bis zum Grund geteilt
-    en: Yellow, wheel-shaped, divided almost to the base
+    de: Blüten gelb, radförmig, fast bis zum Grund geteilt
+    en: Flowers yellow, wheel-shaped, divided almost to the base
   - organ: leaf
-    de: Ganzrandig, gegenständig oder quirlig
-    en: Entire, opposite or whorled
+    de: Blätter ganzrandig, gegenständig oder quirlig
+    en: Leaves entire, opposite or whorled
   - organ: fruit
     de: Kapsel mit Klappen aufspringend
     en: Capsule splitting into valves

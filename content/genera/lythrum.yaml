@@ -15,5 +15,5 @@ features:
     de: Meist sechs purpurne Kronblätter auf röhrigem Becher
     en: Usually six purple petals on a tubular cup
   - organ: leaf
-    de: Ganzrandig, sitzend
-    en: Entire, sessile
+    de: Blätter ganzrandig, sitzend
+    en: Leaves entire, sessile

@@ -14,11 +14,11 @@ intro:
     darken with age.
 features:
   - organ: leaf
-    de: Gegenständig, ganzrandig; nur Tragblätter oft gezähnt
-    en: Opposite, entire; only the bracts often toothed
+    de: Blätter gegenständig, ganzrandig; nur Tragblätter oft gezähnt
+    en: Leaves opposite, entire; only the bracts often toothed
   - organ: fruit
     de: Kapsel mit höchstens vier großen Samen
     en: Capsule with at most four large seeds
   - organ: flower
-    de: Röhrig, Oberlippe seitlich zusammengedrückt
-    en: Tubular, upper lip flattened from the sides
+    de: Blüten röhrig, Oberlippe seitlich zusammengedrückt
+    en: Flowers tubular, upper lip flattened from the sides

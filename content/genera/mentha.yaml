@@ -14,8 +14,8 @@ intro:
     in spikes, heads or leaf axils.
 features:
   - organ: flower
-    de: Klein, fast regelmäßig vierzipflig, mit vier Staubblättern
-    en: Small, almost regularly four-lobed, with four stamens
+    de: Blüten klein, fast regelmäßig vierzipflig, mit vier Staubblättern
+    en: Flowers small, almost regularly four-lobed, with four stamens
   - organ: leaf
-    de: Zerrieben kräftig und kühl aromatisch
-    en: With a strong, cool aroma when crushed
+    de: Blätter zerrieben kräftig und kühl aromatisch
+    en: Leaves with a strong, cool aroma when crushed

@@ -14,8 +14,8 @@ intro:
     and Cherleria.
 features:
   - organ: leaf
-    de: Pfriemlich, ohne Nebenblätter
-    en: Awl-shaped, without stipules
+    de: Blätter pfriemlich, ohne Nebenblätter
+    en: Leaves awl-shaped, without stipules
   - organ: flower
     de: Kronblätter ungeteilt oder fehlend, drei Griffel
     en: Petals undivided or absent, three styles

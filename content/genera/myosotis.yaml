@@ -14,8 +14,8 @@ intro:
     hairs from hooked ones.
 features:
   - organ: flower
-    de: Klein, meist himmelblau, mit gelbem Schlundring
-    en: Small, usually sky-blue, with a yellow throat ring
+    de: Blüten klein, meist himmelblau, mit gelbem Schlundring
+    en: Flowers small, usually sky-blue, with a yellow throat ring
   - organ: fruit
     de: Teilfrüchte glatt und glänzend
     en: Nutlets smooth and shiny

@@ -14,8 +14,8 @@ intro:
     and differ in the shape of the lips.
 features:
   - organ: flower
-    de: In einseitswendigen Trauben, Oberlippe nicht zurückgeschlagen
-    en: In one-sided racemes, upper lip not turned back
+    de: Blüten in einseitswendigen Trauben, Oberlippe nicht zurückgeschlagen
+    en: Flowers in one-sided racemes, upper lip not turned back
   - organ: leaf
-    de: Gegenständig, schmal, höchstens entfernt gezähnt
-    en: Opposite, narrow, at most distantly toothed
+    de: Blätter gegenständig, schmal, höchstens entfernt gezähnt
+    en: Leaves opposite, narrow, at most distantly toothed

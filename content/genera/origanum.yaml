@@ -14,8 +14,8 @@ intro:
     form branched inflorescences of short spikelets.
 features:
   - organ: flower
-    de: Kopfige Ährchen in Rispen oder Doldenrispen
-    en: Head-like spikelets in panicles or flat-topped clusters
+    de: Blüten in kopfigen Ährchen, diese in Rispen oder Doldenrispen
+    en: Flowers in head-like spikelets, forming panicles or flat-topped clusters
   - organ: flower
     de: Hochblätter dachziegelig, oft purpurn; Staubblätter herausragend
     en: Bracts overlapping, often purple; stamens protruding

@@ -17,5 +17,5 @@ features:
     de: Gelblich, braun oder rötlich, nur mit Schuppenblättern
     en: Yellowish, brown or reddish, with scale leaves only
   - organ: flower
-    de: Gebogene, zweilippige Röhren in allseitswendiger Ähre
-    en: Curved, two-lipped tubes facing all ways in a spike
+    de: Blüten gebogene, zweilippige Röhren in allseitswendiger Ähre
+    en: Flowers curved, two-lipped tubes facing all ways in a spike

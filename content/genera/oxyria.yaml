@@ -18,5 +18,5 @@ features:
     de: Die Nuss selbst ist breit geflügelt
     en: The nut itself is broadly winged
   - organ: leaf
-    de: Nierenförmig
-    en: Kidney-shaped
+    de: Blätter nierenförmig
+    en: Leaves kidney-shaped

@@ -14,8 +14,8 @@ intro:
     colour and the beak of the upper lip separate the species.
 features:
   - organ: leaf
-    de: Farnartig fiederteilig
-    en: Pinnately cut like a fern
+    de: Blätter farnartig fiederteilig
+    en: Leaves pinnately cut like a fern
   - organ: flower
     de: Oberlippe helmförmig, seitlich flach, oft geschnäbelt
     en: Upper lip hooded, flattened sideways, often beaked

@@ -14,8 +14,8 @@ intro:
     species.
 features:
   - organ: flower
-    de: Scheinähren an den Enden der Zweige
-    en: Spikes at the ends of the branches
+    de: Blüten in Scheinähren an den Enden der Zweige
+    en: Flowers in spikes at the ends of the branches
   - organ: leaf
-    de: Lanzettlich, Scheiden bräunlich, röhrig und gestutzt
-    en: Lanceolate, sheaths brownish, tubular and truncate
+    de: Blätter lanzettlich, Scheiden bräunlich, röhrig und gestutzt
+    en: Leaves lanceolate, sheaths brownish, tubular and truncate

@@ -14,8 +14,8 @@ intro:
     in Asplenium.
 features:
   - organ: leaf
-    de: Ganzrandig, zungenförmig
-    en: Entire, strap-shaped
+    de: Wedel ganzrandig, zungenförmig
+    en: Fronds entire, strap-shaped
   - organ: fruit
     de: Lange Sori, paarweise zusammenfließend
     en: Long sori merging in pairs

@@ -14,8 +14,8 @@ intro:
     variety of species.
 features:
   - organ: leaf
-    de: Ungeteilt, schleimig-drüsig, in flacher Rosette
-    en: Undivided, slimy with glands, in a flat rosette
+    de: Blätter ungeteilt, schleimig-drüsig, in flacher Rosette
+    en: Leaves undivided, slimy with glands, in a flat rosette
   - organ: flower
-    de: Einzeln, gespornt, mit offenem Schlund
-    en: Solitary, spurred, with an open throat
+    de: Blüten einzeln, gespornt, mit offenem Schlund
+    en: Flowers solitary, spurred, with an open throat

@@ -14,11 +14,11 @@ intro:
     the foot, suits both the leaf shape and the habitat of several species.
 features:
   - organ: flower
-    de: Dichte Ähren, Krone trockenhäutig, vier lange Staubblätter
-    en: Dense spikes, papery corolla, four long stamens
+    de: Dichte Blütenähren, Krone trockenhäutig, vier lange Staubblätter
+    en: Dense flower spikes, papery corolla, four long stamens
   - organ: leaf
-    de: Meist grundständig, mit zähen Längsnerven
-    en: Usually basal, with tough lengthwise veins
+    de: Blätter meist grundständig, mit zähen Längsnerven
+    en: Leaves usually basal, with tough lengthwise veins
   - organ: fruit
     de: Kapsel mit Deckel
     en: Capsule with a lid

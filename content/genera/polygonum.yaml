@@ -16,5 +16,5 @@ features:
     de: Meist fünf gleiche, kronartige Hüllblätter
     en: Usually five equal, petal-like tepals
   - organ: fruit
-    de: Hülle zur Reife kaum vergrößert, ungeflügelt
+    de: Blütenhülle zur Fruchtreife kaum vergrößert, ungeflügelt
     en: Perianth hardly enlarged in fruit, unwinged

@@ -14,8 +14,8 @@ intro:
     microscope.
 features:
   - organ: leaf
-    de: Einzeln stehend, einfach fiederteilig
-    en: Borne singly, once pinnately lobed
+    de: Wedel einzeln stehend, einfach fiederteilig
+    en: Fronds borne singly, once pinnately lobed
   - organ: fruit
     de: Große, schleierlose Sori in zwei Reihen
     en: Large, naked sori in two rows

@@ -14,8 +14,8 @@ intro:
     remain standing like little brown cones.
 features:
   - organ: flower
-    de: Dichter endständiger Kopf mit breiten, rundlichen Tragblättern
-    en: Dense terminal head with broad, rounded bracts
+    de: Dichter endständiger Blütenkopf mit breiten, rundlichen Tragblättern
+    en: Dense terminal flower head with broad, rounded bracts
   - organ: flower
     de: Kelch zweilippig, abgeflacht, zur Fruchtzeit geschlossen
     en: Calyx two-lipped, flattened, closed in fruit

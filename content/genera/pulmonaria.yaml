@@ -14,8 +14,8 @@ intro:
     developed.
 features:
   - organ: flower
-    de: Trichterig, von Rot nach Blau wechselnd
-    en: Funnel-shaped, changing from red to blue
+    de: Blüten trichterig, von Rot nach Blau wechselnd
+    en: Flowers funnel-shaped, changing from red to blue
   - organ: flower
     de: Schlund offen, mit fünf Haarbüscheln statt Schuppen
     en: Throat open, with five hair tufts instead of scales

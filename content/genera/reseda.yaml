@@ -14,8 +14,8 @@ intro:
     visit them eagerly.
 features:
   - organ: flower
-    de: Klein, mit zerschlitzten Kronblättern, in langen Trauben
-    en: Small, with slashed petals, in long racemes
+    de: Blüten klein, mit zerschlitzten Kronblättern, in langen Trauben
+    en: Flowers small, with slashed petals, in long racemes
   - organ: fruit
     de: Kapsel von Anfang an oben offen
     en: Capsule open at the top from the start

@@ -13,8 +13,8 @@ intro:
     plants. Two species and their hybrid differ in leaf size, leaf base and the hairs on the underside.
 features:
   - organ: stem
-    de: Aufrecht, hohl, zwei bis vier Meter hoch
-    en: Upright, hollow, two to four metres tall
+    de: Stängel aufrecht, hohl, zwei bis vier Meter hoch
+    en: Stem upright, hollow, two to four metres tall
   - organ: flower
-    de: Weißlich, in achselständigen Rispen, Fruchthülle geflügelt
-    en: Whitish, in axillary panicles, perianth winged in fruit
+    de: Blüten weißlich, in achselständigen Rispen, Fruchthülle geflügelt
+    en: Flowers whitish, in axillary panicles, perianth winged in fruit

@@ -14,11 +14,11 @@ intro:
     of the calyx are important for naming species.
 features:
   - organ: flower
-    de: Gelb, Kelch aufgeblasen und seitlich abgeflacht
-    en: Yellow, calyx inflated and flattened sideways
+    de: Blüten gelb, Kelch aufgeblasen und seitlich abgeflacht
+    en: Flowers yellow, calyx inflated and flattened sideways
   - organ: fruit
     de: Scheibenförmige Samen rasseln in der Kapsel
     en: Disc-shaped seeds rattle in the capsule
   - organ: leaf
-    de: Gegenständig, sitzend, gesägt
-    en: Opposite, sessile, serrate
+    de: Blätter gegenständig, sitzend, gesägt
+    en: Leaves opposite, sessile, serrate

@@ -14,8 +14,8 @@ intro:
     ground, the hairy on limestone.
 features:
   - organ: flower
-    de: Groß, trichterig, leicht zweiseitig, in endständigen Doldentrauben
-    en: Large, funnel-shaped, slightly bilateral, in terminal clusters
+    de: Blüten groß, trichterig, leicht zweiseitig, in endständigen Doldentrauben
+    en: Flowers large, funnel-shaped, slightly bilateral, in terminal clusters
   - organ: fruit
     de: Holzige Kapsel mit staubfeinen Samen
     en: Woody capsule with dust-fine seeds

@@ -16,5 +16,5 @@ features:
     de: So viele Griffel wie Kelchblätter, vier oder fünf
     en: As many styles as sepals, four or five
   - organ: leaf
-    de: Pfriemlich, am Grund verbunden, ohne Nebenblätter
-    en: Awl-shaped, joined at the base, without stipules
+    de: Blätter pfriemlich, am Grund verbunden, ohne Nebenblätter
+    en: Leaves awl-shaped, joined at the base, without stipules

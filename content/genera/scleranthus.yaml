@@ -14,8 +14,8 @@ intro:
     species.
 features:
   - organ: flower
-    de: Grünlich, kronblattlos, geknäuelt, zwei Griffel
-    en: Greenish, petalless, clustered, two styles
+    de: Blüten grünlich, kronblattlos, geknäuelt, zwei Griffel
+    en: Flowers greenish, petalless, clustered, two styles
   - organ: leaf
-    de: Pfriemlich, ohne Nebenblätter
-    en: Awl-shaped, without stipules
+    de: Blätter pfriemlich, ohne Nebenblätter
+    en: Leaves awl-shaped, without stipules

@@ -14,8 +14,8 @@ intro:
     the sterile stamen separate the species.
 features:
   - organ: flower
-    de: Klein, bauchig, meist braunrot, kurz zweilippig
-    en: Small, pot-bellied, usually brownish red, shortly two-lipped
+    de: Blüten klein, bauchig, meist braunrot, kurz zweilippig
+    en: Flowers small, pot-bellied, usually brownish red, shortly two-lipped
   - organ: stem
-    de: Vierkantig, mit gegenständigen Blättern
-    en: Square, with opposite leaves
+    de: Stängel vierkantig, mit gegenständigen Blättern
+    en: Stem square, with opposite leaves

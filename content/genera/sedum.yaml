@@ -14,8 +14,8 @@ intro:
     matter for identification.
 features:
   - organ: flower
-    de: Meist fünfzählige Sterne mit zehn Staubblättern
-    en: Mostly five-parted stars with ten stamens
+    de: Meist fünfzählige Sternblüten mit zehn Staubblättern
+    en: Mostly five-parted, starry flowers with ten stamens
   - organ: leaf
-    de: Fleischig, am Stängel verteilt, ohne große Rosetten
-    en: Fleshy, spread along the stem, no large rosettes
+    de: Blätter fleischig, am Stängel verteilt, ohne große Rosetten
+    en: Leaves fleshy, spread along the stem, no large rosettes

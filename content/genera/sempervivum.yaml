@@ -17,5 +17,5 @@ features:
     de: Dichte, fleischige Rosetten mit Tochterrosetten
     en: Dense, fleshy rosettes with offsets
   - organ: flower
-    de: Sternförmig, mit acht bis achtzehn Kronblättern
-    en: Starry, with eight to eighteen petals
+    de: Blüten sternförmig, mit acht bis achtzehn Kronblättern
+    en: Flowers starry, with eight to eighteen petals

@@ -17,5 +17,5 @@ features:
     de: Köpfchen von verwachsenen Hüllblättern umgeben
     en: Heads surrounded by fused bracts
   - organ: fruit
-    de: Von meist sechs Kelchzähnen gekrönt
-    en: Crowned by usually six calyx teeth
+    de: Früchte von meist sechs Kelchzähnen gekrönt
+    en: Fruits crowned by usually six calyx teeth

@@ -14,8 +14,8 @@ intro:
     wild species contain poisonous steroidal alkaloids.
 features:
   - organ: flower
-    de: Sternförmig, gelbe Staubbeutel zu einem Kegel zusammenneigend
-    en: Star-shaped, yellow anthers meeting in a cone
+    de: Blüten sternförmig, gelbe Staubbeutel zu einem Kegel zusammenneigend
+    en: Flowers star-shaped, yellow anthers meeting in a cone
   - organ: fruit
     de: Vielsamige Beere mit kleinem Kelch
     en: Many-seeded berry with a small calyx

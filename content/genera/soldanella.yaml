@@ -16,5 +16,5 @@ features:
     de: Nickende Glocken mit gefranstem Saum
     en: Nodding bells with a fringed rim
   - organ: leaf
-    de: Grundständig, gestielt, rundlich, ledrig
-    en: Basal, stalked, rounded, leathery
+    de: Blätter grundständig, gestielt, rundlich, ledrig
+    en: Leaves basal, stalked, rounded, leathery

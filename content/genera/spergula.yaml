@@ -14,8 +14,8 @@ intro:
     seeds.
 features:
   - organ: leaf
-    de: Fädlich, in Scheinquirlen, mit häutigen Nebenblättern
-    en: Thread-like, in false whorls, with papery stipules
+    de: Blätter fädlich, in Scheinquirlen, mit häutigen Nebenblättern
+    en: Leaves thread-like, in false whorls, with papery stipules
   - organ: flower
-    de: Weiß, fünf Griffel
-    en: White, five styles
+    de: Blüten weiß, fünf Griffel
+    en: Flowers white, five styles

@@ -13,8 +13,8 @@ intro:
     is spreading inland along salted roads. They are sometimes united with the genus Spergula.
 features:
   - organ: leaf
-    de: Linealisch, mit verwachsenen, silbrigen Nebenblättern
-    en: Linear, with fused, silvery stipules
+    de: Blätter linealisch, mit verwachsenen, silbrigen Nebenblättern
+    en: Leaves linear, with fused, silvery stipules
   - organ: flower
-    de: Meist rosa, drei Griffel
-    en: Mostly pink, three styles
+    de: Blüten meist rosa, drei Griffel
+    en: Flowers mostly pink, three styles

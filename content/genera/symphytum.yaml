@@ -14,8 +14,8 @@ intro:
     alkaloids, and their leaves resemble those of the poisonous Foxglove.
 features:
   - organ: flower
-    de: Nickend, walzig-glockig, mit sehr kurzen Zipfeln
-    en: Nodding, tubular to bell-shaped, with very short lobes
+    de: Blüten nickend, walzig-glockig, mit sehr kurzen Zipfeln
+    en: Flowers nodding, tubular to bell-shaped, with very short lobes
   - organ: flower
     de: Lange, spitze Schlundschuppen neigen kegelig zusammen
     en: Long, pointed throat scales meet in a cone

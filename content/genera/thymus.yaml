@@ -14,8 +14,8 @@ intro:
     and for creeping runners.
 features:
   - organ: leaf
-    de: Klein, ganzrandig, drüsig punktiert, aromatisch
-    en: Small, entire, gland-dotted, aromatic
+    de: Blätter klein, ganzrandig, drüsig punktiert, aromatisch
+    en: Leaves small, entire, gland-dotted, aromatic
   - organ: flower
     de: Kelch zweilippig, im Schlund mit weißem Haarkranz
     en: Calyx two-lipped, with a white ring of hairs in the throat

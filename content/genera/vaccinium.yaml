@@ -17,5 +17,5 @@ features:
     de: Vielsamige Beere, vom Kelchrest gekrönt
     en: Many-seeded berry crowned by the calyx remains
   - organ: leaf
-    de: Wechselständig, flächig, kurz gestielt
-    en: Alternate, broad, short-stalked
+    de: Blätter wechselständig, flächig, kurz gestielt
+    en: Leaves alternate, broad, short-stalked

@@ -14,11 +14,11 @@ intro:
     leaves run down the stem. Hybrids are frequent.
 features:
   - organ: flower
-    de: Radförmig, fast regelmäßig fünfzipflig, meist gelb
-    en: Wheel-shaped, almost regularly five-lobed, usually yellow
+    de: Blüten radförmig, fast regelmäßig fünfzipflig, meist gelb
+    en: Flowers wheel-shaped, almost regularly five-lobed, usually yellow
   - organ: flower
     de: Fünf Staubblätter, mindestens drei mit wolligen Fäden
     en: Five stamens, at least three with woolly filaments
   - organ: leaf
-    de: Wechselständig, oft filzig
-    en: Alternate, often felted
+    de: Blätter wechselständig, oft filzig
+    en: Leaves alternate, often felted

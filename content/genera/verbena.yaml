@@ -14,8 +14,8 @@ intro:
     around settlements and tracks since prehistoric times.
 features:
   - organ: flower
-    de: Klein, stieltellerförmig, schwach zweilippig, in Ähren
-    en: Small, salver-shaped, faintly two-lipped, in spikes
+    de: Blüten klein, stieltellerförmig, schwach zweilippig, in Ähren
+    en: Flowers small, salver-shaped, faintly two-lipped, in spikes
   - organ: fruit
-    de: In vier einsamige Teile zerfallend
-    en: Splitting into four one-seeded parts
+    de: Früchte in vier einsamige Teile zerfallend
+    en: Fruits splitting into four one-seeded parts

@@ -14,8 +14,8 @@ intro:
     then look at the capsule.
 features:
   - organ: flower
-    de: Radförmig, vierzipflig, unterer Zipfel am schmalsten, meist blau
-    en: Wheel-shaped, four-lobed, lowest lobe narrowest, usually blue
+    de: Blüten radförmig, vierzipflig, unterer Zipfel am schmalsten, meist blau
+    en: Flowers wheel-shaped, four-lobed, lowest lobe narrowest, usually blue
   - organ: flower
     de: Nur zwei Staubblätter
     en: Only two stamens

@@ -14,8 +14,8 @@ intro:
     wild in mild districts.
 features:
   - organ: flower
-    de: Einzeln, groß, stieltellerförmig, mit schiefen Zipfeln
-    en: Solitary, large, salver-shaped, with lopsided lobes
+    de: Blüten einzeln, groß, stieltellerförmig, mit schiefen Zipfeln
+    en: Flowers solitary, large, salver-shaped, with lopsided lobes
   - organ: fruit
     de: Samen ohne Haarschopf
     en: Seeds without a plume

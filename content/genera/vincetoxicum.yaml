@@ -14,8 +14,8 @@ intro:
     in whole packets.
 features:
   - organ: flower
-    de: Klein, sternförmig, mit fünflappiger Nebenkrone
-    en: Small, star-shaped, with a five-lobed corona
+    de: Blüten klein, sternförmig, mit fünflappiger Nebenkrone
+    en: Flowers small, star-shaped, with a five-lobed corona
   - organ: fruit
     de: Spindelförmige Bälge voller Schopfsamen
     en: Spindle-shaped follicles full of plumed seeds

@@ -570,3 +570,23 @@
       second:
         de: größer, fünf Griffel
         en: larger, five styles
+- species: [Stellaria media, Stellaria nemorum]
+  differences:
+    - character:
+        de: Kronblätter
+        en: Petals
+      first:
+        de: höchstens kelchlang
+        en: no longer than the sepals
+      second:
+        de: doppelt so lang wie Kelch
+        en: twice as long as the sepals
+    - character:
+        de: Stängel
+        en: Stem
+      first:
+        de: mit einer Haarleiste
+        en: with one line of hairs
+      second:
+        de: ringsum behaart
+        en: hairy all round

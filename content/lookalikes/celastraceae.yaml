@@ -1,3 +1,23 @@
+- species: [Euonymus europaeus, Cornus sanguinea]
+  differences:
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: fein gesägt, fiedernervig
+        en: finely serrate, pinnately veined
+      second:
+        de: ganzrandig, bogennervig
+        en: entire, arch-veined
+    - character:
+        de: Zweig
+        en: Twig
+      first:
+        de: grün, vierkantig
+        en: green, four-angled
+      second:
+        de: sonnseits rot, rund
+        en: red on the sunny side, round
 - species: [Euonymus europaeus, Ligustrum vulgare]
   differences:
     - character:

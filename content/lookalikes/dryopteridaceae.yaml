@@ -38,6 +38,26 @@
       second:
         de: kurz, dicht beschuppt
         en: short, densely scaly
+- species: [Dryopteris dilatata, Dryopteris filix-mas]
+  differences:
+    - character:
+        de: Spreite
+        en: Blade
+      first:
+        de: dreieckig, dreifach gefiedert
+        en: triangular, thrice pinnate
+      second:
+        de: lanzettlich, höchstens doppelt gefiedert
+        en: lanceolate, at most twice pinnate
+    - character:
+        de: Spreuschuppen
+        en: Scales
+      first:
+        de: mit dunklem Mittelstreifen
+        en: with a dark central stripe
+      second:
+        de: einfarbig hellbraun
+        en: uniformly pale brown
 - species: [Dryopteris filix-mas, Athyrium filix-femina]
   is_dangerous: true
   differences:

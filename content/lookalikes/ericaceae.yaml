@@ -158,6 +158,26 @@
       second:
         de: blaugrün, stumpf, ganzrandig
         en: blue-green, blunt, entire
+- species: [Vaccinium myrtillus, Vaccinium vitis-idaea]
+  differences:
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: sommergrün, dünn, fein gesägt
+        en: deciduous, thin, finely serrate
+      second:
+        de: immergrün, ledrig, Rand umgerollt
+        en: evergreen, leathery, edge rolled
+    - character:
+        de: Zweig
+        en: Twig
+      first:
+        de: grün, scharfkantig
+        en: green, sharply angled
+      second:
+        de: rund, jung flaumig
+        en: round, downy when young
 - species: [Vaccinium vitis-idaea, Vaccinium uliginosum aggr.]
   differences:
     - character:

@@ -169,6 +169,26 @@
       second:
         de: purpurrosa, Oberlippe helmförmig
         en: purplish pink, upper lip hooded
+- species: [Glechoma hederacea, Prunella vulgaris]
+  differences:
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: nierenförmig, grob gekerbt
+        en: kidney-shaped, coarsely crenate
+      second:
+        de: länglich eiförmig, fast ganzrandig
+        en: oblong-ovate, almost entire
+    - character:
+        de: Blüten
+        en: Flowers
+      first:
+        de: zu wenigen in den Blattachseln
+        en: a few in each leaf axil
+      second:
+        de: in dichtem endständigem Kopf
+        en: in a dense terminal head
 - species: [Lamium album, Lamium maculatum]
   differences:
     - character:
@@ -209,6 +229,26 @@
       second:
         de: unterirdisch
         en: underground
+- species: [Lamium galeobdolon, Lamium maculatum]
+  differences:
+    - character:
+        de: Krone
+        en: Corolla
+      first:
+        de: goldgelb
+        en: golden yellow
+      second:
+        de: purpurn
+        en: purple
+    - character:
+        de: Staubbeutel
+        en: Anthers
+      first:
+        de: kahl, gelb
+        en: hairless, yellow
+      second:
+        de: behaart, dunkel
+        en: hairy, dark
 - species: [Lamium maculatum, Lamium purpureum]
   differences:
     - character:
@@ -240,6 +280,26 @@
       second:
         de: sitzend, stängelumfassend
         en: sessile, clasping
+- species: [Lycopus europaeus, Mentha aquatica]
+  differences:
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: tief gesägt, geruchlos
+        en: deeply toothed, scentless
+      second:
+        de: fein gesägt, stark aromatisch
+        en: finely toothed, strongly aromatic
+    - character:
+        de: Blüten
+        en: Flowers
+      first:
+        de: weiß, nur in den Blattachseln
+        en: white, only in the leaf axils
+      second:
+        de: lila, in endständigem Kopf
+        en: lilac, in a terminal head
 - species: [Lycopus europaeus, Mentha arvensis]
   differences:
     - character:
@@ -440,6 +500,26 @@
       second:
         de: eiförmig, Grund herzförmig
         en: ovate, base heart-shaped
+- species: [Stachys sylvatica, Lamium maculatum]
+  differences:
+    - character:
+        de: Blütenstand
+        en: Inflorescence
+      first:
+        de: fast blattlose Ähre
+        en: almost leafless spike
+      second:
+        de: Quirle in den Achseln großer Blätter
+        en: whorls in axils of full-sized leaves
+    - character:
+        de: Krone
+        en: Corolla
+      first:
+        de: 12–15 mm, dunkel weinrot
+        en: 12–15 mm, dark claret
+      second:
+        de: 20–30 mm, hell purpurn
+        en: 20–30 mm, light purple
 - species: [Stachys sylvatica, Stachys palustris]
   differences:
     - character:

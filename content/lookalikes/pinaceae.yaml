@@ -80,6 +80,17 @@
       second:
         de: Baum, oben mit fuchsroter Rinde
         en: tree, with fox-red bark above
+- species: [Pinus sylvestris, Pinus cembra]
+  differences:
+    - character:
+        de: Nadeln
+        en: Needles
+      first:
+        de: zu zweit
+        en: in pairs
+      second:
+        de: zu fünft
+        en: in fives
 - species: [Pinus sylvestris, Pinus mugo subsp. uncinata]
   differences:
     - character:

@@ -191,6 +191,26 @@
       second:
         de: rund
         en: round
+- species: [Plantago major, Plantago lanceolata]
+  differences:
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: breit eiförmig, deutlich gestielt
+        en: broadly ovate, distinctly stalked
+      second:
+        de: lanzettlich, allmählich verschmälert
+        en: lanceolate, tapering gradually
+    - character:
+        de: Ähre
+        en: Spike
+      first:
+        de: lang, dünn, auf rundem Schaft
+        en: long, thin, on a round stalk
+      second:
+        de: kurz, auf gefurchtem Schaft
+        en: short, on a furrowed stalk
 - species: [Plantago major, Plantago media]
   differences:
     - character:
@@ -333,6 +353,26 @@
       second:
         de: blassrosa
         en: pale pink
+- species: [Veronica filiformis, Veronica hederifolia]
+  differences:
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: rundlich, seicht gekerbt
+        en: rounded, shallowly crenate
+      second:
+        de: drei- bis fünflappig
+        en: three- to five-lobed
+    - character:
+        de: Krone
+        en: Corolla
+      first:
+        de: um 1 cm, länger als Kelch
+        en: about 1 cm, exceeding the calyx
+      second:
+        de: klein, den Kelch kaum überragend
+        en: small, scarcely exceeding the calyx
 - species: [Veronica hederifolia, Veronica persica]
   differences:
     - character:
@@ -353,6 +393,26 @@
       second:
         de: flach, zweilappig, behaart
         en: flat, two-lobed, hairy
+- species: [Veronica officinalis, Veronica serpyllifolia]
+  differences:
+    - character:
+        de: Trauben
+        en: Racemes
+      first:
+        de: seitlich, aus den Blattachseln
+        en: lateral, from the leaf axils
+      second:
+        de: endständig
+        en: terminal
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: behaart, fein gesägt
+        en: hairy, finely serrate
+      second:
+        de: kahl, fast ganzrandig
+        en: hairless, almost entire
 - species: [Veronica persica, Veronica filiformis]
   differences:
     - character:

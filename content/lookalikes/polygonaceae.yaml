@@ -58,6 +58,26 @@
       second:
         de: einjährig
         en: annual
+- species: [Persicaria hydropiper, Persicaria lapathifolia]
+  differences:
+    - character:
+        de: Scheinähre
+        en: Spike
+      first:
+        de: dünn, locker, nickend
+        en: thin, loose, nodding
+      second:
+        de: dick, dicht
+        en: thick, dense
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: meist ungefleckt
+        en: usually unblotched
+      second:
+        de: oft mit dunklem Fleck
+        en: often with a dark blotch
 - species: [Persicaria hydropiper, Polygonum persicaria]
   differences:
     - character:
@@ -199,6 +219,26 @@
       second:
         de: rundlich herzförmig
         en: rounded heart-shaped
+- species: [Rumex conglomeratus, Rumex obtusifolius]
+  differences:
+    - character:
+        de: Fruchtklappen
+        en: Fruit valves
+      first:
+        de: ganzrandig, alle mit Schwiele
+        en: entire, all with a wart
+      second:
+        de: gezähnt, meist eine mit Schwiele
+        en: toothed, usually one with a wart
+    - character:
+        de: Blütenstand
+        en: Inflorescence
+      first:
+        de: fast bis oben beblättert
+        en: leafy almost to the tip
+      second:
+        de: oben blattlos
+        en: leafless above
 - species: [Rumex crispus, Rumex obtusifolius]
   differences:
     - character:

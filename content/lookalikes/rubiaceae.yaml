@@ -98,6 +98,37 @@
       second:
         de: kahl
         en: hairless
+- species: [Galium aparine, Galium uliginosum]
+  differences:
+    - character:
+        de: Frucht
+        en: Fruit
+      first:
+        de: 3–5 mm, mit Hakenborsten
+        en: 3–5 mm, with hooked bristles
+      second:
+        de: um 1 mm, ohne Haken
+        en: about 1 mm, without hooks
+    - character:
+        de: Blatt
+        en: Leaf
+      first:
+        de: 3–6 cm lang
+        en: 3–6 cm long
+      second:
+        de: um 1 cm lang
+        en: about 1 cm long
+- species: [Galium mollugo aggr., Galium palustre]
+  differences:
+    - character:
+        de: Blätter
+        en: Leaves
+      first:
+        de: meist zu acht, stachelspitzig
+        en: usually in eights, bristle-tipped
+      second:
+        de: meist zu viert, stumpf
+        en: usually in fours, blunt
 - species: [Galium mollugo aggr., Galium sylvaticum]
   differences:
     - character:

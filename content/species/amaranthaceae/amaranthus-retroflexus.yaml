@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Dichte, hellgrüne, stechende Scheinähren
-    en: Dense, pale green, prickly spikes
+    de: Blüten in dichten, hellgrünen, stechenden Scheinähren
+    en: Flowers in dense, pale green, prickly spikes
   - organ: stem
-    de: Dicht flaumig, am Grund oft rötlich
-    en: Densely downy, often reddish at the base
+    de: Stängel dicht flaumig, am Grund oft rötlich
+    en: Stem densely downy, often reddish at the base
 morphology:
   de: >-
     Der kräftige, oben dicht flaumig zottige Stängel wächst aus einer rosaroten Pfahlwurzel. Die

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: fruit
-    de: Zwischen zwei rautenförmigen Vorblättern eingeschlossen
-    en: Enclosed between two diamond-shaped bracteoles
+    de: Früchte zwischen zwei rautenförmigen Vorblättern eingeschlossen
+    en: Fruits enclosed between two diamond-shaped bracteoles
   - organ: leaf
-    de: Lanzettlich, untere mit zwei vorwärts gerichteten Spießecken
-    en: Lanceolate, the lower with two forward-pointing lobes
+    de: Blätter lanzettlich, untere mit zwei vorwärts gerichteten Spießecken
+    en: Leaves lanceolate, the lower with two forward-pointing lobes
 morphology:
   de: >-
     Die unteren Äste des grün gestreiften Stängels spreizen fast waagrecht ab. Die nur jung etwas

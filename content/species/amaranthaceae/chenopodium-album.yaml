@@ -25,11 +25,11 @@ warning:
     Black Nightshade.
 key_features:
   - organ: leaf
-    de: Rautenförmig, unregelmäßig gezähnt, weiß bemehlt
-    en: Diamond-shaped, irregularly toothed, white-mealy
+    de: Blätter rautenförmig, unregelmäßig gezähnt, weiß bemehlt
+    en: Leaves diamond-shaped, irregularly toothed, white-mealy
   - organ: flower
-    de: Graugrüne, mehlige Knäuel in ähriger Rispe
-    en: Grey-green, mealy clusters in a spiky panicle
+    de: Graugrüne, mehlige Blütenknäuel in ähriger Rispe
+    en: Grey-green, mealy flower clusters in a spiky panicle
 morphology:
   de: >-
     Sehr vielgestaltige, aufrechte Einjährige mit grün oder rötlich gestreiftem Stängel. Triebspitzen

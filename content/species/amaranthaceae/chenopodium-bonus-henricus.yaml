@@ -24,11 +24,11 @@ warning:
     Lords-and-Ladies.
 key_features:
   - organ: leaf
-    de: Groß, dreieckig spießförmig, am Rand gewellt
-    en: Large, triangular spear-shaped, wavy-edged
+    de: Blätter groß, dreieckig spießförmig, am Rand gewellt
+    en: Leaves large, triangular spear-shaped, wavy-edged
   - organ: flower
-    de: Grüne Knäuel in endständiger, blattloser Scheinähre
-    en: Green clusters in a terminal, leafless spike
+    de: Grüne Blütenknäuel in endständiger, blattloser Scheinähre
+    en: Green flower clusters in a terminal, leafless spike
 morphology:
   de: >-
     Ausdauernde Pflanze mit dicker Wurzel und mehreren kaum verzweigten, gerieften Stängeln. Die

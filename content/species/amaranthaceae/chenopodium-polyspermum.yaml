@@ -21,11 +21,11 @@ warning:
   en: Listed as mildly poisonous for its oxalic acid and saponin content.
 key_features:
   - organ: leaf
-    de: Eiförmig, ganzrandig, unbemehlt, oft rot gerandet
-    en: Ovate, entire, not mealy, often red-edged
+    de: Blätter eiförmig, ganzrandig, unbemehlt, oft rot gerandet
+    en: Leaves ovate, entire, not mealy, often red-edged
   - organ: fruit
-    de: Dunkel, in der offenen Blütenhülle sichtbar
-    en: Dark, visible within the open perianth
+    de: Früchte dunkel, in der offenen Blütenhülle sichtbar
+    en: Fruits dark, visible within the open perianth
 morphology:
   de: >-
     Kahles, nicht bemehltes und oft rot überlaufenes Kraut mit vierkantigem, ausgebreitet ästigem

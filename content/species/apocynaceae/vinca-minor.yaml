@@ -21,11 +21,11 @@ warning:
   en: The whole plant contains poisonous indole alkaloids that affect the circulation.
 key_features:
   - organ: flower
-    de: Blauviolett, fünf schief gestutzte Zipfel wie ein Propeller
-    en: Violet-blue, five obliquely cut lobes like a propeller
+    de: Blüten blauviolett, fünf schief gestutzte Zipfel wie ein Propeller
+    en: Flowers violet-blue, five obliquely cut lobes like a propeller
   - organ: leaf
-    de: Gegenständig, ledrig glänzend, auch im Winter grün
-    en: Opposite, leathery and glossy, green through winter
+    de: Blätter gegenständig, ledrig glänzend, auch im Winter grün
+    en: Leaves opposite, leathery and glossy, green through winter
 morphology:
   de: >-
     Lange, niederliegende, am Grund leicht verholzte Triebe wurzeln an den Knoten und bilden dichte

@@ -22,11 +22,11 @@ warning:
     All parts, especially the rootstock, are poisonous owing to steroidal glycosides and alkaloids.
 key_features:
   - organ: flower
-    de: Kleine, gelblich weiße Sterne in blattachselständigen Knäueln
-    en: Small, yellowish-white stars in axillary clusters
+    de: Kleine, gelblich weiße Sternblüten in blattachselständigen Knäueln
+    en: Small, starry, yellowish-white flowers in axillary clusters
   - organ: leaf
-    de: Gegenständig, herz-eiförmig, lang zugespitzt, ganzrandig
-    en: Opposite, ovate with heart-shaped base, long-pointed, entire
+    de: Blätter gegenständig, herz-eiförmig, lang zugespitzt, ganzrandig
+    en: Leaves opposite, ovate with heart-shaped base, long-pointed, entire
   - organ: fruit
     de: Schlanke Balgfrucht, Samen mit seidigem Haarschopf
     en: Slender follicle, seeds with a silky plume

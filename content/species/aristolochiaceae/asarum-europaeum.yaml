@@ -21,11 +21,11 @@ warning:
   en: All parts are poisonous; they contain asarone and can irritate the skin.
 key_features:
   - organ: leaf
-    de: Nierenförmig, ganzrandig, dunkelgrün glänzend, wintergrün
-    en: Kidney-shaped, entire, glossy dark green, evergreen
+    de: Blätter nierenförmig, ganzrandig, dunkelgrün glänzend, wintergrün
+    en: Leaves kidney-shaped, entire, glossy dark green, evergreen
   - organ: flower
-    de: Braunpurpurne, dreizipfelige Glocke dicht am Boden
-    en: Brownish-purple, three-lobed bell at ground level
+    de: Braunpurpurne, dreizipfelige Glockenblüte dicht am Boden
+    en: Brownish-purple, three-lobed, bell-shaped flower at ground level
 morphology:
   de: >-
     Die kriechende Grundachse bildet jedes Jahr zwei fast gegenständige, lang gestielte, nierenförmige

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Zwei- bis dreifach gefiedert, Fiederchen rautenförmig
-    en: Twice to thrice pinnate, segments diamond-shaped
+    de: Wedel zwei- bis dreifach gefiedert, Fiederchen rautenförmig
+    en: Fronds twice to thrice pinnate, segments diamond-shaped
   - organ: habitat
     de: Mörtelfugen und Kalkfelsspalten
     en: Mortar joints and limestone crevices

@@ -21,8 +21,8 @@ key_features:
     de: Stiel und Spindel bis zur Spitze glänzend schwarzbraun
     en: Stalk and rachis glossy blackish brown to the tip
   - organ: leaf
-    de: Schmal, einfach gefiedert, Fiedern rundlich
-    en: Narrow, once pinnate, pinnae rounded
+    de: Wedel schmal, einfach gefiedert, Fiedern rundlich
+    en: Fronds narrow, once pinnate, pinnae rounded
 morphology:
   de: >-
     Die wintergrünen, linealischen Wedel breiten sich in dichten Büscheln aus. An der drahtigen,

@@ -21,8 +21,8 @@ key_features:
     de: Spindel grün, nur der Stielgrund braun
     en: Rachis green, only the base of the stalk brown
   - organ: leaf
-    de: Einfach gefiedert, Fiedern rundlich und deutlich gekerbt
-    en: Once pinnate, pinnae rounded and distinctly crenate
+    de: Wedel einfach gefiedert, Fiedern rundlich und deutlich gekerbt
+    en: Fronds once pinnate, pinnae rounded and distinctly crenate
 morphology:
   de: >-
     Zierlicher Farn mit hellgrünen, weichen, schmal linealischen Wedeln. Der Stiel ist nur ganz

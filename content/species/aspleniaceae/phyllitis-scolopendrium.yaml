@@ -19,8 +19,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Ungeteilt, zungenförmig, glänzend, am Grund herzförmig
-    en: Undivided, strap-shaped, glossy, heart-shaped at the base
+    de: Wedel ungeteilt, zungenförmig, glänzend, am Grund herzförmig
+    en: Fronds undivided, strap-shaped, glossy, heart-shaped at the base
   - organ: fruit
     de: Sori als lange, schräge Parallelstreifen
     en: Sori in long, oblique, parallel stripes

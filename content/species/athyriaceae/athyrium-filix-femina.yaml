@@ -24,8 +24,8 @@ key_features:
     de: Sori länglich bis kommaförmig gebogen
     en: Sori oblong to comma-shaped
   - organ: leaf
-    de: Hellgrün, zart, Fiederchen nochmals tief eingeschnitten
-    en: Light green, delicate, pinnules deeply cut again
+    de: Wedel hellgrün, zart, Fiederchen nochmals tief eingeschnitten
+    en: Fronds light green, delicate, pinnules deeply cut again
 morphology:
   de: >-
     Die weichen, hellgrünen Wedel bilden Trichter und sind zwei- bis dreifach gefiedert, mit fein

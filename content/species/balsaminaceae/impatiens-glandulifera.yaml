@@ -21,11 +21,11 @@ warning:
   en: The fresh plant is mildly poisonous and can cause nausea.
 key_features:
   - organ: flower
-    de: Purpurrosa, 3–4 cm, helmartig, mit kurzem Sporn
-    en: Purplish pink, 3–4 cm, helmet-like, with a short spur
+    de: Blüten purpurrosa, 3–4 cm, helmartig, mit kurzem Sporn
+    en: Flowers purplish pink, 3–4 cm, helmet-like, with a short spur
   - organ: leaf
-    de: Gegenständig oder zu dritt, am Stiel mit roten Drüsen
-    en: Opposite or in threes, with red glands on the stalk
+    de: Blätter gegenständig oder zu dritt, am Stiel mit roten Drüsen
+    en: Leaves opposite or in threes, with red glands on the stalk
 morphology:
   de: >-
     Das übermannshohe, kahle Kraut hat einen dicken, hohlen, glasigen und oft roten Stängel mit

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Goldgelb, um 3 cm, hängend, Sporn gekrümmt
-    en: Golden yellow, about 3 cm, hanging, spur curved
+    de: Blüten goldgelb, um 3 cm, hängend, Sporn gekrümmt
+    en: Flowers golden yellow, about 3 cm, hanging, spur curved
   - organ: leaf
-    de: Wechselständig, matt, grob und stumpf gezähnt
-    en: Alternate, matt, coarsely and bluntly toothed
+    de: Blätter wechselständig, matt, grob und stumpf gezähnt
+    en: Leaves alternate, matt, coarsely and bluntly toothed
 morphology:
   de: >-
     Der saftige, durchscheinende Stängel ist an den Knoten verdickt und oben verzweigt. Die dünnen,

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Blassgelb, um 1 cm, aufrecht, Sporn gerade
-    en: Pale yellow, about 1 cm, upright, spur straight
+    de: Blüten blassgelb, um 1 cm, aufrecht, Sporn gerade
+    en: Flowers pale yellow, about 1 cm, upright, spur straight
   - organ: leaf
-    de: Wechselständig, zugespitzt, fein und scharf gesägt
-    en: Alternate, pointed, finely and sharply serrate
+    de: Blätter wechselständig, zugespitzt, fein und scharf gesägt
+    en: Leaves alternate, pointed, finely and sharply serrate
 morphology:
   de: >-
     Das kahle, flach wurzelnde Kraut hat einen glasigen, hellgrünen Stängel. Seine elliptischen

@@ -21,11 +21,11 @@ warning:
   en: Root, bark and leaves are mildly poisonous owing to berberine.
 key_features:
   - organ: stem
-    de: Mit meist dreiteiligen Dornen, Holz gelb
-    en: With mostly three-pronged spines, wood yellow
+    de: Zweige mit meist dreiteiligen Dornen, Holz gelb
+    en: Twigs with mostly three-pronged spines, wood yellow
   - organ: flower
-    de: Gelb, sechszählig, in hängenden Trauben
-    en: Yellow, six-parted, in hanging racemes
+    de: Blüten gelb, sechszählig, in hängenden Trauben
+    en: Flowers yellow, six-parted, in hanging racemes
   - organ: fruit
     de: Längliche, scharlachrote Beeren
     en: Oblong, scarlet berries

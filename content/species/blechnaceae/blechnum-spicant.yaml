@@ -21,8 +21,8 @@ key_features:
     de: Liegende sterile Wedel um aufrechte, grätenartige Sporenwedel
     en: Spreading sterile fronds around upright, fishbone-like fertile ones
   - organ: leaf
-    de: Kammförmig, ledrig, nach beiden Enden verschmälert
-    en: Comb-like, leathery, tapering at both ends
+    de: Wedel kammförmig, ledrig, nach beiden Enden verschmälert
+    en: Fronds comb-like, leathery, tapering at both ends
 morphology:
   de: >-
     Der Farn bildet zweierlei Wedel. Die unfruchtbaren liegen als wintergrüne Rosette am Boden,
@@ -36,8 +36,8 @@ morphology:
     beneath by two long sori.
 facts:
   de: >-
-    Die Sporenwedel sehen aus wie ein Brustkorb mit Rippen. Die Art braucht viel Niederschlag
-    und zeigt stark sauren, feuchten Boden in Tannen- und Fichtenwäldern an.
+    Die Sporenwedel sehen aus wie eine Wirbelsäule mit Rippen. Die Art braucht viel Niederschlag
+    und zeigt stark sauren, feuchten Boden in Tannen- und Fichtenwäldern an, oft an Wegböschungen.
   en: >-
     The fertile fronds look like a backbone with ribs. The species needs high rainfall and indicates
     strongly acid, moist soil in fir and spruce forests, often along the banks of tracks.

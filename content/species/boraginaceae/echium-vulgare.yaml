@@ -21,11 +21,11 @@ warning:
   en: Contains liver-damaging pyrrolizidine alkaloids; the bristles can irritate the skin.
 key_features:
   - organ: flower
-    de: Blaue, schiefe Trichter mit herausragenden rötlichen Staubblättern
-    en: Blue, lopsided funnels with protruding reddish stamens
+    de: Blaue, schiefe Trichterblüten mit herausragenden rötlichen Staubblättern
+    en: Blue, lopsided, funnel-shaped flowers with protruding reddish stamens
   - organ: stem
-    de: Stechend borstig, Borsten auf dunklen Knötchen
-    en: Prickly with bristles that stand on dark warts
+    de: Stängel stechend borstig, Borsten auf dunklen Knötchen
+    en: Stem prickly with bristles that stand on dark warts
 morphology:
   de: >-
     Aus einer flachen Rosette schmal lanzettlicher, steifhaariger Blätter wächst im zweiten Jahr

@@ -21,8 +21,8 @@ warning:
   en: Like many of the borage family, it contains liver-damaging pyrrolizidine alkaloids.
 key_features:
   - organ: flower
-    de: Leuchtend himmelblau, 6–9 mm, in gedrungenen Wickeln
-    en: Bright sky-blue, 6–9 mm, in compact coiled cymes
+    de: Blüten leuchtend himmelblau, 6–9 mm, in gedrungenen Wickeln
+    en: Flowers bright sky-blue, 6–9 mm, in compact coiled cymes
   - organ: flower
     de: Kelch dicht silbrig behaart, kaum mit Hakenhaaren
     en: Calyx densely silver-hairy, with hardly any hooked hairs

@@ -1,6 +1,6 @@
 id: 481
 scientific_name: Myosotis arvensis
-author: Hill
+author: (L.) Hill
 synonyms: [Myosotis intermedia]
 common_names:
   de: Acker-Vergissmeinnicht
@@ -21,11 +21,11 @@ warning:
   en: May contain pyrrolizidine alkaloids, which are toxic to the liver.
 key_features:
   - organ: flower
-    de: Hellblau, nur 2–4 mm, Saum trichterig vertieft
-    en: Pale blue, only 2–4 mm, limb cupped
+    de: Blüten hellblau, nur 2–4 mm, Saum trichterig vertieft
+    en: Flowers pale blue, only 2–4 mm, limb cupped
   - organ: fruit
-    de: Kelch geschlossen, hakig behaart; Stiel doppelt so lang
-    en: Calyx closed, with hooked hairs; stalk twice its length
+    de: Fruchtkelch geschlossen, hakig behaart; Stiel doppelt so lang
+    en: Fruiting calyx closed, with hooked hairs; stalk twice its length
 morphology:
   de: >-
     Das graugrüne, dicht behaarte Kraut verzweigt sich meist schon am Grund. Die Rosettenblätter

@@ -24,8 +24,8 @@ key_features:
     de: Kelch anliegend behaart, nur zu einem Drittel geteilt
     en: Calyx with appressed hairs, divided for only a third
   - organ: flower
-    de: Himmelblau mit gelbem Ring, 6–10 mm, flach
-    en: Sky-blue with a yellow ring, 6–10 mm, flat
+    de: Blüten himmelblau mit gelbem Ring, 6–10 mm, flach
+    en: Flowers sky-blue with a yellow ring, 6–10 mm, flat
   - organ: habitat
     de: An Ufern, in Gräben und Nasswiesen
     en: On banks, in ditches and wet meadows

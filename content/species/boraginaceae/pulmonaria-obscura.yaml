@@ -21,8 +21,8 @@ key_features:
     de: Sommerblätter herzförmig, rau, ohne weiße Flecken
     en: Summer leaves heart-shaped, rough, without white spots
   - organ: flower
-    de: Erst rosa, dann blauviolett, röhrig-trichterig
-    en: Pink at first, then blue-violet, tubular to funnel-shaped
+    de: Blüten erst rosa, dann blauviolett, röhrig-trichterig
+    en: Flowers pink at first, then blue-violet, tubular to funnel-shaped
 morphology:
   de: >-
     Der borstig und drüsig behaarte Blütenstängel trägt sitzende, längliche Blätter und endet

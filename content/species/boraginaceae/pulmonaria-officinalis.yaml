@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Herz-eiförmig, mit scharf begrenzten weißen Flecken
-    en: Ovate to heart-shaped, with sharply defined white spots
+    de: Blätter herz-eiförmig, mit scharf begrenzten weißen Flecken
+    en: Leaves ovate to heart-shaped, with sharply defined white spots
   - organ: flower
     de: Rosa und blaue Blüten im selben Wickel
     en: Pink and blue flowers in the same cluster

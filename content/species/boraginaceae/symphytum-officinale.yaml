@@ -25,8 +25,8 @@ warning:
     deadly Foxglove, which are soft and crenate.
 key_features:
   - organ: leaf
-    de: Groß, rau, als Flügel weit am Stängel herablaufend
-    en: Large, rough, running far down the stem as wings
+    de: Blätter groß, rau, als Flügel weit am Stängel herablaufend
+    en: Leaves large, rough, running far down the stem as wings
   - organ: flower
     de: Nickende Röhrenglocken, violett oder gelblich weiß
     en: Nodding tubular bells, purple or yellowish white

@@ -21,11 +21,11 @@ key_features:
     de: Lange, dem Boden angedrückte, wurzelnde Triebe
     en: Long, rooting shoots pressed to the ground
   - organ: leaf
-    de: Winzig, rundlich, stumpf, etwas glänzend
-    en: Tiny, rounded, blunt, rather shiny
+    de: Blätter winzig, rundlich, stumpf, etwas glänzend
+    en: Leaves tiny, rounded, blunt, rather shiny
   - organ: flower
-    de: Zu ein bis zwei, Kronblätter ungeteilt
-    en: In ones or twos, petals undivided
+    de: Blüten zu ein bis zwei, Kronblätter ungeteilt
+    en: Flowers in ones or twos, petals undivided
 morphology:
   de: >-
     Die bis zwanzig Zentimeter langen Stängel kriechen flach über den Boden und wurzeln an den

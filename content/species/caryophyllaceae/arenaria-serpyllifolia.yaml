@@ -21,8 +21,8 @@ key_features:
     de: Kronblätter ungeteilt, kürzer als der spitze Kelch
     en: Petals undivided, shorter than the pointed sepals
   - organ: leaf
-    de: Sitzend, spitz eiförmig, nur wenige Millimeter lang
-    en: Sessile, pointed ovate, only a few millimetres long
+    de: Blätter sitzend, spitz eiförmig, nur wenige Millimeter lang
+    en: Leaves sessile, pointed ovate, only a few millimetres long
 morphology:
   de: >-
     Graugrünes, kurz rauhaariges Pflänzchen, das sich vom Grund an sparrig gabelt. Die sitzenden,

@@ -21,8 +21,8 @@ key_features:
     de: Kronblätter zweilappig, doppelt so lang wie der Kelch
     en: Petals two-lobed, twice as long as the sepals
   - organ: leaf
-    de: Schmal lanzettlich, mit Blattbüscheln in den Achseln
-    en: Narrowly lanceolate, with leafy tufts in the axils
+    de: Blätter schmal lanzettlich, mit Blattbüscheln in den Achseln
+    en: Leaves narrowly lanceolate, with leafy tufts in the axils
 morphology:
   de: >-
     Lockerrasige, kurz flaumige Staude mit vielen nicht blühenden Trieben. In den Achseln der
@@ -59,7 +59,7 @@ traits:
   flower_count: [2_to_5, 6_to_20]
   flower_orientation: [upright]
   petal_fusion: [free]
-  petal_tip: [notched]
+  petal_tip: [deeply_split]
   flower_markings: [plain]
   spur: [none]
   calyx: [free]

@@ -21,8 +21,8 @@ key_features:
     de: Kronblätter zweispaltig, etwa kelchlang, fünf Griffel
     en: Petals cleft, about equalling the sepals, five styles
   - organ: leaf
-    de: Länglich, sitzend, dunkel graugrün und behaart
-    en: Oblong, sessile, dark grey-green and hairy
+    de: Blätter länglich, sitzend, dunkel graugrün und behaart
+    en: Leaves oblong, sessile, dark grey-green and hairy
   - organ: habit
     de: Mit nicht blühenden Trieben, meist drüsenlos
     en: With non-flowering shoots, usually without glands

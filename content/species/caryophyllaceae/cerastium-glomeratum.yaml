@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Dicht geknäuelt, Stiele kürzer als der Kelch
-    en: Tightly clustered, stalks shorter than the calyx
+    de: Blüten dicht geknäuelt, Stiele kürzer als der Kelch
+    en: Flowers tightly clustered, stalks shorter than the calyx
   - organ: habit
     de: Gelbgrün, oben drüsig klebrig, alle Triebe blühend
     en: Yellow-green, sticky above, every shoot flowering
@@ -46,7 +46,7 @@ traits:
   plant_group: [herb]
   growth_form: [upright, ascending]
   life_span: [annual]
-  underground_organ: [fibrous]
+  underground_organ: [taproot]
   runners: [none]
   scent: [none]
   milky_sap: [none]

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Blaugrün, steif, spitz, unter der Mitte am breitesten
-    en: Blue-green, stiff, pointed, widest below the middle
+    de: Blätter blaugrün, steif, spitz, unter der Mitte am breitesten
+    en: Leaves blue-green, stiff, pointed, widest below the middle
   - organ: flower
     de: Kronblätter über doppelt so lang wie der Kelch
     en: Petals over twice as long as the sepals

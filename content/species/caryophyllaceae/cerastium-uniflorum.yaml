@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Grasgrün, weich, über der Mitte am breitesten
-    en: Grass-green, soft, widest above the middle
+    de: Blätter grasgrün, weich, über der Mitte am breitesten
+    en: Leaves grass-green, soft, widest above the middle
   - organ: habit
     de: Dichte, zottige Polster im Silikatschutt
     en: Dense, shaggy cushions on siliceous scree
   - organ: flower
-    de: Groß, weiß, meist einzeln
-    en: Large, white, mostly solitary
+    de: Blüten groß, weiß, meist einzeln
+    en: Flowers large, white, mostly solitary
 morphology:
   de: >-
     Die Art bildet dichte, grasgrüne Rasen oder Polster, in denen die alten Blätter lange erhalten

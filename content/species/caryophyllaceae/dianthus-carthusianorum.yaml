@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Purpurn, kopfig gehäuft zwischen braunen Hochblättern
-    en: Magenta, clustered in a head among brown bracts
+    de: Blüten purpurn, kopfig gehäuft zwischen braunen Hochblättern
+    en: Flowers magenta, clustered in a head among brown bracts
   - organ: leaf
-    de: Linealisch, paarweise zu langer Scheide verwachsen
-    en: Linear, joined in pairs into a long sheath
+    de: Blätter linealisch, paarweise zu langer Scheide verwachsen
+    en: Leaves linear, joined in pairs into a long sheath
 morphology:
   de: >-
     Kahle Staude mit steifen, meist unverzweigten Stängeln. Die grasartigen Blattpaare sind zu

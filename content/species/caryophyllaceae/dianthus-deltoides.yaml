@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Purpurrot mit weißen Punkten und dunklem Ring
-    en: Magenta with white dots and a dark ring
+    de: Blüten purpurrot mit weißen Punkten und dunklem Ring
+    en: Flowers magenta with white dots and a dark ring
   - organ: stem
-    de: Sehr kurz rauhaarig, oben gabelig verzweigt
-    en: Minutely rough-hairy, forked above
+    de: Stängel sehr kurz rauhaarig, oben gabelig verzweigt
+    en: Stem minutely rough-hairy, forked above
 morphology:
   de: >-
     Lockerrasige Staude mit kurzen, stumpfblättrigen Kriechtrieben und aufsteigenden, fein flaumigen

@@ -21,8 +21,8 @@ key_features:
     de: Kronblätter bis über die Mitte fedrig zerschlitzt
     en: Petals slashed beyond the middle into a feathery fringe
   - organ: leaf
-    de: Gegenständig, lineal-lanzettlich, kahl
-    en: Opposite, linear-lanceolate, hairless
+    de: Blätter gegenständig, lineal-lanzettlich, kahl
+    en: Leaves opposite, linear-lanceolate, hairless
 morphology:
   de: >-
     Der kahle, oben verzweigte Stängel trägt lineal-lanzettliche Blattpaare und wenige, bis sechs
@@ -57,7 +57,7 @@ traits:
   flower_size: [over_40_mm, 20_to_40_mm]
   inflorescence: [cyme]
   flower_symmetry: [radial]
-  flower_count: [2_to_5]
+  flower_count: [2_to_5, 6_to_20]
   flower_orientation: [upright, sideways]
   petal_fusion: [free]
   petal_tip: [fringed]

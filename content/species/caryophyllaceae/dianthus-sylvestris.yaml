@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Einzeln, rein rosa, ohne Zeichnung und Bart
-    en: Solitary, clear pink, without markings or beard
+    de: Blüten einzeln, rein rosa, ohne Zeichnung und Bart
+    en: Flowers solitary, clear pink, without markings or beard
   - organ: leaf
-    de: Sehr schmal, rinnig, in dichten Büscheln
-    en: Very narrow, channelled, in dense tufts
+    de: Blätter sehr schmal, rinnig, in dichten Büscheln
+    en: Leaves very narrow, channelled, in dense tufts
 morphology:
   de: >-
     Aus einem dichten Büschel rinniger, nur ein bis zwei Millimeter breiter Blätter steigen dünne,

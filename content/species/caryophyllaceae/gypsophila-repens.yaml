@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Weiß bis rosa, Kelch glockig mit häutigen Streifen
-    en: White to pink, calyx bell-shaped with papery stripes
+    de: Blüten weiß bis rosa, Kelch glockig mit häutigen Streifen
+    en: Flowers white to pink, calyx bell-shaped with papery stripes
   - organ: leaf
-    de: Linealisch, blaugrün, etwas fleischig
-    en: Linear, blue-green, slightly fleshy
+    de: Blätter linealisch, blaugrün, etwas fleischig
+    en: Leaves linear, blue-green, slightly fleshy
 morphology:
   de: >-
     Völlig kahle, bläulich bereifte Staude mit niederliegenden, am Grund verholzten Trieben und

@@ -21,8 +21,8 @@ key_features:
     de: Gelbgrüne, flach angedrückte Matten
     en: Yellow-green mats pressed flat to the ground
   - organ: flower
-    de: Winzig, grün, in blattachselständigen Knäueln
-    en: Minute, green, in axillary clusters
+    de: Blüten winzig, grün, in blattachselständigen Knäueln
+    en: Flowers minute, green, in axillary clusters
 morphology:
   de: >-
     Von einer Pfahlwurzel strahlen bis zwanzig Zentimeter lange, reich verzweigte Triebe flach

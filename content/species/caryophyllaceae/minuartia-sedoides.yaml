@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Gelbgrün, meist ohne Kronblätter, kaum gestielt
-    en: Yellow-green, usually without petals, barely stalked
+    de: Blüten gelbgrün, meist ohne Kronblätter, kaum gestielt
+    en: Flowers yellow-green, usually without petals, barely stalked
   - organ: habit
     de: Dichte, moosartige Polster mit pfriemlichen Blättern
     en: Dense, moss-like cushions with awl-shaped leaves

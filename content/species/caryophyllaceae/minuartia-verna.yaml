@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Pfriemlich, dreinervig, in lockeren Polstern
-    en: Awl-shaped, three-veined, in loose cushions
+    de: Blätter pfriemlich, dreinervig, in lockeren Polstern
+    en: Leaves awl-shaped, three-veined, in loose cushions
   - organ: flower
-    de: Weiße Sterne, Kronblätter ungeteilt, Staubbeutel rötlich
-    en: White stars, petals undivided, anthers reddish
+    de: Weiße Sternblüten, Kronblätter ungeteilt, Staubbeutel rötlich
+    en: Starry white flowers, petals undivided, anthers reddish
 morphology:
   de: >-
     Zierliche, polsterig wachsende Staude mit fädlichen, oben oft drüsigen Stängeln. Die pfriemlichen

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Spitz eiförmig mit drei bogigen Längsnerven
-    en: Pointed ovate with three arching veins
+    de: Blätter spitz eiförmig mit drei bogigen Längsnerven
+    en: Leaves pointed ovate with three arching veins
   - organ: flower
     de: Kronblätter ungeteilt, kürzer als der Kelch
     en: Petals undivided, shorter than the sepals
@@ -43,9 +43,9 @@ facts:
     the species shows where litter is breaking down quickly and releasing nitrogen.
 traits:
   plant_group: [herb]
-  growth_form: [ascending]
+  growth_form: [ascending, creeping]
   life_span: [annual]
-  underground_organ: [fibrous]
+  underground_organ: [taproot]
   runners: [none]
   scent: [none]
   milky_sap: [none]

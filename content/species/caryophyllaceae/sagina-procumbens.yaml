@@ -21,8 +21,8 @@ key_features:
     de: Moosartig, mit Mittelrosette und wurzelnden Trieben
     en: Moss-like, with a central rosette and rooting shoots
   - organ: flower
-    de: Vierzählig, grün, Kronblätter winzig oder fehlend
-    en: Four-parted, green, petals minute or absent
+    de: Blüten vierzählig, grün, Kronblätter winzig oder fehlend
+    en: Flowers four-parted, green, petals minute or absent
 morphology:
   de: >-
     Aus einer nicht blühenden Mittelrosette wachsen niederliegende, wurzelnde Seitentriebe. Die

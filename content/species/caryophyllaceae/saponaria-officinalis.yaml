@@ -21,11 +21,11 @@ warning:
   en: Mildly poisonous; its saponins irritate mucous membranes and eyes.
 key_features:
   - organ: flower
-    de: Blassrosa, dicht gebüschelt, Kelch walzlich, zwei Griffel
-    en: Pale pink, densely clustered, calyx cylindrical, two styles
+    de: Blüten blassrosa, dicht gebüschelt, Kelch walzlich, zwei Griffel
+    en: Flowers pale pink, densely clustered, calyx cylindrical, two styles
   - organ: leaf
-    de: Elliptisch mit drei kräftigen Längsnerven
-    en: Elliptic with three strong lengthwise veins
+    de: Blätter elliptisch mit drei kräftigen Längsnerven
+    en: Leaves elliptic with three strong lengthwise veins
 morphology:
   de: >-
     Kräftige, fast kahle Staude, die mit unterirdischen Ausläufern Herden bildet. Die elliptisch

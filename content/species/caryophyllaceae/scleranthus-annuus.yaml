@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Grün, geknäuelt, Kelchzipfel spitz, kaum hautrandig
-    en: Green, clustered, sepals pointed, barely pale-edged
+    de: Blüten grün, geknäuelt, Kelchzipfel spitz, kaum hautrandig
+    en: Flowers green, clustered, sepals pointed, barely pale-edged
   - organ: leaf
-    de: Pfriemlich, paarweise häutig verbunden
-    en: Awl-shaped, each pair joined by a membrane
+    de: Blätter pfriemlich, paarweise häutig verbunden
+    en: Leaves awl-shaped, each pair joined by a membrane
 morphology:
   de: >-
     Unscheinbares, vom Grund an gabelästiges Kraut mit pfriemlichen, am Grund häutig verbundenen

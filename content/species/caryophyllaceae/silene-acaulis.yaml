@@ -21,11 +21,11 @@ key_features:
     de: Dichte, hellgrüne Flachpolster
     en: Dense, flat, bright green cushions
   - organ: flower
-    de: Rosa, einzeln, kurz gestielt, mit freien Kronblättern
-    en: Pink, solitary, short-stalked, with free petals
+    de: Blüten rosa, einzeln, kurz gestielt, mit freien Kronblättern
+    en: Flowers pink, solitary, short-stalked, with free petals
   - organ: leaf
-    de: Pfriemlich, gegenständig, am Rand bewimpert
-    en: Awl-shaped, opposite, fringed at the edge
+    de: Blätter pfriemlich, gegenständig, am Rand bewimpert
+    en: Leaves awl-shaped, opposite, fringed at the edge
 morphology:
   de: >-
     Über einer langen Pfahlwurzel wölbt sich ein festes, moosähnliches Polster aus dicht beblätterten

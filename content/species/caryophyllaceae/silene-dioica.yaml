@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Purpurrosa, tags offen, Kronblätter zweispaltig
-    en: Rose-red, open by day, petals cleft in two
+    de: Blüten purpurrosa, tags offen, Kronblätter zweispaltig
+    en: Flowers rose-red, open by day, petals cleft in two
   - organ: leaf
-    de: Breit eiförmig, weich behaart
-    en: Broadly ovate, softly hairy
+    de: Blätter breit eiförmig, weich behaart
+    en: Leaves broadly ovate, softly hairy
   - organ: fruit
     de: Kapselzähne nach außen zurückgerollt
     en: Capsule teeth rolled back

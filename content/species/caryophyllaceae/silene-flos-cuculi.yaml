@@ -22,14 +22,14 @@ key_features:
     de: Rosa Kronblätter in vier schmale Zipfel geteilt
     en: Pink petals cut into four narrow lobes
   - organ: leaf
-    de: Schmal lanzettlich, fast kahl
-    en: Narrowly lanceolate, almost hairless
+    de: Blätter schmal lanzettlich, fast kahl
+    en: Leaves narrowly lanceolate, almost hairless
 morphology:
   de: >-
     Der schlanke, oft rot überlaufene Stängel ist durch rückwärts gerichtete Härchen etwas rau.
     Die Grundblätter sind spatelig, die Stängelblätter schmal lanzettlich. Im locker gabeligen
     Blütenstand stehen rosarote Blüten, deren Kronblätter tief in vier spreizende Zipfel zerteilt
-    sind. Der zehnrippige Kelch hat keinen Außenkelch; Griffel sind fünf vorhanden.
+    sind. Sie haben fünf Griffel und einen zehnrippigen Kelch ohne Außenkelch.
   en: >-
     The slender, often red-tinged stem is slightly rough with backward-pointing hairs. Basal leaves
     are spoon-shaped, stem leaves narrowly lanceolate. The loosely forked inflorescence holds

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Nickend, einseitswendig, Kronblätter tagsüber eingerollt
-    en: Nodding to one side, petals rolled up by day
+    de: Blüten nickend, einseitswendig, Kronblätter tagsüber eingerollt
+    en: Flowers nodding to one side, petals rolled up by day
   - organ: stem
-    de: Unten weichhaarig, oben drüsig klebrig
-    en: Softly hairy below, sticky with glands above
+    de: Stängel unten weichhaarig, oben drüsig klebrig
+    en: Stem softly hairy below, sticky with glands above
 morphology:
   de: >-
     Über einer Rosette spateliger, weich behaarter Blätter erhebt sich der oben klebrige Stängel

@@ -19,8 +19,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Groß, weiß, abends offen, Kelch drüsig behaart
-    en: Large, white, open at dusk, calyx glandular-hairy
+    de: Blüten groß, weiß, abends offen, Kelch drüsig behaart
+    en: Flowers large, white, open at dusk, calyx glandular-hairy
   - organ: fruit
     de: Kapsel mit zehn aufrechten Zähnen
     en: Capsule with ten erect teeth

@@ -19,11 +19,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Klein, weiß, Kronblätter ausgerandet, drei Griffel
-    en: Small, white, petals notched, three styles
+    de: Blüten klein, weiß, Kronblätter ausgerandet, drei Griffel
+    en: Flowers small, white, petals notched, three styles
   - organ: leaf
-    de: Lanzettlich, kahl, blaugrün
-    en: Lanceolate, hairless, blue-green
+    de: Blätter lanzettlich, kahl, blaugrün
+    en: Leaves lanceolate, hairless, blue-green
 morphology:
   de: >-
     Zierliche, völlig kahle und nicht klebrige Pflanze mit mehreren gabelig verzweigten Stängeln.

@@ -21,8 +21,8 @@ key_features:
     de: Kelch kahl, ballonartig aufgeblasen, netzadrig
     en: Calyx hairless, inflated like a balloon, net-veined
   - organ: leaf
-    de: Blaugrün, kahl, spitz eilanzettlich
-    en: Blue-green, hairless, pointed ovate-lanceolate
+    de: Blätter blaugrün, kahl, spitz eilanzettlich
+    en: Leaves blue-green, hairless, pointed ovate-lanceolate
 morphology:
   de: >-
     Meist kahle, bläulich bereifte und nicht klebrige Staude mit eilanzettlichen Blattpaaren.

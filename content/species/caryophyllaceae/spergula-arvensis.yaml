@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Fädlich, scheinbar quirlständig, unterseits gefurcht
-    en: Thread-like, seemingly whorled, furrowed beneath
+    de: Blätter fädlich, scheinbar quirlständig, unterseits gefurcht
+    en: Leaves thread-like, seemingly whorled, furrowed beneath
   - organ: flower
-    de: Weiß, Kronblätter ungeteilt, fünf Griffel
-    en: White, petals undivided, five styles
+    de: Blüten weiß, Kronblätter ungeteilt, fünf Griffel
+    en: Flowers white, petals undivided, five styles
 morphology:
   de: >-
     Einjähriges, zerstreut drüsiges Kraut mit knotigen Stängeln. Die fädlichen, etwas fleischigen

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Linealisch, stachelspitzig, mit silbrigen Nebenblättern
-    en: Linear, bristle-tipped, with silvery stipules
+    de: Blätter linealisch, stachelspitzig, mit silbrigen Nebenblättern
+    en: Leaves linear, bristle-tipped, with silvery stipules
   - organ: flower
-    de: Klein, rosa, Kronblätter kaum kelchlang
-    en: Small, pink, petals barely as long as the sepals
+    de: Blüten klein, rosa, Kronblätter kaum kelchlang
+    en: Flowers small, pink, petals barely as long as the sepals
 morphology:
   de: >-
     Die niederliegenden bis aufsteigenden Stängel sind im Blütenstand drüsig behaart. An jedem

@@ -21,8 +21,8 @@ key_features:
     de: Kronblätter tief gespalten, kürzer als der Kelch
     en: Petals deeply split, shorter than the sepals
   - organ: stem
-    de: Vierkantig, kahl, schlaff
-    en: Square, hairless, weak
+    de: Stängel vierkantig, kahl, schlaff
+    en: Stem square, hairless, weak
   - organ: habitat
     de: Kalkarme Quellfluren und nasse Waldwege
     en: Lime-poor springs and wet forest tracks

@@ -21,8 +21,8 @@ key_features:
     de: Fünf Griffel, Kronblätter bis zum Grund gespalten
     en: Five styles, petals split to the base
   - organ: leaf
-    de: Herz-eiförmig, oft wellig, die oberen sitzend
-    en: Cordate-ovate, often wavy, the upper ones sessile
+    de: Blätter herz-eiförmig, oft wellig, die oberen sitzend
+    en: Leaves cordate-ovate, often wavy, the upper ones sessile
 morphology:
   de: >-
     Die schlaffen, zerbrechlichen Stängel liegen nieder oder stützen sich auf Nachbarpflanzen
@@ -43,7 +43,7 @@ facts:
     along banks and ditches and carries on flowering well into autumn.
 traits:
   plant_group: [herb]
-  growth_form: [ascending]
+  growth_form: [ascending, creeping]
   life_span: [perennial]
   underground_organ: [rhizome]
   runners: [none]

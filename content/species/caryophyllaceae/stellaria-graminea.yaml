@@ -21,8 +21,8 @@ key_features:
     de: Kronblätter fast ganz gespalten, etwa kelchlang
     en: Petals split almost fully, about equalling the sepals
   - organ: leaf
-    de: Grasgrün, schmal, glattrandig, am Grund bewimpert
-    en: Grass-green, narrow, smooth-edged, fringed at the base
+    de: Blätter grasgrün, schmal, glattrandig, am Grund bewimpert
+    en: Leaves grass-green, narrow, smooth-edged, fringed at the base
 morphology:
   de: >-
     Der dünne, glatte, vierkantige Stängel lehnt sich an umstehende Gräser. Die grasgrünen, lineal-lanzettlichen

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Groß, Kronblätter bis zur Mitte gespalten
-    en: Large, petals split to the middle
+    de: Blüten groß, Kronblätter bis zur Mitte gespalten
+    en: Flowers large, petals split to the middle
   - organ: leaf
-    de: Steif, lang zugespitzt, am Rand rau
-    en: Stiff, long-pointed, rough-edged
+    de: Blätter steif, lang zugespitzt, am Rand rau
+    en: Leaves stiff, long-pointed, rough-edged
 morphology:
   de: >-
     An vierkantigen, brüchigen Stängeln sitzen steife, schmal lanzettliche Blätter, die vom Grund

@@ -18,13 +18,15 @@ origin:
 is_toxic: false
 warning:
   de: >-
-    Ohne Blüten dem giftigen Acker-Gauchheil ähnlich, der einen kahlen, vierkantigen Stängel hat.
+    Ohne Blüten ähnelt sie zwei Giftpflanzen: dem Acker-Gauchheil mit kahlem, vierkantigem Stängel
+    und der Garten-Wolfsmilch mit weißem Milchsaft.
   en: >-
-    Out of flower it resembles the poisonous Scarlet Pimpernel, which has a hairless, square stem.
+    Out of flower it resembles two poisonous plants: Scarlet Pimpernel, which has a hairless,
+    square stem, and Petty Spurge, which has white milky sap.
 key_features:
   - organ: stem
-    de: Rund, mit einer einzigen Haarleiste
-    en: Round, with a single line of hairs
+    de: Stängel rund, mit einer einzigen Haarleiste
+    en: Stem round, with a single line of hairs
   - organ: flower
     de: Kronblätter tief gespalten, höchstens kelchlang
     en: Petals deeply split, no longer than the sepals
@@ -52,7 +54,7 @@ traits:
   plant_group: [herb]
   growth_form: [creeping, ascending]
   life_span: [annual]
-  underground_organ: [fibrous]
+  underground_organ: [taproot]
   runners: [none]
   scent: [none]
   milky_sap: [none]
@@ -81,9 +83,9 @@ traits:
   leaf_length: [under_2_cm, 2_to_5_cm]
   leaf_tip: [pointed]
   leaf_base: [rounded]
-  leaf_attachment: [stalked]
+  leaf_attachment: [stalked, sessile]
   leaf_venation: [pinnate]
-  leaf_hairs: [hairless]
+  leaf_hairs: [hairless, ciliate]
   leaf_color: [green]
   leaf_underside: [green]
   leaf_texture: [soft]

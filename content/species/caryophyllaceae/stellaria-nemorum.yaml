@@ -21,14 +21,14 @@ key_features:
     de: Drei Griffel, tief gespaltene Kronblätter doppelt kelchlang
     en: Three styles, deeply split petals twice the sepal length
   - organ: leaf
-    de: Herzförmig, die unteren lang gestielt
-    en: Heart-shaped, the lower ones long-stalked
+    de: Blätter herzförmig, die unteren lang gestielt
+    en: Leaves heart-shaped, the lower ones long-stalked
 morphology:
   de: >-
     Zarte, hellgrüne Staude mit langen Ausläufern und rundem, ringsum weich behaartem Stängel.
     Die herz-eiförmigen, zugespitzten Blätter sind bewimpert, die unteren und mittleren deutlich
     gestielt. Im lockeren Blütenstand fallen die fast bis zum Grund in schmale Zipfel geteilten
-    Kronblätter auf, die den Kelch ums Doppelte überragen. Griffel sind drei vorhanden.
+    Kronblätter auf, die doppelt so lang wie der Kelch sind. Jede Blüte hat drei Griffel.
   en: >-
     A delicate, light green perennial with long runners and a round stem that is softly hairy
     all over. The cordate-ovate, tapering leaves are fringed, the lower and middle ones distinctly
@@ -41,7 +41,8 @@ facts:
     Sie zeigt sickerfeuchte, nährstoffreiche Böden an.
   en: >-
     Nemorum means 'of the groves'. It gives its name to the stitchwort-alder woods that follow
-    upland streams, and thrives equally in humid tall-herb stands and beneath green alders.
+    upland streams, and thrives equally in humid tall-herb stands and beneath green alders. It
+    indicates fertile soil kept moist by seepage.
 traits:
   plant_group: [herb]
   growth_form: [ascending]

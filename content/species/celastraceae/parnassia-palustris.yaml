@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Einzeln, weiß, mit eingesenkten durchscheinenden Längsadern
-    en: Solitary, white, with sunken translucent veins
+    de: Blüten einzeln, weiß, mit eingesenkten durchscheinenden Längsadern
+    en: Flowers solitary, white, with sunken translucent veins
   - organ: leaf
     de: Ein einziges herzförmiges Blatt umfasst den Stängel
     en: A single heart-shaped leaf clasps the stem

@@ -21,8 +21,8 @@ warning:
   en: 'Mildly poisonous: resin glycosides irritate the stomach and gut.'
 key_features:
   - organ: flower
-    de: Reinweißer Trichter von 4–6 cm
-    en: Pure white funnel of 4–6 cm
+    de: Reinweiße Trichterblüten von 4–6 cm
+    en: Pure white, funnel-shaped flowers of 4–6 cm
   - organ: flower
     de: Zwei große, herzförmige Vorblätter umfassen den Kelch
     en: Two large, heart-shaped bracteoles enclose the calyx
@@ -80,7 +80,7 @@ traits:
   leaf_tip: [pointed]
   leaf_base: [eared, heart]
   leaf_attachment: [stalked]
-  leaf_venation: [palmate]
+  leaf_venation: [pinnate]
   leaf_hairs: [hairless]
   leaf_color: [green]
   leaf_underside: [green]

@@ -21,8 +21,8 @@ warning:
   en: Resin glycosides and tropane alkaloids make it mildly poisonous.
 key_features:
   - organ: flower
-    de: Trichter von 2–2,5 cm, weiß bis rosa gestreift
-    en: Funnel of 2–2.5 cm, white to pink-striped
+    de: Trichterblüten von 2–2,5 cm, weiß bis rosa gestreift
+    en: Funnel-shaped flowers of 2–2.5 cm, white to pink-striped
   - organ: flower
     de: Zwei winzige Vorblätter weit unter dem Kelch
     en: Two tiny bracteoles far below the calyx

@@ -21,8 +21,8 @@ key_features:
     de: Blattlose, rötliche Fäden überspinnen andere Pflanzen
     en: Leafless reddish threads spun over other plants
   - organ: flower
-    de: Blassrosa, fünfzählig, in erbsengroßen Knäueln
-    en: Pale pink, five-parted, in pea-sized clusters
+    de: Blüten blassrosa, fünfzählig, in erbsengroßen Knäueln
+    en: Flowers pale pink, five-parted, in pea-sized clusters
 morphology:
   de: >-
     Die haardünnen, verzweigten Stängel haben weder Wurzeln noch grüne Blätter und haften mit

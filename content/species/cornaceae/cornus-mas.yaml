@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Gelbe, kugelige Dolden lange vor dem Laub
-    en: Yellow, rounded umbels long before the leaves
+    de: Gelbe, kugelige Blütendolden lange vor dem Laub
+    en: Rounded umbels of yellow flowers long before the leaves
   - organ: fruit
-    de: Länglich, glänzend rot, hängend
-    en: Oblong, glossy red, hanging
+    de: Früchte länglich, glänzend rot, hängend
+    en: Fruits oblong, glossy red, hanging
   - organ: leaf
-    de: Gegenständig, bogennervig, unterseits mit Achselbärten
-    en: Opposite, arch-veined, with hair tufts in the vein axils
+    de: Blätter gegenständig, bogennervig, unterseits mit Achselbärten
+    en: Leaves opposite, arch-veined, with hair tufts in the vein axils
 morphology:
   de: >-
     Der Großstrauch oder kleine Baum hat grünliche Zweige und eine schuppig abblätternde Borke.

@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Gegenständig, ganzrandig, mit drei bis vier Bogennervenpaaren
-    en: Opposite, entire, with three to four pairs of arching veins
+    de: Blätter gegenständig, ganzrandig, mit drei bis vier Bogennervenpaaren
+    en: Leaves opposite, entire, with three to four pairs of arching veins
   - organ: stem
     de: Zweige auf der Sonnenseite dunkelrot
     en: Twigs dark red on the sunny side
   - organ: flower
-    de: Weiß, vierzählig, in flachen Schirmrispen
-    en: White, four-parted, in flat-topped clusters
+    de: Blüten weiß, vierzählig, in flachen Schirmrispen
+    en: Flowers white, four-parted, in flat-topped clusters
 morphology:
   de: >-
     Der Strauch bildet mit Wurzelsprossen Dickichte aus geraden Ruten. Seine schmalen Knospen

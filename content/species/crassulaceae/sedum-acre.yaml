@@ -21,11 +21,11 @@ warning:
   en: Contains poisonous alkaloids; the sap irritates skin and mucous membranes.
 key_features:
   - organ: leaf
-    de: Dick eiförmig, am Grund am breitesten, ohne Sporn
-    en: Plump ovoid, widest at the base, without a spur
+    de: Blätter dick eiförmig, am Grund am breitesten, ohne Sporn
+    en: Leaves plump ovoid, widest at the base, without a spur
   - organ: flower
-    de: Goldgelbe Sterne, über einen Zentimeter breit
-    en: Golden stars, over a centimetre across
+    de: Goldgelbe Sternblüten, über einen Zentimeter breit
+    en: Starry golden flowers, over a centimetre across
 morphology:
   de: >-
     Die kriechenden Triebe bilden niedrige Teppiche und sind dicht mit etwa vier Millimeter langen,

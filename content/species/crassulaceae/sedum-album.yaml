@@ -21,11 +21,11 @@ warning:
   en: Counted as mildly poisonous because of small amounts of alkaloids.
 key_features:
   - organ: leaf
-    de: Walzenförmig, abstehend, kahl, oft rotbraun
-    en: Cylindrical, spreading, hairless, often red-brown
+    de: Blätter walzenförmig, abstehend, kahl, oft rotbraun
+    en: Leaves cylindrical, spreading, hairless, often red-brown
   - organ: flower
-    de: Weiß, in reichblütiger Schirmrispe
-    en: White, in a many-flowered, flat-topped cluster
+    de: Blüten weiß, in reichblütiger Schirmrispe
+    en: Flowers white, in a many-flowered, flat-topped cluster
 morphology:
   de: >-
     Kahle, lockerrasige Staude mit vielen kriechenden, nicht blühenden Trieben. Die wechselständigen,

@@ -24,8 +24,8 @@ key_features:
     de: Winzig, meist dunkel rotbraun, ohne Kriechtriebe
     en: Tiny, usually dark red-brown, without creeping shoots
   - organ: flower
-    de: Weißlich bis rötlich, dicht gedrängt, wenig geöffnet
-    en: Whitish to reddish, crowded, barely opening
+    de: Blüten weißlich bis rötlich, dicht gedrängt, wenig geöffnet
+    en: Flowers whitish to reddish, crowded, barely opening
 morphology:
   de: >-
     Das kahle, aufrechte Pflänzchen verzweigt sich vom Grund an, hat keine sterilen Triebe und

@@ -21,11 +21,11 @@ warning:
   en: Classed as mildly poisonous despite its name.
 key_features:
   - organ: leaf
-    de: Schlank walzlich, gespornt, in sechs Schraubenzeilen
-    en: Slender cylindrical, spurred, in six spiral rows
+    de: Blätter schlank walzlich, gespornt, in sechs Schraubenzeilen
+    en: Leaves slender cylindrical, spurred, in six spiral rows
   - organ: flower
-    de: Zitronengelb, knapp einen Zentimeter breit
-    en: Lemon-yellow, just under a centimetre across
+    de: Blüten zitronengelb, knapp einen Zentimeter breit
+    en: Flowers lemon-yellow, just under a centimetre across
 morphology:
   de: >-
     An den nicht blühenden Trieben stehen die stielrunden, gleichmäßig dicken Blättchen dicht

@@ -21,8 +21,8 @@ key_features:
     de: Rosettenblattspitzen durch weiße Fäden verbunden
     en: Rosette leaf tips linked by white threads
   - organ: flower
-    de: Leuchtend karminrosa, acht bis zehn Kronblätter
-    en: Bright carmine pink, eight to ten petals
+    de: Blüten leuchtend karminrosa, acht bis zehn Kronblätter
+    en: Flowers bright carmine pink, eight to ten petals
 morphology:
   de: >-
     Die kugeligen, nur ein bis zwei Zentimeter breiten Rosetten drängen sich zu festen Polstern.

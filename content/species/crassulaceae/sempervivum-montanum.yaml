@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Beidseits dicht kurz drüsig, harzig riechend
-    en: Densely and shortly glandular on both sides, resin-scented
+    de: Blätter beidseits dicht kurz drüsig, harzig riechend
+    en: Leaves densely and shortly glandular on both sides, resin-scented
   - organ: flower
-    de: Trüb rotviolett, meist zwölf schmale Kronblätter
-    en: Dull reddish violet, usually twelve narrow petals
+    de: Blüten trüb rotviolett, meist zwölf schmale Kronblätter
+    en: Flowers dull reddish violet, usually twelve narrow petals
 morphology:
   de: >-
     Die mattgrünen, zwei bis vier Zentimeter breiten Rosetten bilden an dünnen Ausläufern Tochterrosetten.

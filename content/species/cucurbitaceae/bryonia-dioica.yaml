@@ -28,8 +28,8 @@ key_features:
     de: Klettert mit unverzweigten Spiralranken
     en: Climbs by unbranched, coiled tendrils
   - organ: leaf
-    de: Wechselständig, fünflappig, rauhaarig
-    en: Alternate, five-lobed, roughly hairy
+    de: Blätter wechselständig, fünflappig, rauhaarig
+    en: Leaves alternate, five-lobed, roughly hairy
   - organ: fruit
     de: Erbsengroße, mattrote Beeren
     en: Pea-sized, dull red berries

@@ -25,8 +25,8 @@ warning:
     cones resemble those of Common Juniper.
 key_features:
   - organ: leaf
-    de: Schuppenförmig, anliegend, zerrieben widerlich scharf riechend
-    en: Scale-like, appressed, with a rank, sharp smell when crushed
+    de: Blätter schuppenförmig, anliegend, zerrieben widerlich scharf riechend
+    en: Leaves scale-like, appressed, with a rank, sharp smell when crushed
   - organ: habit
     de: Breit niederliegender Strauch mit aufsteigenden Zweigen
     en: Wide, sprawling shrub with ascending branches

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Dünn, spröde, fast ohne Schuppen
-    en: Thin, brittle, almost without scales
+    de: Wedelstiel dünn, spröde, fast ohne Schuppen
+    en: Frond stalk thin, brittle, almost without scales
   - organ: leaf
-    de: Zart, lanzettlich, unterstes Fiederpaar kürzer und abgerückt
-    en: Delicate, lanceolate, lowest pinnae shorter and set apart
+    de: Wedel zart, lanzettlich, unterstes Fiederpaar kürzer und abgerückt
+    en: Fronds delicate, lanceolate, lowest pinnae shorter and set apart
   - organ: fruit
     de: Sori rund, jung mit blasigem Schleier
     en: Sori round, with a bladder-like indusium when young

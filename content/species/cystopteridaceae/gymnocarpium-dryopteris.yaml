@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Breit dreieckig, scheinbar dreiteilig, hellgrün und kahl
-    en: Broadly triangular, seemingly three-part, light green, hairless
+    de: Wedel breit dreieckig, scheinbar dreiteilig, hellgrün und kahl
+    en: Fronds broadly triangular, seemingly three-part, light green, hairless
   - organ: habit
     de: Wedel einzeln, Spreite fast waagrecht abgewinkelt
     en: Fronds solitary, blade bent almost horizontal
@@ -43,7 +43,7 @@ facts:
     place.
 traits:
   plant_group: [fern]
-  growth_form: [upright, creeping]
+  growth_form: [upright]
   leaf_arrangement: [basal]
   leaf_persistence: [deciduous]
   frond_division: [twice_pinnate, thrice_pinnate]

@@ -25,8 +25,8 @@ key_features:
     de: Mannshohe, einzeln stehende Wedel in großen Herden
     en: Head-high, solitary fronds in large stands
   - organ: leaf
-    de: Dreieckig, dreifach gefiedert, Rand umgerollt
-    en: Triangular, thrice pinnate, margins rolled under
+    de: Wedel dreieckig, dreifach gefiedert, Rand umgerollt
+    en: Fronds triangular, thrice pinnate, margins rolled under
 morphology:
   de: >-
     Die Wedel steigen einzeln aus einem tief liegenden, weit kriechenden Rhizom auf. Ihr langer,
@@ -52,7 +52,7 @@ traits:
   growth_form: [upright]
   leaf_arrangement: [basal]
   leaf_persistence: [deciduous]
-  frond_division: [thrice_pinnate]
+  frond_division: [thrice_pinnate, twice_pinnate]
   frond_outline: [triangular]
   stalk_scales: [sparse]
   sori: [marginal]

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Kreisrund, mit roten, klebrigen Drüsententakeln
-    en: Circular, with red, sticky, gland-tipped tentacles
+    de: Blätter kreisrund, mit roten, klebrigen Drüsententakeln
+    en: Leaves circular, with red, sticky, gland-tipped tentacles
   - organ: habitat
     de: Auf Torfmoospolstern im Hochmoor
     en: On bog-moss hummocks in raised bogs

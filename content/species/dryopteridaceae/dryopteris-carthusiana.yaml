@@ -24,8 +24,8 @@ key_features:
     de: Spreuschuppen spärlich, einfarbig hellbraun
     en: Scales sparse, uniformly pale brown
   - organ: leaf
-    de: Schmal, hellgrün, aufrecht, Zähne stachelspitzig
-    en: Narrow, light green, upright, teeth bristle-tipped
+    de: Wedel schmal, hellgrün, aufrecht, Zähne stachelspitzig
+    en: Fronds narrow, light green, upright, teeth bristle-tipped
 morphology:
   de: >-
     Die hellgrünen Wedel stehen steif aufrecht in lockeren Büscheln. Ihr dünner Stiel ist etwa

@@ -24,8 +24,8 @@ key_features:
     de: Spreuschuppen mit dunklem Mittelstreifen
     en: Scales with a dark central stripe
   - organ: leaf
-    de: Breit dreieckig, dreifach gefiedert, dunkelgrün, überhängend
-    en: Broadly triangular, thrice pinnate, dark green, arching
+    de: Wedel breit dreieckig, dreifach gefiedert, dunkelgrün, überhängend
+    en: Fronds broadly triangular, thrice pinnate, dark green, arching
 morphology:
   de: >-
     Die dunkelgrünen, bogig überhängenden Wedel bilden weite Trichter. Der kräftige Stiel trägt

@@ -19,8 +19,11 @@ is_toxic: true
 warning:
   de: >-
     Stark giftig, besonders Rhizom und junge Wedel; Vergiftungen können zur Erblindung führen.
+    Er wird leicht mit dem Frauenfarn verwechselt, der feiner geteilte Wedel und kommaförmige
+    Sori hat.
   en: >-
     Highly poisonous, especially the rhizome and young fronds; poisoning can lead to blindness.
+    It is easily confused with Lady-fern, which has more finely cut fronds and comma-shaped sori.
 key_features:
   - organ: leaf
     de: Fiederchen abgerundet, gesägt, ohne Stachelspitzen

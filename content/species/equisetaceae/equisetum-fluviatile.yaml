@@ -21,8 +21,8 @@ warning:
   en: Poisonous to grazing animals, horses in particular.
 key_features:
   - organ: stem
-    de: Glatt, dünnwandig, mit sehr weiter Mittelhöhle
-    en: Smooth, thin-walled, with a very wide central hollow
+    de: Stängel glatt, dünnwandig, mit sehr weiter Mittelhöhle
+    en: Stem smooth, thin-walled, with a very wide central hollow
   - organ: habitat
     de: Herden im flachen Wasser
     en: Stands in shallow water

@@ -21,8 +21,8 @@ warning:
   en: Can cause poisoning in horses and cattle.
 key_features:
   - organ: stem
-    de: Astlos, dunkelgrün, sehr rau, wintergrün
-    en: Unbranched, dark green, very rough, evergreen
+    de: Stängel astlos, dunkelgrün, sehr rau, wintergrün
+    en: Stem unbranched, dark green, very rough, evergreen
   - organ: leaf
     de: Scheiden weißlich mit zwei schwarzen Binden
     en: Sheaths whitish with two black bands

@@ -21,8 +21,8 @@ warning:
   en: Suspected of poisoning grazing animals.
 key_features:
   - organ: stem
-    de: Elfenbeinweiß, fingerdick, mit dichten grünen Astquirlen
-    en: Ivory-white, finger-thick, with dense green whorls
+    de: Stängel elfenbeinweiß, fingerdick, mit dichten grünen Astquirlen
+    en: Stem ivory-white, finger-thick, with dense green whorls
   - organ: leaf
     de: Scheiden mit zwanzig bis vierzig borstigen Zähnen
     en: Sheaths with twenty to forty bristle-like teeth

@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Ledrig, Rand flach, unterseits netzadrig ohne Punkte
-    en: Leathery, edge flat, net-veined beneath without dots
+    de: Blätter ledrig, Rand flach, unterseits netzadrig ohne Punkte
+    en: Leaves leathery, edge flat, net-veined beneath without dots
   - organ: habit
     de: Teppichstrauch mit meterlangen, niederliegenden Ästen
     en: Carpeting shrub with prostrate branches a metre long
   - organ: flower
-    de: Weiße Krüglein mit rosa Saum
-    en: Little white urns with a pink rim
+    de: Kleine, weiße Krugblüten mit rosa Saum
+    en: Small, white, urn-shaped flowers with a pink rim
 morphology:
   de: >-
     Die rotbraun berindeten Zweige kriechen weit über Boden und Fels. Ihre immergrünen, glänzenden

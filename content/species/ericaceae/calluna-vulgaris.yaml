@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Schuppenförmig, 1–3 mm, vierzeilig dachziegelig
-    en: Scale-like, 1–3 mm, overlapping in four rows
+    de: Blätter schuppenförmig, 1–3 mm, vierzeilig dachziegelig
+    en: Leaves scale-like, 1–3 mm, overlapping in four rows
   - organ: flower
     de: Rosalila Kelch länger als die Krone
     en: Lilac-pink calyx longer than the corolla

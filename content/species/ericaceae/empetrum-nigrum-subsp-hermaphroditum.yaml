@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Dick nadelförmig, unterseits mit weißer Längslinie
-    en: Like plump needles, with a white line beneath
+    de: Blätter dick nadelförmig, unterseits mit weißer Längslinie
+    en: Leaves like plump needles, with a white line beneath
   - organ: fruit
     de: Schwarze, kugelige, fast sitzende Steinfrucht
     en: Black, globular, almost stalkless drupe

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Rosa, schmal krugförmig, dunkle Staubbeutel ragen heraus
-    en: Pink, narrowly urn-shaped, with dark anthers protruding
+    de: Blüten rosa, schmal krugförmig, dunkle Staubbeutel ragen heraus
+    en: Flowers pink, narrowly urn-shaped, with dark anthers protruding
   - organ: leaf
     de: Kahle, spitze Nadeln, meist zu viert quirlig
     en: Hairless, pointed needles, mostly in whorls of four

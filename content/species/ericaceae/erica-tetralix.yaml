@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Rosa Krüge, kopfig an der Zweigspitze nickend
-    en: Pink urns nodding in a head at the shoot tip
+    de: Rosa Krugblüten, kopfig an der Zweigspitze nickend
+    en: Pink, urn-shaped flowers nodding in a head at the shoot tip
   - organ: leaf
     de: Graugrüne Nadeln zu viert, steif drüsig bewimpert
     en: Grey-green needles in fours, fringed with stiff glandular hairs

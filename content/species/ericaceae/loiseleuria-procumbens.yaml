@@ -22,11 +22,11 @@ key_features:
     de: Flach angepresster Teppichstrauch auf Windkanten
     en: Flat, ground-hugging mat shrub of windswept ridges
   - organ: leaf
-    de: Gegenständig, 4–7 mm, ledrig, am Rand umgerollt
-    en: Opposite, 4–7 mm, leathery, rolled at the edge
+    de: Blätter gegenständig, 4–7 mm, ledrig, am Rand umgerollt
+    en: Leaves opposite, 4–7 mm, leathery, rolled at the edge
   - organ: flower
-    de: Kleine, rosa, offene Glöckchen mit fünf Staubblättern
-    en: Small, pink, open bells with five stamens
+    de: Kleine, rosa, offene Glockenblüten mit fünf Staubblättern
+    en: Small, pink, openly bell-shaped flowers with five stamens
 morphology:
   de: >-
     Die reich verzweigten, wurzelnden Ästchen bilden ein dichtes, immergrünes Spalier. Ihre schmal

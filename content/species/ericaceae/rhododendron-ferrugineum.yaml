@@ -21,11 +21,11 @@ warning:
   en: The leaves and flowers are considered poisonous to people and livestock.
 key_features:
   - organ: leaf
-    de: Unterseits dicht rostbraun beschuppt
-    en: Densely covered in rusty scales beneath
+    de: Blätter unterseits dicht rostbraun beschuppt
+    en: Leaves densely covered in rusty scales beneath
   - organ: leaf
-    de: Rand umgerollt, ohne Wimpern
-    en: Edge rolled under, without a fringe
+    de: Blattrand umgerollt, ohne Wimpern
+    en: Leaf edge rolled under, without a fringe
   - organ: flower
     de: Tiefrosa Trichterglocken in endständigen Büscheln
     en: Deep pink funnel-shaped bells in terminal clusters

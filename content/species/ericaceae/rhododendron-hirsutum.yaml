@@ -24,11 +24,11 @@ warning:
     Reports of its toxicity conflict; like other rhododendrons it should be treated as poisonous.
 key_features:
   - organ: leaf
-    de: Rand flach, lang abstehend bewimpert
-    en: Edge flat, fringed with long, spreading hairs
+    de: Blattrand flach, lang abstehend bewimpert
+    en: Leaf edge flat, fringed with long, spreading hairs
   - organ: leaf
-    de: Beidseits grün, unterseits nur zerstreut drüsig punktiert
-    en: Green on both sides, only sparsely gland-dotted beneath
+    de: Blätter beidseits grün, unterseits nur zerstreut drüsig punktiert
+    en: Leaves green on both sides, only sparsely gland-dotted beneath
   - organ: flower
     de: Hellrosa Trichterglocken in Büscheln
     en: Bright pink funnel-shaped bells in clusters

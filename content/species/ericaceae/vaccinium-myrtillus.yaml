@@ -28,11 +28,11 @@ key_features:
     de: Zweige grün, scharfkantig
     en: Twigs green, sharply angled
   - organ: leaf
-    de: Dünn, hellgrün, spitz, fein gesägt
-    en: Thin, light green, pointed, finely serrate
+    de: Blätter dünn, hellgrün, spitz, fein gesägt
+    en: Leaves thin, light green, pointed, finely serrate
   - organ: fruit
-    de: Blauschwarz bereift, auch innen dunkel
-    en: Blue-black with a bloom, dark inside too
+    de: Beeren blauschwarz bereift, auch innen dunkel
+    en: Berries blue-black with a bloom, dark inside too
 morphology:
   de: >-
     Der sommergrüne, kahle Zwergstrauch breitet sich mit unterirdischen Sprossen flächig aus.

@@ -24,14 +24,14 @@ warning:
     large amounts.
 key_features:
   - organ: leaf
-    de: Blaugrün, stumpf, ganzrandig, unterseits stark netzadrig
-    en: Blue-green, blunt, entire, strongly net-veined beneath
+    de: Blätter blaugrün, stumpf, ganzrandig, unterseits stark netzadrig
+    en: Leaves blue-green, blunt, entire, strongly net-veined beneath
   - organ: stem
     de: Zweige rund, graubraun
     en: Twigs round, grey-brown
   - organ: fruit
-    de: Blau bereift, innen hell
-    en: Blue with a bloom, pale inside
+    de: Beeren blau bereift, innen hell
+    en: Berries blue with a bloom, pale inside
 morphology:
   de: >-
     Der sparrige, sommergrüne Strauch trägt matte, verkehrt eiförmige Blätter von 1–2,5 cm Länge.

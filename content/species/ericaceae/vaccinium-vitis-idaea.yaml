@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Ledrig, Rand umgerollt, unterseits dunkel punktiert
-    en: Leathery, edge rolled under, dark-dotted beneath
+    de: Blätter ledrig, Rand umgerollt, unterseits dunkel punktiert
+    en: Leaves leathery, edge rolled under, dark-dotted beneath
   - organ: flower
-    de: Weiß bis rosa, offen glockig, in kurzen Trauben
-    en: White to pink, openly bell-shaped, in short racemes
+    de: Blüten weiß bis rosa, offen glockig, in kurzen Trauben
+    en: Flowers white to pink, openly bell-shaped, in short racemes
   - organ: fruit
     de: Rote Beeren mit Kelchrest an der Spitze
     en: Red berries with the calyx remains at the tip

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Rosa Sterne mit enger Röhre, in flacher Trugdolde
-    en: Pink stars with a narrow tube, in a flat-topped cyme
+    de: Rosa Sternblüten mit enger Röhre, in flacher Trugdolde
+    en: Starry pink flowers with a narrow tube, in a flat-topped cyme
   - organ: leaf
     de: Grundrosette; Stängelblätter gegenständig, längsnervig, kahl
     en: Basal rosette; stem leaves opposite, parallel-veined, hairless

@@ -35,9 +35,9 @@ morphology:
     are usually less than half as long as the calyx tube. The stem lengthens in fruit.
 facts:
   de: >-
-    Er wächst in sauren Borstgrasweiden und bildet mit dem kalkliebenden Gentiana clusii das Lehrbuchbeispiel
-    einander vertretender Arten (Vikarianz). Acaulis heißt stängellos. Bei Kälte und Regen schließen
-    sich die Blüten.
+    Er wächst in sauren Borstgrasweiden und bildet mit dem Kalk-Glocken-Enzian (Gentiana clusii)
+    das Lehrbuchbeispiel einander vertretender Arten (Vikarianz). Acaulis heißt stängellos. Bei
+    Kälte und Regen schließen sich die Blüten.
   en: >-
     It grows in acid mat-grass pastures and, with the lime-loving Gentiana clusii, provides the
     textbook example of species that replace each other on different soils. Acaulis means stemless.

@@ -19,8 +19,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Violett, vierzipflig, im Schlund bärtig
-    en: Violet, four-lobed, bearded in the throat
+    de: Blüten violett, vierzipflig, im Schlund bärtig
+    en: Flowers violet, four-lobed, bearded in the throat
   - organ: flower
     de: Zwei breite Kelchzipfel verdecken zwei schmale
     en: Two broad calyx lobes hide two narrow ones

@@ -19,8 +19,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Rotviolett, fünfzipflig, mit hellem Fransenkranz im Schlund
-    en: Reddish violet, five-lobed, with a pale fringe in the throat
+    de: Blüten rotviolett, fünfzipflig, mit hellem Fransenkranz im Schlund
+    en: Flowers reddish violet, five-lobed, with a pale fringe in the throat
   - organ: flower
     de: Fünf etwa gleich breite Kelchzipfel
     en: Five calyx lobes of about equal width

@@ -18,18 +18,18 @@ origin:
 is_toxic: false
 warning:
   de: >-
-    Ohne Blüten lebensgefährlich leicht mit dem Weißen Germer (Veratrum album) zu verwechseln:
+    Ohne Blüten leicht mit dem tödlich giftigen Weißen Germer (Veratrum album) zu verwechseln:
     Dessen Blätter stehen wechselständig und sind unterseits flaumig.
   en: >-
-    Out of flower it is dangerously like the deadly White False-helleborine (Veratrum album),
+    Out of flower it is easily mistaken for the deadly White False-helleborine (Veratrum album),
     whose leaves are alternate and downy beneath.
 key_features:
   - organ: leaf
-    de: Gegenständig, blaugrün, groß, mit kräftigen Bogennerven
-    en: Opposite, blue-green, large, with strong arching veins
+    de: Blätter gegenständig, blaugrün, groß, mit kräftigen Bogennerven
+    en: Leaves opposite, blue-green, large, with strong arching veins
   - organ: flower
-    de: Goldgelbe, fast bis zum Grund geteilte Sterne in Etagen
-    en: Golden stars, split almost to the base, in tiers
+    de: Goldgelbe, fast bis zum Grund geteilte Sternblüten in Etagen
+    en: Starry golden flowers, split almost to the base, in tiers
 morphology:
   de: >-
     Eine armdicke Wurzel treibt einen hohlen, runden, unverzweigten Stängel. Die kahlen, breit

@@ -25,8 +25,8 @@ warning:
     however, are alternate.
 key_features:
   - organ: flower
-    de: Blassgelbe, dunkel punktierte, aufrechte Glocken
-    en: Pale yellow, dark-dotted, upright bells
+    de: Blassgelbe, dunkel punktierte, aufrechte Glockenblüten
+    en: Pale yellow, dark-dotted, upright, bell-shaped flowers
   - organ: flower
     de: Kelch glockig, mit fünf bis acht ungleichen Zähnen
     en: Calyx bell-shaped, with five to eight unequal teeth

@@ -25,8 +25,8 @@ warning:
     has alternate, pleated leaves.
 key_features:
   - organ: flower
-    de: Außen braunpurpurne, innen gelbliche Glocken, kopfig gehäuft
-    en: Bells brownish purple outside, yellowish inside, in heads
+    de: Blüten glockig, außen braunpurpurn, innen gelblich, kopfig gehäuft
+    en: Flowers bell-shaped, brownish purple outside, yellowish inside, in heads
   - organ: flower
     de: Kelch auf einer Seite bis unten aufgeschlitzt
     en: Calyx slit to the base on one side

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Einzeln, tiefblau, mit enger Röhre und flachem Stern
-    en: Solitary, deep blue, with a narrow tube and flat star
+    de: Blüten einzeln, tiefblau, mit enger Röhre und flachem Stern
+    en: Flowers solitary, deep blue, with a narrow tube and flat star
   - organ: leaf
     de: Rosettenblätter spitz, deutlich größer als die Stängelblätter
     en: Rosette leaves pointed, clearly larger than the stem leaves

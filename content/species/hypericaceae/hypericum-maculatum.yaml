@@ -21,8 +21,8 @@ warning:
   en: Contains hypericin, which makes the skin of people and livestock sensitive to light.
 key_features:
   - organ: stem
-    de: Hohl, mit vier feinen, ungeflügelten Kanten
-    en: Hollow, with four fine, unwinged ridges
+    de: Stängel hohl, mit vier feinen, ungeflügelten Kanten
+    en: Stem hollow, with four fine, unwinged ridges
   - organ: flower
     de: Kelchblätter stumpf; Kronblätter auf der Fläche schwarz gezeichnet
     en: Sepals blunt; petals marked black across the surface

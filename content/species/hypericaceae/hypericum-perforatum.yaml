@@ -19,19 +19,22 @@ is_toxic: true
 warning:
   de: >-
     Phototoxisch: Hypericin kann im Sonnenlicht Hautentzündungen auslösen, besonders bei hellhäutigen
-    Weidetieren.
+    Weidetieren. Es wird mit dem stark lebergiftigen Jakobs-Greiskraut verwechselt, das Blütenköpfe
+    und wechselständige, fiederteilige Blätter hat.
   en: >-
     Phototoxic: hypericin can inflame the skin in sunlight, especially in pale-skinned livestock.
+    It is confused with Common Ragwort, which is highly toxic to the liver and has daisy-like
+    heads and alternate, pinnately lobed leaves.
 key_features:
   - organ: stem
-    de: Markig, rund, mit zwei Längsleisten
-    en: Solid, round, with two raised lines
+    de: Stängel markig, rund, mit zwei Längsleisten
+    en: Stem solid, round, with two raised lines
   - organ: leaf
-    de: Im Gegenlicht dicht durchscheinend punktiert
-    en: Densely dotted with translucent glands against the light
+    de: Blätter im Gegenlicht dicht durchscheinend punktiert
+    en: Leaves densely dotted with translucent glands against the light
   - organ: flower
-    de: Goldgelb, viele Staubblätter, Kelchblätter spitz
-    en: Golden, with many stamens and pointed sepals
+    de: Blüten goldgelb, viele Staubblätter, Kelchblätter spitz
+    en: Flowers golden, with many stamens and pointed sepals
 morphology:
   de: >-
     Der harte, kahle Stängel verzweigt sich oben zu einer breiten Doldenrispe. Die sitzenden,

@@ -21,11 +21,11 @@ warning:
   en: Its hypericin can cause light-induced skin damage.
 key_features:
   - organ: stem
-    de: Hohl, mit vier deutlichen Flügelleisten
-    en: Hollow, with four distinct wings
+    de: Stängel hohl, mit vier deutlichen Flügelleisten
+    en: Stem hollow, with four distinct wings
   - organ: flower
-    de: Hellgelb, nur 10–15 mm, dicht gedrängt
-    en: Pale yellow, only 10–15 mm, densely crowded
+    de: Blüten hellgelb, nur 10–15 mm, dicht gedrängt
+    en: Flowers pale yellow, only 10–15 mm, densely crowded
 morphology:
   de: >-
     Die kahle, oft rötlich überlaufene Staude treibt am Grund dünne Ausläufer. Ihre breit eiförmigen

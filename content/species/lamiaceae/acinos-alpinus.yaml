@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Violett, 12–20 mm, meist zu sechst im Scheinquirl
-    en: Violet, 12–20 mm, usually six to a whorl
+    de: Blüten violett, 12–20 mm, meist zu sechst im Scheinquirl
+    en: Flowers violet, 12–20 mm, usually six to a whorl
   - organ: flower
     de: Kelch unten bauchig, in der Mitte verengt
     en: Calyx bulging below, constricted in the middle
   - organ: leaf
-    de: Klein, oval, nur vorne schwach gezähnt
-    en: Small, oval, faintly toothed near the tip only
+    de: Blätter klein, oval, nur vorne schwach gezähnt
+    en: Leaves small, oval, faintly toothed near the tip only
 morphology:
   de: >-
     Aus leicht verholztem Grund steigen mehrere kurzhaarige Stängel bogig auf. Die kurz gestielten,

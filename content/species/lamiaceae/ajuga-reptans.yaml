@@ -21,11 +21,11 @@ key_features:
     de: Rosette mit langen, beblätterten Ausläufern
     en: Rosette with long, leafy runners
   - organ: flower
-    de: Blau, Oberlippe scheinbar fehlend
-    en: Blue, upper lip seemingly absent
+    de: Blüten blau, Oberlippe scheinbar fehlend
+    en: Flowers blue, upper lip seemingly absent
   - organ: stem
-    de: Nur auf zwei gegenüberliegenden Seiten behaart
-    en: Hairy on two opposite sides only
+    de: Stängel nur auf zwei gegenüberliegenden Seiten behaart
+    en: Stem hairy on two opposite sides only
 morphology:
   de: >-
     Die spateligen, glänzenden Rosettenblätter sind ganzrandig oder seicht gekerbt und oft rötlich

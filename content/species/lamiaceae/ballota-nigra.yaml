@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Runzelig, dunkelgrün, zerrieben widerlich riechend
-    en: Wrinkled, dark green, foul-smelling when crushed
+    de: Blätter runzelig, dunkelgrün, zerrieben widerlich riechend
+    en: Leaves wrinkled, dark green, foul-smelling when crushed
   - organ: flower
     de: Kelch trichterförmig, zehnrippig, mit fünf Grannenzähnen
     en: Calyx funnel-shaped, ten-ribbed, with five awned teeth

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Ein bis vier dichte, fast kugelige Scheinquirle
-    en: One to four dense, almost globular whorls
+    de: Blüten in ein bis vier dichten, fast kugeligen Scheinquirlen
+    en: Flowers in one to four dense, almost globular whorls
   - organ: flower
     de: Quirle von borstlichen, zottig bewimperten Vorblättern umgeben
     en: Whorls surrounded by bristle-like, shaggy bracteoles

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Unter den Knoten verdickt und steif borstig
-    en: Swollen and stiffly bristly below the nodes
+    de: Stängel unter den Knoten verdickt und steif borstig
+    en: Stem swollen and stiffly bristly below the nodes
   - organ: flower
     de: Unterlippe mit zwei hohlen Höckern
     en: Lower lip with two hollow humps

@@ -21,14 +21,14 @@ warning:
   en: Mildly poisonous; dangerous to horses in quantity.
 key_features:
   - organ: leaf
-    de: Nierenförmig, grob gekerbt, herb würzig riechend
-    en: Kidney-shaped, coarsely crenate, with a pungent smell
+    de: Blätter nierenförmig, grob gekerbt, herb würzig riechend
+    en: Leaves kidney-shaped, coarsely crenate, with a pungent smell
   - organ: habit
     de: Weit kriechend, an den Knoten wurzelnd
     en: Creeping widely, rooting at the nodes
   - organ: flower
-    de: Blauviolett, zu zwei bis drei in den Blattachseln
-    en: Blue-violet, two or three in each leaf axil
+    de: Blüten blauviolett, zu zwei bis drei in den Blattachseln
+    en: Flowers blue-violet, two or three in each leaf axil
 morphology:
   de: >-
     Von meterlang kriechenden, wintergrünen Sprossen steigen im Frühling kurze Blütentriebe auf.
@@ -101,4 +101,4 @@ traits:
   altitude: [colline, montane]
   soil_moisture: [fresh, damp]
   soil_reaction: [neutral]
-  light: [half_shade]
+  light: [half_shade, sun]

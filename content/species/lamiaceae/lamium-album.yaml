@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Weiß, 20–25 mm, mit bewimperter Helmlippe
-    en: White, 20–25 mm, with a fringed hood
+    de: Blüten weiß, 20–25 mm, mit bewimperter Helmlippe
+    en: Flowers white, 20–25 mm, with a fringed hood
   - organ: leaf
-    de: Brennnesselartig zugespitzt, aber ohne Brennhaare
-    en: Long-pointed like a nettle's, but without stinging hairs
+    de: Blätter brennnesselartig zugespitzt, aber ohne Brennhaare
+    en: Leaves long-pointed like a nettle's, but without stinging hairs
 morphology:
   de: >-
     Mit unterirdischen Ausläufern bildet die Staude Gruppen aufrechter, hohler Stängel. Die gestielten
@@ -49,7 +49,7 @@ traits:
   life_span: [perennial]
   underground_organ: [rhizome]
   runners: [below_ground]
-  scent: [none]
+  scent: [unpleasant]
   milky_sap: [none]
   armature: [none]
   flower_color: [white]

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Obere sitzend, nierenförmig, einen Kragen bildend
-    en: Upper ones sessile, kidney-shaped, forming a collar
+    de: Obere Blätter sitzend, nierenförmig, einen Kragen bildend
+    en: Upper leaves sessile, kidney-shaped, forming a collar
   - organ: flower
-    de: Purpurrosa, mit langer, gerader, aufrechter Röhre
-    en: Purplish pink, with a long, straight, erect tube
+    de: Blüten purpurrosa, mit langer, gerader, aufrechter Röhre
+    en: Flowers purplish pink, with a long, straight, erect tube
 morphology:
   de: >-
     Die zierliche Einjährige verzweigt sich am Grund und hat auffallend lange Stängelglieder.

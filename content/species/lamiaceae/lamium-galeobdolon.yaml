@@ -19,14 +19,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Goldgelb, Unterlippe rotbraun gezeichnet
-    en: Golden yellow, lower lip marked reddish brown
+    de: Blüten goldgelb, Unterlippe rotbraun gezeichnet
+    en: Flowers golden yellow, lower lip marked reddish brown
   - organ: flower
     de: Unterlippe mit drei spitzen, ähnlich großen Lappen
     en: Lower lip with three pointed lobes of similar size
   - organ: leaf
-    de: Nesselartig, oft silbrig gefleckt
-    en: Nettle-like, often blotched with silver
+    de: Blätter nesselartig, oft silbrig gefleckt
+    en: Leaves nettle-like, often blotched with silver
 morphology:
   de: >-
     Die Waldstaude treibt während oder nach der Blüte lange, beblätterte oberirdische Ausläufer.

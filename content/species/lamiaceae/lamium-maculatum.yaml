@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Purpurn, 20–30 mm, Unterlippe hell und dunkel gefleckt
-    en: Purple, 20–30 mm, lower lip mottled light and dark
+    de: Blüten purpurn, 20–30 mm, Unterlippe hell und dunkel gefleckt
+    en: Flowers purple, 20–30 mm, lower lip mottled light and dark
   - organ: flower
     de: Kronröhre aufwärts gekrümmt
     en: Corolla tube curved upwards
@@ -72,7 +72,7 @@ traits:
   leaf_arrangement: [opposite]
   leaf_shape: [ovate, heart]
   leaf_division: [simple]
-  leaf_margin: [serrate]
+  leaf_margin: [serrate, crenate]
   leaf_length: [2_to_5_cm, 5_to_15_cm]
   leaf_tip: [pointed, long_pointed]
   leaf_base: [heart]

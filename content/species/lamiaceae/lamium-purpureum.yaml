@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Obere gedrängt, gestielt, purpurn überlaufen
-    en: Upper ones crowded, stalked, flushed purple
+    de: Obere Blätter gedrängt, gestielt, purpurn überlaufen
+    en: Upper leaves crowded, stalked, flushed purple
   - organ: flower
-    de: Nur 10–15 mm lang, mit fast gerader Röhre
-    en: Only 10–15 mm long, with an almost straight tube
+    de: Blüten nur 10–15 mm lang, mit fast gerader Röhre
+    en: Flowers only 10–15 mm long, with an almost straight tube
 morphology:
   de: >-
     Das niedrige, vom Grund an verzweigte Kraut riecht zerrieben unangenehm. Über einem langen,
@@ -79,7 +79,7 @@ traits:
   leaf_hairs: [soft]
   leaf_color: [green]
   leaf_underside: [green, purple]
-  leaf_texture: [wrinkled]
+  leaf_texture: [soft]
   basal_rosette: [absent]
   stipules: [none]
   stem_section: [square]

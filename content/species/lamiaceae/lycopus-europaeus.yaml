@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Tief und grob gesägt, untere fiederspaltig, geruchlos
-    en: Deeply and coarsely toothed, lower ones pinnately cut, scentless
+    de: Blätter tief und grob gesägt, untere fiederspaltig, geruchlos
+    en: Leaves deeply and coarsely toothed, lower ones pinnately cut, scentless
   - organ: flower
-    de: Winzig, weiß, rot punktiert, in dichten Blattachselquirlen
-    en: Tiny, white, red-dotted, in dense axillary whorls
+    de: Blüten winzig, weiß, rot punktiert, in dichten Blattachselquirlen
+    en: Flowers tiny, white, red-dotted, in dense axillary whorls
 morphology:
   de: >-
     Der steif aufrechte, vierkantige Stängel entspringt einem Wurzelstock mit Ausläufern. Die

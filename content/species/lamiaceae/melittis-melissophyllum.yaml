@@ -21,8 +21,8 @@ warning:
   en: Mildly poisonous; the foliage contains coumarin.
 key_features:
   - organ: flower
-    de: Sehr groß, 3–4 cm, weiß mit purpurrosa Unterlippe
-    en: Very large, 3–4 cm, white with purplish-pink lower lip
+    de: Blüten sehr groß, 3–4 cm, weiß mit purpurrosa Unterlippe
+    en: Flowers very large, 3–4 cm, white with purplish-pink lower lip
   - organ: flower
     de: Kelch weit glockig, unregelmäßig gelappt
     en: Calyx widely bell-shaped, irregularly lobed

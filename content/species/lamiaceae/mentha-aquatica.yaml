@@ -24,8 +24,8 @@ key_features:
     de: Stängel endet in einem rundlichen, lila Blütenkopf
     en: Stem ends in a rounded lilac flower head
   - organ: leaf
-    de: Gestielt, eiförmig, stark aromatisch
-    en: Stalked, ovate, strongly aromatic
+    de: Blätter gestielt, eiförmig, stark aromatisch
+    en: Leaves stalked, ovate, strongly aromatic
 morphology:
   de: >-
     Die behaarte, häufig rötlich überlaufene Staude breitet sich mit langen Ausläufern aus. Ihre

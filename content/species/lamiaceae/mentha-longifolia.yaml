@@ -21,11 +21,11 @@ warning:
   en: The essential oil of the leaves makes it mildly poisonous.
 key_features:
   - organ: leaf
-    de: Sitzend, länglich lanzettlich, unterseits grauweiß filzig
-    en: Sessile, oblong-lanceolate, greyish-white felted beneath
+    de: Blätter sitzend, länglich lanzettlich, unterseits grauweiß filzig
+    en: Leaves sessile, oblong-lanceolate, greyish-white felted beneath
   - organ: flower
-    de: Blasslila, in schlanken, spitzen Scheinähren
-    en: Pale lilac, in slender, pointed spikes
+    de: Blüten blasslila, in schlanken, spitzen Scheinähren
+    en: Flowers pale lilac, in slender, pointed spikes
 morphology:
   de: >-
     Die hohe, graugrüne Staude bildet mit unterirdischen Ausläufern dichte Bestände. Ihre ungestielten,

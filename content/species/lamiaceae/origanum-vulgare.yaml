@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Rosa, in Doldenrispen mit purpurnen Hochblättern
-    en: Pink, in flat-topped panicles with purple bracts
+    de: Blüten rosa, in Doldenrispen mit purpurnen Hochblättern
+    en: Flowers pink, in flat-topped panicles with purple bracts
   - organ: leaf
-    de: Eiförmig, fast ganzrandig, drüsig punktiert, würzig duftend
-    en: Ovate, almost entire, gland-dotted, with a spicy scent
+    de: Blätter eiförmig, fast ganzrandig, drüsig punktiert, würzig duftend
+    en: Leaves ovate, almost entire, gland-dotted, with a spicy scent
 morphology:
   de: >-
     Der zähe, oft rotbraune Stängel ist nur undeutlich kantig und im oberen Teil verzweigt. In

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Blauviolett, 8–15 mm, in dichter, walziger Kopfähre
-    en: Blue-violet, 8–15 mm, in a dense oblong head
+    de: Blüten blauviolett, 8–15 mm, in dichter, walziger Kopfähre
+    en: Flowers blue-violet, 8–15 mm, in a dense oblong head
   - organ: leaf
-    de: Oberstes Paar direkt unter dem Blütenstand
-    en: Uppermost pair directly beneath the flower head
+    de: Oberstes Blattpaar direkt unter dem Blütenstand
+    en: Uppermost leaf pair directly beneath the flower head
 morphology:
   de: >-
     Aus kriechendem, wurzelndem Grund steigen spärlich behaarte Stängel auf. Die gestielten Blätter

@@ -21,14 +21,14 @@ warning:
   en: Considered mildly poisonous because of terpenes in its glandular hairs and leaves.
 key_features:
   - organ: flower
-    de: Hellgelb, 3–4 cm, mit sichelförmiger Oberlippe
-    en: Pale yellow, 3–4 cm, with a sickle-shaped upper lip
+    de: Blüten hellgelb, 3–4 cm, mit sichelförmiger Oberlippe
+    en: Flowers pale yellow, 3–4 cm, with a sickle-shaped upper lip
   - organ: leaf
-    de: Groß, am Grund spießförmig
-    en: Large, spear-shaped at the base
+    de: Blätter groß, am Grund spießförmig
+    en: Leaves large, spear-shaped at the base
   - organ: stem
-    de: Oben stark klebrig-drüsig
-    en: Very sticky with glands above
+    de: Stängel oben stark klebrig-drüsig
+    en: Stem very sticky with glands above
 morphology:
   de: >-
     Die kräftige Waldstaude ist bis zum Blütenstand beblättert. Ihre lang gestielten, zugespitzten

@@ -21,11 +21,11 @@ warning:
   en: Classed as mildly poisonous on account of its terpenes.
 key_features:
   - organ: flower
-    de: Blauviolett, Oberlippe hoch sichelförmig gebogen
-    en: Violet-blue, upper lip arched like a sickle
+    de: Blüten blauviolett, Oberlippe hoch sichelförmig gebogen
+    en: Flowers violet-blue, upper lip arched like a sickle
   - organ: leaf
-    de: Meist grundständig, runzelig, unregelmäßig gekerbt
-    en: Mostly basal, wrinkled, irregularly crenate
+    de: Blätter meist grundständig, runzelig, unregelmäßig gekerbt
+    en: Leaves mostly basal, wrinkled, irregularly crenate
 morphology:
   de: >-
     Eine tiefe Pfahlwurzel trägt die Rosette aus lang gestielten, eiförmigen Blättern mit herzförmigem

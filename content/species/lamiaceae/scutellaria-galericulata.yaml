@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Blauviolett, paarweise nach einer Seite gewendet
-    en: Blue-violet, in pairs facing one side
+    de: Blüten blauviolett, paarweise nach einer Seite gewendet
+    en: Flowers blue-violet, in pairs facing one side
   - organ: flower
     de: Kelch ungezähnt, oben mit aufrechter Schuppe
     en: Calyx untoothed, with an upright scale on top

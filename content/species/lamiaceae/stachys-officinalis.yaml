@@ -19,11 +19,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Länglich, am Grund herzförmig, sehr regelmäßig gekerbt
-    en: Oblong, heart-shaped at the base, very regularly crenate
+    de: Blätter länglich, am Grund herzförmig, sehr regelmäßig gekerbt
+    en: Leaves oblong, heart-shaped at the base, very regularly crenate
   - organ: flower
-    de: Purpurrosa, in dichter, kurzer Ähre am Stängelende
-    en: Purplish pink, in a short, dense terminal spike
+    de: Blüten purpurrosa, in dichter, kurzer Ähre am Stängelende
+    en: Flowers purplish pink, in a short, dense terminal spike
 morphology:
   de: >-
     Die meisten Blätter stehen lang gestielt in einer grundständigen Rosette. Der straffe, unverzweigte
@@ -90,7 +90,7 @@ traits:
   stem_branching: [unbranched]
   stem_leafiness: [few_leaves]
   fruit_type: [four_nutlets]
-  fruit_shape: [three_sided]
+  fruit_shape: [egg]
   fruit_appendage: [none]
   habitat: [wetland, dry_grassland, forest_edge]
   altitude: [colline, montane]

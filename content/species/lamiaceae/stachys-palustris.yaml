@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Länglich lanzettlich, obere sitzend
-    en: Oblong-lanceolate, upper ones sessile
+    de: Blätter länglich lanzettlich, obere sitzend
+    en: Leaves oblong-lanceolate, upper ones sessile
   - organ: flower
-    de: Hell purpurn, Unterlippe weiß gemustert, in Scheinähre
-    en: Light purple, lower lip patterned white, in a spike
+    de: Blüten hell purpurn, Unterlippe weiß gemustert, in Scheinähre
+    en: Flowers light purple, lower lip patterned white, in a spike
 morphology:
   de: >-
     Der hohle, meist einfache Stängel ist an den Kanten mit abwärts gerichteten Haaren besetzt.

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Gelblich weiß, Unterlippe purpurbraun gezeichnet
-    en: Yellowish white, lower lip marked purplish brown
+    de: Blüten gelblich weiß, Unterlippe purpurbraun gezeichnet
+    en: Flowers yellowish white, lower lip marked purplish brown
   - organ: leaf
-    de: Schmal länglich, runzelig, obere sitzend
-    en: Narrowly oblong, wrinkled, upper ones sessile
+    de: Blätter schmal länglich, runzelig, obere sitzend
+    en: Leaves narrowly oblong, wrinkled, upper ones sessile
 morphology:
   de: >-
     Mehrere rauhaarige Stängel steigen aus einem holzigen Wurzelstock auf. Die 2–5 cm langen,

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Dunkel weinrot mit weißer Zeichnung, in blattloser Ähre
-    en: Dark claret with white markings, in a leafless spike
+    de: Blüten dunkel weinrot mit weißer Zeichnung, in blattloser Ähre
+    en: Flowers dark claret with white markings, in a leafless spike
   - organ: leaf
-    de: Lang gestielt, herzförmig, zerrieben stinkend
-    en: Long-stalked, heart-shaped, stinking when crushed
+    de: Blätter lang gestielt, herzförmig, zerrieben stinkend
+    en: Leaves long-stalked, heart-shaped, stinking when crushed
 morphology:
   de: >-
     Die ganze Pflanze ist abstehend weich behaart, im oberen Teil auch drüsig. Ihre breit herzförmigen,

@@ -21,11 +21,11 @@ warning:
   en: 'Poisonous: its diterpenes can cause severe liver damage.'
 key_features:
   - organ: leaf
-    de: Derb, eingeschnitten gekerbt wie ein winziges Eichenblatt
-    en: Firm, deeply scalloped like a tiny oak leaf
+    de: Blätter derb, eingeschnitten gekerbt wie ein winziges Eichenblatt
+    en: Leaves firm, deeply scalloped like a tiny oak leaf
   - organ: flower
-    de: Rosa, ohne Oberlippe, Unterlippe fünflappig
-    en: Pink, without upper lip, lower lip five-lobed
+    de: Blüten rosa, ohne Oberlippe, Unterlippe fünflappig
+    en: Flowers pink, without upper lip, lower lip five-lobed
 morphology:
   de: >-
     Der am Grund verholzte Halbstrauch bildet mit unterirdischen Ausläufern lockere Herden. Seine

@@ -21,11 +21,11 @@ warning:
   en: Contains diterpenes that harm the liver.
 key_features:
   - organ: flower
-    de: Cremegelb, ohne Oberlippe, in flachen Köpfen
-    en: Creamy yellow, without upper lip, in flattened heads
+    de: Blüten cremegelb, ohne Oberlippe, in flachen Köpfen
+    en: Flowers creamy yellow, without upper lip, in flattened heads
   - organ: leaf
-    de: Schmal, ganzrandig, umgerollt, unterseits weißfilzig
-    en: Narrow, entire, rolled, white-felted beneath
+    de: Blätter schmal, ganzrandig, umgerollt, unterseits weißfilzig
+    en: Leaves narrow, entire, rolled, white-felted beneath
 morphology:
   de: >-
     Die am Grund verholzten, graufilzigen Triebe liegen dem Boden als Teppich an. Ihre immergrünen,

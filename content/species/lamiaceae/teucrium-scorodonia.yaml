@@ -21,11 +21,11 @@ warning:
   en: The bitter foliage is regarded as toxic to the liver.
 key_features:
   - organ: flower
-    de: Grünlich gelb, ohne Oberlippe, in einseitswendigen Trauben
-    en: Greenish yellow, without upper lip, in one-sided racemes
+    de: Blüten grünlich gelb, ohne Oberlippe, in einseitswendigen Trauben
+    en: Flowers greenish yellow, without upper lip, in one-sided racemes
   - organ: leaf
-    de: Herz-eiförmig, stark netzrunzelig
-    en: Ovate with heart-shaped base, strongly wrinkled
+    de: Blätter herz-eiförmig, stark netzrunzelig
+    en: Leaves ovate with heart-shaped base, strongly wrinkled
 morphology:
   de: >-
     Aus einem weit kriechenden Wurzelstock wachsen aufrechte, weich behaarte, oben verzweigte

@@ -21,11 +21,11 @@ key_features:
     de: Kriechende, am Grund verholzte, würzig duftende Matten
     en: Creeping, spicily scented mats, woody at the base
   - organ: leaf
-    de: Um 1 cm, ganzrandig, am Grund bewimpert
-    en: About 1 cm, entire, fringed at the base
+    de: Blätter um 1 cm, ganzrandig, am Grund bewimpert
+    en: Leaves about 1 cm, entire, fringed at the base
   - organ: flower
-    de: Klein, purpurrosa, in kopfigen Blütenständen
-    en: Small, purplish pink, in head-like clusters
+    de: Blüten klein, purpurrosa, in kopfigen Blütenständen
+    en: Flowers small, purplish pink, in head-like clusters
 morphology:
   de: >-
     Dünne, niederliegende Sprosse tragen kurze, aufsteigende Blütentriebe. Die derben, elliptischen

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Weiß mit gelbem Schlundfleck und kurzem, kegeligem Sporn
-    en: White with a yellow throat spot and short, conical spur
+    de: Blüten weiß mit gelbem Schlundfleck und kurzem, kegeligem Sporn
+    en: Flowers white with a yellow throat spot and short, conical spur
   - organ: leaf
     de: Klebrige Rosette mit aufgerollten Rändern
     en: Sticky rosette with upward-rolled edges

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Violett mit weißem Schlundfleck und schlankem Sporn
-    en: Violet with a white throat patch and slender spur
+    de: Blüten violett mit weißem Schlundfleck und schlankem Sporn
+    en: Flowers violet with a white throat patch and slender spur
   - organ: leaf
     de: Gelbgrüne, fettig glänzende, klebrige Rosette
     en: Yellow-green, greasy-looking, sticky rosette

@@ -21,11 +21,11 @@ warning:
   en: Mildly poisonous because of the bitter compound linin.
 key_features:
   - organ: flower
-    de: Klein, weiß mit gelbem Grund, Knospen nickend
-    en: Small, white with a yellow base, buds nodding
+    de: Blüten klein, weiß mit gelbem Grund, Knospen nickend
+    en: Flowers small, white with a yellow base, buds nodding
   - organ: leaf
-    de: Gegenständig, länglich, einnervig, kahl
-    en: Opposite, oblong, one-veined, hairless
+    de: Blätter gegenständig, länglich, einnervig, kahl
+    en: Leaves opposite, oblong, one-veined, hairless
 morphology:
   de: >-
     Zartes, kahles Pflänzchen mit fadendünnem, oben locker gabelig verzweigtem Stängel. Die entfernt

@@ -24,8 +24,8 @@ key_features:
     de: Sporenähren einzeln und ungestielt an den Astenden
     en: Cones solitary and stalkless at the branch tips
   - organ: leaf
-    de: Waagrecht abstehend, stechend spitz, ohne Haarspitze
-    en: Spreading horizontally, sharply pointed, without a hair tip
+    de: Blätter waagrecht abstehend, stechend spitz, ohne Haarspitze
+    en: Leaves spreading horizontally, sharply pointed, without a hair tip
   - organ: habit
     de: Meterlang kriechend mit aufrechten Ästen
     en: Creeping for metres, with upright branches

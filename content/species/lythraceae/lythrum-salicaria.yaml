@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Purpurrot, sechs Kronblätter, quirlig in langer Ähre
-    en: Reddish purple, six petals, whorled in a long spike
+    de: Blüten purpurrot, sechs Kronblätter, quirlig in langer Ähre
+    en: Flowers reddish purple, six petals, whorled in a long spike
   - organ: leaf
-    de: Lanzettlich, sitzend, gegenständig oder zu dritt
-    en: Lanceolate, sessile, opposite or in threes
+    de: Blätter lanzettlich, sitzend, gegenständig oder zu dritt
+    en: Leaves lanceolate, sessile, opposite or in threes
 morphology:
   de: >-
     Hohe, kurz behaarte Staude mit vierkantigem, am Grund verholzendem Stängel. Die ganzrandigen,

@@ -24,8 +24,8 @@ key_features:
     de: Knospen samtig schwarz, gegenständig
     en: Buds velvety black, opposite
   - organ: leaf
-    de: Gegenständig, mit 9–13 sitzenden, gesägten Fiedern
-    en: Opposite, with 9–13 sessile, serrate leaflets
+    de: Blätter gegenständig, mit 9–13 sitzenden, gesägten Fiedern
+    en: Leaves opposite, with 9–13 sessile, serrate leaflets
   - organ: fruit
     de: Zungenförmige Flügelnüsse in hängenden Büscheln
     en: Tongue-shaped keys in hanging bunches

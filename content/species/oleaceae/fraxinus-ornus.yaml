@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Weiß, duftend, in großen, fedrigen Rispen
-    en: White, fragrant, in large, feathery panicles
+    de: Blüten weiß, duftend, in großen, fedrigen Rispen
+    en: Flowers white, fragrant, in large, feathery panicles
   - organ: leaf
-    de: Gegenständig, mit 5–9 deutlich gestielten Fiedern
-    en: Opposite, with 5–9 distinctly stalked leaflets
+    de: Blätter gegenständig, mit 5–9 deutlich gestielten Fiedern
+    en: Leaves opposite, with 5–9 distinctly stalked leaflets
   - organ: stem
     de: Knospen grau bis graubraun
     en: Buds grey to greyish brown

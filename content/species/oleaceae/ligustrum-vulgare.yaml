@@ -21,11 +21,11 @@ warning:
   en: Berries, leaves and bark are poisonous and cause vomiting and diarrhoea.
 key_features:
   - organ: leaf
-    de: Gegenständig, lanzettlich, ganzrandig, etwas ledrig
-    en: Opposite, lanceolate, entire, somewhat leathery
+    de: Blätter gegenständig, lanzettlich, ganzrandig, etwas ledrig
+    en: Leaves opposite, lanceolate, entire, somewhat leathery
   - organ: flower
-    de: Weiß, vierzipflig, streng duftend, in aufrechten Rispen
-    en: White, four-lobed, heavily scented, in upright panicles
+    de: Blüten weiß, vierzipflig, streng duftend, in aufrechten Rispen
+    en: Flowers white, four-lobed, heavily scented, in upright panicles
   - organ: fruit
     de: Glänzend schwarze Beeren, bis in den Winter bleibend
     en: Glossy black berries lasting into winter

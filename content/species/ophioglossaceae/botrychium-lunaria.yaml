@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Einfach gefiedert mit halbmondförmigen Fiedern
-    en: Once pinnate with half-moon-shaped pinnae
+    de: Blatt einfach gefiedert mit halbmondförmigen Fiedern
+    en: Leaf once pinnate with half-moon-shaped pinnae
   - organ: fruit
     de: Kugelige Sporenkapseln in eigener, gestielter Rispe
     en: Globular spore cases in a separate, stalked panicle

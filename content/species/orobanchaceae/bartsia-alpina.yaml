@@ -21,8 +21,8 @@ key_features:
     de: Obere Blätter trüb violett überlaufen
     en: Upper leaves flushed dull violet
   - organ: flower
-    de: Dunkelviolett, drüsig, Oberlippe länger als die Unterlippe
-    en: Dark violet, glandular, upper lip longer than the lower
+    de: Blüten dunkelviolett, drüsig, Oberlippe länger als die Unterlippe
+    en: Flowers dark violet, glandular, upper lip longer than the lower
 morphology:
   de: >-
     Der unverzweigte, behaarte Stängel entspringt einem kriechenden Wurzelstock. Seine kreuzgegenständigen,

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Nur 4–6 mm, meist gelb, Oberlippe oft lila
-    en: Only 4–6 mm, usually yellow, upper lip often lilac
+    de: Blüten nur 4–6 mm, meist gelb, Oberlippe oft lila
+    en: Flowers only 4–6 mm, usually yellow, upper lip often lilac
   - organ: leaf
-    de: Winzig, stumpf, jederseits mit ein bis vier Zähnen
-    en: Tiny, blunt, with one to four teeth on each side
+    de: Blätter winzig, stumpf, jederseits mit ein bis vier Zähnen
+    en: Leaves tiny, blunt, with one to four teeth on each side
 morphology:
   de: >-
     Das Pflänzchen hat einen fadendünnen, meist einfachen, rötlichen Stängel mit kurzen krausen

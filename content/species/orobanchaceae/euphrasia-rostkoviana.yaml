@@ -19,11 +19,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Weiß, violett geadert, mit gelbem Fleck, 8–14 mm
-    en: White, violet-veined, with a yellow blotch, 8–14 mm
+    de: Blüten weiß, violett geadert, mit gelbem Fleck, 8–14 mm
+    en: Flowers white, violet-veined, with a yellow blotch, 8–14 mm
   - organ: leaf
-    de: Klein, spitz gezähnt, obere mit langen Drüsenhaaren
-    en: Small, sharply toothed, upper ones with long glandular hairs
+    de: Blätter klein, spitz gezähnt, obere mit langen Drüsenhaaren
+    en: Leaves small, sharply toothed, upper ones with long glandular hairs
 morphology:
   de: >-
     Der dünne, bräunliche Stängel ist meist schon unten verzweigt und oben drüsig-flaumig. Die

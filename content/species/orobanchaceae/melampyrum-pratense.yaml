@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Gelblich weiß bis gelb, 12–20 mm, Röhre gerade
-    en: Yellowish white to yellow, 12–20 mm, tube straight
+    de: Blüten gelblich weiß bis gelb, 12–20 mm, Röhre gerade
+    en: Flowers yellowish white to yellow, 12–20 mm, tube straight
   - organ: flower
-    de: Paarweise einseitswendig, Schlund fast geschlossen
-    en: In pairs facing one way, throat almost closed
+    de: Blüten paarweise einseitswendig, Schlund fast geschlossen
+    en: Flowers in pairs facing one way, throat almost closed
 morphology:
   de: >-
     Das einjährige, locker verzweigte Kraut hat gegenständige, schmal lanzettliche, ganzrandige

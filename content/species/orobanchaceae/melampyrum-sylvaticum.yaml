@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Dottergelb, nur 6–10 mm, Röhre gekrümmt
-    en: Yolk-yellow, only 6–10 mm, tube curved
+    de: Blüten dottergelb, nur 6–10 mm, Röhre gekrümmt
+    en: Flowers yolk-yellow, only 6–10 mm, tube curved
   - organ: flower
     de: Schlund offen, Kelchzähne abstehend
     en: Throat open, calyx teeth spreading

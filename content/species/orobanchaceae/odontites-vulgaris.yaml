@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Trüb rosa, flaumig, in einseitswendigen Trauben
-    en: Dull pink, downy, in one-sided racemes
+    de: Blüten trüb rosa, flaumig, in einseitswendigen Trauben
+    en: Flowers dull pink, downy, in one-sided racemes
   - organ: habit
     de: Sparrig verzweigt, oft rotbraun überlaufen
     en: Widely branched, often flushed red-brown

@@ -21,8 +21,8 @@ key_features:
     de: Ohne Blattgrün, rötlich braun, auf Lippenblütlern schmarotzend
     en: Without chlorophyll, reddish brown, parasitic on labiates
   - organ: flower
-    de: Weißlich, rot geadert, mit dunklen Drüsenhaaren
-    en: Whitish, red-veined, with dark glandular hairs
+    de: Blüten weißlich, rot geadert, mit dunklen Drüsenhaaren
+    en: Flowers whitish, red-veined, with dark glandular hairs
   - organ: flower
     de: Narbe dunkelrot; Duft nach Gewürznelken
     en: Stigma dark red; scent of cloves

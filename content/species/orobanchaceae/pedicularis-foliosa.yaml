@@ -21,8 +21,8 @@ warning:
   en: Poisonous owing to iridoid glycosides; livestock avoid it.
 key_features:
   - organ: flower
-    de: Blassgelb, Oberlippe stumpf, ungeschnäbelt, zottig
-    en: Pale yellow, upper lip blunt, beakless, shaggy
+    de: Blüten blassgelb, Oberlippe stumpf, ungeschnäbelt, zottig
+    en: Flowers pale yellow, upper lip blunt, beakless, shaggy
   - organ: leaf
     de: Gefiederte Tragblätter ragen weit aus dem Blütenstand
     en: Feathery bracts project far from the flower spike

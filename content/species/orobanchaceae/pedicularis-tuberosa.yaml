@@ -21,11 +21,11 @@ warning:
   en: The whole plant contains poisonous iridoids such as aucubin.
 key_features:
   - organ: flower
-    de: Blassgelb, Oberlippe in einen langen Schnabel ausgezogen
-    en: Pale yellow, upper lip drawn out into a long beak
+    de: Blüten blassgelb, Oberlippe in einen langen Schnabel ausgezogen
+    en: Flowers pale yellow, upper lip drawn out into a long beak
   - organ: stem
-    de: Bogig aufsteigend, unten ringsum behaart
-    en: Curving upwards, hairy all round at the base
+    de: Stängel bogig aufsteigend, unten ringsum behaart
+    en: Stem curving upwards, hairy all round at the base
 morphology:
   de: >-
     Aus einem knollig verdickten Wurzelstock wachsen schmale Grundblätter, deren Fiedern nochmals

@@ -21,11 +21,11 @@ warning:
   en: Iridoid glycosides make it poisonous to people and grazing animals.
 key_features:
   - organ: leaf
-    de: Kammartig fiederteilig, am Stängel zu drei bis vier quirlig
-    en: Comb-like, in whorls of three to four on the stem
+    de: Blätter kammartig fiederteilig, am Stängel zu drei bis vier quirlig
+    en: Leaves comb-like, in whorls of three to four on the stem
   - organ: flower
-    de: Purpurrot, Oberlippe gestutzt, ohne Schnabel
-    en: Purplish red, upper lip truncate, beakless
+    de: Blüten purpurrot, Oberlippe gestutzt, ohne Schnabel
+    en: Flowers purplish red, upper lip truncate, beakless
 morphology:
   de: >-
     Mehrere unverzweigte Stängel mit vier Haarzeilen entspringen einer Rosette gestielter, schmaler

@@ -24,8 +24,8 @@ key_features:
     de: Kelch bauchig, seitlich abgeflacht, dicht zottig
     en: Calyx inflated, flattened sideways, densely shaggy
   - organ: flower
-    de: Gelb, etwa 2 cm, Oberlippe mit längerem violettem Zahn
-    en: Yellow, about 2 cm, upper lip with a longish violet tooth
+    de: Blüten gelb, etwa 2 cm, Oberlippe mit längerem violettem Zahn
+    en: Flowers yellow, about 2 cm, upper lip with a longish violet tooth
 morphology:
   de: >-
     Der oben weich behaarte Stängel trägt sitzende, eilanzettliche, regelmäßig gesägte Blattpaare.

@@ -21,8 +21,8 @@ warning:
   en: The fresh plant and its seeds are mildly poisonous.
 key_features:
   - organ: flower
-    de: Gelb, 13–15 mm, Röhre gerade, Schlund offen
-    en: Yellow, 13–15 mm, tube straight, throat open
+    de: Blüten gelb, 13–15 mm, Röhre gerade, Schlund offen
+    en: Flowers yellow, 13–15 mm, tube straight, throat open
   - organ: flower
     de: Kelch bauchig und kahl, Tragblätter dunkelgrün
     en: Calyx inflated and hairless, bracts dark green

@@ -21,11 +21,11 @@ warning:
   en: Mildly poisonous owing to oxalic acid and its salts.
 key_features:
   - organ: leaf
-    de: Kleeartig, mit drei verkehrt herzförmigen Blättchen
-    en: Clover-like, with three heart-shaped leaflets
+    de: Blätter kleeartig, mit drei verkehrt herzförmigen Blättchen
+    en: Leaves clover-like, with three heart-shaped leaflets
   - organ: flower
-    de: Einzeln, weiß mit violetten Adern
-    en: Solitary, white with violet veins
+    de: Blüten einzeln, weiß mit violetten Adern
+    en: Flowers solitary, white with violet veins
 morphology:
   de: >-
     Blätter und Blütenstiele entspringen direkt einem dünnen, kriechenden Rhizom mit fleischigen

@@ -19,8 +19,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Blasslila, 6–9 mm, kurz gespornt, Schlund etwas offen
-    en: Pale lilac, 6–9 mm, short-spurred, throat slightly open
+    de: Blüten blasslila, 6–9 mm, kurz gespornt, Schlund etwas offen
+    en: Flowers pale lilac, 6–9 mm, short-spurred, throat slightly open
   - organ: stem
     de: Sparrig verzweigt, überall drüsig behaart
     en: Widely branched, glandular-hairy throughout

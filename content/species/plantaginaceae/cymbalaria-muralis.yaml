@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Rundlich, fünf- bis siebenlappig, unterseits oft purpurn
-    en: Rounded, five- to seven-lobed, often purple beneath
+    de: Blätter rundlich, fünf- bis siebenlappig, unterseits oft purpurn
+    en: Leaves rounded, five- to seven-lobed, often purple beneath
   - organ: flower
-    de: Hellviolett mit gelbem Gaumen und kurzem Sporn
-    en: Light violet with a yellow palate and short spur
+    de: Blüten hellviolett mit gelbem Gaumen und kurzem Sporn
+    en: Flowers light violet with a yellow palate and short spur
   - organ: habit
     de: Fadendünne Triebe, aus Mauerfugen hängend
     en: Thread-like shoots trailing from wall joints

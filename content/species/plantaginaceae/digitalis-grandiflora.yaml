@@ -22,11 +22,11 @@ warning:
   en: All parts are highly poisonous owing to cardiac glycosides; a few leaves can be fatal.
 key_features:
   - organ: flower
-    de: Blassgelb, 3–4 cm, bauchig, innen braun geadert
-    en: Pale yellow, 3–4 cm, bellied, brown-netted inside
+    de: Blüten blassgelb, 3–4 cm, bauchig, innen braun geadert
+    en: Flowers pale yellow, 3–4 cm, bellied, brown-netted inside
   - organ: leaf
-    de: Lanzettlich, fein gesägt, am Rand behaart
-    en: Lanceolate, finely serrate, hairy at the edge
+    de: Blätter lanzettlich, fein gesägt, am Rand behaart
+    en: Leaves lanceolate, finely serrate, hairy at the edge
 morphology:
   de: >-
     Der unverzweigte Stängel ist im oberen Teil drüsig behaart. Die wechselständigen Blätter sind

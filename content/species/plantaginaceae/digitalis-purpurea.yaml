@@ -25,11 +25,11 @@ warning:
     rough, entire ones of Comfrey and the thickly woolly ones of Great Mullein.
 key_features:
   - organ: flower
-    de: Purpurn, 4–5 cm, innen mit weiß umrandeten Flecken
-    en: Purple, 4–5 cm, with white-ringed spots inside
+    de: Blüten purpurn, 4–5 cm, innen mit weiß umrandeten Flecken
+    en: Flowers purple, 4–5 cm, with white-ringed spots inside
   - organ: leaf
-    de: Runzelig, gekerbt, unterseits graufilzig
-    en: Wrinkled, crenate, grey-felted beneath
+    de: Blätter runzelig, gekerbt, unterseits graufilzig
+    en: Leaves wrinkled, crenate, grey-felted beneath
 morphology:
   de: >-
     Im ersten Jahr entsteht eine Rosette großer, eilanzettlicher, samtiger Blätter mit geflügeltem

@@ -21,8 +21,8 @@ key_features:
     de: Verholzter, kriechender Spalierstrauch auf Kalkfels
     en: Woody, creeping mat shrub on limestone
   - organ: leaf
-    de: Klein, spatelig, ledrig, vorne ausgerandet
-    en: Small, spoon-shaped, leathery, notched at the tip
+    de: Blätter klein, spatelig, ledrig, vorne ausgerandet
+    en: Leaves small, spoon-shaped, leathery, notched at the tip
   - organ: flower
     de: Blaulila Köpfchen von 1–1,5 cm
     en: Lilac-blue heads of 1–1.5 cm

@@ -21,8 +21,8 @@ key_features:
     de: Ein blaues Köpfchen von 1,5–2,5 cm auf nacktem Schaft
     en: One blue head of 1.5–2.5 cm on a bare stalk
   - organ: leaf
-    de: Ledrig, 5–15 cm lang, vorne abgerundet
-    en: Leathery, 5–15 cm long, rounded at the tip
+    de: Blätter ledrig, 5–15 cm lang, vorne abgerundet
+    en: Leaves leathery, 5–15 cm long, rounded at the tip
 morphology:
   de: >-
     Aus einem kurzen, ästigen Wurzelstock wachsen kräftige Rosetten ohne Ausläufer. Die kahlen,

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Violett mit meist orangem Gaumen und langem Sporn
-    en: Violet, usually with an orange palate, long-spurred
+    de: Blüten violett mit meist orangem Gaumen und langem Sporn
+    en: Flowers violet, usually with an orange palate, long-spurred
   - organ: leaf
-    de: Blaugrün, fleischig, schmal, zu drei bis vier quirlig
-    en: Blue-green, fleshy, narrow, in whorls of three to four
+    de: Blätter blaugrün, fleischig, schmal, zu drei bis vier quirlig
+    en: Leaves blue-green, fleshy, narrow, in whorls of three to four
 morphology:
   de: >-
     Zahlreiche kahle, bereifte Stängel liegen dem Geröll locker auf und richten sich nur an den

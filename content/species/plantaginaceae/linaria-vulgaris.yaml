@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Schwefelgelb mit orangem Gaumen und langem, geradem Sporn
-    en: Sulphur-yellow with an orange palate and long, straight spur
+    de: Blüten schwefelgelb mit orangem Gaumen und langem, geradem Sporn
+    en: Flowers sulphur-yellow with an orange palate and long, straight spur
   - organ: leaf
-    de: Lineal, bläulich grün, dicht wechselständig, ohne Milchsaft
-    en: Linear, bluish green, densely alternate, without milky sap
+    de: Blätter lineal, bläulich grün, dicht wechselständig, ohne Milchsaft
+    en: Leaves linear, bluish green, densely alternate, without milky sap
 morphology:
   de: >-
     Aus Wurzelsprossen entstehen Gruppen aufrechter, bis auf den Blütenstand kahler Stängel. Die

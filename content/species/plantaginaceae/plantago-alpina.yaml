@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Grasartig lineal, dicklich, undeutlich dreinervig
-    en: Grass-like, linear, thickish, faintly three-veined
+    de: Blätter grasartig lineal, dicklich, undeutlich dreinervig
+    en: Leaves grass-like, linear, thickish, faintly three-veined
   - organ: flower
     de: Schlanke, 1,5–3 cm lange Ähre mit gelben Staubbeuteln
     en: Slender spike of 1.5–3 cm with yellow anthers

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Lanzettlich, mit drei bis sieben Längsnerven
-    en: Lanceolate, with three to seven lengthwise veins
+    de: Blätter lanzettlich, mit drei bis sieben Längsnerven
+    en: Leaves lanceolate, with three to seven lengthwise veins
   - organ: stem
     de: Schaft deutlich fünffurchig
     en: Stalk distinctly five-furrowed

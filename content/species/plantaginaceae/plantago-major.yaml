@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Breit eiförmig, fast kahl, deutlich lang gestielt
-    en: Broadly ovate, almost hairless, distinctly long-stalked
+    de: Blätter breit eiförmig, fast kahl, deutlich lang gestielt
+    en: Leaves broadly ovate, almost hairless, distinctly long-stalked
   - organ: flower
     de: Ähre grünlich, dünn, etwa so lang wie ihr Schaft
     en: Spike greenish, thin, about as long as its stalk

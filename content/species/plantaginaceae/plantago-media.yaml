@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Breit elliptisch, flaumig, kaum gestielt, dem Boden anliegend
-    en: Broadly elliptic, downy, barely stalked, pressed to the ground
+    de: Blätter breit elliptisch, flaumig, kaum gestielt, dem Boden anliegend
+    en: Leaves broadly elliptic, downy, barely stalked, pressed to the ground
   - organ: flower
     de: Duftende Ähre mit langen, lila Staubfäden
     en: Scented spike with long lilac filaments

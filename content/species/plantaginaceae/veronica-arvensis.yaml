@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Himmelblau, nur 2–4 mm, fast ungestielt
-    en: Sky-blue, only 2–4 mm, almost stalkless
+    de: Blüten himmelblau, nur 2–4 mm, fast ungestielt
+    en: Flowers sky-blue, only 2–4 mm, almost stalkless
   - organ: leaf
-    de: Untere eiförmig und gekerbt, obere schmal und ganzrandig
-    en: Lower ones ovate and crenate, upper narrow and entire
+    de: Untere Blätter eiförmig und gekerbt, obere schmal und ganzrandig
+    en: Lower leaves ovate and crenate, upper narrow and entire
 morphology:
   de: >-
     Das kleine, behaarte Kraut wächst aufrecht oder vom Grund an bogig verzweigt. Seine gegenständigen,

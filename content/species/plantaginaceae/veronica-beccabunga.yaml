@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Fleischig, glänzend, oval, stumpf, kurz gestielt
-    en: Fleshy, glossy, oval, blunt, short-stalked
+    de: Blätter fleischig, glänzend, oval, stumpf, kurz gestielt
+    en: Leaves fleshy, glossy, oval, blunt, short-stalked
   - organ: flower
-    de: Tiefblau, in paarigen Trauben aus den Blattachseln
-    en: Deep blue, in paired racemes from the leaf axils
+    de: Blüten tiefblau, in paarigen Trauben aus den Blattachseln
+    en: Flowers deep blue, in paired racemes from the leaf axils
 morphology:
   de: >-
     Die ganze Pflanze ist kahl. Ihr dicker, runder, oft rötlicher Stängel kriecht wurzelnd durch

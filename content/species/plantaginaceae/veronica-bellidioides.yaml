@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Spatelig, behaart, am Grund rosettig gehäuft
-    en: Spoon-shaped, hairy, crowded into a basal rosette
+    de: Blätter spatelig, behaart, am Grund rosettig gehäuft
+    en: Leaves spoon-shaped, hairy, crowded into a basal rosette
   - organ: flower
-    de: Trüb blauviolett, in kurzer, drüsiger Doldentraube
-    en: Dull violet-blue, in a short, glandular, head-like raceme
+    de: Blüten trüb blauviolett, in kurzer, drüsiger Doldentraube
+    en: Flowers dull violet-blue, in a short, glandular, head-like raceme
 morphology:
   de: >-
     Kurze Kriechtriebe enden in Rosetten aus derben, stumpfen, höchstens schwach gekerbten Blättern.

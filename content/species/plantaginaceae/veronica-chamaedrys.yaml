@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Mit zwei gegenüberliegenden Haarzeilen
-    en: With two opposite lines of hairs
+    de: Stängel mit zwei gegenüberliegenden Haarzeilen
+    en: Stem with two opposite lines of hairs
   - organ: flower
-    de: Azurblau mit weißem Auge, in seitlichen Trauben
-    en: Azure with a white eye, in lateral racemes
+    de: Blüten azurblau mit weißem Auge, in seitlichen Trauben
+    en: Flowers azure with a white eye, in lateral racemes
 morphology:
   de: >-
     Aus dünnen Kriechsprossen steigen Stängel mit eiförmigen, grob gekerbt-gesägten, fast sitzenden
@@ -75,7 +75,7 @@ traits:
   leaf_margin: [serrate, crenate]
   leaf_length: [2_to_5_cm]
   leaf_tip: [pointed, rounded]
-  leaf_base: [rounded]
+  leaf_base: [rounded, heart]
   leaf_attachment: [sessile]
   leaf_venation: [pinnate]
   leaf_hairs: [soft]

@@ -21,11 +21,11 @@ key_features:
     de: Fadendünne, wurzelnde Triebe bilden Teppiche im Rasen
     en: Thread-thin, rooting shoots carpet lawns
   - organ: leaf
-    de: Rundlich nierenförmig, nur 5–10 mm breit
-    en: Round to kidney-shaped, only 5–10 mm wide
+    de: Blätter rundlich nierenförmig, nur 5–10 mm breit
+    en: Leaves round to kidney-shaped, only 5–10 mm wide
   - organ: flower
-    de: Hellblau, Stiel mehrfach länger als das Blatt
-    en: Pale blue, stalk several times longer than the leaf
+    de: Blüten hellblau, Stiel mehrfach länger als das Blatt
+    en: Flowers pale blue, stalk several times longer than the leaf
 morphology:
   de: >-
     Die ausdauernden, fein behaarten Stängel kriechen weit und verweben sich zu Matten. Ihre kurz

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Tiefblau mit purpurrotem Ring um den weißen Schlund
-    en: Deep blue with a crimson ring round the white throat
+    de: Blüten tiefblau mit purpurrotem Ring um den weißen Schlund
+    en: Flowers deep blue with a crimson ring round the white throat
   - organ: leaf
-    de: Klein, länglich, glänzend, fast ganzrandig
-    en: Small, oblong, glossy, almost entire
+    de: Blätter klein, länglich, glänzend, fast ganzrandig
+    en: Leaves small, oblong, glossy, almost entire
 morphology:
   de: >-
     Die am Grund verholzten Stängel verzweigen sich zu lockeren kleinen Büschen. Ihre gegenständigen,

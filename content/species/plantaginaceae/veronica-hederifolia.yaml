@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Drei- bis fünflappig, mit großem Endlappen
-    en: Three- to five-lobed, with a large end lobe
+    de: Blätter drei- bis fünflappig, mit großem Endlappen
+    en: Leaves three- to five-lobed, with a large end lobe
   - organ: flower
-    de: Klein, blasslila; Kelchzipfel herzförmig, lang bewimpert
-    en: Small, pale lilac; calyx lobes heart-shaped, long-fringed
+    de: Blüten klein, blasslila; Kelchzipfel herzförmig, lang bewimpert
+    en: Flowers small, pale lilac; calyx lobes heart-shaped, long-fringed
 morphology:
   de: >-
     Die schlaffen, behaarten Stängel liegen verzweigt am Boden; oft sind die großen Keimblätter

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Blasslila, in dichten, aufrechten, ährenartigen Trauben
-    en: Pale lilac, in dense, upright, spike-like racemes
+    de: Blüten blasslila, in dichten, aufrechten, ährenartigen Trauben
+    en: Flowers pale lilac, in dense, upright, spike-like racemes
   - organ: stem
-    de: Kriechend, ringsum behaart
-    en: Creeping, hairy all round
+    de: Stängel kriechend, ringsum behaart
+    en: Stem creeping, hairy all round
 morphology:
   de: >-
     Die wurzelnden Sprosse bilden flache, wintergrüne Matten. Ihre derben, graugrünen Blätter

@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Einzeln, lang gestielt, himmelblau mit hellerem unterem Zipfel
-    en: Solitary, long-stalked, sky-blue with a paler lower lobe
+    de: Blüten einzeln, lang gestielt, himmelblau mit hellerem unterem Zipfel
+    en: Flowers solitary, long-stalked, sky-blue with a paler lower lobe
   - organ: fruit
     de: Kapsel breit, mit zwei spreizenden, gekielten Lappen
     en: Capsule broad, with two diverging, keeled lobes
   - organ: leaf
-    de: Eiförmig, grob gekerbt-gesägt
-    en: Ovate, coarsely toothed
+    de: Blätter eiförmig, grob gekerbt-gesägt
+    en: Leaves ovate, coarsely toothed
 morphology:
   de: >-
     Die behaarten Stängel des einjährigen Krauts liegen nieder oder steigen auf, wurzeln aber
@@ -61,7 +61,7 @@ traits:
   inflorescence: [axillary]
   flower_symmetry: [bilateral]
   flower_count: [6_to_20]
-  flower_orientation: [upright]
+  flower_orientation: [upright, sideways]
   petal_fusion: [fused]
   petal_tip: [rounded]
   flower_markings: [veined, contrasting_center]
@@ -76,10 +76,10 @@ traits:
   leaf_division: [simple]
   leaf_margin: [serrate, crenate]
   leaf_length: [under_2_cm, 2_to_5_cm]
-  leaf_tip: [rounded]
+  leaf_tip: [rounded, pointed]
   leaf_base: [rounded, heart]
   leaf_attachment: [stalked]
-  leaf_venation: [palmate]
+  leaf_venation: [pinnate]
   leaf_hairs: [sparse]
   leaf_color: [green]
   leaf_underside: [green]

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Weißlich mit blauvioletten Adern, in endständiger Traube
-    en: Whitish with violet-blue veins, in a terminal raceme
+    de: Blüten weißlich mit blauvioletten Adern, in endständiger Traube
+    en: Flowers whitish with violet-blue veins, in a terminal raceme
   - organ: leaf
-    de: Klein, oval, kahl, fast ganzrandig
-    en: Small, oval, hairless, almost entire
+    de: Blätter klein, oval, kahl, fast ganzrandig
+    en: Leaves small, oval, hairless, almost entire
 morphology:
   de: >-
     Der Stängel kriecht am Grund, wurzelt und richtet sich dann auf; er ist nur sehr kurz flaumig.

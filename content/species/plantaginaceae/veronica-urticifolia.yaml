@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Sitzend, 4–10 cm, scharf gesägt, lang zugespitzt
-    en: Sessile, 4–10 cm, sharply serrate, long-pointed
+    de: Blätter sitzend, 4–10 cm, scharf gesägt, lang zugespitzt
+    en: Leaves sessile, 4–10 cm, sharply serrate, long-pointed
   - organ: flower
-    de: Blassrosa, in lockeren, paarigen Seitentrauben
-    en: Pale pink, in loose, paired lateral racemes
+    de: Blüten blassrosa, in lockeren, paarigen Seitentrauben
+    en: Flowers pale pink, in loose, paired lateral racemes
 morphology:
   de: >-
     Der aufrechte, unverzweigte Stängel ist rund und ringsum locker behaart. Er trägt dünne, breit

@@ -21,11 +21,11 @@ key_features:
     de: Rosa Köpfchen mit trockenhäutiger Hülle
     en: Pink head with papery bracts
   - organ: stem
-    de: Blattlos, unter dem Köpfchen mit häutiger Scheide
-    en: Leafless, with a papery sheath below the head
+    de: Stängel blattlos, unter dem Köpfchen mit häutiger Scheide
+    en: Stem leafless, with a papery sheath below the head
   - organ: leaf
-    de: Grasartig, in dichten Polstern
-    en: Grass-like, in dense cushions
+    de: Blätter grasartig, in dichten Polstern
+    en: Leaves grass-like, in dense cushions
 morphology:
   de: >-
     Über einer Pfahlwurzel stehen dichte Büschel schmal linealischer, meist einnerviger Blätter.

@@ -21,11 +21,11 @@ key_features:
     de: Windend, mit herz- bis pfeilförmigen Blättern
     en: Twining, with heart- to arrow-shaped leaves
   - organ: flower
-    de: Winzig, grünlich, in den Blattachseln
-    en: Tiny, greenish, in the leaf axils
+    de: Blüten winzig, grünlich, in den Blattachseln
+    en: Flowers tiny, greenish, in the leaf axils
   - organ: fruit
-    de: Mattschwarz, dreikantig, Hülle nur gekielt
-    en: Dull black, three-sided, perianth merely keeled
+    de: Früchte mattschwarz, dreikantig, Hülle nur gekielt
+    en: Fruits dull black, three-sided, perianth merely keeled
 morphology:
   de: >-
     Der dünne, kantige und etwas raue Stängel windet oder liegt dem Boden auf. Die gestielten,

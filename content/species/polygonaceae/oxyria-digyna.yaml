@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Nierenförmig, lang gestielt, fast alle grundständig
-    en: Kidney-shaped, long-stalked, nearly all basal
+    de: Blätter nierenförmig, lang gestielt, fast alle grundständig
+    en: Leaves kidney-shaped, long-stalked, nearly all basal
   - organ: fruit
-    de: Linsenförmig, hängend, mit rotem Flügelsaum
-    en: Lens-shaped, hanging, with a red wing
+    de: Früchte linsenförmig, hängend, mit rotem Flügelsaum
+    en: Fruits lens-shaped, hanging, with a red wing
 morphology:
   de: >-
     Kahle Staude mit einem Büschel lang gestielter, nierenförmiger und etwas fleischiger Grundblätter,

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Länglich, Grund gerundet bis herzförmig, oft schwimmend
-    en: Oblong, rounded or cordate at base, often floating
+    de: Blätter länglich, Grund gerundet bis herzförmig, oft schwimmend
+    en: Leaves oblong, rounded or cordate at base, often floating
   - organ: flower
-    de: Dichte, rosa Walze, Staubblätter herausragend
-    en: Dense pink cylinder, stamens protruding
+    de: Blütenähre eine dichte, rosa Walze, Staubblätter herausragend
+    en: Flower spike a dense pink cylinder, stamens protruding
 morphology:
   de: >-
     Die Wasserform hat flutende Stängel und lang gestielte, kahle, glänzende Schwimmblätter mit

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Dünne, nickende Ähren, Hülle dicht drüsig punktiert
-    en: Thin, nodding spikes, perianth densely gland-dotted
+    de: Dünne, nickende Blütenähren, Hülle dicht drüsig punktiert
+    en: Thin, nodding flower spikes, perianth densely gland-dotted
   - organ: leaf
-    de: Lanzettlich, Scheide fast kahl, kurz bewimpert
-    en: Lanceolate, sheath almost hairless, shortly fringed
+    de: Blätter lanzettlich, Scheide fast kahl, kurz bewimpert
+    en: Leaves lanceolate, sheath almost hairless, shortly fringed
 morphology:
   de: >-
     Einjähriges, oft rot überlaufenes Kraut mit lanzettlichen, beidendig verschmälerten, meist
@@ -45,7 +45,7 @@ traits:
   plant_group: [herb]
   growth_form: [upright, ascending]
   life_span: [annual]
-  underground_organ: [fibrous]
+  underground_organ: [taproot]
   runners: [none]
   scent: [none]
   milky_sap: [none]

@@ -21,8 +21,8 @@ key_features:
     de: Nebenblattscheiden locker, ohne lange Wimpern
     en: Stipular sheaths loose, without long bristles
   - organ: flower
-    de: Dichte, grünlich weiße bis rosa Ähren, Stiele drüsig
-    en: Dense, greenish-white to pink spikes, stalks glandular
+    de: Dichte, grünlich weiße bis rosa Blütenähren, Stiele drüsig
+    en: Dense, greenish-white to pink flower spikes, stalks glandular
 morphology:
   de: >-
     Kräftige Einjährige mit verdickten Knoten und oft rot getupftem Stängel. Die lanzettlichen

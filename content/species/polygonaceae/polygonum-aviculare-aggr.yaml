@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Zu wenigen in den Blattachseln, grün mit hellem Rand
-    en: A few in each leaf axil, green with pale edges
+    de: Blüten zu wenigen in den Blattachseln, grün mit hellem Rand
+    en: Flowers a few in each leaf axil, green with pale edges
   - organ: habit
     de: Niederliegend, zäh, mit silbrigen, zerschlitzten Scheiden
     en: Prostrate, wiry, with silvery, torn sheaths

@@ -19,11 +19,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Eine dicke, rosa Walze am unverzweigten Stängel
-    en: One thick pink cylinder on an unbranched stem
+    de: Eine dicke, rosa Blütenwalze am unverzweigten Stängel
+    en: One thick pink cylinder of flowers on an unbranched stem
   - organ: leaf
-    de: Unterseits blaugrün, Stiel wellig geflügelt
-    en: Blue-green beneath, stalk with wavy wings
+    de: Blätter unterseits blaugrün, Stiel wellig geflügelt
+    en: Leaves blue-green beneath, stalk with wavy wings
 morphology:
   de: >-
     Dem dicken, gewundenen Rhizom entspringen länglich eiförmige, unterseits bläuliche Grundblätter,
@@ -43,7 +43,7 @@ facts:
   en: >-
     Bistorta, 'twice twisted', describes the snake-like rhizome; Swiss children call the flower
     spike a toothbrush. In damp mountain meadows the species feeds the caterpillars of the rare
-    Violet Copper.
+    Violet Copper. It often grows in large colonies.
 traits:
   plant_group: [herb]
   growth_form: [upright]

@@ -19,11 +19,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Meist dunkel gefleckt, Scheiden lang bewimpert
-    en: Usually dark-blotched, sheaths with long bristles
+    de: Blätter meist dunkel gefleckt, Scheiden lang bewimpert
+    en: Leaves usually dark-blotched, sheaths with long bristles
   - organ: flower
-    de: Dichte, aufrechte, rosa Ähren ohne Drüsen
-    en: Dense, erect, pink spikes without glands
+    de: Dichte, aufrechte, rosa Blütenähren ohne Drüsen
+    en: Dense, erect, pink flower spikes without glands
 morphology:
   de: >-
     Der ästige, oft rötliche Stängel trägt lanzettliche, kurz gestielte Blätter, die in der Mitte

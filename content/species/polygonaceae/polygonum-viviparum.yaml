@@ -22,8 +22,8 @@ key_features:
     de: Schlanke Ähre, oben weiße Blüten, unten Brutknöllchen
     en: Slender spike, white flowers above, bulbils below
   - organ: leaf
-    de: Schmal lanzettlich, am Rand umgerollt
-    en: Narrowly lanceolate with rolled-down margins
+    de: Blätter schmal lanzettlich, am Rand umgerollt
+    en: Leaves narrowly lanceolate with rolled-down margins
 morphology:
   de: >-
     Kleine, kahle Staude mit unverzweigtem Stängel. Die derben, schmal lanzettlichen Blätter sind

@@ -19,11 +19,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Bambusartig hohl, rot gefleckt, übermannshoch
-    en: Hollow like bamboo, red-speckled, over head height
+    de: Stängel bambusartig hohl, rot gefleckt, übermannshoch
+    en: Stem hollow like bamboo, red-speckled, over head height
   - organ: leaf
-    de: Breit eiförmig, am Grund gerade gestutzt, kahl
-    en: Broadly ovate, cut off straight at the base, hairless
+    de: Blätter breit eiförmig, am Grund gerade gestutzt, kahl
+    en: Leaves broadly ovate, cut off straight at the base, hairless
 morphology:
   de: >-
     Die hohlen, rot gesprenkelten Stängel bilden Dickichte und neigen sich oben in zickzackförmigen

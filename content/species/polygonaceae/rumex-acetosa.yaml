@@ -25,11 +25,11 @@ warning:
     rich in oxalic acid.
 key_features:
   - organ: leaf
-    de: Pfeilförmig mit abwärts gerichteten Ecken, obere umfassend
-    en: Arrow-shaped with downward lobes, the upper clasping
+    de: Blätter pfeilförmig mit abwärts gerichteten Ecken, obere umfassend
+    en: Leaves arrow-shaped with downward lobes, the upper clasping
   - organ: flower
-    de: Rötlich, in schlanker, blattloser Rispe
-    en: Reddish, in a slender, leafless panicle
+    de: Blüten rötlich, in schlanker, blattloser Rispe
+    en: Flowers reddish, in a slender, leafless panicle
 morphology:
   de: >-
     Die etwas dicklichen Grundblätter sind lang gestielt, länglich und pfeilförmig, mit spitzen,

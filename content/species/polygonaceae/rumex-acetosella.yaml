@@ -21,8 +21,8 @@ toxicity_rejection: >-
   are ingested.
 key_features:
   - organ: leaf
-    de: Schmal spießförmig, Ecken abstehend oder aufwärts gebogen
-    en: Narrowly spear-shaped, lobes spreading or curved forwards
+    de: Blätter schmal spießförmig, Ecken abstehend oder aufwärts gebogen
+    en: Leaves narrowly spear-shaped, lobes spreading or curved forwards
   - organ: habit
     de: Zierlich, oft rot überlaufen, in Herden
     en: Slender, often flushed red, in patches

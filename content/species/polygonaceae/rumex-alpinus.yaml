@@ -21,14 +21,14 @@ toxicity_rejection: >-
   plant.
 key_features:
   - organ: leaf
-    de: Riesig, rundlich herzförmig, auf langem, rinnigem Stiel
-    en: Huge, rounded heart-shaped, on a long, grooved stalk
+    de: Blätter riesig, rundlich herzförmig, auf langem, rinnigem Stiel
+    en: Leaves huge, rounded heart-shaped, on a long, grooved stalk
   - organ: habitat
     de: Massenbestände um Alphütten und Viehläger
     en: Dense stands around alpine huts and cattle resting places
   - organ: fruit
-    de: Klappen ganzrandig, ohne Schwielen
-    en: Valves entire, without warts
+    de: Fruchtklappen ganzrandig, ohne Schwielen
+    en: Fruit valves entire, without warts
 morphology:
   de: >-
     Aus dem dicken, kriechenden Rhizom treiben rhabarberartige, bis fünfzig Zentimeter lange Grundblätter,

@@ -21,11 +21,11 @@ toxicity_rejection: >-
   handling.
 key_features:
   - organ: flower
-    de: Entfernte Knäuel, fast bis zur Spitze mit Tragblättern
-    en: Well-spaced clusters, leafy almost to the tip
+    de: Blütenknäuel entfernt, fast bis zur Spitze mit Tragblättern
+    en: Flower clusters well spaced, leafy almost to the tip
   - organ: fruit
-    de: Klappen schmal, ganzrandig, alle drei mit großer Schwiele
-    en: Valves narrow, entire, all three with a large wart
+    de: Fruchtklappen schmal, ganzrandig, alle drei mit großer Schwiele
+    en: Fruit valves narrow, entire, all three with a large wart
 morphology:
   de: >-
     Der oft etwas hin und her gebogene Stängel verzweigt sich in weit abstehende Äste. Die Grundblätter

@@ -19,11 +19,11 @@ is_toxic: false
 toxicity_rejection: Skin irritation is rare and mild, and the oxalates are harmful only in quantity.
 key_features:
   - organ: leaf
-    de: Lang lanzettlich, am Rand stark wellig kraus
-    en: Long lanceolate, strongly crisped at the edge
+    de: Blätter lang lanzettlich, am Rand stark wellig kraus
+    en: Leaves long lanceolate, strongly crisped at the edge
   - organ: fruit
-    de: Klappen rundlich herzförmig, ungezähnt
-    en: Valves rounded heart-shaped, untoothed
+    de: Fruchtklappen rundlich herzförmig, ungezähnt
+    en: Fruit valves rounded heart-shaped, untoothed
 morphology:
   de: >-
     Über einer gelben Pfahlwurzel stehen derbe, schmal lanzettliche Blätter von bis dreißig Zentimetern

@@ -21,11 +21,11 @@ toxicity_rejection: >-
   plant.
 key_features:
   - organ: leaf
-    de: Groß, breit länglich, am Grund herzförmig, flach
-    en: Large, broadly oblong, heart-shaped at the base, flat
+    de: Blätter groß, breit länglich, am Grund herzförmig, flach
+    en: Leaves large, broadly oblong, heart-shaped at the base, flat
   - organ: fruit
-    de: Klappen dreieckig, am Rand gezähnt
-    en: Valves triangular, toothed at the edge
+    de: Fruchtklappen dreieckig, am Rand gezähnt
+    en: Fruit valves triangular, toothed at the edge
 morphology:
   de: >-
     Kräftige Staude mit tiefer Pfahlwurzel und bis dreißig Zentimeter langen, breit elliptischen

@@ -20,8 +20,8 @@ toxicity_rejection: >-
   Only slight irritation from oxalic acid is listed, which does not make it a poisonous plant.
 key_features:
   - organ: leaf
-    de: Blaugrün, spießförmig, etwa so breit wie lang
-    en: Blue-green, spear-shaped, about as wide as long
+    de: Blätter blaugrün, spießförmig, etwa so breit wie lang
+    en: Leaves blue-green, spear-shaped, about as wide as long
   - organ: habit
     de: Buschig aufsteigend im Geröll
     en: Bushy and ascending on scree

@@ -21,8 +21,8 @@ key_features:
     de: Sori groß, kreisrund, ohne Schleier
     en: Sori large, circular, without an indusium
   - organ: leaf
-    de: Tief fiederteilig, Abschnitte am Grund breit verbunden
-    en: Deeply lobed, segments broadly joined at the base
+    de: Wedel tief fiederteilig, Abschnitte am Grund breit verbunden
+    en: Fronds deeply lobed, segments broadly joined at the base
 morphology:
   de: >-
     Aus dem flach kriechenden, braun beschuppten Rhizom wachsen einzelne, kahle, wintergrüne Wedel.

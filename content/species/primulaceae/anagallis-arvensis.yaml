@@ -25,11 +25,11 @@ warning:
     Chickweed, whose stem is round with one line of hairs.
 key_features:
   - organ: flower
-    de: Mennigrot, radförmig, einzeln auf fadendünnen Stielen
-    en: Scarlet, wheel-shaped, singly on thread-like stalks
+    de: Blüten mennigrot, radförmig, einzeln auf fadendünnen Stielen
+    en: Flowers scarlet, wheel-shaped, singly on thread-like stalks
   - organ: leaf
-    de: Gegenständig, sitzend, unterseits dunkel punktiert
-    en: Opposite, sessile, dark-dotted beneath
+    de: Blätter gegenständig, sitzend, unterseits dunkel punktiert
+    en: Leaves opposite, sessile, dark-dotted beneath
 morphology:
   de: >-
     Das kahle Pflänzchen breitet seine vierkantigen Stängel flach über den Boden aus. Die eiförmigen

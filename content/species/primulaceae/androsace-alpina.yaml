@@ -21,8 +21,8 @@ key_features:
     de: Flache, lockere Polster im Silikatschutt
     en: Flat, loose cushions on siliceous scree
   - organ: flower
-    de: Einzeln, rosa bis weiß, mit gelbem Schlundring
-    en: Solitary, pink to white, with a yellow throat ring
+    de: Blüten einzeln, rosa bis weiß, mit gelbem Schlundring
+    en: Flowers solitary, pink to white, with a yellow throat ring
 morphology:
   de: >-
     Die kurzen Triebe enden in kleinen Rosetten aus 3–6 mm langen, länglichen Blättchen. Unter

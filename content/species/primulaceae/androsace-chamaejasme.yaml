@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Am Rand lang bewimpert, auf der Fläche fast kahl
-    en: Long-fringed at the edge, almost hairless on the surface
+    de: Blätter am Rand lang bewimpert, auf der Fläche fast kahl
+    en: Leaves long-fringed at the edge, almost hairless on the surface
   - organ: flower
-    de: Weiß mit gelbem oder rotem Auge, in Dolden
-    en: White with a yellow or red eye, in umbels
+    de: Blüten weiß mit gelbem oder rotem Auge, in Dolden
+    en: Flowers white with a yellow or red eye, in umbels
   - organ: stem
     de: Schaft lang zottig behaart
     en: Stalk shaggy with long hairs

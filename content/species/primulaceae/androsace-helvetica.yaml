@@ -21,8 +21,8 @@ key_features:
     de: Harte, graugrüne Halbkugelpolster in Kalkfelsspalten
     en: Hard, grey-green domed cushions in limestone crevices
   - organ: flower
-    de: Einzeln, fast sitzend, weiß mit gelbem Schlund
-    en: Solitary, almost stalkless, white with a yellow throat
+    de: Blüten einzeln, fast sitzend, weiß mit gelbem Schlund
+    en: Flowers solitary, almost stalkless, white with a yellow throat
 morphology:
   de: >-
     Die säulenförmigen Triebe sind dicht dachziegelig beblättert und pressen sich zu einem festen

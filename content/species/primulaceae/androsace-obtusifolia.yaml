@@ -21,11 +21,11 @@ key_features:
     de: Schaft nur sehr kurz flaumig, mit Sternhaaren
     en: Stalk only minutely downy, with star-shaped hairs
   - organ: leaf
-    de: Stumpflich, über der Mitte am breitesten
-    en: Bluntish, widest above the middle
+    de: Blätter stumpflich, über der Mitte am breitesten
+    en: Leaves bluntish, widest above the middle
   - organ: flower
-    de: Weiß mit gelbem Schlund, in lockerer Dolde
-    en: White with a yellow throat, in a loose umbel
+    de: Blüten weiß mit gelbem Schlund, in lockerer Dolde
+    en: Flowers white with a yellow throat, in a loose umbel
 morphology:
   de: >-
     Die Rosetten stehen einzeln oder zu wenigen beisammen. Ihre 1–2 cm langen, ganzrandigen Blätter

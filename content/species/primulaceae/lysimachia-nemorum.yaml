@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Gelbe Sterne um 1 cm, auf haarfeinen, langen Stielen
-    en: Yellow stars about 1 cm, on long, hair-fine stalks
+    de: Gelbe Sternblüten um 1 cm, auf haarfeinen, langen Stielen
+    en: Starry yellow flowers about 1 cm, on long, hair-fine stalks
   - organ: leaf
-    de: Gegenständig, eiförmig, spitz
-    en: Opposite, ovate, pointed
+    de: Blätter gegenständig, eiförmig, spitz
+    en: Leaves opposite, ovate, pointed
 morphology:
   de: >-
     Der zarte, kahle Stängel liegt nieder, wurzelt nur im unteren Teil und steigt an der Spitze

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Fast kreisrund, paarweise flach am Boden liegend
-    en: Almost circular, lying flat on the ground in pairs
+    de: Blätter fast kreisrund, paarweise flach am Boden liegend
+    en: Leaves almost circular, lying flat on the ground in pairs
   - organ: flower
-    de: Gelbe Schalen um 2 cm, Kelchzipfel herzförmig
-    en: Yellow cups about 2 cm, calyx lobes heart-shaped
+    de: Gelbe Schalenblüten um 2 cm, Kelchzipfel herzförmig
+    en: Cupped yellow flowers about 2 cm, calyx lobes heart-shaped
 morphology:
   de: >-
     Die kahlen, kaum verzweigten Stängel kriechen bis einen halben Meter weit und wurzeln an vielen

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Goldgelb, in endständiger Rispe; Kelchzipfel rot gerandet
-    en: Golden, in a terminal panicle; calyx lobes red-edged
+    de: Blüten goldgelb, in endständiger Rispe; Kelchzipfel rot gerandet
+    en: Flowers golden, in a terminal panicle; calyx lobes red-edged
   - organ: leaf
-    de: Gegenständig oder zu drei bis vier quirlig
-    en: Opposite or in whorls of three to four
+    de: Blätter gegenständig oder zu drei bis vier quirlig
+    en: Leaves opposite or in whorls of three to four
 morphology:
   de: >-
     Die hohe, kurz weichhaarige Staude bildet mit unterirdischen Ausläufern Gruppen. Ihre eilanzettlichen,

@@ -19,11 +19,11 @@ is_toxic: false
 toxicity_rejection: The reference lists contact allergy only, not poisoning.
 key_features:
   - organ: leaf
-    de: Fleischig, glatt, graugrün, mit hellem Knorpelrand
-    en: Fleshy, smooth, grey-green, with a pale horny edge
+    de: Blätter fleischig, glatt, graugrün, mit hellem Knorpelrand
+    en: Leaves fleshy, smooth, grey-green, with a pale horny edge
   - organ: flower
-    de: Leuchtend gelb mit mehlig weißem Schlundring
-    en: Bright yellow with a mealy white throat ring
+    de: Blüten leuchtend gelb mit mehlig weißem Schlundring
+    en: Flowers bright yellow with a mealy white throat ring
 morphology:
   de: >-
     Ein dicker Wurzelstock verankert die Rosette in der Felsspalte. Die verkehrt eiförmigen Blätter

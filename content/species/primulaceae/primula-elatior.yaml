@@ -19,8 +19,8 @@ is_toxic: false
 toxicity_rejection: The reference lists contact allergy only, not poisoning.
 key_features:
   - organ: flower
-    de: Hellgelb, Saum flach, Schlund ohne abgesetzte Flecken
-    en: Pale yellow, limb flat, throat without distinct spots
+    de: Blüten hellgelb, Saum flach, Schlund ohne abgesetzte Flecken
+    en: Flowers pale yellow, limb flat, throat without distinct spots
   - organ: flower
     de: Kelch schlank, anliegend, mit grünen Kanten
     en: Calyx slender, close-fitting, with green ridges

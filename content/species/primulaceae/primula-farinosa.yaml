@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Unterseits dicht weiß bepudert
-    en: Densely powdered white beneath
+    de: Blätter unterseits dicht weiß bepudert
+    en: Leaves densely powdered white beneath
   - organ: flower
-    de: Rosalila mit gelbem Auge, in aufrechter Dolde
-    en: Lilac-pink with a yellow eye, in an upright umbel
+    de: Blüten rosalila mit gelbem Auge, in aufrechter Dolde
+    en: Flowers lilac-pink with a yellow eye, in an upright umbel
 morphology:
   de: >-
     Die kleine Rosette besteht aus länglich spateligen, fein gezähnelten Blättern mit glatter,

@@ -19,11 +19,11 @@ is_toxic: false
 toxicity_rejection: The reference lists contact allergy only, not poisoning.
 key_features:
   - organ: flower
-    de: Leuchtend purpurrosa mit weißem Schlund
-    en: Vivid purplish pink with a white throat
+    de: Blüten leuchtend purpurrosa mit weißem Schlund
+    en: Flowers vivid purplish pink with a white throat
   - organ: leaf
-    de: Fleischig, grob gezähnt, beidseits klebrig-drüsig
-    en: Fleshy, coarsely toothed, sticky with glands on both sides
+    de: Blätter fleischig, grob gezähnt, beidseits klebrig-drüsig
+    en: Leaves fleshy, coarsely toothed, sticky with glands on both sides
 morphology:
   de: >-
     Die rundlichen bis verkehrt eiförmigen Rosettenblätter verschmälern sich rasch in einen geflügelten

@@ -19,8 +19,8 @@ is_toxic: false
 toxicity_rejection: The reference lists contact allergy only, not poisoning.
 key_features:
   - organ: flower
-    de: Dottergelb, glockig vertieft, mit fünf orangen Schlundflecken
-    en: Yolk-yellow, cupped, with five orange spots in the throat
+    de: Blüten dottergelb, glockig vertieft, mit fünf orangen Schlundflecken
+    en: Flowers yolk-yellow, cupped, with five orange spots in the throat
   - organ: flower
     de: Kelch bauchig abstehend, einfarbig blassgrün
     en: Calyx baggy, uniformly pale green

@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Violette Trichter, bis zur Mitte zerfranst
-    en: Violet funnels, fringed to the middle
+    de: Violette Trichterblüten, bis zur Mitte zerfranst
+    en: Violet, funnel-shaped flowers, fringed to the middle
   - organ: flower
-    de: Zu zwei bis drei; Griffel herausragend
-    en: Two or three together; style protruding
+    de: Blüten zu zwei bis drei; Griffel herausragend
+    en: Flowers two or three together; style protruding
   - organ: leaf
-    de: Ledrig, rundlich nierenförmig, bis 3,5 cm breit
-    en: Leathery, round to kidney-shaped, up to 3.5 cm wide
+    de: Blätter ledrig, rundlich nierenförmig, bis 3,5 cm breit
+    en: Leaves leathery, round to kidney-shaped, up to 3.5 cm wide
 morphology:
   de: >-
     Die immergrünen, lang gestielten Blätter stehen alle am Grund; sie sind ganzrandig, dunkelgrün

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Einzeln, eng glockig, nur zu einem Viertel gefranst
-    en: Solitary, narrowly bell-shaped, fringed for only a quarter
+    de: Blüten einzeln, eng glockig, nur zu einem Viertel gefranst
+    en: Flowers solitary, narrowly bell-shaped, fringed for only a quarter
   - organ: leaf
-    de: Höchstens 1 cm breit, Nerven oberseits hervortretend
-    en: At most 1 cm wide, veins raised above
+    de: Blätter höchstens 1 cm breit, Nerven oberseits hervortretend
+    en: Leaves at most 1 cm wide, veins raised above
 morphology:
   de: >-
     Das zierliche Pflänzchen hat dünne, rundlich nierenförmige Grundblätter mit fein runzeliger

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Grünlich gelb, sechs zerschlitzte Kronblätter, in Trauben
-    en: Greenish yellow, six slashed petals, in racemes
+    de: Blüten grünlich gelb, sechs zerschlitzte Kronblätter, in Trauben
+    en: Flowers greenish yellow, six slashed petals, in racemes
   - organ: leaf
-    de: Fiederteilig mit schmalen, welligen Zipfeln
-    en: Pinnately cut into narrow, wavy lobes
+    de: Blätter fiederteilig mit schmalen, welligen Zipfeln
+    en: Leaves pinnately cut into narrow, wavy lobes
   - organ: fruit
     de: Aufrechte, oben offene Kapsel
     en: Erect capsule, open at the top

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Blassrosa, trichterförmig, vierzipflig, außen rau
-    en: Pale pink, funnel-shaped, four-lobed, rough outside
+    de: Blüten blassrosa, trichterförmig, vierzipflig, außen rau
+    en: Flowers pale pink, funnel-shaped, four-lobed, rough outside
   - organ: leaf
-    de: Nadelschmal, zu viert, oben ungleich lang
-    en: Needle-narrow, in fours, unequal in the upper whorls
+    de: Blätter nadelschmal, zu viert, oben ungleich lang
+    en: Leaves needle-narrow, in fours, unequal in the upper whorls
 morphology:
   de: >-
     Aus einer Pfahlwurzel steigen viele dünne, vierkantige, verzweigte Stängel auf. Ihre nur etwa

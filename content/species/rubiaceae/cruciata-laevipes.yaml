@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Zu viert gekreuzt, gelbgrün, dreinervig, behaart
-    en: In crosses of four, yellow-green, three-veined, hairy
+    de: Blätter zu viert gekreuzt, gelbgrün, dreinervig, behaart
+    en: Leaves in crosses of four, yellow-green, three-veined, hairy
   - organ: flower
-    de: Winzig, gelb, in Büscheln in den Blattachseln
-    en: Tiny, yellow, clustered in the leaf axils
+    de: Blüten winzig, gelb, in Büscheln in den Blattachseln
+    en: Flowers tiny, yellow, clustered in the leaf axils
 morphology:
   de: >-
     Die schlaffen, vierkantigen Stängel sind lang abstehend behaart und oberhalb des Grundes kaum

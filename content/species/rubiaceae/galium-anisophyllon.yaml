@@ -21,11 +21,11 @@ key_features:
     de: Niedrige, dichte Rasen in Gebirgslagen
     en: Low, dense tufts in the mountains
   - organ: leaf
-    de: Zu sieben bis neun, oft ungleich, mit Grannenspitze
-    en: Seven to nine per whorl, often unequal, bristle-tipped
+    de: Blätter zu sieben bis neun, oft ungleich, mit Grannenspitze
+    en: Leaves seven to nine per whorl, often unequal, bristle-tipped
   - organ: flower
-    de: Gelblich weiß, in Doldenrispen
-    en: Creamy white, in flat-topped panicles
+    de: Blüten gelblich weiß, in Doldenrispen
+    en: Flowers creamy white, in flat-topped panicles
 morphology:
   de: >-
     Die zahlreichen dünnen, vierkantigen Stängel sind glatt und meist kahl. Ihre 5–15 mm langen

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Klimmend, durch rückwärts gerichtete Häkchen haftend
-    en: Scrambling, clinging by backward-pointing hooks
+    de: Stängel klimmend, durch rückwärts gerichtete Häkchen haftend
+    en: Stem scrambling, clinging by backward-pointing hooks
   - organ: fruit
-    de: Paarige Kugeln mit Hakenborsten, 3–5 mm
-    en: Paired globes with hooked bristles, 3–5 mm
+    de: Früchte paarige Kugeln mit Hakenborsten, 3–5 mm
+    en: Fruits paired globes with hooked bristles, 3–5 mm
 morphology:
   de: >-
     Die schlaffen, scharf vierkantigen Stängel des einjährigen Krauts sind an den Knoten verdickt

@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Vierkantig, glatt, nicht haftend
-    en: Square, smooth, not clinging
+    de: Stängel vierkantig, glatt, nicht haftend
+    en: Stem square, smooth, not clinging
   - organ: flower
-    de: Weiß, in reicher Rispe, Zipfel grannig bespitzt
-    en: White, in a large panicle, lobes with awn-like tips
+    de: Blüten weiß, in reicher Rispe, Zipfel grannig bespitzt
+    en: Flowers white, in a large panicle, lobes with awn-like tips
   - organ: leaf
-    de: Meist zu acht, länglich, stachelspitzig
-    en: Usually in eights, oblong, bristle-tipped
+    de: Blätter meist zu acht, länglich, stachelspitzig
+    en: Leaves usually in eights, oblong, bristle-tipped
 morphology:
   de: >-
     Die aufsteigenden oder sich anlehnenden Stängel sind reich verzweigt und meist kahl. Ihre

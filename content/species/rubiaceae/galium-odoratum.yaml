@@ -21,14 +21,14 @@ warning:
   en: 'Mildly poisonous: coumarin causes headaches and can harm the liver.'
 key_features:
   - organ: leaf
-    de: Zu sechs bis neun in Etagen, welk süß duftend
-    en: Six to nine per tier, sweet-scented on wilting
+    de: Blätter zu sechs bis neun in Etagen, welk süß duftend
+    en: Leaves six to nine per tier, sweet-scented on wilting
   - organ: flower
-    de: Weiß, trichterförmig, in endständiger Trugdolde
-    en: White, funnel-shaped, in a terminal cyme
+    de: Weiße, vierzipflige Blüten mit kurzer Röhre, in endständiger Trugdolde
+    en: White, four-lobed, short-tubed flowers in a terminal cyme
   - organ: fruit
-    de: Mit hakigen Borsten
-    en: With hooked bristles
+    de: Früchte mit hakigen Borsten
+    en: Fruits with hooked bristles
 morphology:
   de: >-
     Dünne, kriechende Rhizome treiben unverzweigte, glatte, vierkantige Stängel, die nur unter

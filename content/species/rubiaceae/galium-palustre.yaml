@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Meist zu viert, stumpf, ohne Stachelspitze
-    en: Usually in fours, blunt, without a bristle tip
+    de: Blätter meist zu viert, stumpf, ohne Stachelspitze
+    en: Leaves usually in fours, blunt, without a bristle tip
   - organ: flower
-    de: Weiß, mit roten Staubbeuteln, in lockerer Rispe
-    en: White, with red anthers, in a loose panicle
+    de: Blüten weiß, mit roten Staubbeuteln, in lockerer Rispe
+    en: Flowers white, with red anthers, in a loose panicle
 morphology:
   de: >-
     Die dünnen, schlaffen Stängel lehnen sich an Nachbarpflanzen und sind an den vier Kanten meist

@@ -21,8 +21,8 @@ key_features:
     de: Flache Matten mit vielen nicht blühenden Trieben
     en: Flat mats with many non-flowering shoots
   - organ: leaf
-    de: Meist zu sechst, kurz, Randbörstchen nach vorn gerichtet
-    en: Usually in sixes, short, edge bristles pointing forwards
+    de: Blätter meist zu sechst, kurz, Randbörstchen nach vorn gerichtet
+    en: Leaves usually in sixes, short, edge bristles pointing forwards
 morphology:
   de: >-
     Die glatten, kahlen, vierkantigen Stängel liegen nieder; nur die Blütentriebe steigen auf.

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Rund, glatt, bläulich bereift
-    en: Round, smooth, with a bluish bloom
+    de: Stängel rund, glatt, bläulich bereift
+    en: Stem round, smooth, with a bluish bloom
   - organ: leaf
-    de: Meist zu acht, breit lanzettlich, unterseits blaugrün
-    en: Usually in eights, broadly lanceolate, blue-green beneath
+    de: Blätter meist zu acht, breit lanzettlich, unterseits blaugrün
+    en: Leaves usually in eights, broadly lanceolate, blue-green beneath
 morphology:
   de: >-
     Die kahle Staude wächst ohne Ausläufer buschig aufrecht. Ihre dünnen, kurz bespitzten Blätter

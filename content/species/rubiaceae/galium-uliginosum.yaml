@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Zu sechs bis acht, schmal, mit Stachelspitze
-    en: Six to eight per whorl, narrow, bristle-tipped
+    de: Blätter zu sechs bis acht, schmal, mit Stachelspitze
+    en: Leaves six to eight per whorl, narrow, bristle-tipped
   - organ: stem
-    de: Dünn, durch abwärts gerichtete Stachelchen sehr rau
-    en: Thin, very rough with downward-pointing prickles
+    de: Stängel dünn, durch abwärts gerichtete Stachelchen sehr rau
+    en: Stem thin, very rough with downward-pointing prickles
   - organ: flower
-    de: Weiß, mit gelben Staubbeuteln
-    en: White, with yellow anthers
+    de: Blüten weiß, mit gelben Staubbeuteln
+    en: Flowers white, with yellow anthers
 morphology:
   de: >-
     Die zarten, vierkantigen Stängel klimmen zwischen Gräsern und Seggen empor. Ihre glänzend

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Goldgelb, nach Honig duftend, in dichter Rispe
-    en: Golden yellow, honey-scented, in a dense panicle
+    de: Blüten goldgelb, nach Honig duftend, in dichter Rispe
+    en: Flowers golden yellow, honey-scented, in a dense panicle
   - organ: leaf
-    de: Nadelförmig, umgerollt, zu acht bis zwölf
-    en: Needle-like, rolled at the edges, eight to twelve per whorl
+    de: Blätter nadelförmig, umgerollt, zu acht bis zwölf
+    en: Leaves needle-like, rolled at the edges, eight to twelve per whorl
 morphology:
   de: >-
     Der steife, rundliche Stängel hat vier feine Längsleisten und ist oben kurz flaumig. Die etwa

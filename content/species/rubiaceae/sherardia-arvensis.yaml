@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Lila, vierzipflig, in Köpfchen mit sternförmiger Hülle
-    en: Lilac, four-lobed, in small heads with a starry ruff
+    de: Blüten lila, vierzipflig, in Köpfchen mit sternförmiger Hülle
+    en: Flowers lilac, four-lobed, in small heads with a starry ruff
   - organ: leaf
-    de: Zu vier bis sechs quirlig, spitz, rau
-    en: In whorls of four to six, pointed, rough
+    de: Blätter zu vier bis sechs quirlig, spitz, rau
+    en: Leaves in whorls of four to six, pointed, rough
 morphology:
   de: >-
     Das einjährige Kraut liegt mit vielen vierkantigen, rauhaarigen Ästen dem Boden auf. Seine
@@ -66,7 +66,7 @@ traits:
   spur: [none]
   calyx: [free]
   stamen_count: [four]
-  style_count: [one]
+  style_count: [two]
   ovary_position: [inferior]
   flower_sex: [bisexual]
   leaf_arrangement: [whorled]

@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Klein, vierzählig, auf goldgelben Hochblättern ausgebreitet
-    en: Small, four-parted, spread on golden bracts
+    de: Blüten klein, vierzählig, auf goldgelben Hochblättern ausgebreitet
+    en: Flowers small, four-parted, spread on golden bracts
   - organ: leaf
-    de: Wechselständig, nierenförmig, tief gekerbt
-    en: Alternate, kidney-shaped, deeply crenate
+    de: Blätter wechselständig, nierenförmig, tief gekerbt
+    en: Leaves alternate, kidney-shaped, deeply crenate
   - organ: stem
-    de: Dreikantig und zerbrechlich
-    en: Three-angled and brittle
+    de: Stängel dreikantig und zerbrechlich
+    en: Stem three-angled and brittle
 morphology:
   de: >-
     Die saftige Pflanze bildet mit dünnen unterirdischen Ausläufern lockere Rasen. Ihre lang gestielten

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Gelb bis orange, oft rot punktiert, zwei Griffel
-    en: Yellow to orange, often red-dotted, two styles
+    de: Blüten gelb bis orange, oft rot punktiert, zwei Griffel
+    en: Flowers yellow to orange, often red-dotted, two styles
   - organ: leaf
-    de: Fleischig, linealisch, am Rand bewimpert
-    en: Fleshy, linear, fringed at the edge
+    de: Blätter fleischig, linealisch, am Rand bewimpert
+    en: Leaves fleshy, linear, fringed at the edge
   - organ: habitat
     de: Überrieselter Schutt und Bachufer im Gebirge
     en: Wet scree and stream banks in the mountains

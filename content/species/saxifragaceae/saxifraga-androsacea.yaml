@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Spatelig, weich, am Rand lang drüsig bewimpert
-    en: Spoon-shaped, soft, fringed with long glandular hairs
+    de: Blätter spatelig, weich, am Rand lang drüsig bewimpert
+    en: Leaves spoon-shaped, soft, fringed with long glandular hairs
   - organ: flower
-    de: Ein bis drei, weiß, Kronblätter frei
-    en: One to three, white, petals free
+    de: Ein bis drei weiße Blüten, Kronblätter frei
+    en: One to three white flowers, petals free
 morphology:
   de: >-
     Die kleinen Rosetten stehen einzeln oder in flachen Rasen. Ihre dunkelgrünen, spateligen Blätter

@@ -21,8 +21,8 @@ key_features:
     de: Dichte Polster aus kugeligen, borstig bewimperten Trieben
     en: Dense cushions of rounded, bristle-fringed shoots
   - organ: flower
-    de: Einzeln, gelblich weiß mit orangegelben Flecken
-    en: Solitary, creamy white with orange-yellow spots
+    de: Blüten einzeln, gelblich weiß mit orangegelben Flecken
+    en: Flowers solitary, creamy white with orange-yellow spots
 morphology:
   de: >-
     Die flachen, dichten Polster bestehen aus kugeligen Trieben mit einwärts gekrümmten, lineal-lanzettlichen

@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Winzig, blaugrün, bogig zurückgekrümmt, mit Kalkpunkten
-    en: Tiny, blue-green, arched backwards, dotted with lime
+    de: Blätter winzig, blaugrün, bogig zurückgekrümmt, mit Kalkpunkten
+    en: Leaves tiny, blue-green, arched backwards, dotted with lime
   - organ: habit
     de: Harte, halbkugelige Polster
     en: Hard, domed cushions

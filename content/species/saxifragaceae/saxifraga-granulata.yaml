@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: stem
-    de: Drüsig klebrig, am Grund mit Brutzwiebelchen
-    en: Sticky with glands, bulbils at the base
+    de: Stängel drüsig klebrig, am Grund mit Brutzwiebelchen
+    en: Stem sticky with glands, bulbils at the base
   - organ: leaf
-    de: Nierenförmig, tief gekerbt, meist grundständig
-    en: Kidney-shaped, deeply crenate, mostly basal
+    de: Blätter nierenförmig, tief gekerbt, meist grundständig
+    en: Leaves kidney-shaped, deeply crenate, mostly basal
   - organ: flower
-    de: Groß, milchweiß, ohne Punkte
-    en: Large, milk-white, unspotted
+    de: Blüten groß, milchweiß, ohne Punkte
+    en: Flowers large, milk-white, unspotted
 morphology:
   de: >-
     Am Stängelgrund sitzen dicht unter der Erde zahlreiche rundliche Brutzwiebeln. Die gestielten

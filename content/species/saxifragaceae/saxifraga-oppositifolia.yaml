@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Purpurrosa, einzeln, fast sitzend
-    en: Rose-purple, solitary, almost stalkless
+    de: Blüten purpurrosa, einzeln, fast sitzend
+    en: Flowers rose-purple, solitary, almost stalkless
   - organ: leaf
-    de: Winzig, gegenständig, dicht in vier Reihen
-    en: Tiny, opposite, packed in four rows
+    de: Blätter winzig, gegenständig, dicht in vier Reihen
+    en: Leaves tiny, opposite, packed in four rows
 morphology:
   de: >-
     Die kriechenden, reich verzweigten Triebe bilden flache Matten. Ihre dicklichen, dunkel blaugrünen

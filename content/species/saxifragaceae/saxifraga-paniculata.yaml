@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Zungenförmig, fein gesägt, mit weißem Kalkrand
-    en: Tongue-shaped, finely serrate, edged with white lime
+    de: Blätter zungenförmig, fein gesägt, mit weißem Kalkrand
+    en: Leaves tongue-shaped, finely serrate, edged with white lime
   - organ: flower
-    de: Weiß, oft rot punktiert, in endständiger Rispe
-    en: White, often red-dotted, in a terminal panicle
+    de: Blüten weiß, oft rot punktiert, in endständiger Rispe
+    en: Flowers white, often red-dotted, in a terminal panicle
 morphology:
   de: >-
     Die starren, graugrünen Rosetten sind durch kurze Ausläufer zu Polstern verbunden. An jedem

@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Rundlich nierenförmig, grob gezähnt, lang gestielt
-    en: Round to kidney-shaped, coarsely toothed, long-stalked
+    de: Blätter rundlich nierenförmig, grob gezähnt, lang gestielt
+    en: Leaves round to kidney-shaped, coarsely toothed, long-stalked
   - organ: flower
-    de: Weiße Sterne mit gelben und roten Punkten
-    en: White stars with yellow and red dots
+    de: Weiße Sternblüten mit gelben und roten Punkten
+    en: Starry white flowers with yellow and red dots
 morphology:
   de: >-
     Für die Gattung ungewöhnlich hohe, weich behaarte Staude mit beblättertem, oben drüsigem Stängel.

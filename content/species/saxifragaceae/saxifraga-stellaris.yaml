@@ -22,8 +22,8 @@ key_features:
     de: Spitze weiße Kronblätter mit je zwei gelben Punkten
     en: Pointed white petals, each with two yellow spots
   - organ: leaf
-    de: Keilförmig, vorn grob gezähnt, in Rosetten
-    en: Wedge-shaped, coarsely toothed at the tip, in rosettes
+    de: Blätter keilförmig, vorn grob gezähnt, in Rosetten
+    en: Leaves wedge-shaped, coarsely toothed at the tip, in rosettes
 morphology:
   de: >-
     Die etwas fleischigen, glänzenden Rosettenblätter sind verkehrt eiförmig, keilig verschmälert

@@ -21,11 +21,11 @@ warning:
   en: Iridoids and saponins make the leaves and seeds mildly poisonous.
 key_features:
   - organ: flower
-    de: Lila mit orangem Schlund, in langen, spitzen Rispen
-    en: Lilac with an orange throat, in long, pointed panicles
+    de: Blüten lila mit orangem Schlund, in langen, spitzen Rispen
+    en: Flowers lilac with an orange throat, in long, pointed panicles
   - organ: leaf
-    de: Gegenständig, lanzettlich, unterseits weißfilzig
-    en: Opposite, lanceolate, white-felted beneath
+    de: Blätter gegenständig, lanzettlich, unterseits weißfilzig
+    en: Leaves opposite, lanceolate, white-felted beneath
 morphology:
   de: >-
     Der raschwüchsige Strauch hat bogig überhängende, markige Zweige, die jung filzig und etwas

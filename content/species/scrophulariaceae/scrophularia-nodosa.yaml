@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Klein, kugelig-bauchig, grünlich mit rotbrauner Oberlippe
-    en: Small, pot-bellied, greenish with a red-brown upper lip
+    de: Blüten klein, kugelig-bauchig, grünlich mit rotbrauner Oberlippe
+    en: Flowers small, pot-bellied, greenish with a red-brown upper lip
   - organ: stem
-    de: Scharf vierkantig, aber ungeflügelt
-    en: Sharply square but not winged
+    de: Stängel scharf vierkantig, aber ungeflügelt
+    en: Stem sharply square but not winged
 morphology:
   de: >-
     Der Wurzelstock ist knollig verdickt. Die kahlen, gegenständigen Blätter sind eiförmig, spitz,

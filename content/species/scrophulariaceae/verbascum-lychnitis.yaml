@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Oberseits fast kahl, unterseits mehlig graufilzig, nicht herablaufend
-    en: Almost hairless above, mealy grey beneath, not decurrent
+    de: Blätter oberseits fast kahl, unterseits mehlig graufilzig, nicht herablaufend
+    en: Leaves almost hairless above, mealy grey beneath, not decurrent
   - organ: flower
-    de: Hellgelb oder weiß, alle Staubfäden weißwollig
-    en: Pale yellow or white, all filaments white-woolly
+    de: Blüten hellgelb oder weiß, alle Staubfäden weißwollig
+    en: Flowers pale yellow or white, all filaments white-woolly
   - organ: habit
     de: Oben wie ein Kandelaber verzweigt
     en: Branched above like a candelabra

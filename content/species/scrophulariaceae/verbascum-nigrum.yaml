@@ -18,11 +18,11 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Gelb, alle Staubfäden purpurviolett wollig
-    en: Yellow, all filaments with purple wool
+    de: Blüten gelb, alle Staubfäden purpurviolett wollig
+    en: Flowers yellow, all filaments with purple wool
   - organ: leaf
-    de: Untere lang gestielt, am Grund herzförmig
-    en: Lower ones long-stalked, heart-shaped at the base
+    de: Untere Blätter lang gestielt, am Grund herzförmig
+    en: Lower leaves long-stalked, heart-shaped at the base
 morphology:
   de: >-
     Der oben kantige, häufig braunrote Stängel ist meist unverzweigt. Die gekerbten, länglich

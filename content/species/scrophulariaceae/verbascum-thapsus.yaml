@@ -25,11 +25,11 @@ warning:
     crenate.
 key_features:
   - organ: leaf
-    de: Beidseits dicht wollig, bis zum nächsten Blatt herablaufend
-    en: Densely woolly on both sides, decurrent to the next leaf
+    de: Blätter beidseits dicht wollig, bis zum nächsten Blatt herablaufend
+    en: Leaves densely woolly on both sides, decurrent to the next leaf
   - organ: flower
-    de: Gelb, um 2 cm, trichterig, in dichter Kerze
-    en: Yellow, about 2 cm, cupped, in a dense spire
+    de: Blüten gelb, um 2 cm, trichterig, in dichter Kerze
+    en: Flowers yellow, about 2 cm, cupped, in a dense spire
 morphology:
   de: >-
     Auf eine große, graufilzige Rosette folgt im zweiten Jahr ein steifer, meist unverzweigter,

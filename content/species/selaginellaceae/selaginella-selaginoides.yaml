@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 key_features:
   - organ: leaf
-    de: Winzig, schraubig gestellt, am Rand fransig gezähnt
-    en: Tiny, spirally arranged, fringed with fine teeth
+    de: Blätter winzig, schraubig gestellt, am Rand fransig gezähnt
+    en: Leaves tiny, spirally arranged, fringed with fine teeth
   - organ: habit
     de: Moosartig, mit aufrechten, gelblichen Ähren
     en: Moss-like, with upright, yellowish cones

@@ -20,20 +20,23 @@ warning:
   de: >-
     Alle Teile sind tödlich giftig (Hyoscyamin, Atropin); wenige Beeren können ein Kind töten.
     Von Kirschen, Heidelbeeren und Schwarzem Nachtschatten unterscheidet sie der große, sternförmige
-    Kelch.
+    Kelch. Die Pflanze wurde auch mit der Großen Klette verwechselt, deren Blätter am Grund herzförmig
+    und unterseits graufilzig sind.
   en: >-
     All parts are deadly (hyoscyamine, atropine); a few berries can kill a child. The large, star-shaped
-    calyx distinguishes them from cherries, bilberries and Black Nightshade.
+    calyx distinguishes them from cherries, bilberries and Black Nightshade. The plant has also
+    been mistaken for Greater Burdock, whose leaves are heart-shaped at the base and grey-felted
+    beneath.
 key_features:
   - organ: fruit
     de: Glänzend schwarze Beere auf sternförmigem Kelch
     en: Glossy black berry on a star-shaped calyx
   - organ: flower
-    de: Einzelne, nickende, braunviolette Glocken
-    en: Solitary, nodding, brownish-purple bells
+    de: Einzelne, nickende, braunviolette Glockenblüten
+    en: Solitary, nodding, brownish-purple, bell-shaped flowers
   - organ: leaf
-    de: Oben je ein großes und ein kleines beisammen
-    en: Upper ones paired, one large with one small
+    de: Obere Blätter paarweise, je ein großes und ein kleines
+    en: Upper leaves paired, one large with one small
 morphology:
   de: >-
     Die ausladend verzweigte, drüsig-flaumige Staude wirkt wie ein Strauch, stirbt aber im Herbst

@@ -21,8 +21,8 @@ warning:
   en: Very poisonous owing to steroidal alkaloids, most of all the unripe berries.
 key_features:
   - organ: flower
-    de: Violett, Zipfel zurückgeschlagen, mit gelbem Staubbeutelkegel
-    en: Violet, lobes reflexed, with a yellow cone of anthers
+    de: Blüten violett, Zipfel zurückgeschlagen, mit gelbem Staubbeutelkegel
+    en: Flowers violet, lobes reflexed, with a yellow cone of anthers
   - organ: fruit
     de: Eiförmige, glänzend rote, hängende Beeren
     en: Egg-shaped, glossy red, hanging berries

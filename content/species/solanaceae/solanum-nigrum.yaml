@@ -26,8 +26,8 @@ warning:
     resemble the mealy Fat-hen; Deadly Nightshade has larger black berries, borne singly.
 key_features:
   - organ: flower
-    de: Weiße Sternchen mit gelbem Staubbeutelkegel
-    en: Small white stars with a yellow cone of anthers
+    de: Kleine, weiße Sternblüten mit gelbem Staubbeutelkegel
+    en: Small, starry white flowers with a yellow cone of anthers
   - organ: fruit
     de: Erbsengroße schwarze Beeren in doldigen Büscheln
     en: Pea-sized black berries in umbel-like clusters

@@ -19,17 +19,19 @@ is_toxic: true
 warning:
   de: >-
     Sehr giftig, besonders Rinde und Samen; wenige Früchte können für Kinder tödlich sein. Der
-    Saft verursacht Blasen auf der Haut.
+    Saft verursacht Blasen auf der Haut. Die ungestielt am Zweig sitzenden Früchte werden mit
+    Roten Johannisbeeren verwechselt, die in Trauben hängen.
   en: >-
     Highly poisonous, especially bark and seeds; a few fruits can kill a child. The sap blisters
-    the skin.
+    the skin. The fruits, which sit stalkless on the twig, are mistaken for Red Currants, which
+    hang in racemes.
 key_features:
   - organ: flower
-    de: Rosa, stark duftend, vor dem Laub direkt am Zweig
-    en: Pink, strongly scented, directly on the bare twigs
+    de: Blüten rosa, stark duftend, vor dem Laub direkt am Zweig
+    en: Flowers pink, strongly scented, directly on the bare twigs
   - organ: fruit
-    de: Scharlachrot, ungestielt unter einem Blattschopf
-    en: Scarlet, stalkless, beneath a tuft of leaves
+    de: Früchte scharlachrot, ungestielt unter einem Blattschopf
+    en: Fruits scarlet, stalkless, beneath a tuft of leaves
 morphology:
   de: >-
     Der kleine, wenig verzweigte Strauch hat biegsame, graubraune Ruten mit zähem Bast. Die Blüten

@@ -21,11 +21,11 @@ warning:
   en: All parts are highly poisonous and strongly irritate the skin.
 key_features:
   - organ: flower
-    de: Rosa, duftend, in endständigen Büscheln; Röhre kahl, gestreift
-    en: Pink, fragrant, in terminal clusters; tube hairless, streaked
+    de: Blüten rosa, duftend, in endständigen Büscheln; Röhre kahl, gestreift
+    en: Flowers pink, fragrant, in terminal clusters; tube hairless, streaked
   - organ: leaf
-    de: Immergrün, schmal keilig, an den Zweigenden gehäuft
-    en: Evergreen, narrowly wedge-shaped, crowded at the twig ends
+    de: Blätter immergrün, schmal keilig, an den Zweigenden gehäuft
+    en: Leaves evergreen, narrowly wedge-shaped, crowded at the twig ends
 morphology:
   de: >-
     Der niederliegende, gabelig verzweigte Zwergstrauch ist in allen Teilen kahl. Seine dünnledrigen,

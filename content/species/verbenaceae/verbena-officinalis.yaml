@@ -18,14 +18,14 @@ origin:
 is_toxic: false
 key_features:
   - organ: flower
-    de: Winzig, blasslila, in rutenförmig dünnen Ähren
-    en: Tiny, pale lilac, in thin, wand-like spikes
+    de: Blüten winzig, blasslila, in rutenförmig dünnen Ähren
+    en: Flowers tiny, pale lilac, in thin, wand-like spikes
   - organ: leaf
-    de: Gegenständig, mittlere dreispaltig mit großem Endlappen
-    en: Opposite, middle ones three-cleft with a large end lobe
+    de: Blätter gegenständig, mittlere dreispaltig mit großem Endlappen
+    en: Leaves opposite, middle ones three-cleft with a large end lobe
   - organ: stem
-    de: Zäh, vierkantig, sparrig verzweigt
-    en: Wiry, square, with widely spreading branches
+    de: Stängel zäh, vierkantig, sparrig verzweigt
+    en: Stem wiry, square, with widely spreading branches
 morphology:
   de: >-
     Der steife, an den Kanten raue Stängel wirkt im oberen Teil fast blattlos. Die mattgrünen,
