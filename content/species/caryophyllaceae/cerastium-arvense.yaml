@@ -46,7 +46,7 @@ traits:
   growth_form: [ascending, creeping]
   life_span: [perennial]
   underground_organ: [rhizome]
-  runners: [above_ground]
+  runners: [above_ground, below_ground]
   scent: [none]
   milky_sap: [none]
   armature: [none]

@@ -74,7 +74,7 @@ traits:
   leaf_length: [under_2_cm, 2_to_5_cm]
   leaf_tip: [pointed]
   leaf_base: [rounded]
-  leaf_attachment: [stalked]
+  leaf_attachment: [stalked, sessile]
   leaf_venation: [parallel]
   leaf_hairs: [sparse, ciliate]
   leaf_color: [green]

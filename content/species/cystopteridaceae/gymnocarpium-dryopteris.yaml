@@ -54,4 +54,4 @@ traits:
   altitude: [montane, subalpine]
   soil_moisture: [fresh]
   soil_reaction: [acidic]
-  light: [shade]
+  light: [shade, half_shade]

@@ -95,6 +95,6 @@ traits:
   fruit_appendage: [none]
   habitat: [arable, wetland]
   altitude: [colline, montane]
-  soil_moisture: [damp]
+  soil_moisture: [damp, wet]
   soil_reaction: [neutral]
-  light: [sun]
+  light: [sun, half_shade]

@@ -94,4 +94,4 @@ traits:
   altitude: [colline, montane, subalpine]
   soil_moisture: [fresh]
   soil_reaction: [neutral]
-  light: [sun]
+  light: [sun, half_shade]

@@ -84,7 +84,7 @@ traits:
   stipules: [none]
   stem_section: [square]
   stem_hairs: [spreading]
-  stem_branching: [unbranched]
+  stem_branching: [unbranched, above]
   stem_leafiness: [leafy]
   fruit_type: [four_nutlets]
   fruit_shape: [egg]

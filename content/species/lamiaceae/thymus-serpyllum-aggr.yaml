@@ -92,7 +92,7 @@ traits:
   stem_branching: [from_base]
   stem_leafiness: [leafy]
   fruit_type: [four_nutlets]
-  fruit_shape: [round]
+  fruit_shape: [egg]
   fruit_appendage: [none]
   habitat: [dry_grassland, alpine_grassland, rock]
   altitude: [colline, montane, subalpine, alpine]
