@@ -20,6 +20,8 @@ Venation = Literal["pinnate", "palmate", "parallel", "midrib_only", "fan", "none
 
 DENSE_SAMPLE_COUNT = 90
 MIN_TOOTH_SPACING = 5.5
+SHOULDER_POSITION = 0.5
+SHOULDER_HALF_WIDTH = 0.25
 SMOOTH_MARGINS = ("entire", "rolled", "wavy")
 
 
@@ -45,6 +47,7 @@ class BladeShape:
     lobe_exponent: float = 0.7  # 0.5 is round, 1.5 pointed and 2.5 long-pointed
     lobe_gap: float = 0.0  # share of the lobe spacing that the sinus takes
     lobe_skew: float = 0.0  # steepens the basal side of each lobe, up to 0.9
+    lobe_shoulder: float = 0.0  # height of a side lobe on each flank, per lobe height
     lobe_start: float = 0.0  # share of the margin below the first lobe
     terminal_lobe: float = 0.0  # share of the margin that belongs to an undivided end lobe
     palmate_spread: float = 0.0  # degrees from apex to basal margin; 0 for a blade with a midrib
@@ -85,6 +88,8 @@ def compute_rows(shape: BladeShape, length: float) -> BladeRows:
                 * count_samples(perimeter / lobe_count, 4.5 if shape.lobe_gap else 8, 1, 12)
             ),
         )
+    if shape.lobe_shoulder:
+        step_count = round(lobe_count * 24)
     if tooth_count:
         per_tooth = 2 * count_samples(
             perimeter / tooth_count, 9, 1, 4 if shape.margin == "crenate" else 2
@@ -200,6 +205,8 @@ def _compute_lobes(shape: BladeShape, position: Array) -> tuple[Array, Array]:
     offset = (phase - np.round(phase)) * 2 / (1 - shape.lobe_gap)
     distance = np.minimum(np.abs(offset) / np.where(offset < 0, 1 - shape.lobe_skew, 1), 1)
     heights = compute_lobe_heights(distance, shape.lobe_exponent)
+    flank = np.minimum(np.abs(distance - SHOULDER_POSITION) / SHOULDER_HALF_WIDTH, 1)
+    heights += shape.lobe_shoulder * compute_lobe_heights(flank, shape.lobe_exponent)
     return 1 - depth * (1 - heights), phase
 
 

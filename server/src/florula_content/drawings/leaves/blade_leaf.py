@@ -92,6 +92,8 @@ class BladeLeaf(Leaf):
     has_petiole_glands: bool = False
     margin_color: HexColor | None = None
     axil_tuft_color: HexColor | None = None  # hair tufts in the vein axils of the underside
+    long_hair_ratio: float = Field(default=0.0, ge=0, le=0.3)  # hair length per blade length
+    sheath_ratio: float = Field(default=0.0, ge=0, le=0.4)  # an inflated petiole base
     stipule_ratio: float = Field(default=0.0, ge=0, le=0.6)
 
     @classmethod
@@ -142,6 +144,10 @@ class BladeLeaf(Leaf):
                     gland, stack_points(np.array([-1, 1]) * size / 65, petiole_length * 0.8)
                 )
             model = stalk + model
+        if self.sheath_ratio:
+            length = size * self.sheath_ratio
+            color = mix_colors(plant.stem_color, PALE_UNDERSIDE_COLOR, 0.45)
+            model += build_ellipsoid(length, length * 0.48, color, taper=0.2, rib_count=10)
         if self.stipule_ratio:
             stipule = build_blade(
                 BladeShape(min(0.1 + 2 * self.stipule_ratio, 0.6), 0.3, 0.6, 1.2),
@@ -219,6 +225,9 @@ class BladeLeaf(Leaf):
             model += build_spots(
                 model, 26, length * shape.width_ratio * 0.05, self.spot_color, random
             )
+        if self.long_hair_ratio:
+            hair_length = length * self.long_hair_ratio
+            model += build_margin_hairs(model, int(length * 0.5), hair_length, random, opacity=0.75)
         hair_type = plant.traits.get_typical("leaf_hairs")
         if hair_type in LEAF_HAIRS:
             hair_length, count = (
