@@ -104,6 +104,11 @@ class Fruit(Organ):
 class Stem(Parameters):
     color: HexColor = "#8ba35a"
     radius: float = Field(default=3.6, gt=0)
+    spot_color: HexColor | None = None
+    ridge_count: int = Field(default=0, ge=0, le=16)  # 0 follows the stem_section trait
+    hair_scale: float = Field(default=1.0, gt=0, le=4)
+    has_single_hair_line: bool = False
+    spiny_wing_width: float = Field(default=0.0, ge=0, le=20)
 
 
 class Views(Parameters):

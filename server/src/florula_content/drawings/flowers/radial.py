@@ -61,6 +61,13 @@ class RadialFlower(Flower):
     anther_color: HexColor = ANTHER_COLOR
     ovary_size: float = Field(default=0.13, gt=0, le=0.6)
     style_length: float = Field(default=0.09, ge=0, le=1.5)
+    petal_length: float = Field(default=0.5, gt=0, le=0.5)
+    petal_notch: float | None = Field(default=None, ge=0, le=0.9)
+    outer_petal_scale: float = Field(default=1.0, ge=1, le=3)  # enlarges the lower petals
+    spot_color: HexColor | None = None
+    ovary_color: HexColor = PISTIL_COLOR
+    inferior_ovary_length: float = Field(default=0.0, ge=0, le=2)
+    stigma_lobe_count: int = Field(default=0, ge=0, le=6)
 
     @classmethod
     @override
@@ -105,6 +112,10 @@ class RadialFlower(Flower):
             return build_bud(plant, size, 1.25 + 1.6 * self.tube_length)
         count = self.get_petal_count(plant)
         limb = self.build_corolla(plant, size, count) + self.build_center(plant, size)
+        if self.inferior_ovary_length:
+            path = stack_points(0, np.linspace(0, self.inferior_ovary_length * size, 4))
+            ovary = build_tube(path, size / 34, self.sepal_color or plant.stem_color)
+            return ovary + place(self.build_calyx(plant, size, count) + limb, path[-1])
         if not self.tube_length:
             return self.build_calyx(plant, size, count) + limb
         path = stack_points(0, np.linspace(0, self.tube_length * size, 4))
@@ -129,7 +140,7 @@ class RadialFlower(Flower):
             self.petal_widest_at,
             base_exponent=0.8 if is_fused else 1.15,
             apex_exponent=0.95 if tip == "pointed" else 0.48,
-            notch=NOTCH_DEPTHS.get(tip, 0.0),
+            notch=NOTCH_DEPTHS.get(tip, 0.0) if self.petal_notch is None else self.petal_notch,
             margin="toothed" if tip == "fringed" else "entire",
             tooth_count=9,
             tooth_depth=0.2,
@@ -155,19 +166,26 @@ class RadialFlower(Flower):
             ink=0.85,
         )
 
+    def build_petal(self, plant: DrawingRecord, length: float, paint: BladePaint) -> Model:
+        return build_blade(self.get_petal_shape(plant), length, paint)
+
     def build_corolla(self, plant: DrawingRecord, size: float, count: int) -> Model:
-        length = size / 2
+        length = size * self.petal_length
         random = plant.create_random("petals")
         paint = self.get_petal_paint(plant)
         if size < MIN_SIZE_FOR_GRADIENT:
             paint = replace(paint, base_color=None)
-        petal = build_blade(self.get_petal_shape(plant), length, paint)
+        petal = self.build_petal(plant, length, paint)
         if plant.traits.has_any("flower_markings", "spotted") and size > 2 * MIN_SIZE_FOR_STAMENS:
-            spot_color = deepen_color(plant.flower_color * 0.7, 0.9)
+            spot_color = self.spot_color or deepen_color(plant.flower_color * 0.7, 0.9)
             petal = stack_layers(petal + build_spots(petal, 14, length / 50, spot_color, random))
         petal = warp(petal, length, bend=self.petal_bend, cup=0.55, twist=9)
         inclinations = self.petal_inclination + random.normal(0, 3, count)
-        petals = place_whorl(petal, count, inclinations, scale=random.uniform(0.95, 1.03, count))
+        lower_shares = (0.2 - np.cos(np.arange(count) * 2 * np.pi / count)).clip(0, 1)
+        scales = random.uniform(0.95, 1.03, count) * (
+            1 + (self.outer_petal_scale - 1) * lower_shares
+        )
+        petals = place_whorl(petal, count, inclinations, scale=scales)
         return anchor_whorl(petals, 0, size * 0.08)
 
     def build_center(self, plant: DrawingRecord, size: float) -> Model:
@@ -179,7 +197,12 @@ class RadialFlower(Flower):
             traits.look_up("style_count", STYLE_COUNTS, 1),
             size * self.ovary_size,
             size * self.style_length,
+            self.ovary_color,
         )
+        if self.stigma_lobe_count:
+            lobe = build_ellipsoid(size * 0.09, size * 0.04, FILAMENT_COLOR)
+            height = size * (self.ovary_size + self.style_length)
+            model += place_whorl(lobe, self.stigma_lobe_count, 80, height, phase=45)
         if self.stamen_length:
             count = traits.look_up("stamen_count", STAMEN_COUNTS, 5)
             model += build_stamens(

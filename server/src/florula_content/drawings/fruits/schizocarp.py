@@ -23,6 +23,7 @@ class Schizocarp(Fruit):
     width_ratio: float = Field(default=0.4, gt=0, le=1.2)  # of one part
     rib_count: int = Field(default=8, ge=0, le=16)
     beak_ratio: float = Field(default=0.16, ge=0, le=8)
+    has_hairs: bool = False
 
     @classmethod
     @override
@@ -82,7 +83,7 @@ class Schizocarp(Fruit):
             rib_count=rib_count,
             groove_depth=0.14 * bool(rib_count),
         )
-        if plant.traits.has_any("fruit_appendage", "hooks", "spines"):
+        if self.has_hairs or plant.traits.has_any("fruit_appendage", "hooks", "spines"):
             part += build_hairs(
                 part,
                 int(size * 0.6),

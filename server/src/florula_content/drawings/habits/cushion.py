@@ -26,6 +26,8 @@ class CushionHabit(HerbHabit):
     type: str = "cushion"
     rosette_count: int = Field(default=58, ge=5, le=120)
     stalk_length: float = Field(default=150, ge=0, le=500)
+    sessile_flower_count: int = Field(default=0, ge=0, le=60)  # replaces the stalked shoots
+    flower_size: float = Field(default=50, gt=0, le=200)
 
     @classmethod
     @override
@@ -72,6 +74,8 @@ class CushionHabit(HerbHabit):
         model = tilt(model, VIEW_TILT_DEGREES) + place(
             build_roots(plant), (0, -62, -CUSHION_WIDTH), scale=1.3
         )
+        if self.sessile_flower_count:
+            return model + self._build_sessile_flowers(plant, random)
         shoots = self.model_copy(update={"leaf_scale": size / get_leaf_size(plant)})
         for index, x in enumerate(np.linspace(-0.42, 0.42, self.shoot_count) * CUSHION_WIDTH):
             dome = CUSHION_HEIGHT / 2 * (1 - (2 * x / CUSHION_WIDTH) ** 2)
@@ -81,3 +85,17 @@ class CushionHabit(HerbHabit):
             )
             model += shoots.build_shoot(plant, start, top, (x / 400, 1, 0), index, 0.62)
         return model
+
+    def _build_sessile_flowers(self, plant: DrawingRecord, random: np.random.Generator) -> Model:
+        positions, normals = distribute_on_ellipsoid(
+            self.sessile_flower_count * 3 // 2, CUSHION_WIDTH * 1.08, CUSHION_HEIGHT * 1.2, (0, 80)
+        )
+        is_visible = normals[:, 2] > -0.3
+        positions = positions[is_visible] + random.normal(0, 7, (is_visible.sum(), 3))
+        flowers = place(
+            plant.flower.build(plant, self.flower_size),
+            positions,
+            normals[is_visible] + FRONT * 0.5,
+            UP,
+        )
+        return place(tilt(flowers, VIEW_TILT_DEGREES), FRONT * ROSETTE_LEAF_SIZE)

@@ -81,6 +81,7 @@ def build_leaves_along(
     inclination: float = 52.0,
     leaves_per_whorl: int = LEAVES_PER_WHORL,
     first_azimuth: float | None = None,
+    divergence: float = 180.0,
 ) -> Model:
     """Build the stem leaves of the nodes at `fractions` of `path`, arranged as the traits say."""
     if not len(fractions):
@@ -92,7 +93,7 @@ def build_leaves_along(
     node = np.arange(len(fractions)).repeat(per_node)
     start = random.choice([0, 180]) if first_azimuth is None else first_azimuth
     if per_node == 1:
-        azimuths = start + node * 180 + random.uniform(-38, 38, len(node))
+        azimuths = start + node * divergence + random.uniform(-38, 38, len(node))
     else:
         azimuths = np.arange(len(node)) * 360 / per_node + np.where(node % 2, 32, -12)
     angles = inclination + (per_node > 1) * 8 + (per_node > 2) * 16 + random.normal(0, 6, len(node))

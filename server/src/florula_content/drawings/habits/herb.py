@@ -15,7 +15,7 @@ from florula_content.drawings.habits.foliage import (
     build_rosette,
     get_leaf_size,
 )
-from florula_content.drawings.habits.stems import build_stem, trace_stem
+from florula_content.drawings.habits.stems import build_ochreae, build_stem, trace_stem
 from florula_content.drawings.leaves.blade_leaf import LONG_STALKED_SHAPES, BladeLeaf
 from florula_content.drawings.organs import Defaults, DrawingRecord, Habit
 from florula_content.drawings.traits import Traits
@@ -45,6 +45,9 @@ class HerbHabit(Habit):
     basal_leaf_count: int = Field(default=0, ge=0, le=40)
     basal_leaf_scale: float = Field(default=1.25, gt=0, le=5)
     basal_spread: float = Field(default=72, ge=5, le=100)
+    has_false_whorls: bool = False  # axillary tufts make opposite leaves look whorled
+    leaf_divergence: float = Field(default=180, ge=60, le=180)  # degrees between alternate leaves
+    branch_reach: float = Field(default=BRANCH_REACH, gt=0, le=260)
     shoot_count: int = Field(default=1, ge=1, le=12)
     branch_count: int = Field(default=0, ge=0, le=8)
 
@@ -120,15 +123,18 @@ class HerbHabit(Habit):
             * scale**0.7
             * np.linspace(1, self.upper_leaf_scale, node_count)
         )
+        whorled_traits = plant.traits.replace(leaf_arrangement="whorled")
         model += build_leaves_along(
-            plant,
+            plant.model_copy(update={"traits": whorled_traits}) if self.has_false_whorls else plant,
             path,
             fractions,
             sizes,
             random,
             inclination=self.leaf_inclination,
             leaves_per_whorl=self.leaves_per_whorl,
+            divergence=self.leaf_divergence,
         )
+        model += build_ochreae(plant, path, fractions, radius * 0.85)
         direction = compute_tangents(path)[-1] + UP * 0.6
         model += place(plant.inflorescence.build(plant, scale, variant), path[-1], direction)
         return model + self._build_branches(plant, path, fractions, branch_count, as_array(top))
@@ -146,7 +152,7 @@ class HerbHabit(Habit):
             side = -1 if index % 2 else 1
             rise = (top[1] - start[1]) * random.uniform(0.62, 0.8) * 0.85 ** (index // 2)
             end = start + stack_points(
-                side * (BRANCH_REACH + 14 * index), rise, random.uniform(-40, 30)
+                side * (self.branch_reach + 14 * index), rise, random.uniform(-40, 30)
             )
             model += self.build_shoot(
                 plant, start, end, (side, 1.1, 0), BRANCH_VARIANT + index, BRANCH_SCALE

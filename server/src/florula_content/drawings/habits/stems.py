@@ -1,21 +1,26 @@
 """Herbaceous stems with their ridges, hairs and prickles."""
 
+from dataclasses import replace
+
 import numpy as np
 from numpy.typing import ArrayLike
 
 from florula_content.drawings.engine.colors import mix_colors
 from florula_content.drawings.engine.curves import (
+    compute_tangents,
     count_samples,
+    interpolate_path,
     measure_path,
     resample_path,
     sample_bezier,
 )
 from florula_content.drawings.engine.hairs import build_hairs, sample_surface
 from florula_content.drawings.engine.model import Array, Model, Surface, as_array, stack_points
-from florula_content.drawings.engine.solids import build_body, build_tube
-from florula_content.drawings.engine.transforms import UP, normalize, place
+from florula_content.drawings.engine.solids import build_body, build_lines, build_tube
+from florula_content.drawings.engine.transforms import FRONT, UP, cross, normalize, place
 from florula_content.drawings.leaves.blade_leaf import FELT_COLOR
 from florula_content.drawings.organs import DrawingRecord
+from florula_content.drawings.palette import LEAF_COLORS
 
 RIB_COUNTS = {"square": 4, "triangular": 3, "ridged": 8, "winged": 4}
 # Hair length, hairs per unit of stem length, and lean towards the tip.
@@ -30,6 +35,7 @@ STEM_HAIRS = {
 GLAND_COLOR = "#8a5a4a"
 PRICKLE_COLOR = "#b48a5c"
 PRICKLE_SPACING = 26
+OCHREA_COLOR = "#b99a74"
 
 
 def build_stem(
@@ -51,12 +57,28 @@ def build_stem(
         hair_length, density, lean = STEM_HAIRS[hair_type]
         gland_color = GLAND_COLOR if hair_type == "glandular" else None
         model += build_hairs(
-            stem,
+            _select_right_flank(stem) if plant.stem.has_single_hair_line else stem,
             int(length * density),
-            hair_length * detail_scale,
+            hair_length * detail_scale * plant.stem.hair_scale,
             random,
             lean=lean,
             gland_color=gland_color,
+        )
+    if plant.stem.spot_color and isinstance(stem[0], Surface):
+        centres, normals, tangents = sample_surface(stem[0], int(length * 0.55), random)
+        starts = (
+            centres
+            + normals * (2 + radii[0]) * (0, 0, 1) * (normals[:, 2:] > 0)
+            - normals * radii[1] * 0.15
+        )
+        spots = np.stack([starts, starts + tangents * 3.5 * detail_scale], axis=1)
+        model += build_lines(
+            spots[normals[:, 2] > 0], plant.stem.spot_color, 1.8 * detail_scale, 0.85
+        )
+    if plant.stem.spiny_wing_width:
+        width = radii[0] + plant.stem.spiny_wing_width * detail_scale
+        model = (
+            _build_spiny_wings(path, width, mix_colors(color, LEAF_COLORS["green"], 0.7)) + model
         )
     if traits.has_any("armature", "prickles") and isinstance(stem[0], Surface):
         roots, normals, tangents = sample_surface(
@@ -65,6 +87,41 @@ def build_stem(
         prickle = build_body([(0, 0.26), (0.35, 0.11), (1, 0)], 8 * detail_scale, PRICKLE_COLOR)
         model += place(prickle, roots, normals - tangents * 0.4)
     return model
+
+
+def _select_right_flank(stem: Model) -> Model:
+    """Return the column of faces of the tube `stem` that lies furthest towards +x."""
+    points = stem[0].points
+    if not isinstance(stem[0], Surface):
+        return []
+    column = int((points[0, :, :-1, 0] + points[0, :, 1:, 0]).sum(axis=0).argmax())
+    return [replace(stem[0], points=points[:, :, column : column + 2])]
+
+
+def _build_spiny_wings(path: Array, width: float, color: Array) -> Model:
+    """Build a toothed wing of `width` on each side of `path`, with a spine on every tooth."""
+    count = 2 * max(2, int(measure_path(path)[-1] / width / 1.3)) + 1
+    axis = resample_path(path, count) - FRONT * width
+    sideways = normalize(cross(compute_tangents(axis), FRONT)) * np.array([1, -1])[:, None, None]
+    index = np.arange(count)
+    reach = np.where(index % 2, 1 + 0.2 * np.sin(index * 2.1), 0.5)[:, None] * width
+    margins = axis + sideways * reach
+    grid = np.stack(np.broadcast_arrays(axis, margins), axis=2)
+    spines = np.stack([margins, margins + (sideways + UP * 0.4) * width * 0.55], axis=2)[:, 1::2]
+    return [Surface(grid, color, outline="margin"), *build_lines(spines, PRICKLE_COLOR)]
+
+
+def build_ochreae(plant: DrawingRecord, path: Array, fractions: Array, radius: float) -> Model:
+    """Build the stipular sheath at each node of a plant that has them."""
+    if not len(fractions) or not plant.traits.is_typically("stipules", "sheath"):
+        return []
+    sheath = build_tube(
+        stack_points(0, np.array([-1, 0, 5]) * radius),
+        np.array([1, 1.5, 1.4]) * radius,
+        OCHREA_COLOR,
+    )
+    tangents = interpolate_path(compute_tangents(path), fractions)
+    return place(sheath, interpolate_path(path, fractions) + FRONT * radius, tangents)
 
 
 def trace_stem(

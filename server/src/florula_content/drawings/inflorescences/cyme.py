@@ -11,6 +11,7 @@ from florula_content.drawings.engine.blade_shape import BladeShape
 from florula_content.drawings.engine.curves import sample_bezier
 from florula_content.drawings.engine.transforms import ORIGIN, compute_directions, place
 from florula_content.drawings.inflorescences.stalked import (
+    MIN_FRUIT_MATURITY,
     Skeleton,
     StalkedInflorescence,
     draw_maturities,
@@ -27,6 +28,7 @@ class Cyme(StalkedInflorescence):
 
     type: str = "cyme"
     fork_angle: float = Field(default=24, ge=5, le=70)
+    fruit_count: int = Field(default=0, ge=0, le=20)  # the oldest flowers are in fruit
 
     @classmethod
     @override
@@ -68,10 +70,12 @@ class Cyme(StalkedInflorescence):
         step = 1 if plant.traits.has_any("leaf_arrangement", "opposite", "whorled") else 3
         directions = compute_directions(np.arange(len(forks)) * 180, 62)
         bracts = place(bract, forks[::step], directions[::step])
+        maturities = draw_maturities(count, random)
+        maturities[: min(self.fruit_count, count - 1)] = MIN_FRUIT_MATURITY
         return Skeleton(
             axes,
             np.concatenate(starts),
             np.concatenate(ends),
-            draw_maturities(count, random),
+            maturities,
             bracts,
         )

@@ -1,0 +1,9 @@
+species:
+  Armeria maritima:
+    habit: {type: clump, shoots: [[0, 620], [-140, 500], [145, 420]], branch_count: 0, node_count: 0, basal_leaf_count: 34, basal_leaf_size: 180, basal_spread: 57}
+    leaf: {width_ratio: 0.045, color: "#548560"}
+    stem: {radius: 2.6}
+    inflorescence: {type: head, flower_count: 36, flower_size: 46, length: 60, bract_ratio: 0.5, coverage: 105}
+    flower: {type: radial, tube_length: 0, petal_width: 0.7, sepal_length: 0}
+    tints: {pink: "#eea0c8"}
+    views: {insets: [inflorescence, flower]}
