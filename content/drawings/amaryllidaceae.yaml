@@ -1,5 +1,6 @@
 family:
   stem: {radius: 4.4}
+  views: {leaf: [leaf, leaf_underside, underground_organ]}
   habit:
     type: clump
     shoots: [[0, 640]]
@@ -8,6 +9,7 @@ family:
     basal_spread: 18
     basal_droop: 20
   basal_leaf: {petiole_ratio: 0}
+  fruit: {valve_count: 3}
 genera:
   Galanthus:
     habit: {shoots: [[-40, 600]], basal_leaf_count: 2, basal_leaf_size: 470, basal_spread: 15}
@@ -47,13 +49,14 @@ genera:
           cup: 1.6
           widest_at: 0.58
           apex: 0.65
+    fruit: {opening: closed, color: "#a4b868", is_pendent: true, width_ratio: 0.75}
   Leucojum:
-    habit: {shoots: [[-40, 600]], basal_leaf_count: 4, basal_leaf_size: 450, basal_spread: 22}
+    habit: {shoots: [[-40, 690]], basal_leaf_count: 4, basal_leaf_size: 400, basal_spread: 17}
     leaf: {width_ratio: 0.09}
     inflorescence:
       type: bracteate_raceme
       flower_count: 1
-      length: 260
+      length: 240
       is_secund: true
       nod: 75
       flower_inclination: 172
@@ -73,10 +76,11 @@ genera:
           cup: 1.2
           widest_at: 0.55
           apex: 1.1
-        - form: shell
-          count: 6
-          path: [[0.7, 0.375], [0.82, 0.37]]
-          radii: [0, 0.04, 0.035, 0]
+        - count: 6
+          origin: [0.62, 0.355]
+          length: 0.13
+          width: 0.75
+          inclination: 3
           color: "#b4c434"
         - form: stamens
           origin: [0.25, 0]
@@ -84,15 +88,16 @@ genera:
           length: 0.3
           inclination: 16
           color: "#f0a828"
+    fruit: {opening: closed, color: "#88a858", is_pendent: true, width_ratio: 0.68}
   Narcissus:
-    views: {insets: [flower, flower_side]}
+    views: {insets: [flower, flower_side], flower: [flower, flower_side]}
     habit: {basal_leaf_count: 4, basal_leaf_size: 540, basal_spread: 15}
     leaf: {width_ratio: 0.055}
     inflorescence: {type: solitary, length: 110}
 species:
   Allium schoenoprasum:
     tints: {purple: "#c484cc"}
-    views: {insets: [flower_cluster, flower]}
+    views: {insets: [flower_cluster, flower], flower: [flower_cluster, flower]}
     habit:
       shoots: [[0, 640], [-110, 540], [115, 490]]
       basal_leaf_count: 8
@@ -122,14 +127,16 @@ species:
           inclination: 20
           bend: 6
           vein_opacity: 0.6
+    fruit: {seed_color: "#2c2828"}
   Allium ursinum:
     habit: {basal_leaf_count: 2, basal_leaf_size: 520, basal_spread: 24}
     basal_leaf: {petiole_ratio: 0.32, width_ratio: 0.33}
     inflorescence: {flower_count: 14, spread: 80, pedicel_ratio: 0.5, length: 150, flower_size: 69}
     flower: {petal_width: 0.36, anther_color: "#f4f0d0"}
+    fruit: {width_ratio: 1.15, color: "#98b060", opening: closed, seed_color: "#2c2828"}
   Allium vineale:
     stem: {radius: 3.4, color: "#88a888"}
-    views: {insets: [flower_cluster, underground_organ]}
+    views: {insets: [flower_cluster, underground_organ], flower: [flower_cluster, flower]}
     habit:
       shoots: [[0, 700]]
       node_count: 3
@@ -172,10 +179,13 @@ species:
           width: 0.4
           color: "#8c5070"
   Galanthus nivalis:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 155}
   Leucojum vernum:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 158}
   Narcissus poeticus aggr.:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 215}
     flower:
       type: assembled
@@ -201,10 +211,11 @@ species:
         - {form: shell, path: [[0.56, 0], [0.585, 0]], radii: [0.105, 0.13], color: "#d82c1c"}
   Narcissus pseudonarcissus:
     tints: {yellow: "#f8c814"}
+    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
     inflorescence: {flower_size: 201}
     flower:
       type: assembled
-      display_direction: [1, 0.05, 0.75]
+      display_direction: [-1, 0.05, 0.75]
       parts:
         - form: shell
           path: [[0, 0], [0.15, 0], [0.42, 0]]

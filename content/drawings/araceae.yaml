@@ -2,7 +2,11 @@ genera:
   Arum:
     tints: {green: "#ccdca0"}
     stem: {radius: 7}
-    views: {insets: [fruit, leaf], flower: [flower], fruit: [fruit, seed]}
+    views:
+      insets: [fruit, leaf]
+      flower: [flower]
+      fruit: [fruit, seed]
+      leaf: [leaf, leaf_underside, underground_organ]
     habit:
       type: clump
       shoots: [[0, 400]]

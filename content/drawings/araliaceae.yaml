@@ -12,7 +12,7 @@ genera:
       stalk_length: 70
       stalk_inclination: 35
       is_rooting: true
-    leaf: {lobe_count: 5, lobe_depth: 0.42, lobe_exponent: 1.5, spread: 135, color: "#34603c"}
+    leaf: {lobe_count: 5, lobe_depth: 0.45, lobe_exponent: 2.1, spread: 135, color: "#34603c"}
     inflorescence:
       type: umbel
       flower_count: 22

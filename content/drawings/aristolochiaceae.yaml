@@ -2,6 +2,7 @@ genera:
   Asarum:
     tints: {brown: "#642834"}
     stem: {color: "#8c7858", radius: 4.4}
+    views: {leaf: [leaf, leaf_underside, underground_organ]}
     habit:
       type: clump
       shoots: [[40, 120]]
@@ -26,6 +27,8 @@ genera:
       display_direction: [0.7, 0.3, 0.7]
       stamen_length: 0.3
       style_length: 0.3
+    fruit: {opening: closed, valve_count: 6, color: "#846450"}
 species:
   Asarum europaeum:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 81}

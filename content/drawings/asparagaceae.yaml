@@ -1,5 +1,6 @@
 genera:
   Anthericum:
+    views: {leaf: [leaf, leaf_underside, underground_organ]}
     habit:
       type: clump
       shoots: [[0, 690]]
@@ -19,9 +20,10 @@ genera:
       bud_share: 0.3
       bract_sizes: [26, 14]
     flower: {petal_width: 0.36, stamen_length: 0.26, style_length: 0.3}
+    fruit: {valve_count: 3}
   Convallaria:
     stem: {radius: 3}
-    views: {insets: [flower, fruit]}
+    views: {insets: [flower, fruit], leaf: [leaf, leaf_underside, underground_organ]}
     habit:
       type: clump
       shoots: [[70, 600]]
@@ -49,6 +51,7 @@ genera:
     fruit: {size_ratio: 0.6}
   Maianthemum:
     stem: {radius: 3}
+    views: {leaf: [leaf, leaf_underside, underground_organ]}
     habit:
       type: clump
       shoots: [[0, 610]]
@@ -78,7 +81,8 @@ species:
   Maianthemum bifolium:
     inflorescence: {flower_size: 25}
   Polygonatum multiflorum:
-    views: {insets: [flower, leaf]}
+    tints: {blue: "#384468"}
+    views: {insets: [flower, leaf], flower: [flower, flower_front], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: arching
@@ -105,6 +109,7 @@ species:
           color: "#94bc6c"
   Polygonatum odoratum:
     stem: {radius: 5}
+    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: arching
@@ -131,6 +136,7 @@ species:
           inclination: 24
           color: "#94bc6c"
   Polygonatum verticillatum:
+    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: erect

@@ -13,7 +13,7 @@ genera:
       stalk_inclination: 50
       leaf_start: 0.2
     flower: {type: assembled, display_direction: [1, 0, 0.5]}
-    fruit: {width_ratio: 0.2, opening: closed, color: "#94b45c", calyx_ratio: 0}
+    fruit: {width_ratio: 0.2, opening: closed, color: "#94b45c", calyx_ratio: 0, valve_count: 5}
 species:
   Impatiens glandulifera:
     tints: {pink: "#dc6cac"}
@@ -56,6 +56,7 @@ species:
           bend: 40
           mark_color: accent
   Impatiens noli-tangere:
+    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
     habit:
       flowers_per_axil: 1
       flower_size: 112

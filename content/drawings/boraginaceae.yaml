@@ -77,8 +77,8 @@ genera:
       basal_leaf_count: 3
       basal_leaf_size: 290
       basal_spread: 70
-    leaf: {shape: ovate, width_ratio: 0.42}
-    basal_leaf: {shape: heart, width_ratio: 0.62, petiole_ratio: 0.42}
+    leaf: {shape: ovate, width_ratio: 0.42, base_lobe: 0.02}
+    basal_leaf: {shape: heart, width_ratio: 0.62, petiole_ratio: 0.42, base_lobe: 0.26}
     inflorescence:
       type: bracteate_raceme
       flower_count: 7
@@ -107,15 +107,16 @@ genera:
     tints: {purple: "#9c448c"}
     stem: {radius: 7}
     habit:
-      shoots: [[0, 630], [-130, 440]]
+      shoots: [[-10, 780], [-130, 520]]
       node_count: 4
-      leaf_size: 215
+      leaf_size: 200
       upper_leaf_scale: 0.55
       basal_leaf_count: 2
-      basal_leaf_size: 260
+      basal_leaf_size: 210
       branch_count: 0
       leaf_inclination: 44
       leaf_range: [0.2, 0.85]
+      basal_spread: 60
     inflorescence:
       type: bracteate_raceme
       flower_count: 8
@@ -166,9 +167,11 @@ species:
     fruit: {tooth_depth: 0.28}
   Pulmonaria obscura:
     tints: {purple: "#a860bc"}
+    views: {leaf: [basal_leaf, stem_leaf, stem_node]}
     leaf: {color: "#4c7c48"}
     inflorescence: {flower_size: 75}
   Pulmonaria officinalis:
+    views: {leaf: [basal_leaf, stem_leaf, stem_node]}
     leaf: {spot_color: "#eef4e4"}
     inflorescence: {flower_size: 75}
   Symphytum officinale:

@@ -9,7 +9,7 @@ genera:
   Jasione:
     tints: {blue: "#84a0e8"}
     stem: {radius: 2.4}
-    views: {insets: [flower_cluster, leaf]}
+    views: {insets: [flower_cluster, leaf], flower: [flower_cluster, flower]}
     habit:
       shoots: [[0, 640], [-150, 500], [150, 410]]
       shoot_curve: 2.5
@@ -36,7 +36,10 @@ genera:
           radii: [0.03, 0.015, 0.015, 0.045, 0]
           tip_color: pale
   Phyteuma:
-    views: {insets: [flower_cluster, basal_leaf], flower: [flower_cluster, flower]}
+    views:
+      insets: [flower_cluster, basal_leaf]
+      flower: [flower_cluster, flower]
+      leaf: [basal_leaf, stem_leaf, stem_node]
     habit:
       node_count: 4
       leaf_size: 130
@@ -47,6 +50,7 @@ genera:
     leaf: {petiole_ratio: 0}
     basal_leaf: {petiole_ratio: 0.5}
     flower: {type: assembled, display_direction: [1, 0.5, 0.1], bud_elongation: 3}
+    fruit: {opening: pores}
 species:
   Campanula barbata:
     tints: {blue: "#a4b0e8"}
@@ -72,7 +76,10 @@ species:
   Campanula cochleariifolia:
     tints: {blue: "#9cb0ec"}
     stem: {radius: 2}
-    views: {insets: [flower, basal_leaf]}
+    views:
+      insets: [flower, basal_leaf]
+      fruit: [fruit, seed]
+      leaf: [basal_leaf, stem_leaf, stem_node]
     habit:
       shoots: [[0, 560], [-90, 480], [95, 440], [-150, 320], [150, 290]]
       shoot_curve: 2.5
@@ -98,6 +105,7 @@ species:
       lobe_depth: 0.52
       sepal_length: 0.42
       display_direction: [0.3, 0.8, 0.8]
+    fruit: {opening: pores, is_pendent: false}
   Campanula persicifolia:
     tints: {blue: "#909ce8"}
     habit:
@@ -121,6 +129,7 @@ species:
       display_direction: [0.6, 0.4, 0.8]
       style_length: 0.5
       stamen_length: 0.3
+    fruit: {opening: pores, is_pendent: false}
   Campanula rapunculoides:
     tints: {purple: "#8c70d0"}
     habit: {node_count: 5, leaf_size: 175}
@@ -159,11 +168,12 @@ species:
   Campanula rotundifolia:
     tints: {blue: "#8894e4"}
     stem: {radius: 2.1}
+    views: {leaf: [basal_leaf, stem_leaf, stem_node]}
     habit:
       shoots: [[10, 680], [-130, 520]]
-      node_count: 7
+      node_count: 9
       leaf_size: 120
-      basal_leaf_count: 3
+      basal_leaf_count: 0
       basal_leaf_size: 130
       leaf_inclination: 38
     leaf: {width_ratio: 0.06}
@@ -173,6 +183,7 @@ species:
   Campanula scheuchzeri:
     tints: {purple: "#604cc0"}
     stem: {radius: 2.3}
+    views: {fruit: [fruit, seed]}
     habit: {shoots: [[0, 610], [-130, 490]], node_count: 7, leaf_size: 115, leaf_inclination: 36}
     leaf: {width_ratio: 0.11}
     inflorescence: {flower_size: 111}

@@ -1,6 +1,6 @@
 genera:
   Humulus:
-    views: {insets: [fruit, leaf]}
+    views: {insets: [fruit, leaf], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: twining
@@ -14,7 +14,7 @@ genera:
       stalk_inclination: 112
       is_paired: true
       fruit_count: 12
-    leaf: {lobe_count: 5, lobe_depth: 0.6, lobe_exponent: 1.6, spread: 140}
+    leaf: {lobe_count: 5, lobe_depth: 0.6, lobe_exponent: 2, spread: 140, stipule_ratio: 0}
     fruit:
       type: assembled
       is_pendent: true

@@ -2,7 +2,7 @@ genera:
   Dipsacus:
     tints: {purple: "#c8a0dc"}
     stem: {radius: 6}
-    views: {insets: [flower_cluster, stem_node]}
+    views: {insets: [flower_cluster, stem_node], flower: [flower_cluster, flower]}
     habit:
       type: clump
       shoots: [[0, 690]]
@@ -29,7 +29,10 @@ genera:
       bract_bend: -105
       view_tilt: 0
   Knautia:
-    views: {insets: [flower_cluster, stem_leaf]}
+    views:
+      insets: [flower_cluster, stem_leaf]
+      flower: [flower_cluster, flower, flower_front]
+      fruit: [fruit, fruiting_branch]
     habit:
       type: clump
       shoots: [[0, 670]]
@@ -39,15 +42,15 @@ genera:
       branch_count: 2
     inflorescence:
       type: dense_head
-      flower_count: 54
-      width: 100
-      height: 20
+      flower_count: 48
+      width: 104
+      height: 16
       coverage: 100
-      sweep: 0.1
-      view_tilt: 48
-      marginal_scale: 1.5
+      sweep: 0.25
+      view_tilt: 26
+      marginal_scale: 1.45
       bract_count: 10
-      bract_length: 58
+      bract_length: 66
       length: 150
     flower:
       profile: [[0, 0.05], [0.3, 0.1], [0.5, 0.2], [0.66, 0.44]]
@@ -57,6 +60,20 @@ genera:
       stamen_length: 0.6
       style_length: 0.5
       anther_color: "#d8a0cc"
+    fruit:
+      type: assembled
+      size_ratio: 0.8
+      parts:
+        - form: shell
+          path: [[0, 0], [0.75, 0]]
+          radii: [0.04, 0.16, 0.18, 0.16, 0.09]
+          color: "#a4a464"
+          hair_count: 160
+        - form: shell
+          count: 8
+          path: [[0.74, 0.06], [1.05, 0.2]]
+          radii: [0.012, 0.004]
+          color: "#c4b890"
   Lonicera:
     views: {insets: [sessile_flower, fruit]}
     habit: {flower_position: lateral, cluster_count: 5, fruit_count: 2, flower_inclination: 50}
@@ -85,7 +102,10 @@ genera:
   Scabiosa:
     tints: {purple: "#a8a0e4"}
     stem: {radius: 2.6}
-    views: {insets: [flower_cluster, stem_leaf]}
+    views:
+      insets: [flower_cluster, stem_leaf]
+      flower: [flower_cluster, flower, flower_front]
+      fruit: [fruit, fruiting_branch]
     habit:
       type: clump
       shoots: [[0, 670]]
@@ -104,15 +124,15 @@ genera:
     basal_leaf: {type: pinnately_lobed, terminal_lobe: 0.45, lobe_count: 3}
     inflorescence:
       type: dense_head
-      flower_count: 50
-      width: 84
-      height: 20
+      flower_count: 44
+      width: 88
+      height: 16
       coverage: 100
-      sweep: 0.1
-      view_tilt: 48
+      sweep: 0.15
+      view_tilt: 26
       marginal_scale: 1.7
       bract_count: 10
-      bract_length: 58
+      bract_length: 66
       length: 150
       core_color: "#4c3c58"
       bract_width: 0.14
@@ -124,10 +144,29 @@ genera:
       stamen_length: 0.6
       style_length: 0.5
       anther_color: "#d8a0cc"
+    fruit:
+      type: assembled
+      size_ratio: 0.8
+      parts:
+        - form: shell
+          path: [[0, 0], [0.5, 0]]
+          radii: [0.03, 0.13, 0.15, 0.14]
+          color: "#b49c6c"
+          hair_count: 60
+        - form: cup
+          count: 20
+          notch: 0.05
+          path: [[0.48, 0.13], [0.58, 0.24], [0.68, 0.36]]
+          color: "#ece4cc"
+        - form: shell
+          count: 5
+          path: [[0.5, 0], [0.75, 0.1], [1.1, 0.4]]
+          radii: [0.012, 0.004]
+          color: "#302428"
   Succisa:
     tints: {blue: "#7470d4"}
     stem: {radius: 3}
-    views: {insets: [flower_cluster, leaf]}
+    views: {insets: [flower_cluster, leaf], flower: [flower_cluster, flower, flower_front]}
     habit:
       type: clump
       shoots: [[0, 680]]
@@ -157,7 +196,10 @@ genera:
       anther_color: "#9c84d4"
   Valeriana:
     tints: {pink: "#f2ccd8"}
-    views: {insets: [stem_leaf, basal_leaf]}
+    views:
+      insets: [stem_leaf, basal_leaf]
+      flower: [inflorescence, flower, flower_side]
+      fruit: [fruit, fruiting_branch]
     habit:
       type: clump
       shoots: [[0, 670]]
@@ -173,7 +215,20 @@ genera:
       anther_color: "#f4e8e8"
       profile: [[0, 0.06], [0.3, 0.1], [0.5, 0.22], [0.6, 0.62]]
       display_direction: [0.2, 0.6, 1]
-    fruit: {width_ratio: 0.4}
+    fruit:
+      type: assembled
+      size_ratio: 1
+      parts:
+        - form: shell
+          path: [[0, 0], [0.55, 0]]
+          radii: [0.02, 0.12, 0.11, 0.06, 0.03]
+          color: "#b49460"
+        - form: shell
+          count: 12
+          path: [[0.55, 0.02], [0.78, 0.16], [0.92, 0.42]]
+          radii: [0.005, 0.003]
+          color: "#c8c0a8"
+          hair_count: 26
   Valerianella:
     tints: {blue: "#c8d4f4"}
     views: {insets: [flower_cluster, leaf]}
@@ -203,15 +258,16 @@ species:
     inflorescence: {flower_size: 26}
   Knautia arvensis:
     tints: {purple: "#b898dc"}
+    views: {leaf: [basal_leaf, stem_leaf, stem_node]}
     habit: {basal_leaf_count: 4, basal_leaf_size: 200}
     leaf: {lobe_count: 4, lobe_depth: 0.88, terminal_lobe: 0.3, color: "#809c74"}
     basal_leaf: {division: simple}
-    inflorescence: {flower_size: 32}
+    inflorescence: {flower_size: 28}
   Knautia dipsacifolia:
     tints: {purple: "#b068c0"}
     habit: {node_count: 4, leaf_size: 215, leaf_range: [0.15, 0.88], basal_leaf_count: 0}
     leaf: {width_ratio: 0.36}
-    inflorescence: {flower_size: 32}
+    inflorescence: {flower_size: 28}
   Lonicera alpigena:
     tints: {red: "#a84434"}
     habit: {leaf_size: 250, fruit_stalk: 110, fruit_count: 1}
@@ -245,8 +301,8 @@ species:
       parts:
         - form: shell
           azimuths: [-90, 90]
-          path: [[0, 0.3], [0.7, 0.36]]
-          radii: [0, 0.27, 0.35, 0.27, 0]
+          path: [[0, 0.02], [0.56, 0.5]]
+          radii: [0, 0.29, 0.35, 0.29, 0]
           color: accent
           gloss: 0.7
   Lonicera periclymenum:
@@ -291,15 +347,17 @@ species:
       parts:
         - form: shell
           azimuths: [-90, 90]
-          path: [[0, 0.3], [0.7, 0.36]]
-          radii: [0, 0.27, 0.35, 0.27, 0]
+          path: [[0, 0.02], [0.56, 0.5]]
+          radii: [0, 0.29, 0.35, 0.29, 0]
           color: accent
           gloss: 0.7
   Scabiosa columbaria:
-    inflorescence: {flower_size: 30}
+    views: {leaf: [basal_leaf, stem_leaf, stem_node]}
+    inflorescence: {flower_size: 26}
   Succisa pratensis:
     inflorescence: {flower_size: 25}
   Valeriana dioica:
+    views: {leaf: [basal_leaf, stem_leaf, stem_node]}
     habit:
       shoots: [[0, 610]]
       node_count: 2
@@ -308,7 +366,7 @@ species:
       basal_leaf_count: 4
       basal_leaf_size: 170
       runner_leaf_size: 55
-    leaf: {lobe_count: 3, lobe_depth: 0.93, terminal_lobe: 0.35, width_ratio: 0.7, lobe_gap: 0.5}
+    leaf: {lobe_count: 3, lobe_depth: 0.93, terminal_lobe: 0.42, width_ratio: 0.5, lobe_gap: 0.4}
     basal_leaf: {type: simple, division: simple, petiole_ratio: 0.55, width_ratio: 0.75}
     inflorescence: {flower_count: 50, length: 90, flower_size: 21}
   Valeriana montana:
@@ -328,6 +386,7 @@ species:
     leaf: {pair_count: 7}
     inflorescence: {flower_size: 33}
   Valeriana tripteris:
+    views: {leaf: [basal_leaf, stem_leaf, stem_node]}
     habit:
       shoots: [[0, 610], [-140, 450]]
       node_count: 2

@@ -1,8 +1,10 @@
+family:
+  fruit: {valve_count: 3}
 genera:
   Colchicum:
     tints: {pink: "#dca0d4"}
     stem: {radius: 6, color: "#f0e8e4"}
-    views: {insets: [leaf, fruit]}
+    views: {insets: [leaf, fruit], leaf: [leaf, leaf_underside, underground_organ]}
     habit:
       type: clump
       shoots: [[0, 440], [-120, 320], [125, 250]]
@@ -41,4 +43,5 @@ genera:
           color: "#f0a820"
 species:
   Colchicum autumnale:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 189}

@@ -1,3 +1,5 @@
+family:
+  fruit: {valve_count: 2}
 genera:
   Calystegia:
     stem: {radius: 2.8}
@@ -65,20 +67,18 @@ genera:
           notch: 0.03
           path: [[0, 0.05], [0.25, 0.1], [0.52, 0.2], [0.72, 0.36], [0.8, 0.54]]
           base_color: "#f4ecc0"
-        - count: 5
-          origin: [0.45, 0.15]
-          length: 0.48
-          width: 0.2
-          inclination: 30
-          bend: 36
-          widest_at: 0.4
-          apex: 1
-          color: "#eca0c0"
+        - form: shell
+          count: 5
+          path: [[0.4, 0.145], [0.68, 0.31], [0.79, 0.51]]
+          radii: [0.004, 0.014, 0.016, 0.004]
+          flattening: 3
+          color: "#f0acc8"
         - form: cup
           count: 5
           notch: 0.4
           path: [[0, 0.03], [0.06, 0.07], [0.17, 0.09]]
           color: stem
+    fruit: {width_ratio: 0.8, opening: closed}
   Cuscuta:
     tints: {pink: "#f4d0dc"}
     stem: {radius: 2, color: "#c44450"}
@@ -102,6 +102,11 @@ genera:
       sweep: 0
       length: 16
     flower: {sepal_length: 0.4, lobe_depth: 0.42, stamen_length: 0.8}
+    fruit: {opening: lid}
 species:
+  Calystegia sepium:
+    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
+  Convolvulus arvensis:
+    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
   Cuscuta epithymum:
     inflorescence: {flower_size: 26}

@@ -9,7 +9,7 @@ genera:
       basal_leaf_count: 11
       basal_leaf_size: 215
       basal_spread: 84
-    leaf: {type: sundew, color: "#b4bc5c"}
+    leaf: {type: sundew, color: "#b4bc5c", stipule_ratio: 0}
     basal_leaf: {petiole_ratio: 0.64}
     inflorescence:
       type: bracteate_raceme

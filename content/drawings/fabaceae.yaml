@@ -33,7 +33,17 @@ genera:
       calyx_hair_count: 120
       standard_bend: 45
       standard_width: 0.55
-    fruit: {width_ratio: 0.5, seed_count: 1}
+    fruit:
+      type: assembled
+      size_ratio: 0.8
+      parts:
+        - form: cup
+          count: 5
+          notch: 0.12
+          path: [[0, 0.03], [0.15, 0.22], [0.55, 0.28], [0.95, 0.14]]
+          color: "#e0d4b0"
+          hair_count: 200
+        - {form: shell, path: [[0.8, 0], [1.15, 0.04]], radii: [0.08, 0.07, 0], color: "#a87848"}
   Astragalus:
     habit:
       type: leafy_shoots
@@ -43,7 +53,7 @@ genera:
       flowering_range: [0.6, 1]
       stalk_length: 100
     inflorescence: {type: bracteate_raceme, flower_count: 10, length: 60, bud_share: 0.1}
-    fruit: {is_pendent: true, width_ratio: 0.26}
+    fruit: {is_pendent: true, width_ratio: 0.26, constriction: 0}
   Cytisus:
     stem: {color: "#4f8046", radius: 4.6}
     habit:
@@ -99,10 +109,11 @@ genera:
     leaf: {pair_count: 7}
     inflorescence:
       type: bracteate_raceme
-      flower_count: 17
+      flower_count: 13
       length: 190
-      flower_inclination: 140
+      flower_inclination: 128
       is_secund: true
+      pedicel_ratio: 0.3
     flower:
       standard_bend: 25
       standard_width: 0.5
@@ -128,14 +139,13 @@ genera:
       upper_leaf_scale: 0.9
     leaf: {pair_count: 6}
     inflorescence:
-      type: dense_head
-      flower_count: 9
-      width: 26
-      height: 10
-      coverage: 100
-      sweep: 0
-      view_tilt: 30
-      length: 210
+      type: bracteate_raceme
+      flower_count: 8
+      flowers_per_node: 8
+      length: 200
+      flower_inclination: 82
+      fan_angle: 50
+      pedicel_ratio: 0.3
     flower: {calyx_length: 0.25, vein_opacity: 0.4, vein_color: "#9a5a20"}
     fruit:
       type: assembled
@@ -226,7 +236,13 @@ genera:
       leaf_size: 125
       flowering_range: [0.6, 1]
       stalk_length: 55
-    leaf: {terminal_stalk: 0.2, width_ratio: 0.36, stipule_ratio: 0.12, petiole_ratio: 0.25}
+    leaf:
+      terminal_stalk: 0.2
+      width_ratio: 0.36
+      stipule_ratio: 0.12
+      petiole_ratio: 0.25
+      tooth_count: 16
+      tooth_depth: 0.022
     inflorescence:
       type: bracteate_raceme
       flower_count: 14
@@ -288,7 +304,7 @@ genera:
       calyx_teeth: 0.25
       parts:
         - {form: shell, path: [[0.86, -0.03], [0.98, 0.06]], radii: [0.02, 0.012, 0], color: dark}
-    fruit: {width_ratio: 0.3, is_hairy: true}
+    fruit: {width_ratio: 0.3, is_hairy: true, seed_count: 7, constriction: 0}
   Robinia:
     habit:
       flower_inclination: 165
@@ -334,7 +350,7 @@ genera:
       node_count: 3
       leaf_size: 150
       upper_leaf_scale: 0.8
-    leaf: {stipule_ratio: 0.16}
+    leaf: {stipule_ratio: 0.12, tooth_count: 22, tooth_depth: 0.016}
     inflorescence: {type: dense_head, flower_count: 64, width: 46, height: 52, sweep: 0.7}
     flower:
       standard_bend: 18
@@ -345,7 +361,20 @@ genera:
       calyx_radius: 0.07
       calyx_teeth: 0.55
       calyx_color: "#c5cf9a"
-    fruit: {width_ratio: 0.55, seed_count: 1}
+    fruit:
+      type: assembled
+      size_ratio: 0.8
+      parts:
+        - form: cup
+          count: 5
+          notch: 0.5
+          apex: 1.5
+          path: [[0, 0.03], [0.1, 0.14], [0.35, 0.17], [0.75, 0.24]]
+          color: "#b4ac74"
+        - form: shell
+          path: [[0.2, 0], [1, 0]]
+          radii: [0.1, 0.15, 0.14, 0.08, 0.02]
+          color: "#a87848"
   Vicia:
     habit: {type: leafy_shoots, node_count: 7, leaf_size: 225, flowering_range: [0.45, 1]}
     leaf: {petiole_ratio: 0.04, stipule_ratio: 0.06}
@@ -354,9 +383,9 @@ species:
   Anthyllis vulneraria:
     inflorescence: {flower_size: 62}
   Astragalus alpinus:
-    habit: {flowering_range: [0.75, 1], stalk_length: 130}
+    habit: {flowering_range: [0.75, 1], stalk_length: 130, leaf_size: 200}
     leaf: {pair_count: 9}
-    inflorescence: {flower_size: 47}
+    inflorescence: {flower_count: 8, length: 80, flower_size: 51}
     flower:
       standard_color: "#a9a0dc"
       wing_color: "#fbf9f6"
@@ -389,12 +418,14 @@ species:
     inflorescence: {flower_count: 12, flower_size: 59}
     flower: {standard_bend: 40, standard_width: 0.6}
     fruit: {is_pendent: false, width_ratio: 0.13, curvature: 70, size_ratio: 1.6}
+  Cytisus scoparius:
+    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
   Genista tinctoria:
     inflorescence: {flower_size: 66}
   Hedysarum hedysaroides:
     inflorescence: {flower_size: 56}
   Hippocrepis comosa:
-    inflorescence: {flower_size: 62}
+    inflorescence: {flower_size: 50}
   Laburnum anagyroides:
     inflorescence: {flower_size: 78}
   Lathyrus pratensis:
@@ -441,7 +472,15 @@ species:
       flower_size: 69
     flower: {standard_width: 0.85, wing_color: "#7a78cc", calyx_color: "#8a6070"}
   Lotus corniculatus:
-    inflorescence: {open_range: [0.1, 1], bud_color: "#dd5a26", flower_count: 6, flower_size: 80}
+    inflorescence:
+      type: bracteate_raceme
+      flower_count: 5
+      flowers_per_node: 5
+      length: 60
+      flower_inclination: 68
+      fan_angle: 50
+      pedicel_ratio: 0.22
+      flower_size: 68
     flower: {vein_color: "#c8501e", vein_opacity: 0.4}
   Lotus pedunculatus:
     stem: {radius: 4.4}
@@ -487,7 +526,7 @@ species:
   Melilotus officinalis:
     inflorescence: {flower_size: 31}
     flower: {wing_length: 0.78, keel_length: 0.55}
-    fruit: {color: "#b09560", constriction: 0.12, seed_count: 5}
+    fruit: {color: "#b09560", constriction: 0, seed_count: 1}
   Onobrychis montana:
     tints: {pink: "#de5c96"}
     habit:
@@ -524,6 +563,7 @@ species:
       crowding: 1.15
       flower_size: 53
   Ononis spinosa:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 71}
   Oxytropis campestris:
     tints: {yellow: "#f3eaae"}
@@ -557,9 +597,10 @@ species:
     leaf: {pair_count: 15}
     inflorescence:
       type: bracteate_raceme
-      flower_count: 10
-      length: 60
+      flower_count: 8
+      length: 85
       bud_share: 0
+      flower_inclination: 65
       flower_size: 46
     flower: {calyx_color: "#7c5a60"}
   Robinia pseudoacacia:
@@ -593,18 +634,18 @@ species:
       stalk_length: 45
     leaf: {shape: linear, width_ratio: 0.15, petiole_ratio: 0.15, spread: 45, color: "#8aa47e"}
     inflorescence:
-      flower_count: 80
+      flower_count: 56
       width: 24
       height: 62
       sweep: 0.5
       length: 50
       core_color: "#e8d4d0"
-      flower_size: 22
+      flower_size: 24
     flower:
       calyx_length: 1.15
       calyx_radius: 0.1
       calyx_teeth: 0.75
-      calyx_flare: 2.6
+      calyx_flare: 2.2
       calyx_color: "#f0d4d4"
       calyx_hair_count: 60
   Trifolium badium:
@@ -614,11 +655,12 @@ species:
       flower_count: 70
       width: 50
       height: 58
-      sweep: 0
+      sweep: -0.5
       withered_share: 0.42
       withered_color: "#8a4c24"
+      core_color: "#d0a820"
       flower_size: 32
-    flower: {standard_width: 0.75, standard_bend: 0}
+    flower: {standard_width: 0.75, standard_bend: 0, calyx_color: "#e4cc60"}
   Trifolium campestre:
     tints: {yellow: "#f6dc4a"}
     habit:
@@ -630,47 +672,50 @@ species:
       stalk_length: 50
     leaf: {terminal_stalk: 0.28, petiole_ratio: 0.22}
     inflorescence:
-      flower_count: 30
+      flower_count: 54
       width: 26
       height: 36
-      sweep: -0.2
+      sweep: -0.8
       length: 40
       withered_share: 0.15
       withered_color: "#c9a260"
+      coverage: 140
+      core_color: "#e0c440"
       flower_size: 27
-    flower: {standard_width: 0.85, standard_bend: -15, vein_opacity: 0.6}
+    flower: {standard_width: 0.85, standard_bend: -15, vein_opacity: 0.6, calyx_color: "#e4dc80"}
   Trifolium dubium:
     stem: {radius: 2.2}
     habit:
       type: leafy_shoots
       posture: trailing
       node_count: 7
-      leaf_size: 75
+      leaf_size: 88
       flowering_range: [0.35, 1]
       stalk_length: 60
     leaf: {terminal_stalk: 0.18, petiole_ratio: 0.2}
     inflorescence:
-      flower_count: 11
+      flower_count: 13
       width: 10
       height: 10
-      sweep: 0.1
+      sweep: 0.6
       length: 25
       flower_size: 24
   Trifolium hybridum:
     habit: {leaf_size: 165}
     leaf: {width_ratio: 0.66}
     inflorescence:
-      sweep: 0.3
+      sweep: 0.5
       withered_share: 0.42
       withered_color: "#e890ae"
       length: 170
       core_color: "#e0c4bc"
+      coverage: 120
       flower_size: 38
     flower: {standard_width: 0.5}
   Trifolium medium:
     tints: {purple: "#c43c8c"}
     habit: {shoots: [[30, 650], [-140, 490]], leaf_size: 200}
-    leaf: {width_ratio: 0.33, stipule_ratio: 0.24, color: "#54884a", spread: 70}
+    leaf: {width_ratio: 0.33, stipule_ratio: 0.17, color: "#54884a", spread: 70}
     inflorescence: {flower_count: 54, length: 150, flower_size: 52}
   Trifolium montanum:
     tints: {white: "#fdfaea"}
@@ -683,7 +728,7 @@ species:
       basal_leaf_count: 4
       basal_leaf_size: 270
       branch_count: 0
-    leaf: {width_ratio: 0.28, spread: 60, tooth_count: 24, petiole_ratio: 0.15}
+    leaf: {width_ratio: 0.28, spread: 60, tooth_count: 26, petiole_ratio: 0.15, tooth_depth: 0.025}
     basal_leaf: {petiole_ratio: 0.5}
     inflorescence:
       flower_count: 80
@@ -751,6 +796,7 @@ species:
       is_pendent: true
   Vicia sativa:
     tints: {purple: "#b8409c"}
+    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
     habit: {flowers_per_axil: 1, flower_size: 92, stalk_length: 14, fruit_count: 1}
     leaf: {pair_count: 6, width_ratio: 0.3}
     flower:
@@ -759,7 +805,7 @@ species:
       standard_width: 0.95
       calyx_length: 0.42
       calyx_teeth: 0.5
-    fruit: {width_ratio: 0.13, seed_count: 9, size_ratio: 1.3}
+    fruit: {width_ratio: 0.13, seed_count: 9, size_ratio: 1.3, color: "#6c5838"}
   Vicia sepium:
     tints: {purple: "#8a6cac"}
     habit: {stalk_length: 14}
@@ -776,7 +822,7 @@ species:
   Vicia tetrasperma:
     tints: {purple: "#c4b4e4"}
     stem: {radius: 2.2}
-    views: {insets: [seed, leaf]}
+    views: {insets: [seed, leaf], flower: [flower, flower_front], fruit: [fruit, seed]}
     habit: {leaf_size: 185, flowers_per_axil: 1, flower_size: 50, stalk_length: 95, fruit_count: 2}
     leaf: {pair_count: 4, width_ratio: 0.15, leaflet_ratio: 0.3}
     flower: {vein_opacity: 0.7}

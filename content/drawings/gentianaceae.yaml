@@ -2,7 +2,7 @@ family:
   habit: {type: clump, branch_count: 0}
   leaf: {petiole_ratio: 0}
   basal_leaf: {petiole_ratio: 0}
-  fruit: {width_ratio: 0.24}
+  fruit: {width_ratio: 0.24, valve_count: 2}
 genera:
   Centaurium:
     tints: {pink: "#ec84b0"}
@@ -22,14 +22,14 @@ species:
   Gentiana acaulis:
     tints: {blue: "#2440c0"}
     stem: {radius: 6}
-    views: {insets: [flower, flower_side]}
+    views: {insets: [flower_front, flower_side], fruit: [fruit, seed]}
     habit:
       shoots: [[0, 230]]
       node_count: 1
       leaf_range: [0.7, 0.7]
       leaf_size: 75
       basal_leaf_count: 9
-      basal_leaf_size: 210
+      basal_leaf_size: 185
       basal_spread: 80
     leaf: {width_ratio: 0.5}
     inflorescence:
@@ -129,7 +129,7 @@ species:
   Gentiana clusii:
     tints: {blue: "#2440c0"}
     stem: {radius: 6}
-    views: {insets: [flower, flower_side]}
+    views: {insets: [flower_front, flower_side], fruit: [fruit, seed]}
     habit:
       shoots: [[0, 230]]
       node_count: 1
@@ -280,9 +280,9 @@ species:
       spot_count: 30
   Gentiana verna:
     tints: {blue: "#1c54e0"}
-    views: {insets: [flower, flower_side]}
+    views: {insets: [flower, flower_side], fruit: [fruit, seed]}
     habit:
-      shoots: [[0, 380], [-130, 300], [130, 250]]
+      shoots: [[0, 460], [-110, 370], [110, 310]]
       node_count: 2
       leaf_range: [0.3, 0.75]
       leaf_size: 48

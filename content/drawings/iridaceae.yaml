@@ -1,3 +1,6 @@
+family:
+  views: {leaf: [leaf, leaf_underside, underground_organ]}
+  fruit: {valve_count: 3}
 genera:
   Crocus:
     stem: {radius: 6, color: "#e8e4d8"}
@@ -42,7 +45,7 @@ genera:
     views: {insets: [flower, fruit]}
     habit:
       type: clump
-      shoots: [[0, 660]]
+      shoots: [[-30, 640], [120, 490]]
       node_count: 2
       leaf_range: [0.25, 0.6]
       leaf_size: 260
@@ -54,21 +57,24 @@ genera:
     basal_leaf: {petiole_ratio: 0}
     inflorescence:
       type: bracteate_raceme
-      flower_count: 2
-      length: 150
-      flower_inclination: 22
-      pedicel_ratio: 0.42
-      bud_share: 0.3
-      bract_sizes: [110, 90]
+      flower_count: 1
+      length: 120
+      flower_inclination: 6
+      pedicel_ratio: 0.2
+      bud_share: 0
+      bract_sizes: [100, 100]
       bract_inclination: 20
+      frontality: 0.45
     flower: {type: assembled, display_direction: [0.1, 1, 0.5], bud_elongation: 2.6}
     fruit: {width_ratio: 0.36}
 species:
   Crocus albiflorus:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 169}
   Iris pseudacorus:
     stem: {radius: 6}
-    habit: {basal_leaf_size: 680}
+    views: {fruit: [fruit, seed]}
+    habit: {basal_leaf_size: 560}
     leaf: {width_ratio: 0.075}
     inflorescence: {flower_size: 272}
     flower:
@@ -97,7 +103,8 @@ species:
         - {count: 3, origin: [0.28, 0.02], length: 0.28, width: 0.26, inclination: 22}
   Iris sibirica:
     tints: {blue: "#5c58c8"}
-    habit: {basal_leaf_size: 560, basal_leaf_count: 9}
+    views: {fruit: [fruit, seed]}
+    habit: {basal_leaf_size: 470, basal_leaf_count: 9}
     leaf: {width_ratio: 0.045}
     inflorescence: {flower_size: 262}
     flower:

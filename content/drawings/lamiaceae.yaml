@@ -81,8 +81,13 @@ genera:
     tints: {pink: "#e6a8cc"}
     stem: {radius: 5}
     views: {insets: [flower_front, stem_node]}
-    habit: {node_count: 2, branch_count: 2, leaf_range: [0.25, 0.7], leaf_size: 190}
-    inflorescence: {flower_count: 24, flowers_per_node: 8, length: 190, bract_sizes: [150, 85]}
+    habit:
+      node_count: 2
+      branch_count: 0
+      leaf_range: [0.3, 0.62]
+      leaf_size: 190
+      shoots: [[0, 660], [-150, 450]]
+    inflorescence: {flower_count: 24, flowers_per_node: 8, length: 240, bract_sizes: [150, 85]}
     flower:
       calyx_length: 0.68
       calyx_teeth: 0.6
@@ -121,8 +126,8 @@ genera:
       side_lobe_scale: 0.3
       lip_notch: 0.25
       lip_width: 1.15
-      lip_length: 0.34
-      lip_angle: 30
+      lip_length: 0.4
+      lip_angle: 38
       calyx_teeth: 0.62
       calyx_flare: 1.8
   Lycopus:
@@ -136,7 +141,7 @@ genera:
       bract_sizes: [205, 90]
       pedicel_ratio: 0.6
     flower:
-      spot_count: 14
+      spot_count: 0
       spot_color: "#b03060"
       stamen_length: 0.95
       sepal_length: 0.7
@@ -272,7 +277,7 @@ genera:
   Thymus:
     tints: {pink: "#d884c0"}
     stem: {radius: 2.4, color: "#94685a"}
-    habit: {type: creeping, height: 380, shoot_count: 5, node_count: 5, leaf_scale: 0.62}
+    habit: {type: creeping, height: 470, shoot_count: 5, node_count: 5, leaf_scale: 0.62}
     inflorescence:
       type: dense_head
       flower_count: 30
@@ -446,6 +451,7 @@ species:
   Salvia glutinosa:
     tints: {yellow: "#f3e484"}
     habit: {node_count: 2, leaf_size: 245, leaf_range: [0.3, 0.8]}
+    leaf: {width_ratio: 0.75}
     inflorescence:
       flower_count: 12
       flowers_per_node: 4
@@ -465,19 +471,19 @@ species:
       leaf_range: [0.4, 0.85]
       basal_leaf_count: 6
       basal_leaf_size: 235
-      branch_count: 2
+      branch_count: 0
     leaf: {petiole_ratio: 0.05}
     basal_leaf: {petiole_ratio: 0.28}
     inflorescence:
-      flower_count: 25
+      flower_count: 30
       flowers_per_node: 5
-      length: 340
+      length: 360
       bract_sizes: [26, 16]
       has_leafy_bracts: false
       bud_share: 0
       flower_inclination: 80
       flower_size: 56
-    flower: {calyx_color: "#666058"}
+    flower: {calyx_color: "#7c8464"}
   Scutellaria galericulata:
     inflorescence: {flower_size: 67}
   Stachys officinalis:
@@ -557,7 +563,7 @@ species:
       flower_size: 50
   Teucrium scorodonia:
     tints: {yellow: "#e4e4a0"}
-    habit: {node_count: 4, branch_count: 2, leaf_size: 150, leaf_range: [0.15, 0.95]}
+    habit: {node_count: 4, branch_count: 2, leaf_size: 135, leaf_range: [0.15, 0.8]}
     inflorescence:
       flower_count: 22
       flowers_per_node: 1
@@ -566,6 +572,7 @@ species:
       bract_sizes: [18, 10]
       has_leafy_bracts: false
       bud_share: 0.15
-      flower_size: 49
+      pedicel_ratio: 0.25
+      flower_size: 45
   Thymus serpyllum aggr.:
     inflorescence: {flower_size: 27}

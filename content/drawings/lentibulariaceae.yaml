@@ -1,7 +1,9 @@
+family:
+  fruit: {valve_count: 2}
 genera:
   Pinguicula:
     stem: {radius: 2.8}
-    views: {insets: [sessile_flower, leaf]}
+    views: {insets: [sessile_flower, leaf], flower: [flower, flower_front]}
     habit:
       type: clump
       shoots: [[-20, 520], [130, 420]]
@@ -22,13 +24,15 @@ genera:
       side_lobe_scale: 0.85
       lip_notch: 0
       lip_angle: 25
-      display_direction: [1, 0, 0.75]
+      display_direction: [-1, 0, 0.75]
 species:
   Pinguicula alpina:
+    views: {fruit: [fruit, seed]}
     leaf: {color: "#b0b068"}
     inflorescence: {flower_size: 77}
     flower: {throat_color: "#f4cc20", spur_length: 0.3, tube_color: "#eee8a8"}
   Pinguicula vulgaris:
     tints: {purple: "#7c50c4"}
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 77}
     flower: {throat_color: "#ffffff", spur_length: 0.62}

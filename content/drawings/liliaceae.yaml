@@ -2,9 +2,10 @@ family:
   habit: {type: clump, branch_count: 0}
   leaf: {petiole_ratio: 0}
   basal_leaf: {petiole_ratio: 0}
+  fruit: {valve_count: 3}
 genera:
   Gagea:
-    views: {insets: [flower, flower_side]}
+    views: {insets: [flower, flower_side], leaf: [leaf, leaf_underside, underground_organ]}
     habit:
       shoots: [[0, 660]]
       node_count: 2
@@ -65,6 +66,7 @@ genera:
         - {form: shell, path: [[0, 0], [0.7, 0.04]], radii: [0.03, 0.012, 0.022], color: "#b8b078"}
   Lloydia:
     stem: {radius: 2.4}
+    views: {leaf: [leaf, leaf_underside, underground_organ]}
     habit:
       shoots: [[0, 640], [-120, 500]]
       node_count: 3
@@ -94,6 +96,7 @@ genera:
           color: "#ecc840"
   Tulipa:
     stem: {radius: 4.4}
+    views: {leaf: [leaf, leaf_underside, underground_organ]}
     habit:
       shoots: [[0, 660]]
       node_count: 3
@@ -134,12 +137,15 @@ genera:
           inclination: 14
           width: 0.8
           color: "#e8a820"
+    fruit: {width_ratio: 0.45}
 species:
   Gagea lutea:
     inflorescence: {flower_size: 79}
   Lilium martagon:
     inflorescence: {flower_size: 155}
   Lloydia serotina:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 92}
   Tulipa sylvestris:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 186}

@@ -1,6 +1,8 @@
+family:
+  fruit: {valve_count: 3}
 genera:
   Paris:
-    views: {insets: [flower, fruit]}
+    views: {insets: [flower, fruit], leaf: [leaf, leaf_underside, underground_organ]}
     habit:
       type: clump
       shoots: [[0, 640]]
@@ -45,7 +47,7 @@ genera:
           radii: [0, 0.085, 0.1, 0.075, 0]
           color: "#3c2448"
           gloss: 0.6
-    fruit: {is_pendent: false, calyx_ratio: 1.5}
+    fruit: {is_pendent: false, calyx_ratio: 1.5, chamber_count: 4}
   Veratrum:
     tints: {white: "#eef2d0"}
     stem: {radius: 8}
@@ -63,6 +65,7 @@ genera:
     flower: {petal_width: 0.45, center_color: "#94b45c"}
 species:
   Paris quadrifolia:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 178}
   Veratrum album:
     inflorescence: {flower_size: 44}

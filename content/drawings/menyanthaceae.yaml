@@ -1,6 +1,7 @@
 genera:
   Menyanthes:
     stem: {radius: 5}
+    views: {flower: [flower, flower_oblique, inflorescence]}
     habit:
       type: clump
       shoots: [[20, 630]]
@@ -50,6 +51,7 @@ genera:
           notch: 0.5
           path: [[0, 0.03], [0.08, 0.08], [0.2, 0.1]]
           color: stem
+    fruit: {valve_count: 2}
 species:
   Menyanthes trifoliata:
     inflorescence: {flower_size: 65}

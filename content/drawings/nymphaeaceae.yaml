@@ -1,5 +1,6 @@
 family:
   stem: {radius: 5}
+  views: {leaf: [leaf, leaf_underside, underground_organ]}
   leaf: {stipule_ratio: 0}
 genera:
   Nuphar:
@@ -86,9 +87,11 @@ genera:
           width: 0.35
           color: "#f4bc18"
           base_color: "#f4d040"
-    fruit: {width_ratio: 1, opening: closed, color: "#84985c"}
+    fruit: {width_ratio: 1, opening: closed, color: "#84985c", chamber_count: 10}
 species:
   Nuphar lutea:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 181}
   Nymphaea alba:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 347}

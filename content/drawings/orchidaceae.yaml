@@ -1,6 +1,9 @@
 family:
   stem: {radius: 5.5}
-  views: {insets: [sessile_flower, leaf]}
+  views:
+    insets: [sessile_flower, leaf]
+    fruit: [fruit, fruiting_branch]
+    leaf: [leaf, stem_node, underground_organ]
   habit:
     type: clump
     shoots: [[0, 690]]
@@ -68,17 +71,25 @@ genera:
       lip_base_color: "#a06c44"
       spur_length: 0.14
   Cypripedium:
+    views: {flower: [flower, flower_side], fruit: [fruit]}
     habit:
       shoots: [[0, 640]]
       node_count: 4
       leaf_size: 250
       leaf_inclination: 42
       upper_leaf_scale: 0.75
-      leaf_range: [0.18, 0.98]
+      leaf_range: [0.18, 0.85]
     leaf: {width_ratio: 0.55, color: "#74a450"}
-    inflorescence: {type: solitary, flower_count: 1, length: 130}
+    inflorescence:
+      type: bracteate_raceme
+      flower_count: 1
+      length: 130
+      flower_inclination: 88
+      frontality: 1.5
+      pedicel_ratio: 0.2
+      is_secund: true
     flower:
-      display_direction: [0.45, 0, 1]
+      display_direction: [-0.45, 0, 1]
       lip_length: 0
       sepal_color: "#6c2428"
       petal_color: "#6c2428"
@@ -147,10 +158,11 @@ genera:
       spur_length: 1.25
       spur_radius: 0.022
       spur_curve: 0.7
-      display_direction: [0.9, 0.1, 0.8]
+      display_direction: [-0.9, 0.1, 0.8]
   Listera:
     tints: {green: "#b0c464"}
     stem: {radius: 4}
+    views: {leaf: [leaf, leaf_underside]}
     habit: {node_count: 1, leaf_range: [0.42, 0.42], leaf_size: 240, leaf_inclination: 52}
     leaf: {width_ratio: 0.68}
     inflorescence: {flower_count: 28, length: 380, pedicel_ratio: 0.3}
@@ -240,8 +252,8 @@ genera:
       sepal_azimuth: 88
       sepal_length: 0.36
       hood_inclination: 78
-      petal_width: 0.08
-      petal_length: 0.24
+      petal_width: 0.12
+      petal_length: 0.3
       petal_color: "#3c2018"
       parts:
         - {origin: [0.38, 0.14], azimuths: [-128, 128], length: 0.26, width: 0.36, inclination: 85}
@@ -260,6 +272,7 @@ genera:
           inclination: 85
           color: "#98a8cc"
           gloss: 0.5
+      petal_azimuth: 38
   Traunsteinera:
     tints: {pink: "#e8a4cc"}
     stem: {radius: 4}
@@ -286,7 +299,7 @@ species:
   Coeloglossum viride:
     inflorescence: {flower_size: 50}
   Cypripedium calceolus:
-    inflorescence: {flower_size: 239}
+    inflorescence: {flower_size: 223}
   Dactylorhiza maculata:
     tints: {pink: "#ecc8e8"}
     stem: {radius: 4.2}
@@ -360,7 +373,7 @@ species:
       spur_curve: -0.45
       spur_length: 0.62
       ovary_color: "#84486c"
-      display_direction: [0.9, 0.1, 0.8]
+      display_direction: [-0.9, 0.1, 0.8]
   Orchis ustulata:
     habit:
       shoots: [[0, 630]]

@@ -9,6 +9,7 @@ family:
     basal_leaf_count: 0
     branch_count: 0
     leaf_range: [0.15, 0.88]
+  fruit: {valve_count: 2}
 genera:
   Bartsia:
     tints: {purple: "#54286c"}
@@ -35,10 +36,10 @@ genera:
       calyx_color: "#4c3c50"
   Euphrasia:
     stem: {radius: 2.6, color: "#8a6c58"}
-    views: {insets: [flower_front, leaf]}
+    views: {insets: [flower_front, leaf], flower: [flower, flower_oblique, inflorescence]}
     leaf: {tooth_count: 4, tooth_depth: 0.16}
     flower:
-      display_direction: [0.45, 0.1, 1]
+      display_direction: [-0.45, 0.1, 1]
       hood_length: 0.26
       hood_flattening: 1.5
       hood_curve: 30
@@ -51,6 +52,7 @@ genera:
       vein_opacity: 0.8
       mark_color: "#6c3c98"
       throat_color: "#f4cc28"
+    fruit: {width_ratio: 0.4, calyx_ratio: 0.7}
   Melampyrum:
     stem: {radius: 2.8}
     habit: {branch_count: 2, node_count: 3, leaf_size: 170, leaf_inclination: 70}
@@ -87,6 +89,7 @@ genera:
       calyx_color: "#84605c"
       calyx_hair_count: 60
       stamen_length: 0.42
+    fruit: {width_ratio: 0.42, calyx_ratio: 0.7}
   Orobanche:
     tints: {white: "#f4e2cc"}
     stem: {radius: 9, color: "#b8744c"}
@@ -159,12 +162,23 @@ genera:
       hood_flattening: 0.55
       lip_length: 0.2
       lip_angle: 5
-      display_direction: [1, 0.15, 0.25]
+      display_direction: [-1, 0.15, 0.25]
+    fruit:
+      type: assembled
+      size_ratio: 0.7
+      parts:
+        - form: cup
+          count: 4
+          notch: 0.15
+          path: [[0, 0.04], [0.15, 0.32], [0.55, 0.42], [1, 0.18]]
+          color: "#ccb884"
+          flattening: 1.1
+        - {form: shell, path: [[0.7, 0], [1.03, 0]], radii: [0.15, 0.12, 0], color: "#8c6c40"}
 species:
   Bartsia alpina:
     inflorescence: {flower_size: 69}
   Euphrasia minima:
-    habit: {shoots: [[0, 600]], node_count: 3, leaf_size: 80}
+    habit: {shoots: [[0, 430]], node_count: 2, leaf_size: 80}
     leaf: {tooth_count: 3}
     inflorescence:
       type: bracteate_raceme

@@ -111,7 +111,7 @@ genera:
     fruit: {size_ratio: 0.3, color: "#94ac64"}
   Papaver:
     stem: {radius: 3}
-    views: {insets: [fruit, stem_node], flower: [flower, flower_side, bud]}
+    views: {insets: [fruit, stem_node], flower: [flower, flower_side]}
     habit:
       type: clump
       shoots: [[10, 670], [-140, 510]]
@@ -134,6 +134,7 @@ species:
     inflorescence: {flower_size: 40}
   Papaver dubium:
     tints: {red: "#ec6440"}
+    views: {fruit: [fruit, seed]}
     leaf: {color: "#80a484"}
     inflorescence: {flower_size: 161}
     flower:
@@ -183,6 +184,7 @@ species:
           color: "#8c8458"
   Papaver rhoeas:
     tints: {red: "#e02820"}
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 221}
     flower:
       accent_color: "#3c1420"

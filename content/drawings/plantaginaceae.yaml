@@ -1,5 +1,6 @@
 family:
   views: {insets: [sessile_flower, leaf]}
+  fruit: {valve_count: 2}
 genera:
   Chaenorrhinum:
     tints: {purple: "#c0a0dc"}
@@ -29,11 +30,11 @@ genera:
     habit:
       type: leafy_shoots
       posture: trailing
-      node_count: 6
-      leaf_size: 135
+      node_count: 5
+      leaf_size: 150
       flowering_range: [0.25, 1]
       flowers_per_axil: 1
-      flower_size: 56
+      flower_size: 58
       stalk_length: 90
       is_rooting: true
     leaf: {lobe_count: 5, lobe_depth: 0.25, lobe_exponent: 0.7, petiole_ratio: 0.5, spread: 160}
@@ -63,7 +64,7 @@ genera:
       bract_sizes: [42, 20]
       pedicel_ratio: 0.25
       frontality: 0.25
-    flower: {type: assembled, display_direction: [1, -0.45, 0.5]}
+    flower: {type: assembled, display_direction: [-1, -0.25, 0.8]}
   Globularia:
     tints: {blue: "#8c90dc"}
     views: {insets: [flower_cluster, leaf]}
@@ -129,6 +130,10 @@ genera:
           apex: 1
           color: stem
 species:
+  Chaenorrhinum minus:
+    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
+  Cymbalaria muralis:
+    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
   Digitalis grandiflora:
     tints: {yellow: "#f5e88c"}
     habit: {basal_leaf_count: 3}
@@ -166,7 +171,8 @@ species:
           spot_count: 16
   Digitalis purpurea:
     tints: {purple: "#cc5ca8"}
-    leaf: {color: "#749868"}
+    habit: {shoots: [[0, 770]]}
+    leaf: {color: "#749868", tooth_count: 24, tooth_depth: 0.018, width_ratio: 0.42}
     inflorescence: {flower_count: 15, pedicel_ratio: 0.4, flower_inclination: 112, flower_size: 107}
     flower:
       parts:
@@ -325,15 +331,15 @@ species:
           base_color: "#f4f0d8"
   Plantago lanceolata:
     habit:
-      shoots: [[0, 690], [-110, 600], [120, 520]]
+      shoots: [[0, 750], [-110, 660], [120, 570]]
       basal_leaf_size: 400
       basal_spread: 42
       basal_leaf_count: 8
     leaf: {width_ratio: 0.17}
     inflorescence:
       flower_count: 80
-      width: 26
-      height: 84
+      width: 24
+      height: 100
       length: 90
       open_range: [0.5, 0.75]
       bud_color: "#74583c"
@@ -475,6 +481,14 @@ species:
       flower_count: 10
       length: 95
       flower_size: 31
+    fruit:
+      type: capsule
+      width_ratio: 0.95
+      opening: closed
+      valve_count: 2
+      color: "#b4b468"
+      beak_ratio: 0.4
+      calyx_ratio: 0.8
   Veronica bellidioides:
     tints: {blue: "#5c58b8"}
     habit:
@@ -496,6 +510,13 @@ species:
       bud_share: 0
       flower_size: 39
     flower: {eye_color: light}
+    fruit:
+      type: capsule
+      width_ratio: 0.72
+      opening: closed
+      valve_count: 2
+      color: "#a4a468"
+      beak_ratio: 0.4
   Veronica chamaedrys:
     tints: {blue: "#4c7ce8"}
     views: {insets: [flower, stem_node]}
@@ -521,6 +542,7 @@ species:
   Veronica filiformis:
     tints: {blue: "#98a8ec"}
     stem: {radius: 1.7}
+    views: {flower: [flower, flower_oblique], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: trailing
@@ -562,8 +584,10 @@ species:
           width: 1.2
           inclination: 78
           color: "#b8245c"
+    fruit: {type: capsule, width_ratio: 0.6, valve_count: 2, calyx_ratio: 0.75}
   Veronica hederifolia:
     tints: {purple: "#c4b4e8"}
+    views: {flower: [flower, flower_oblique], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: trailing
@@ -571,17 +595,24 @@ species:
       leaf_size: 110
       flowering_range: [0.3, 1]
       flowers_per_axil: 1
-      flower_size: 32
+      flower_size: 40
       stalk_length: 60
     leaf: {lobe_count: 5, lobe_depth: 0.32, lobe_exponent: 0.55, spread: 125, petiole_ratio: 0.35}
-    flower: {sepal_length: 0.62, sepal_width: 0.85}
+    flower: {sepal_length: 0.58, sepal_width: 0.55}
+    fruit:
+      type: capsule
+      width_ratio: 1.2
+      opening: closed
+      valve_count: 2
+      color: "#b4b468"
+      calyx_ratio: 1.1
   Veronica officinalis:
     tints: {purple: "#bca8e4"}
     habit:
       type: leafy_shoots
       posture: trailing
       node_count: 5
-      leaf_size: 95
+      leaf_size: 110
       flowering_range: [0.7, 0.9]
       stalk_length: 60
       stalk_inclination: 12
@@ -598,7 +629,7 @@ species:
       flower_size: 25
   Veronica persica:
     tints: {blue: "#6490ec"}
-    views: {insets: [flower, fruit]}
+    views: {insets: [flower, fruit], flower: [flower, flower_oblique], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: trailing
@@ -609,7 +640,7 @@ species:
       flower_size: 60
       stalk_length: 88
       fruit_count: 2
-    leaf: {tooth_count: 6, tooth_depth: 0.09, width_ratio: 0.8, petiole_ratio: 0.14}
+    leaf: {tooth_count: 7, tooth_depth: 0.06, width_ratio: 0.8, petiole_ratio: 0.14}
     flower: {lower_color: pale}
     fruit:
       size_ratio: 0.6

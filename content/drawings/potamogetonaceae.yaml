@@ -2,7 +2,7 @@ genera:
   Potamogeton:
     tints: {green: "#a4a860"}
     stem: {color: "#94905c"}
-    views: {insets: [flower_cluster, leaf]}
+    views: {insets: [flower_cluster, leaf], flower: [flower_cluster, flower]}
     habit: {leaf_count: 6, leaf_size: 175, flower_count: 2}
     leaf: {color: "#74843c", width_ratio: 0.52, base_lobe: 0.05}
     inflorescence:
@@ -14,6 +14,18 @@ genera:
       coverage: 170
       sweep: 0
       view_tilt: 0
+    flower:
+      type: assembled
+      display_direction: [0.2, 0.5, 1]
+      parts:
+        - {count: 4, length: 0.5, width: 1, widest_at: 0.7, inclination: 75, bend: -60}
+        - form: shell
+          count: 4
+          azimuths: [45]
+          path: [[0, 0.07], [0.25, 0.09]]
+          radii: [0, 0.07, 0.07, 0]
+          color: "#c8c880"
+    fruit: {achene_count: 4, beak_ratio: 0.15}
 species:
   Potamogeton natans:
     inflorescence: {flower_size: 18}

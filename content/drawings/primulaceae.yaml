@@ -1,3 +1,5 @@
+family:
+  fruit: {valve_count: 5}
 genera:
   Anagallis:
     tints: {red: "#ec5430"}
@@ -38,8 +40,11 @@ genera:
     basal_leaf: {petiole_ratio: 0.58}
     flower: {lobe_count: 26, lobe_exponent: 1.3, sepal_length: 0.22}
 species:
+  Anagallis arvensis:
+    views: {flower: [flower, flower_side], fruit: [fruit, seed]}
   Androsace alpina:
     tints: {pink: "#f2b4d0"}
+    views: {fruit: [fruit, seed]}
     habit: {stalk_length: 30, shoot_count: 12, node_count: 0, rosette_count: 40}
     inflorescence: {length: 30, flower_size: 39}
   Androsace chamaejasme:
@@ -54,6 +59,7 @@ species:
     inflorescence: {flower_count: 5, pedicel_ratio: 0.35, flower_size: 48}
     flower: {center_color: "#ec9c38"}
   Androsace helvetica:
+    views: {fruit: [fruit, seed]}
     habit: {stalk_length: 0, shoot_count: 12, node_count: 0, rosette_count: 110, leaf_scale: 0.6}
     leaf: {color: "#94a88c"}
     inflorescence: {length: 14, flower_size: 31}
@@ -69,6 +75,7 @@ species:
     inflorescence: {flower_count: 5, pedicel_ratio: 0.75, flower_size: 40}
   Lysimachia nemorum:
     stem: {radius: 2.2}
+    views: {flower: [flower, flower_side], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: trailing
@@ -82,7 +89,7 @@ species:
     flower: {sepal_width: 0.12, petal_width: 0.7}
   Lysimachia nummularia:
     stem: {radius: 2.6}
-    views: {insets: [flower_side, leaf]}
+    views: {insets: [flower_side, leaf], flower: [flower, flower_side], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: trailing
@@ -120,16 +127,18 @@ species:
     inflorescence:
       flower_count: 7
       is_secund: true
-      pedicel_ratio: 0.75
+      pedicel_ratio: 0.7
       type: bracteate_raceme
-      length: 14
-      flower_inclination: 84
-      frontality: 0.55
+      length: 30
+      flower_inclination: 72
+      frontality: 0.45
       bud_share: 0
+      flowers_per_node: 7
+      fan_angle: 130
       flower_size: 89
     flower:
       type: assembled
-      display_direction: [0.9, 0.1, 0.9]
+      display_direction: [-0.9, 0.1, 0.9]
       parts:
         - form: cup
           count: 5
@@ -166,16 +175,18 @@ species:
     inflorescence:
       flower_count: 8
       is_secund: true
-      pedicel_ratio: 0.75
+      pedicel_ratio: 0.7
       type: bracteate_raceme
-      length: 14
-      flower_inclination: 108
-      frontality: 0.45
+      length: 30
+      flower_inclination: 95
+      frontality: 0.3
       bud_share: 0
-      flower_size: 85
+      flowers_per_node: 8
+      fan_angle: 130
+      flower_size: 84
     flower:
       type: assembled
-      display_direction: [0.9, 0.1, 0.9]
+      display_direction: [-0.9, 0.1, 0.9]
       parts:
         - form: cup
           count: 5
@@ -208,6 +219,7 @@ species:
       style_length: 0.95
   Soldanella pusilla:
     tints: {purple: "#c898d4"}
+    views: {fruit: [fruit, seed]}
     habit: {shoots: [[0, 500], [-120, 410], [120, 350]], basal_leaf_size: 140, basal_leaf_count: 7}
     inflorescence: {flower_size: 72}
     flower:

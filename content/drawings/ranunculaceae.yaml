@@ -1,6 +1,7 @@
 family:
   stem: {radius: 3.4}
   habit: {type: clump, shoots: [[0, 670]], branch_count: 0}
+  fruit: {has_calyx: false}
 genera:
   Aconitum:
     stem: {radius: 5}
@@ -21,7 +22,7 @@ genera:
     flower: {type: assembled, display_direction: [1, 0.05, 0.45], bud_elongation: 1.4}
     fruit: {follicle_count: 3}
   Actaea:
-    views: {insets: [fruiting_branch, flower]}
+    views: {insets: [fruiting_branch, flower], flower: [inflorescence, flower]}
     habit:
       shoots: [[0, 640]]
       node_count: 2
@@ -53,9 +54,10 @@ genera:
           color: "#fbf8e4"
           base_color: "#ffffff"
         - {form: shell, path: [[0, 0], [0.25, 0]], radii: [0.02, 0.08, 0.07, 0], color: "#dce4b4"}
-    fruit: {is_pendent: false, size_ratio: 0.5}
+    fruit: {is_pendent: false, size_ratio: 0.5, chamber_count: 1}
   Anemone:
     stem: {radius: 2.8, color: "#94905c"}
+    views: {leaf: [leaf, leaf_underside, underground_organ], fruit: [fruit, seed]}
     habit:
       shoots: [[-50, 620], [140, 400]]
       node_count: 0
@@ -67,6 +69,7 @@ genera:
     leaf: {segment_count: 3, spread: 52, segment_width: 0.2, lobe_count: 2, cleft_angle: 20}
     inflorescence: {type: solitary, length: 190}
     flower: {stamen_length: 0.17}
+    fruit: {achene_count: 18, beak_ratio: 0.4}
   Aquilegia:
     tints: {blue: "#5450bc"}
     habit:
@@ -163,7 +166,7 @@ genera:
       frontality: 0.5
     flower:
       type: assembled
-      display_direction: [0.9, 0.05, 0.8]
+      display_direction: [-0.9, 0.05, 0.8]
       parts:
         - {count: 5, length: 0.44, width: 0.66, inclination: 66, apex: 0.7}
         - {origin: [0.08, 0], length: 0.26, lobe_count: 3, inclination: 35, color: pale}
@@ -188,14 +191,18 @@ genera:
       type: assembled
       display_direction: [0.3, -1, 0.45]
       parts:
-        - count: 5
-          origin: [0, 0.04]
-          length: 0.9
-          width: 0.8
-          inclination: 62
-          bend: -85
-          cup: 1.1
-        - {form: shell, path: [[0.66, 0], [0.71, 0]], radii: [0.36, 0.35], color: "#8c3048"}
+        - form: cup
+          count: 5
+          notch: 0.05
+          path: [[0, 0.03], [0.12, 0.24], [0.45, 0.38], [0.8, 0.34]]
+        - {form: shell, path: [[0.74, 0], [0.8, 0]], radii: [0.365, 0.352], color: "#a04c58"}
+        - form: stamens
+          origin: [0.2, 0]
+          count: 16
+          length: 0.5
+          inclination: 16
+          width: 0.35
+          color: "#f0e8b0"
     fruit: {follicle_count: 3}
   Hepatica:
     tints: {blue: "#7078dc"}
@@ -206,11 +213,12 @@ genera:
       basal_leaf_count: 4
       basal_leaf_size: 290
       basal_spread: 70
-    leaf: {lobe_count: 3, lobe_depth: 0.5, lobe_exponent: 0.75, spread: 150, color: "#4c7848"}
+    leaf: {lobe_count: 3, lobe_depth: 0.5, lobe_exponent: 1.05, spread: 150, color: "#4c7848"}
     flower: {petal_width: 0.52, anther_color: "#fbf8f0"}
+    fruit: {achene_count: 14}
   Pulsatilla:
     stem: {radius: 5}
-    views: {insets: [flower, fruit]}
+    views: {insets: [flower, fruit], leaf: [basal_leaf, stem_leaf]}
     habit:
       shoots: [[0, 620]]
       node_count: 0
@@ -228,6 +236,7 @@ genera:
       frontality: 0.9
       involucre_count: 3
       involucre_size: 170
+    fruit: {color: "#b0a488", achene_count: 44, beak_ratio: 6}
   Ranunculus:
     tints: {yellow: "#f9d21c"}
     views: {insets: [flower_side, basal_leaf]}
@@ -244,6 +253,7 @@ genera:
   Thalictrum:
     tints: {purple: "#c49cdc"}
     stem: {radius: 4.6}
+    views: {flower: [inflorescence, flower]}
     habit:
       node_count: 3
       leaf_size: 260
@@ -395,19 +405,24 @@ species:
   Helleborus foetidus:
     inflorescence: {flower_size: 71}
   Hepatica nobilis:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 92}
   Pulsatilla alpina subsp. alpina:
+    views: {fruit: [fruit, seed]}
+    habit: {basal_leaf_count: 2}
     leaf: {pair_counts: [3, 2], petiole_ratio: 0.2}
     inflorescence: {flower_size: 195}
     flower: {petal_width: 0.66, petal_inclination: 58}
   Pulsatilla alpina subsp. apiifolia:
     tints: {yellow: "#f6e45c"}
+    views: {fruit: [fruit, seed]}
+    habit: {basal_leaf_count: 2}
     leaf: {pair_counts: [3, 2], petiole_ratio: 0.2}
     inflorescence: {flower_size: 195}
     flower: {petal_width: 0.66, petal_inclination: 58}
   Pulsatilla vernalis:
     stem: {color: "#a8945c"}
-    views: {insets: [flower, basal_leaf]}
+    views: {insets: [flower, basal_leaf], fruit: [fruit, seed]}
     habit:
       shoots: [[0, 440]]
       leaf_size: 100
@@ -434,7 +449,9 @@ species:
       length: 120
       flower_inclination: 60
       frontality: 0.5
-      involucre_size: 110
+      involucre_size: 90
+      involucre_inclination: 38
+      involucre_count: 3
       flower_size: 137
     flower:
       type: assembled
@@ -470,6 +487,7 @@ species:
           color: "#f2c420"
   Pulsatilla vulgaris:
     tints: {purple: "#7c48b8"}
+    views: {fruit: [fruit, seed]}
     habit:
       shoots: [[20, 560], [-140, 400]]
       leaf_size: 100
@@ -477,7 +495,13 @@ species:
       leaf_inclination: 25
     leaf: {pair_counts: [3, 2], segment_width: 0.1, color: "#84a078", petiole_ratio: 0}
     basal_leaf: {petiole_ratio: 0.3}
-    inflorescence: {length: 170, frontality: 0.6, involucre_size: 110, flower_size: 144}
+    inflorescence:
+      length: 170
+      frontality: 0.6
+      involucre_size: 100
+      involucre_inclination: 38
+      involucre_count: 5
+      flower_size: 144
     flower:
       type: assembled
       display_direction: [0.35, 0.9, 0.8]
@@ -512,12 +536,17 @@ species:
     basal_leaf: {petiole_ratio: 0.5}
     inflorescence: {flower_count: 7, flower_size: 82}
     flower: {petal_gloss: 0, petal_width: 0.8}
+    fruit: {achene_count: 12}
   Ranunculus acris:
     leaf: {segment_count: 3, spread: 55, segment_width: 0.12}
     basal_leaf: {segment_count: 5, spread: 116, segment_width: 0.17}
     inflorescence: {flower_size: 102}
+    fruit: {achene_count: 28, beak_ratio: 0.18}
   Ranunculus alpestris:
-    views: {insets: [flower, basal_leaf]}
+    views:
+      insets: [flower, basal_leaf]
+      fruit: [fruit, seed]
+      leaf: [basal_leaf, stem_leaf, stem_node]
     habit:
       shoots: [[0, 560], [-140, 470], [140, 410]]
       node_count: 1
@@ -546,7 +575,7 @@ species:
     inflorescence: {flower_count: 1, length: 110, flower_size: 84}
     flower: {petal_gloss: 0}
   Ranunculus auricomus aggr.:
-    views: {insets: [basal_leaf, stem_leaf]}
+    views: {insets: [basal_leaf, stem_leaf], leaf: [basal_leaf, stem_leaf, stem_node]}
     habit: {leaf_size: 150, basal_leaf_size: 240}
     leaf:
       type: palmately_divided
@@ -569,14 +598,16 @@ species:
       tooth_depth: 0.035
     inflorescence: {flower_count: 4, flower_size: 72}
     flower: {petal_width: 0.72}
+    fruit: {achene_count: 20, beak_ratio: 0.5, beak_curve: 150}
   Ranunculus bulbosus:
     views: {insets: [flower_side, underground_organ]}
     habit: {basal_leaf_size: 220, leaf_size: 120, shoots: [[0, 610]]}
     leaf: {leaflet_lobe_count: 2, terminal_stalk: 0.25, width_ratio: 0.8}
     inflorescence: {flower_count: 3, flower_size: 93}
     flower: {sepal_length: 0.32}
+    fruit: {achene_count: 26, beak_curve: 90}
   Ranunculus ficaria:
-    views: {insets: [flower, leaf]}
+    views: {insets: [flower, leaf], fruit: [fruit, seed]}
     habit:
       shoots: [[0, 500], [-150, 410], [150, 370]]
       shoot_curve: 3
@@ -586,9 +617,10 @@ species:
       basal_leaf_count: 5
       basal_leaf_size: 210
       basal_spread: 74
-    leaf: {base_lobe: 0.45, width_ratio: 1.05}
+    leaf: {base_lobe: 0.45, width_ratio: 1.05, tooth_depth: 0.012}
     inflorescence: {flower_count: 1, length: 110, flower_size: 94}
     flower: {petal_width: 0.32, many_petal_count: 9, petal_inclination: 78}
+    fruit: {achene_count: 13, beak_ratio: 0.05}
   Ranunculus flammula:
     views: {insets: [flower, leaf]}
     habit:
@@ -601,9 +633,11 @@ species:
       basal_leaf_count: 0
     leaf: {width_ratio: 0.15}
     inflorescence: {flower_count: 4, length: 190, flower_size: 59}
+    fruit: {achene_count: 36, beak_ratio: 0.08}
   Ranunculus glacialis:
     tints: {white: "#fdf0f0"}
     stem: {color: "#8c6c58", radius: 4.4}
+    views: {fruit: [fruit, seed]}
     habit:
       shoots: [[0, 460], [-140, 370], [140, 320]]
       shoot_curve: 3
@@ -615,8 +649,9 @@ species:
     leaf: {segment_count: 3, spread: 75, segment_width: 0.3, lobe_exponent: 0.55, color: "#547c54"}
     inflorescence: {flower_count: 1, length: 100, flower_size: 101}
     flower: {sepal_color: "#743c2c", sepal_length: 0.36, petal_gloss: 0, petal_width: 1.1}
+    fruit: {has_calyx: true, beak_ratio: 0.45, beak_curve: 5, color: "#a89860"}
   Ranunculus kuepferi:
-    views: {insets: [flower, leaf]}
+    views: {insets: [flower, leaf], fruit: [fruit, seed]}
     habit:
       shoots: [[0, 680], [-120, 540]]
       node_count: 1
@@ -629,9 +664,10 @@ species:
     leaf: {width_ratio: 0.13}
     inflorescence: {flower_count: 1, length: 110, flower_size: 95}
     flower: {petal_gloss: 0}
+    fruit: {elongation: 1.5}
   Ranunculus montanus aggr.:
     tints: {yellow: "#f9c410"}
-    views: {insets: [stem_leaf, basal_leaf]}
+    views: {insets: [stem_leaf, basal_leaf], fruit: [fruit, seed]}
     habit:
       shoots: [[0, 660], [-130, 520]]
       node_count: 1
@@ -654,7 +690,9 @@ species:
       lobe_count: 1
       petiole_ratio: 0.55
     inflorescence: {flower_count: 1, length: 120, flower_size: 99}
+    fruit: {achene_count: 30, beak_curve: 130}
   Ranunculus platanifolius:
+    views: {leaf: [basal_leaf, stem_leaf, stem_node]}
     habit:
       node_count: 3
       leaf_size: 180
@@ -679,6 +717,7 @@ species:
       spread: 145
     inflorescence: {flower_count: 8, length: 330, flower_size: 93}
     flower: {petal_gloss: 0, petal_width: 0.7}
+    fruit: {achene_count: 8, beak_ratio: 0.45, beak_curve: 110}
   Ranunculus repens:
     habit:
       shoots: [[-20, 660]]
@@ -688,6 +727,7 @@ species:
       leaf_size: 150
     leaf: {leaflet_lobe_count: 2, terminal_stalk: 0.32, width_ratio: 0.9}
     inflorescence: {flower_count: 3, length: 210, flower_size: 96}
+    fruit: {achene_count: 32, beak_ratio: 0.4, beak_curve: 20}
   Ranunculus sceleratus:
     tints: {yellow: "#f6e460"}
     stem: {radius: 7, color: "#9cb86c"}
@@ -701,4 +741,5 @@ species:
   Thalictrum aquilegiifolium:
     inflorescence: {flower_size: 68}
   Trollius europaeus:
+    views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 145}

@@ -1,3 +1,5 @@
+family:
+  fruit: {valve_count: 2}
 genera:
   Buddleja:
     tints: {purple: "#a878d4"}
@@ -40,7 +42,7 @@ genera:
       calyx_radius: 0.2
   Verbascum:
     stem: {radius: 6}
-    views: {insets: [flower, leaf]}
+    views: {insets: [flower, leaf], flower: [flower, flower_oblique, inflorescence]}
     habit:
       type: clump
       shoots: [[0, 700]]
@@ -79,7 +81,7 @@ species:
     tints: {yellow: "#f7ea90"}
     stem: {color: "#a4b48c", radius: 5}
     views: {insets: [flower, leaf_underside]}
-    habit: {branch_count: 4}
+    habit: {branch_count: 3, shoots: [[0, 770]], node_count: 4, leaf_size: 150, basal_leaf_count: 4}
     inflorescence:
       type: bracteate_raceme
       flower_count: 40
@@ -90,7 +92,7 @@ species:
     flower: {accent_color: "#fffdf2"}
   Verbascum nigrum:
     stem: {color: "#84644c", radius: 4.6}
-    views: {insets: [flower, basal_leaf]}
+    views: {insets: [flower, basal_leaf], leaf: [basal_leaf, stem_leaf, stem_node]}
     leaf: {color: "#4c7c44"}
     basal_leaf: {shape: heart, petiole_ratio: 0.35, width_ratio: 0.55}
     inflorescence:
@@ -109,7 +111,7 @@ species:
       leaf_inclination: 26
       leaf_range: [0.2, 0.8]
       upper_leaf_scale: 0.45
-    leaf: {color: "#a8bc9c"}
+    leaf: {color: "#a8bc9c", tooth_depth: 0.012}
     inflorescence:
       type: dense_head
       flower_count: 90

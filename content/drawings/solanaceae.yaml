@@ -24,10 +24,12 @@ genera:
       sepal_width: 0.45
     fruit: {calyx_ratio: 1, size_ratio: 0.5}
   Solanum:
-    views: {insets: [flower, fruit]}
+    views: {insets: [flower, fruit], flower: [flower, flower_oblique, inflorescence]}
     inflorescence: {type: umbel, bract_ratio: 0, spread: 95, length: 70}
-    flower: {type: assembled, display_direction: [0.4, -0.5, 0.8]}
+    flower: {type: assembled, display_direction: [-0.4, -0.2, 0.9]}
 species:
+  Atropa bella-donna:
+    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
   Solanum dulcamara:
     tints: {purple: "#7444b4"}
     habit:

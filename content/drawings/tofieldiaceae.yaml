@@ -1,3 +1,5 @@
+family:
+  fruit: {valve_count: 3}
 genera:
   Tofieldia:
     tints: {yellow: "#e8e494"}

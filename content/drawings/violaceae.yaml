@@ -1,10 +1,36 @@
 genera:
   Viola:
     stem: {radius: 2.6}
-    views: {insets: [flower, leaf]}
+    views: {insets: [flower, leaf], fruit: [fruit, seed]}
     inflorescence: {type: solitary, flower_count: 1, length: 130}
     flower: {type: violet}
-    fruit: {opening: valves, valve_count: 3}
+    fruit:
+      type: assembled
+      size_ratio: 0.6
+      seed_color: "#b89868"
+      parts:
+        - {count: 5, length: 0.3, width: 0.35, apex: 1.1, inclination: 110, color: stem}
+        - count: 3
+          azimuths: [60]
+          length: 0.75
+          width: 0.36
+          widest_at: 0.5
+          apex: 0.9
+          inclination: 48
+          cup: 2.2
+          color: "#ccb878"
+        - form: shell
+          count: 3
+          azimuths: [60]
+          path: [[0.17, 0.13], [0.28, 0.24]]
+          radii: [0, 0.055, 0.055, 0]
+          color: "#7c5434"
+        - form: shell
+          count: 3
+          azimuths: [60]
+          path: [[0.29, 0.25], [0.4, 0.36]]
+          radii: [0, 0.055, 0.055, 0]
+          color: "#7c5434"
 species:
   Viola arvensis:
     tints: {white: "#fcf7dc"}
@@ -51,14 +77,21 @@ species:
     views: {insets: [flower, flower_oblique]}
     habit:
       type: clump
-      shoots: [[0, 500], [-140, 390], [140, 330]]
+      shoots: [[0, 520], [-140, 380], [140, 300]]
       node_count: 2
       leaf_range: [0.08, 0.25]
       leaf_size: 90
       basal_leaf_count: 9
       basal_leaf_size: 130
     leaf: {tooth_count: 4, petiole_ratio: 0.35}
-    inflorescence: {flower_size: 109}
+    inflorescence:
+      type: bracteate_raceme
+      flower_count: 1
+      length: 110
+      flower_inclination: 88
+      frontality: 1.2
+      pedicel_ratio: 0.15
+      flower_size: 103
     flower:
       lateral_azimuth: 80
       petal_width: 1
@@ -72,24 +105,38 @@ species:
       shoots: [[-20, 580], [-160, 450], [150, 490]]
       node_count: 0
       basal_leaf_count: 6
-      basal_leaf_size: 360
-      basal_spread: 46
+      basal_leaf_size: 300
+      basal_spread: 58
     basal_leaf: {width_ratio: 0.66, petiole_ratio: 0.55, base_lobe: 0.42}
     inflorescence: {flower_size: 88}
     flower: {spur_color: "#b070b8"}
+    fruit:
+      type: capsule
+      width_ratio: 1
+      opening: closed
+      valve_count: 3
+      color: "#a4a868"
+      is_pendent: true
   Viola odorata:
     tints: {purple: "#5c30a0"}
     habit:
       type: clump
-      shoots: [[-20, 500], [-150, 400], [120, 420]]
+      shoots: [[-20, 560], [-130, 430], [110, 470]]
       node_count: 0
-      basal_leaf_count: 6
-      basal_leaf_size: 290
-      basal_spread: 52
+      basal_leaf_count: 7
+      basal_leaf_size: 215
+      basal_spread: 58
       runner_leaf_size: 60
     basal_leaf: {width_ratio: 1.05, petiole_ratio: 0.6, base_lobe: 0.55}
     inflorescence: {flower_size: 88}
     flower: {petal_width: 0.72}
+    fruit:
+      type: capsule
+      width_ratio: 1
+      opening: closed
+      valve_count: 3
+      color: "#9c8c78"
+      is_pendent: true
   Viola reichenbachiana:
     tints: {purple: "#9468cc"}
     views: {insets: [flower_oblique, leaf]}

@@ -14,7 +14,7 @@ from florula_content.drawings.organs import DrawingRecord
 SIDE_DIRECTION = (0.25, 1.0, -0.12)
 BILATERAL_SIDE_DIRECTION = (1.0, 0.2, 0.0)
 FRONT_DIRECTION = (0.08, 0.12, 1.0)
-OBLIQUE_DIRECTION = (1.0, 0.0, 0.42)
+OBLIQUE_DIRECTION = (-1.0, 0.0, 0.42)
 PEDUNCLE_LENGTH = 45
 SESSILE_FLOWER_TILT = 0.3
 
@@ -78,7 +78,7 @@ def build_sessile_flower_figure(plant: DrawingRecord, size: float) -> Model:
     """Show the flower without a stalk, tilted so that a long one fills an upright panel."""
     direction = normalize(plant.flower.get_display_direction(plant))
     flower = place(plant.flower.build(plant, size), direction=direction, facing=UP)
-    return place(flower, direction=(-SESSILE_FLOWER_TILT * (direction[0] > 0.7), 1, 0))
+    return place(flower, direction=(-SESSILE_FLOWER_TILT * np.round(direction[0] * 0.7), 1, 0))
 
 
 def build_flower_oblique_figure(plant: DrawingRecord, size: float) -> Model:

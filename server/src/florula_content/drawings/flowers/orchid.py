@@ -23,7 +23,7 @@ class OrchidFlower(AssembledFlower):
     enlargement: ClassVar[float] = 1.15
 
     type: str = "orchid"
-    display_direction: tuple[float, float, float] = (0.55, 0.1, 1.0)
+    display_direction: tuple[float, float, float] = (-0.55, 0.1, 1.0)
     sepal_length: float = Field(default=0.45, gt=0, le=1.2)
     sepal_width: float = Field(default=0.45, gt=0, le=1)
     sepal_azimuth: float = Field(default=62, ge=0, le=180)

@@ -65,6 +65,8 @@ PartColor = Literal["flower", "light", "pale", "dark", "accent", "stem"] | HexCo
 MIN_SIZE_FOR_MARKS = 34
 # Most parts face away from the light, which would darken the tint.
 SHADING_OFFSET = -0.16
+# Veins are drawn if the product of flower size and vein opacity exceeds this value.
+MIN_VEIN_VISIBILITY = 22
 MIN_MARK_RADIUS = 0.9
 PART_HAIR_COLOR = "#a7a392"
 
@@ -154,7 +156,7 @@ def _build_blade_part(
         apex_exponent=part.apex,
         base_width=0.14,
         notch=part.notch,
-        venation="fan" if size > MIN_SIZE_FOR_MARKS else "none",
+        venation="fan" if size * part.vein_opacity > MIN_VEIN_VISIBILITY else "none",
         vein_angle=16 if part.notch else 26,
     )
     paint = BladePaint(
@@ -195,10 +197,12 @@ def _build_shell_part(
     part: FloralPart, size: float, colors: Array, random: np.random.Generator
 ) -> Model:
     """Build a tube, hood, keel or pouch: circular arcs of `wrap` degrees around `path`."""
-    row_count = count_samples(size**0.7, 1.9, 5, 30)
+    row_count = count_samples(size**0.8, 4.2, 5, 36) * (1 + len(part.path) // 7)
     curve = sample_spline(part.path, row_count) * size
     path = stack_points(0, curve[:, 0], curve[:, 1])
-    radii = np.maximum(sample_spline(as_array(part.radii)[:, None], row_count) * size, 0.05)
+    # Interpolating the squared radii rounds an end whose radius is 0.
+    squared_radii = sample_spline(as_array(part.radii)[:, None] ** 2, row_count)
+    radii = np.sqrt(np.maximum(squared_radii, min(part.radii) ** 2 / 2)) * size + 0.05
     if radii.max() < MIN_TUBE_RADIUS:
         return build_lines(path, deepen_color(colors[1], 0.3), max(1.0, 2 * float(radii.max())))
     column_count = count_samples(float(radii.max()) ** 0.7, 0.55, 5, 26)
@@ -267,7 +271,7 @@ def _add_surface_marks(
         return model
     hairs = build_hairs(
         model,
-        int(part.hair_count * min(1, size / 150)),
+        int(part.hair_count * min(1, size / 190) ** 2),
         size**0.6 / 2.6,
         random,
         color=PART_HAIR_COLOR,
@@ -276,10 +280,10 @@ def _add_surface_marks(
     if not part.spot_count:
         return model + hairs
     spots = build_spots(model, part.spot_count, max(MIN_MARK_RADIUS, size / 75), color, random)
-    return model + hairs + lift_spots(spots, size / 25)
+    return model + hairs + _lift_spots(spots, size / 25)
 
 
-def lift_spots(spots: Model, distance: float) -> Model:
+def _lift_spots(spots: Model, distance: float) -> Model:
     """Move the depth keys of `spots` along their normals, so that they cover their surface."""
     grid = spots[0].points
     normals = normalize(cross(grid[:, 2, 1] - grid[:, 2, 0], grid[:, -1, 0] - grid[:, 0, 0]))

@@ -15,7 +15,7 @@ class PeaFlower(CalyxTubeFlower):
     """`standard_bend` is about 20 in a clover floret and 90 in a broom flower."""
 
     type: str = "pea"
-    display_direction: tuple[float, float, float] = (1.0, 0.15, 0.62)
+    display_direction: tuple[float, float, float] = (-1.0, 0.15, 0.62)
     standard_length: float = Field(default=0.8, gt=0, le=1.5)
     standard_width: float = Field(default=0.85, gt=0, le=1.5)
     standard_bend: float = Field(default=70, ge=-40, le=140)
@@ -37,6 +37,7 @@ class PeaFlower(CalyxTubeFlower):
     @override
     def list_parts(self, plant: DrawingRecord) -> list[FloralPart]:
         base, keel, depth = 0.24, self.keel_length, self.keel_depth
+        wing_base = max(base, self.calyx_length * 0.8)
         return [
             self.create_calyx(),
             FloralPart(
@@ -64,9 +65,9 @@ class PeaFlower(CalyxTubeFlower):
                 min_size=MIN_SIZE_FOR_KEEL,
             ),
             FloralPart(
-                origin=(base, 0.1),
+                origin=(wing_base, 0.1),
                 azimuths=(-98, 98),
-                length=self.wing_length,
+                length=max(self.wing_length + base - wing_base, 0.2),
                 width=0.4,
                 widest_at=0.68,
                 inclination=12,

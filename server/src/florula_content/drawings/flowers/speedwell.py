@@ -1,5 +1,7 @@
 """Wheel-shaped flowers with four unequal lobes and two diverging stamens."""
 
+from typing import ClassVar
+
 from pydantic import Field
 from typing_extensions import override
 
@@ -10,6 +12,8 @@ from florula_content.drawings.organs import DrawingRecord
 
 
 class SpeedwellFlower(AssembledFlower):
+    figures: ClassVar[tuple[str, ...]] = ("flower", "flower_oblique", "inflorescence")
+
     type: str = "speedwell"
     display_direction: tuple[float, float, float] = (0.15, 0.2, 1.0)
     bud_elongation: float = Field(default=1.4, gt=0, le=6)
@@ -53,11 +57,11 @@ class SpeedwellFlower(AssembledFlower):
             lobe.model_copy(update={"azimuths": (-96, 96), "origin": (0.11, 0)}),
             FloralPart(
                 form="stamens",
-                origin=(0.25, 0),
+                origin=(0.16, 0),
                 count=2,
-                length=0.3,
-                inclination=42,
-                color="pale",
+                length=0.4,
+                inclination=32,
+                color="dark",
                 base_color="#ffffff",
                 min_size=MIN_SIZE_FOR_STAMENS,
             ),

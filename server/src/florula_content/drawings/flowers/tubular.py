@@ -116,10 +116,10 @@ class TubularFlower(Flower):
             model += build_stamens(
                 stamen_count,
                 size * self.stamen_length,
-                7,
+                min(7, 4 / max(self.stamen_length, 0.1)),
                 self.anther_color,
                 plant.create_random("stamens"),
-                0.2,
+                min(0.2, 0.1 / max(self.stamen_length, 0.1)),
             )
             model += build_pistil(1, size * 0.12, size * self.style_length)
         model = group_by_depth(model, UP * size * 0.35)
@@ -137,7 +137,9 @@ class TubularFlower(Flower):
             spots = build_spots(corolla, self.spot_count, size / 70, self.spot_color, random)
             grid = spots[0].points
             centres = grid.mean(axis=(1, 2), keepdims=True)
-            model += [replace(spots[0], points=grid + normalize(centres * (1, 0, 1)) * size * 0.04)]
+            model += [
+                replace(spots[0], points=grid + normalize(centres * (1, 0, 1)) * size * 0.014)
+            ]
         return model
 
     def _build_calyx(self, plant: DrawingRecord, size: float, count: int) -> Model:

@@ -7,7 +7,7 @@ from pydantic import Field
 from typing_extensions import override
 
 from florula_content.drawings.flowers.assembled import CalyxTubeFlower, create_spur
-from florula_content.drawings.flowers.floral_parts import MIN_SIZE_FOR_STAMENS
+from florula_content.drawings.flowers.floral_parts import MIN_SIZE_FOR_STAMENS, STAMEN_COUNTS
 from florula_content.drawings.flowers.part_shapes import FloralPart, PartColor
 from florula_content.drawings.organs import Defaults, DrawingRecord
 from florula_content.drawings.traits import Traits
@@ -22,6 +22,7 @@ class TwoLippedFlower(CalyxTubeFlower):
     enlargement: ClassVar[float] = 1.3
 
     type: str = "two_lipped"
+    display_direction: tuple[float, float, float] = (-1.0, 0.15, 0.62)
     tube_length: float = Field(default=0.6, gt=0, le=1.5)
     tube_radius: float = Field(default=0.085, gt=0, le=0.4)
     tube_rise: float = Field(default=0.08, ge=-0.3, le=0.6)
@@ -71,6 +72,11 @@ class TwoLippedFlower(CalyxTubeFlower):
     @override
     def list_parts(self, plant: DrawingRecord) -> list[FloralPart]:
         length, radius, rise = self.tube_length, self.tube_radius, self.tube_rise
+        mouth_angle = float(np.arctan2(rise * 0.7, length * 0.32))
+        lip_origin = (
+            length - 0.04 + radius * np.sin(mouth_angle),
+            radius * 0.7 * np.cos(mouth_angle) - rise,
+        )
         parts = [
             self.create_calyx(),
             FloralPart(
@@ -86,7 +92,7 @@ class TwoLippedFlower(CalyxTubeFlower):
                 wrap=-360,
             ),
             FloralPart(
-                origin=(length - 0.04, radius * 0.7 - rise),
+                origin=lip_origin,
                 azimuths=(180,),
                 length=self.lip_length,
                 width=self.lip_width,
@@ -95,7 +101,7 @@ class TwoLippedFlower(CalyxTubeFlower):
                 inclination=self.lip_angle,
                 bend=40,
                 cup=0,
-                fold=-0.4,
+                fold=-0.45,
                 lobe_count=self.lip_lobe_count,
                 lobe_spread=52,
                 lobe_scale=self.side_lobe_scale,
@@ -112,7 +118,7 @@ class TwoLippedFlower(CalyxTubeFlower):
                 FloralPart(
                     form="stamens",
                     origin=(length, rise + radius * 0.5),
-                    count=4,
+                    count=plant.traits.look_up("stamen_count", STAMEN_COUNTS, 4),
                     length=self.stamen_length,
                     inclination=16,
                     width=0.3,
@@ -154,8 +160,8 @@ class TwoLippedFlower(CalyxTubeFlower):
             return [lip]
         palate = FloralPart(
             form="shell",
-            path=((length - 0.06, rise), (length + 0.2, rise)),
-            radii=(0.05, 0.11, 0.125, 0.1, 0),
+            path=((length - 0.06, rise), (length + 0.17, rise - 0.04)),
+            radii=(0.07, 0.095, 0.09, 0.07, 0),
             flattening=1.2,
             color="accent",
         )

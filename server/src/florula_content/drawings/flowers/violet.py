@@ -15,10 +15,10 @@ VIOLET_EYE_COLOR = "#f0b030"
 class VioletFlower(AssembledFlower):
     """`lateral_azimuth` is below 90 in a pansy and above 90 in a violet."""
 
-    figures: ClassVar[tuple[str, ...]] = ("flower", "flower_side", "bud")
+    figures: ClassVar[tuple[str, ...]] = ("flower", "flower_oblique")
 
     type: str = "violet"
-    display_direction: tuple[float, float, float] = (0.6, -0.05, 1.0)
+    display_direction: tuple[float, float, float] = (-0.6, -0.05, 1.0)
     petal_width: float = Field(default=0.6, gt=0, le=1.3)
     lateral_azimuth: float = Field(default=112, ge=45, le=140)
     upper_color: PartColor = "flower"

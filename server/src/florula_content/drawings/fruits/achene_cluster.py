@@ -24,6 +24,7 @@ class AcheneCluster(Fruit):
     achene_count: int = Field(default=42, ge=2, le=160)
     elongation: float = Field(default=1.1, ge=0.5, le=6)
     beak_ratio: float = Field(default=0.3, ge=0, le=8)
+    has_calyx: bool = True
     beak_curve: float = Field(default=45, ge=0, le=300)
 
     @classmethod
@@ -54,7 +55,8 @@ class AcheneCluster(Fruit):
             self.build_detail(plant, length), positions * 0.75 + centre, normals + UP * 0.45, facing
         )
         core = build_ellipsoid(width * self.elongation, width * 0.9, deepen_color(self.color, 0.4))
-        return core + achenes + build_persistent_calyx(plant, width * 0.55, 125)
+        calyx = build_persistent_calyx(plant, width * 0.55, 125) if self.has_calyx else []
+        return core + achenes + calyx
 
     @override
     def build_detail(self, plant: DrawingRecord, size: float) -> Model:

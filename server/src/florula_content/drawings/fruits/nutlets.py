@@ -7,11 +7,13 @@ from florula_content.drawings.engine.hairs import build_hairs
 from florula_content.drawings.engine.model import Model, as_array, stack_layers
 from florula_content.drawings.engine.solids import build_ellipsoid
 from florula_content.drawings.engine.transforms import UP, place_whorl, tilt
+from florula_content.drawings.flowers.assembled import CalyxTubeFlower
 from florula_content.drawings.flowers.floral_parts import (
     MIN_SIZE_FOR_STAMENS,
     build_lobed_tube,
     build_sepals,
 )
+from florula_content.drawings.flowers.part_shapes import build_parts
 from florula_content.drawings.organs import DrawingRecord, Fruit
 from florula_content.drawings.palette import HexColor
 from florula_content.drawings.traits import Traits
@@ -33,6 +35,10 @@ class Nutlets(Fruit):
 
     @override
     def build(self, plant: DrawingRecord, size: float) -> Model:
+        if isinstance(plant.flower, CalyxTubeFlower):
+            return build_parts(
+                plant, [plant.flower.create_calyx()], size / plant.flower.calyx_length
+            )
         profile = as_array(CALYX_PROFILE) * (1, self.calyx_width)
         model = build_lobed_tube(
             profile, size, 5, self.tooth_depth, (plant.stem_color, self.calyx_color), 1.5

@@ -122,7 +122,7 @@ class LeafyShootsHabit(Habit):
         fractions = np.linspace(
             self.leaf_start + 0.12 * bool(variant),
             0.98,
-            round(self.node_count * (0.72 if variant else 1)),
+            round(self.node_count * (0.72 if variant and self.posture != "trailing" else 1)),
         )
         sizes = self.leaf_size * scale * np.linspace(1, self.upper_leaf_scale, len(fractions))
         axis = (

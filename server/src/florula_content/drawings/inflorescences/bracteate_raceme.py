@@ -42,6 +42,7 @@ class BracteateRaceme(StalkedInflorescence):
     flowers_per_node: int = Field(default=1, ge=1, le=24)
     is_secund: bool = False
     flower_inclination: float = Field(default=78, ge=0, le=180)
+    fan_angle: float = Field(default=0, ge=0, le=180)  # range of inclinations, as in an umbel
     frontality: float = Field(default=0.0, ge=0, le=3)  # turns the flowers to the viewer
     crowding: float = Field(default=1.25, ge=1, le=3)
     bud_share: float = Field(default=0.18, ge=0, le=0.9)
@@ -51,6 +52,7 @@ class BracteateRaceme(StalkedInflorescence):
     bract_color: HexColor | None = None  # of the highest bracts
     has_leafy_bracts: bool = False
     involucre_count: int = Field(default=0, ge=0, le=8)  # leaves in a whorl at the base
+    involucre_inclination: float = Field(default=84, ge=10, le=120)
     involucre_size: float = Field(default=200, gt=0, le=400)
 
     @override
@@ -84,12 +86,16 @@ class BracteateRaceme(StalkedInflorescence):
                 self.flower_inclination * (0.35 + 2 * ages.clip(0, 0.25)),
             ),
         )
-        directions = compute_directions(azimuths, inclinations + random.normal(0, 7, len(ages)))
+        fan = self.fan_angle * (np.arange(len(ages)) * GOLDEN_FRACTION % 1 - 0.5)
+        directions = compute_directions(
+            azimuths, inclinations + fan + random.normal(0, 7, len(ages))
+        )
         directions = normalize(directions + FRONT * self.frontality * is_open[:, None])
         reach = flower_size * max(self.pedicel_ratio, 0.05) * (0.5 + 0.5 * ages[:, None] ** 0.5)
         ends = (
             starts
-            + compute_directions(azimuths, 30 + min(self.flower_inclination, 110) * 0.4) * reach
+            + compute_directions(azimuths, 30 + min(self.flower_inclination, 110) * 0.4 + fan)
+            * reach
         )
         bracts = self._build_bracts(
             plant,
@@ -109,7 +115,10 @@ class BracteateRaceme(StalkedInflorescence):
         size = self.involucre_size * scale
         leaf = warp(plant.leaf.build(plant, size), size, bend=20, fold=0.15)
         phase = 45 if self.involucre_count % 2 == 0 else 90
-        whorl = tilt(place_whorl(leaf, self.involucre_count, 84, phase=phase), INVOLUCRE_TILT)
+        whorl = tilt(
+            place_whorl(leaf, self.involucre_count, self.involucre_inclination, phase=phase),
+            INVOLUCRE_TILT,
+        )
         return place(whorl, -FRONT * 4)
 
     def _spread_azimuths(self, count: int, random: np.random.Generator) -> Array:

@@ -104,6 +104,8 @@ class DenseHead(StalkedInflorescence):
         core_color = self.core_color or deepen_color(
             mix_colors(plant.stem_color, plant.flower_color, 0.55), 0.25
         )
+        if is_fruiting:
+            core_color = WITHERED_COLOR
         core = place(
             build_ellipsoid(
                 height * 0.92, self.width * factor * 0.92, core_color, taper=self.taper / 2
