@@ -11,6 +11,13 @@ const defineTextSize = (size, lineHeight, letterSpacing = 0) => [
   { lineHeight: `${lineHeight / 16}rem`, letterSpacing: `${letterSpacing}px` },
 ];
 
+// Without a line height. Android applies that of nested text to the whole paragraph, and iOS
+// misaligns a single-line input that has one.
+const defineInlineTextSize = (size, letterSpacing = 0) => [
+  `${size / 16}rem`,
+  { letterSpacing: `${letterSpacing}px` },
+];
+
 const SPACING_STEPS = [0.5, 1.5, 2.5, 3.5, ...Array(81).keys()];
 
 /** @type {import('tailwindcss').Config} */
@@ -38,7 +45,8 @@ module.exports = {
       regular: 'Inter_400Regular',
       medium: 'Inter_500Medium',
       semibold: 'Inter_600SemiBold',
-      serif: 'SourceSerif4_400Regular',
+      // Not `serif`, which NativeWind's preset replaces with a system font on phones.
+      serifRegular: 'SourceSerif4_400Regular',
       serifItalic: 'SourceSerif4_400Regular_Italic',
       serifSemibold: 'SourceSerif4_600SemiBold',
     },
@@ -57,6 +65,10 @@ module.exports = {
       scientificLarge: defineTextSize(20, 26),
       scientificField: defineTextSize(18, 24),
       scientific: defineTextSize(16, 20),
+      titleInline: defineInlineTextSize(20, -0.4),
+      headlineInline: defineInlineTextSize(16, -0.2),
+      scientificFieldInline: defineInlineTextSize(18),
+      scientificInline: defineInlineTextSize(16),
     },
   },
 };

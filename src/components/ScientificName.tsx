@@ -17,13 +17,13 @@ export function ScientificName({ name, author, isUpright, ...textProps }: Scient
       {splitScientificName(name).map(({ text, isItalic }, index) => (
         <NativeText
           key={index}
-          className={isItalic && !isUpright ? 'font-serifItalic' : 'font-serif'}
+          className={isItalic && !isUpright ? 'font-serifItalic' : 'font-serifRegular'}
         >
           {text}
         </NativeText>
       ))}
       {author && (
-        <Text variant="scientific" color="textMuted">
+        <Text variant="scientificInline" color="textMuted">
           {` ${author}`}
         </Text>
       )}

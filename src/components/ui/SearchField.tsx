@@ -34,7 +34,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 py-2 font-regular text-headline text-text"
+        className="min-h-11 min-w-0 flex-1 py-2 font-regular text-headlineInline text-text"
       />
       {value !== '' && (
         <IconButton

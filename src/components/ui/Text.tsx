@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { useMemo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '~/theme/colors';
@@ -9,6 +10,7 @@ const VARIANT_CLASSES = {
   display: 'font-semibold text-display',
   titleLarge: 'font-semibold text-titleLarge',
   title: 'font-semibold text-title',
+  titleInline: 'font-semibold text-titleInline',
   headline: 'font-semibold text-headline',
   bodyLarge: 'font-medium text-headline',
   paragraph: 'font-regular text-headline',
@@ -20,10 +22,11 @@ const VARIANT_CLASSES = {
   overline: 'font-semibold text-overline uppercase',
   micro: 'font-medium text-micro',
   microStrong: 'font-semibold text-micro',
-  scientificLarge: 'font-serif text-scientificLarge',
-  scientificField: 'font-serif text-scientificField',
-  scientific: 'font-serif text-scientific',
-  scientificSmall: 'font-serif text-body',
+  scientificLarge: 'font-serifRegular text-scientificLarge',
+  scientificField: 'font-serifRegular text-scientificField',
+  scientific: 'font-serifRegular text-scientific',
+  scientificInline: 'font-serifRegular text-scientificInline',
+  scientificSmall: 'font-serifRegular text-body',
 };
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;
@@ -37,12 +40,14 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', className, style, ...props }: TextProps) {
-  const colors = useColors();
+  const colorValue = useColors()[color];
+  // On phones NativeWind renders an element twice whenever its `style` is a new object.
+  const textStyle = useMemo(() => [{ color: colorValue }, style], [colorValue, style]);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx(VARIANT_CLASSES[variant], className)}
-      style={[{ color: colors[color] }, style]}
+      style={textStyle}
       {...props}
     />
   );

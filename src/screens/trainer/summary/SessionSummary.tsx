@@ -37,7 +37,7 @@ export function SessionSummary({ setup, results, onAgain, onDone }: SessionSumma
             </Text>
             <Text variant="display">
               {correctCount}
-              <Text variant="title" color="textSecondary">
+              <Text variant="titleInline" color="textSecondary">
                 {' '}
                 {t('trainer.summary.score', { count: results.length })}
               </Text>
