@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { LevelCode } from '~/domain/catalog';
 import type { ListResults } from '~/domain/search/listResults';
 import { SPECIES_SORTS, type SpeciesSort } from '~/domain/search/sortSpecies';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useLevelTitle } from '~/hooks/useLevelTitle';
 
 import { Icon } from './ui/Icon';
@@ -24,9 +25,10 @@ export function ListSummaryBar(props: ListSummaryBarProps) {
   const { t } = useTranslation();
   const getLevelTitle = useLevelTitle();
   const isApproximate = results.hits.some((hit) => hit.isApproximate);
+  useAnnouncement(countLabel, { isChangeOnly: true });
   return (
     <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 bg-pageBackground px-4">
-      <Text aria-live="polite" color="textMuted" className="shrink py-1">
+      <Text color="textMuted" className="shrink py-1">
         <Text variant="labelStrong">{countLabel}</Text>
         {level && ` · ${getLevelTitle(level)}`}
       </Text>

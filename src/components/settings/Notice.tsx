@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '~/hooks/useAnnouncement';
+
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -21,8 +23,9 @@ interface NoticeProps {
 /** A full-width band that says what is wrong and what to do about it. */
 export function Notice({ tone, title, message, children }: NoticeProps) {
   const { className, icon } = TONES[tone];
+  useAnnouncement(`${title}. ${message}`);
   return (
-    <View role="alert" aria-live="polite" className={clsx('flex-row gap-3 px-4 py-3', className)}>
+    <View role="alert" className={clsx('flex-row gap-3 px-4 py-3', className)}>
       <Icon name={icon} color={tone} />
       <View className="flex-1 items-start gap-0.5">
         <Text variant="labelStrong" color={tone} className="max-w-full">

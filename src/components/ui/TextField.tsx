@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useColors } from '~/theme/themeContext';
 
 import { MAX_FONT_SCALE, Text } from './Text';
@@ -19,7 +20,11 @@ export function TextField({ label, error, hint, isScientific, ...inputProps }: T
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const borderClass = isFocused ? 'border-primary' : 'border-border';
+  const singleLineClass = isScientific
+    ? 'min-h-13 font-serifItalic text-scientificFieldInline'
+    : 'min-h-13 font-regular text-headlineInline';
   const footnote = error ?? hint;
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text variant="overline" color="textMuted">
@@ -42,13 +47,12 @@ export function TextField({ label, error, hint, isScientific, ...inputProps }: T
         }}
         className={clsx(
           'rounded-field border-[1.5px] px-4 py-3 text-text',
-          isScientific ? 'font-serifItalic text-scientificField' : 'font-regular text-headline',
-          inputProps.multiline ? 'min-h-32' : 'min-h-13',
+          inputProps.multiline ? 'min-h-32 font-regular text-headline' : singleLineClass,
           error ? 'border-danger' : borderClass,
         )}
       />
       {footnote && (
-        <Text aria-live="polite" variant="caption" color={error ? 'danger' : 'textMuted'}>
+        <Text variant="caption" color={error ? 'danger' : 'textMuted'}>
           {footnote}
         </Text>
       )}

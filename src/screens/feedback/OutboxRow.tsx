@@ -6,6 +6,7 @@ import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import { deleteOutboxEntry, requeueFeedback } from '~/db/user/outbox';
 import { MAX_SEND_ATTEMPTS, type OutboxEntry } from '~/domain/outbox';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useLanguage } from '~/hooks/useLanguage';
 import { useUserWrite } from '~/hooks/useUserWrite';
 import { formatDateTime } from '~/i18n/formatDateTime';
@@ -29,13 +30,15 @@ export function OutboxRow({ entry, isOnline }: OutboxRowProps) {
   const language = useLanguage();
   const { icon, color } = STATUS_STYLES[entry.status];
   const isFailed = entry.status === 'failed';
+  const statusLabel = t(`feedback.outbox.statuses.${entry.status}`);
+  useAnnouncement(statusLabel, { isChangeOnly: true });
   return (
     <View className="ml-4 gap-1.5 border-b border-divider py-3 pr-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink flex-row items-center gap-1.5">
           <Icon name={icon} size={16} color={color} />
-          <Text aria-live="polite" variant="labelStrong" color={color} className="shrink">
-            {t(`feedback.outbox.statuses.${entry.status}`)}
+          <Text variant="labelStrong" color={color} className="shrink">
+            {statusLabel}
           </Text>
         </View>
         <Text variant="caption" color="textMuted">

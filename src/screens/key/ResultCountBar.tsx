@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ActionBar } from '~/components/ui/ActionBar';
 import { Button } from '~/components/ui/Button';
 import { Text } from '~/components/ui/Text';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { usePush } from '~/navigation/routes';
 
 import { ResetButton } from './ResetButton';
@@ -35,15 +36,16 @@ function ResultCount({ isCompact }: { isCompact: boolean }) {
     matchCount: summary.matchCount,
     closeCount: summary.closeCount,
   }));
+  const countLabel = t(hasChoices ? 'key.matchCount' : 'common.speciesCount', {
+    count: matchCount,
+  });
+  useAnnouncement(countLabel, { isChangeOnly: true });
   return (
     <View
       accessible
-      aria-live="polite"
       className={clsx('max-w-full grow', isCompact && 'flex-row flex-wrap items-baseline gap-x-2')}
     >
-      <Text variant={isCompact ? 'labelStrong' : 'title'}>
-        {t(hasChoices ? 'key.matchCount' : 'common.speciesCount', { count: matchCount })}
-      </Text>
+      <Text variant={isCompact ? 'labelStrong' : 'title'}>{countLabel}</Text>
       <Text variant={isCompact ? 'micro' : 'caption'} color="textMuted">
         {hasChoices ? t('key.closeCount', { count: closeCount }) : t('key.toChooseFrom')}
       </Text>

@@ -10,6 +10,7 @@ import { Screen } from '~/components/ui/Screen';
 import { SectionGap, SectionHeader } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import { readRecordCounts } from '~/db/user/recordCounts';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useUserQuery } from '~/hooks/useUserQuery';
 import { MAX_BACKUP_BYTES } from '~/services/backup/backupFile';
 import { useColors } from '~/theme/themeContext';
@@ -85,11 +86,13 @@ export function BackupScreen() {
 
 function ProgressNote({ action }: { action: BackupAction }) {
   const { t } = useTranslation();
+  const label = t(`more.backup.progress.${action}`);
+  useAnnouncement(label);
   return (
-    <View aria-live="polite" className="flex-row items-center gap-3 bg-primarySubtle px-4 py-3">
+    <View className="flex-row items-center gap-3 bg-primarySubtle px-4 py-3">
       <ActivityIndicator aria-hidden color={useColors().primary} />
       <Text variant="label" color="primary" className="flex-1">
-        {t(`more.backup.progress.${action}`)}
+        {label}
       </Text>
     </View>
   );

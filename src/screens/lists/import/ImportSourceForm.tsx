@@ -9,6 +9,7 @@ import { SectionGap } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import { TextField } from '~/components/ui/TextField';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '~/domain/lists/importLimits';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 
 import { ActionRow } from '../ActionRow';
 import type { ImportFailure } from './useListImport';
@@ -29,6 +30,8 @@ export function ImportSourceForm(props: ImportSourceFormProps) {
   const { text, failure, onChangeText, onSubmitText, onChooseFile } = props;
   const { t } = useTranslation();
   const errorMessage = failure && t(`lists.import.errors.${failure.code}`, LIMITS);
+  // The text field announces its own error.
+  useAnnouncement(failure?.source === 'file' ? errorMessage : undefined);
   const footer = (
     <ActionBar>
       <Button
