@@ -29,7 +29,6 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APPLICATION_ID,

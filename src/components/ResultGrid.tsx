@@ -9,6 +9,8 @@ export interface ResultTile {
 }
 
 const MAX_COUNT_IN_FIVE_COLUMNS = 20;
+// At 100, Yoga's rounding wraps the last tile of each row on some displays.
+const ROW_WIDTH_PERCENT = 99.9;
 
 /** One picture per question, wrong ones marked. Decorative: the results are also listed as text. */
 export function ResultGrid({ tiles }: { tiles: ResultTile[] }) {
@@ -19,7 +21,7 @@ export function ResultGrid({ tiles }: { tiles: ResultTile[] }) {
         <View
           key={index}
           className="aspect-square p-0.5"
-          style={{ width: `${100 / columnCount}%` }}
+          style={{ width: `${ROW_WIDTH_PERCENT / columnCount}%` }}
         >
           <View className="flex-1 overflow-hidden rounded-photo bg-fieldFill">
             <PackImage file={imageFile} />

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 
 import type { SpeciesImage } from '~/domain/portraits';
 
@@ -9,6 +10,7 @@ import { useInstalledPack } from './useContent';
 export function usePrefetchedImage(image: SpeciesImage | undefined): void {
   const { getImageUri } = useInstalledPack();
   useEffect(() => {
-    if (image) void Image.prefetch(getImageUri(image.file), 'memory');
+    // On Android `prefetch` treats each URI as HTTP, and logs an exception for a file.
+    if (image && Platform.OS !== 'android') void Image.prefetch(getImageUri(image.file), 'memory');
   }, [image, getImageUri]);
 }

@@ -21,7 +21,8 @@ export function AppNavigation() {
   const stack = useMemo(() => <RootStack />, []);
   return (
     <NavigationContainer theme={useNavigationTheme()} onReady={hideSplashScreen}>
-      <View aria-hidden={isSheetOpen} className="flex-1">
+      {/* If it were collapsable, each change of `aria-hidden` would re-parent the native stack. */}
+      <View collapsable={false} aria-hidden={isSheetOpen} className="flex-1">
         {stack}
       </View>
       <ConfirmationHost />

@@ -1,6 +1,6 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Pressable, View } from 'react-native';
+import { Keyboard, Linking, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SpeciesImage } from '~/domain/portraits';
@@ -25,6 +25,7 @@ interface ZoomViewerProps {
 export function ZoomViewer({ images, initialIndex, isAnonymous, onClose }: ZoomViewerProps) {
   const { ImageViewer } = useAdapters();
   const { getImageUri } = useInstalledPack();
+  useEffect(() => Keyboard.dismiss(), []);
   const uris = useMemo(() => images.map(({ file }) => getImageUri(file)), [images, getImageUri]);
   const Header = useCallback(() => <ViewerHeader onClose={onClose} />, [onClose]);
   const Footer = useCallback(

@@ -1,6 +1,6 @@
 import * as SelectPrimitive from '@rn-primitives/select';
 import type { ReactNode } from 'react';
-import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeScope } from '~/theme/ThemeScope';
@@ -36,6 +36,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
     <SelectPrimitive.Root
       value={{ value, label: selectedLabel }}
       onValueChange={(option) => option && onChange(option.value as Value)}
+      onOpenChange={Keyboard.dismiss}
       style={styles.root}
     >
       <SelectPrimitive.Trigger asChild>
@@ -48,7 +49,10 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
         </Pressable>
       </SelectPrimitive.Trigger>
       <SelectPrimitive.Portal>
-        <SelectPrimitive.Overlay style={Platform.select({ native: StyleSheet.absoluteFill })}>
+        <SelectPrimitive.Overlay
+          accessibilityViewIsModal
+          style={Platform.select({ native: StyleSheet.absoluteFill })}
+        >
           <SelectPrimitive.Content
             position="popper"
             align={align}
@@ -88,9 +92,12 @@ function SelectItem({ option, isSelected, isFirstOfGroup }: SelectItemProps) {
   return (
     <>
       {isFirstOfGroup && option.group && (
-        <Text variant="overline" color="textMuted" className="px-4 pb-1 pt-3">
-          {option.group}
-        </Text>
+        // Otherwise `Content` becomes the responder, which blocks the scroll view inside it.
+        <View onStartShouldSetResponder={() => true}>
+          <Text variant="overline" color="textMuted" className="px-4 pb-1 pt-3">
+            {option.group}
+          </Text>
+        </View>
       )}
       <SelectPrimitive.Item value={option.value} label={option.label}>
         <View className="min-h-11 flex-row items-center gap-3 px-4 py-1.5">

@@ -43,7 +43,15 @@ function SheetOverlay({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
-    <View role="dialog" aria-modal aria-label={title} className="absolute inset-0">
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      // A native `View` ignores `aria-modal`.
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      className="absolute inset-0"
+    >
       <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={StyleSheet.absoluteFill}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim" />
       </Animated.View>
@@ -52,7 +60,7 @@ function SheetOverlay({ title, onClose, children }: SheetProps) {
         style={[styles.container, { marginTop: top + MIN_TOP_GAP }]}
       >
         <Animated.View entering={FadeInDown.duration(ENTER_DURATION_MS)} style={styles.panel}>
-          <View className="shrink rounded-t-sheet bg-surface" onAccessibilityEscape={onClose}>
+          <View className="shrink rounded-t-sheet bg-surface">
             <View className="flex-row items-center py-2 pl-4 pr-1.5">
               <Text role="heading" variant="title" className="min-w-0 flex-1">
                 {title}

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import ImageViewing from 'react-native-image-viewing';
 
@@ -6,13 +7,16 @@ import type { ImageViewerProps } from '../nativeViews';
 export function ImageViewer({ uris, initialIndex, Header, Footer, onClose }: ImageViewerProps) {
   const images = useMemo(() => uris.map((uri) => ({ uri })), [uris]);
   return (
-    <ImageViewing
-      visible
-      images={images}
-      imageIndex={initialIndex}
-      HeaderComponent={Header}
-      FooterComponent={Footer}
-      onRequestClose={onClose}
-    />
+    <>
+      <StatusBar style="light" />
+      <ImageViewing
+        visible
+        images={images}
+        imageIndex={initialIndex}
+        HeaderComponent={Header}
+        FooterComponent={Footer}
+        onRequestClose={onClose}
+      />
+    </>
   );
 }

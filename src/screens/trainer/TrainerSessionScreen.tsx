@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { Screen } from '~/components/ui/Screen';
 import { StatusMessage } from '~/components/ui/StatusMessage';
 import { endSession, insertSession } from '~/db/user/sessions';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useAndroidBack } from '~/hooks/useAndroidBack';
 import { useInstalledPack } from '~/hooks/useContent';
 import { useUserDatabase } from '~/hooks/useUserDatabase';
 import { useUserWrite } from '~/hooks/useUserWrite';
@@ -62,6 +64,12 @@ function RunningSession({ plan, onAgain, onClose }: RunningSessionProps) {
   const isComplete = questionIndex >= questions.length;
   useSessionRecord(plan, isComplete);
 
+  function quitSession() {
+    if (answers.length > 0) showToast({ message: t('trainer.progressSaved') });
+    onClose();
+  }
+  useAndroidBack(quitSession, useIsFocused() && !isComplete);
+
   if (questions.length === 0) {
     return (
       <StatusMessage
@@ -88,10 +96,7 @@ function RunningSession({ plan, onAgain, onClose }: RunningSessionProps) {
         position={questionIndex + 1}
         count={questions.length}
         answeredCount={answers.length}
-        onQuit={() => {
-          if (answers.length > 0) showToast({ message: t('trainer.progressSaved') });
-          onClose();
-        }}
+        onQuit={quitSession}
       />
       <QuestionView key={`${questionIndex}/${questions.length}`} plan={plan} state={state} />
     </>
