@@ -13,11 +13,6 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'com.google.android.c2dm.permission.RECEIVE',
 ];
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
-  throw new Error(`EXPO_PUBLIC_API_URL is ${apiUrl}; a release build needs an https:// address`);
-}
-
 const config: ExpoConfig = {
   name: 'Florula',
   slug: 'florula',
@@ -53,4 +48,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// A function, because `expo export` evaluates this module once, before it sets NODE_ENV.
+export default function getConfig(): ExpoConfig {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL is ${apiUrl}; a release build needs an https:// address`);
+  }
+  return config;
+}

@@ -1,18 +1,29 @@
 /** Exports the Android and iOS bundles, then checks their sources and the native permissions. */
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 
+const EXPO_PATH = 'node_modules/.bin/expo';
 const OUTPUT_DIRECTORY = 'build/release';
 const NON_RELEASE_SOURCE = /^\/?(dev|test|e2e|bench)\/|\.test\.tsx?$|node_modules\/sql\.js\//;
 const FORBIDDEN_ANDROID_PERMISSION = /LOCATION|CAMERA|STORAGE|MEDIA|c2dm|SYSTEM_ALERT/;
 const FORBIDDEN_IOS_KEY = /UsageDescription$|^aps-environment$/;
 
 function runExpo(...commandArguments: string[]): string {
-  return execFileSync('node_modules/.bin/expo', commandArguments, {
+  return execFileSync(EXPO_PATH, commandArguments, {
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+}
+
+function checkHttpAddressIsRefused(): void {
+  const { status, stderr } = spawnSync(EXPO_PATH, ['export', '--output-dir', OUTPUT_DIRECTORY], {
+    encoding: 'utf8',
+    env: { ...process.env, EXPO_PUBLIC_API_URL: 'http://florula.example.org' },
+  });
+  assert.notEqual(status, 0, 'expo export accepted an http:// EXPO_PUBLIC_API_URL');
+  assert.match(stderr, /needs an https:\/\/ address/);
+  console.log('An export with an http:// address is refused');
 }
 
 function checkBundle(platform: string): void {
@@ -50,8 +61,11 @@ function checkPermissions(): void {
 
 // The Hermes compiler on npm has no build for Linux on Arm.
 const canCompileBytecode = process.platform !== 'linux' || process.arch === 'x64';
+checkHttpAddressIsRefused();
 runExpo(
   'export',
+  // Metro's cache would otherwise keep the address of an earlier export.
+  '--clear',
   '--source-maps',
   '--output-dir',
   OUTPUT_DIRECTORY,
