@@ -2,8 +2,8 @@ family:
   habit: {type: clump, shoots: [[0, 760]], branch_count: 0, node_count: 6, leaf_size: 165, basal_leaf_count: 0}
   flower: {type: small, is_closed: true, lobe_count: 5}
   inflorescence: {type: branched_spikes, length: 330, flower_count: 300, flower_size: 12, leaf_size: 95}
-  fruit: {color: "#2f2826", width_ratio: 0.95, beak_ratio: 0}
-  views: {insets: [leaf, inflorescence]}
+  fruit: {type: enclosed_nutlet, color: "#2f2826", width_ratio: 0.95, tepal_ratio: 1.25}
+  views: {insets: [leaf, inflorescence], flower: [inflorescence, flower]}
 species:
   Amaranthus retroflexus:
     habit: {leaf_size: 210, upper_leaf_scale: 0.75}
@@ -12,6 +12,7 @@ species:
     inflorescence: {length: 250, flower_count: 400, flower_size: 17, node_count: 10, branch_length: 85, top_branch_scale: 0.6, branch_angle: 32, bare_share: 0.05, thickness: 14, terminal_share: 0.45, node_range: [0, 0.6]}
     flower: {petal_width: 0.3}
     tints: {green: "#b4c678"}
+    fruit: {tepal_ratio: 1.4, tepal_width: 0.28}
   Atriplex patula:
     habit: {shoots: [[0, 760], [-135, 620], [140, 520]], shoot_curve: 4, node_count: 4, leaf_size: 130, leaf_inclination: 68}
     leaf: {type: hastate, width_ratio: 0.28, petiole_ratio: 0.14, lobe_angle: 55}
@@ -33,7 +34,7 @@ species:
     tints: {green: "#b8b868"}
   Chenopodium polyspermum:
     habit: {shoots: [[0, 760], [-135, 620], [140, 520]], shoot_curve: 4, node_count: 3, leaf_size: 125, upper_leaf_scale: 0.9}
-    leaf: {petiole_ratio: 0.2, apex_exponent: 0.6, margin_color: "#a05a4c"}
+    leaf: {petiole_ratio: 0.2, apex_exponent: 0.6}
     stem: {color: "#b0685a"}
     inflorescence: {length: 360, flower_count: 240, flower_size: 8, node_count: 8, node_range: [0, 0.85], branch_length: 60, branch_angle: 48, thickness: 9, leaf_size: 110, terminal_share: 0.15}
     flower: {base_color: "#8a6a4a"}

@@ -4,6 +4,10 @@ family:
   flower: {ovary_size: 0.17, ovary_color: "#dfe3ac", stamen_length: 0.36, stamen_spread: 62, anther_color: "#e8e0b8", sepal_length: 0, petal_widest_at: 0.62, petal_width: 0.85}
   views: {insets: [fruit, leaf], flower: [inflorescence, umbellet, flower], fruit: [fruit, seed, fruiting_umbel], leaf: [leaf, stem_detail]}
 genera:
+  Aethusa:
+    fruit: {groove_depth: 0.32}
+  Conium:
+    fruit: {groove_depth: 0.3}
   Heracleum:
     fruit: {type: winged_disc, duct_count: 4}
     flower: {outer_petal_scale: 1.7}
@@ -11,7 +15,7 @@ genera:
     habit: {node_count: 2, leaf_size: 190, basal_leaf_size: 310, branch_count: 1, leaf_range: [0.25, 0.6]}
     inflorescence: {radius: 140, ray_count: 30, length: 160, umbellet_ratio: 0.62, bract_inclination: 145, bract_length: 0.3}
     stem: {color: "#8fae8c", radius: 4.6}
-    fruit: {type: winged_disc, body_ratio: 0.4, duct_count: 3, duct_length: 0.7}
+    fruit: {type: schizocarp, width_ratio: 0.42, rib_count: 6, groove_depth: 0.62, color: "#b9b070"}
 species:
   Aegopodium podagraria:
     leaf: {pair_counts: [1, 1], lobe_count: 0, segment_width: 0.5, tooth_count: 14}
@@ -36,8 +40,8 @@ species:
     inflorescence: {radius: 92, ray_count: 10, umbellet_ratio: 0.62, bracteole_length: 0.65, bracteole_width: 0.36, bracteole_inclination: 135, outer_floret_scale: 1.3}
     fruit: {color: "#4a4630", width_ratio: 0.15, rib_count: 0, beak_ratio: 0.14}
   Astrantia major:
-    leaf: {segment_count: 5, segment_width: 0.42, cleft_angle: 0, lobe_count: 1, lobe_depth: 0.3, spread: 120}
-    habit: {node_count: 2, leaf_size: 140, basal_leaf_count: 3, basal_leaf_size: 290, basal_spread: 50, leaf_range: [0.3, 0.6]}
+    leaf: {type: palmately_lobed, lobe_count: 5, lobe_depth: 0.76, lobe_exponent: 1.0, spread: 160, tooth_count: 36, tooth_depth: 0.09}
+    habit: {node_count: 2, leaf_size: 140, basal_leaf_count: 3, basal_leaf_size: 360, basal_spread: 42, leaf_range: [0.3, 0.6]}
     inflorescence: {type: bracted_cluster, flower_count: 40, flower_size: 17, packing: 0.5, view_tilt: 52, bract_count: 15, bract_length: 84, bract_width: 0.3, bract_inclination: 78, bract_color: "#f6f0ea", bract_tip_color: "#c995a4", bract_variation: 0.03, divergence: 1, length: 70}
     flower: {type: small, base_color: "#d9a0b4"}
     views: {insets: [inflorescence, basal_leaf], flower: [inflorescence, flower], fruit: [fruit, seed]}
@@ -84,7 +88,7 @@ species:
     views: {insets: [fruit, fruiting_umbel]}
   Heracleum mantegazzianum:
     habit: {node_count: 2, leaf_size: 270, basal_leaf_size: 310, branch_count: 0, leaf_range: [0.4, 0.8]}
-    leaf: {width_ratio: 1, widest_at: 0.35, lobe_count: 3, lobe_depth: 0.8, lobe_gap: 0.12, lobe_exponent: 1.5, lobe_angle: 55, tooth_count: 40, tooth_depth: 0.1, apex_exponent: 1.4, petiole_ratio: 0.25}
+    leaf: {type: multiply_divided, pair_counts: [2], outline_width: 1.15, segment_width: 0.66, lobe_count: 4, lobe_depth: 0.55, lobe_exponent: 1.4, petiole_ratio: 0.22}
     stem: {radius: 10, spot_color: "#8a2f45"}
     inflorescence: {radius: 185, ray_count: 40, length: 190, umbellet_ratio: 0.72, spread: 66, flatness: 0.35}
     fruit: {width_ratio: 0.62, duct_length: 0.62}
@@ -132,10 +136,10 @@ species:
     inflorescence: {radius: 84, ray_count: 11}
     views: {insets: [stem_leaf, basal_leaf]}
   Sanicula europaea:
-    habit: {node_count: 1, leaf_size: 70, leaf_range: [0.6, 0.6], basal_leaf_count: 4, basal_leaf_size: 290, basal_spread: 54, branch_count: 1}
-    leaf: {segment_count: 5, segment_width: 0.45, cleft_angle: 0, lobe_count: 1, lobe_depth: 0.4, spread: 125, color: "#3f7442", tooth_count: 12}
+    habit: {node_count: 1, leaf_size: 70, leaf_range: [0.6, 0.6], basal_leaf_count: 4, basal_leaf_size: 400, basal_spread: 40, branch_count: 1}
+    leaf: {type: palmately_lobed, lobe_count: 5, lobe_depth: 0.72, lobe_exponent: 0.8, spread: 165, tooth_count: 30, tooth_depth: 0.1, color: "#3f7442"}
     stem: {radius: 2.8}
-    inflorescence: {radius: 88, ray_count: 4, length: 170, umbellet_ratio: 0.46, umbellet_spread: 150, floret_count: 18, ray_variation: 0.2, bract_count: 4, bracteole_length: 0.6}
+    inflorescence: {radius: 120, ray_count: 4, length: 190, umbellet_ratio: 0.3, umbellet_spread: 150, floret_count: 18, ray_variation: 0.1, bract_count: 4, bracteole_length: 0.6, spread: 62, flatness: 0}
     views: {insets: [fruit, basal_leaf]}
   Torilis japonica:
     habit: {node_count: 4, basal_leaf_count: 0, branch_count: 4, leaf_size: 190}

@@ -137,7 +137,7 @@ species:
     flower: {ray_count: 7, phyllary_edge_color: "#6b4c30"}
   Achillea macrophylla:
     habit: {node_count: 6, leaf_size: 225, upper_leaf_scale: 0.6}
-    leaf: {width_ratio: 0.72, widest_at: 0.45, lobe_count: 3, lobe_depth: 0.84, lobe_gap: 0.2, lobe_angle: 52, tooth_count: 44, tooth_depth: 0.04, terminal_lobe: 0.2, apex_exponent: 1.3}
+    leaf: {type: multiply_divided, pair_counts: [4], outline_width: 0.8, outline_widest_at: 0.25, segment_width: 0.32, lobe_count: 5, lobe_depth: 0.4, branch_angle: 52}
     inflorescence: {flower_count: 22, flower_size: 48, length: 180}
     flower: {ray_count: 6}
   Achillea millefolium:
@@ -203,7 +203,7 @@ species:
     flower: {involucre_color: "#93a35e"}
     tints: {brown: "#a8683f"}
   Artemisia vulgaris:
-    leaf: {width_ratio: 0.9, widest_at: 0.5, lobe_count: 3, lobe_depth: 0.9, lobe_gap: 0.4, lobe_angle: 44, tooth_count: 14, tooth_depth: 0.11, margin: toothed, color: "#44703f", terminal_lobe: 0.12}
+    leaf: {type: multiply_divided, pair_counts: [3], outline_width: 0.95, outline_widest_at: 0.3, segment_width: 0.36, lobe_count: 2, lobe_depth: 0.7, branch_angle: 46, color: "#44703f"}
     habit: {leaf_size: 185}
     stem: {color: "#8c5a50"}
     inflorescence: {flower_count: 260, flower_size: 17, branch_length: 150, thickness: 6, leaf_size: 85}
@@ -230,7 +230,7 @@ species:
     flower: {ray_count: 32, ray_row_count: 2, ray_width: 0.065, involucre_radius: 0.17, disc_height: 0.7, ray_back_color: "#e27fa4", phyllary_count: 13, involucre_color: "#5f8a4a"}
   Bidens tripartita:
     habit: {node_count: 4, leaf_size: 185, upper_leaf_scale: 0.7, branch_count: 2}
-    leaf: {type: digitate, spread: 52, petiole_ratio: 0.22, tooth_depth: 0.055, tooth_count: 9}
+    leaf: {type: digitate, spread: 52, petiole_ratio: 0.22, tooth_depth: 0.055, tooth_count: 9, leaflet_count: 3}
     stem: {color: "#8f5f55"}
     inflorescence: {type: cyme, flower_count: 3, flower_size: 80, length: 130}
     flower: {form: discoid, disc_color: "#c99a30", phyllary_edge_color: "#5a4428", outer_bract_count: 6, outer_bract_length: 1.05, outer_bract_width: 0.26, involucre_color: "#6a9048", is_seen_from_side: false, involucre_form: bowl, involucre_height: 0.36, involucre_radius: 0.42, phyllary_count: 9}
@@ -416,7 +416,7 @@ species:
     tints: {white: "#f8ecf6"}
   Eupatorium cannabinum:
     habit: {node_count: 4, leaf_size: 190, upper_leaf_scale: 0.7, branch_count: 2}
-    leaf: {type: digitate, spread: 48, petiole_ratio: 0.08}
+    leaf: {type: digitate, spread: 48, petiole_ratio: 0.08, leaflet_count: 3}
     stem: {color: "#9a6660"}
     inflorescence: {flower_count: 90, flower_size: 36, length: 160}
     flower: {involucre_form: cylinder, involucre_height: 0.5, involucre_radius: 0.1, phyllary_count: 5, phyllary_row_count: 3, involucre_color: "#c9a0a8", tuft_length: 0.5, tuft_spread: 40}
@@ -632,12 +632,14 @@ species:
     leaf: {width_ratio: 0.44, lobe_count: 6, lobe_depth: 0.8, lobe_gap: 0.42, lobe_angle: 70, tooth_depth: 0.06}
     inflorescence: {flower_count: 22, flower_size: 38, length: 190}
     flower: {involucre_form: flask, involucre_height: 0.8, involucre_radius: 0.17, ray_length: 0.15, ray_inclination: 125, ray_width: 0.08, is_seen_from_side: true}
+    views: {insets: [flower, leaf]}
   Senecio viscosus:
     habit: {shoots: [[0, 620], [-140, 500], [145, 420]], node_count: 5, leaf_size: 145}
     leaf: {width_ratio: 0.52, lobe_count: 5, lobe_depth: 0.8, lobe_gap: 0.32, lobe_angle: 68, tooth_depth: 0.06, color: "#7f9a6c"}
     stem: {hair_scale: 1.3}
     inflorescence: {type: cyme, flower_count: 6, flower_size: 51, length: 150}
     flower: {involucre_form: flask, involucre_height: 0.7, involucre_radius: 0.24, ray_length: 0.22, ray_inclination: 115, ray_width: 0.1, is_seen_from_side: true, involucre_hairs: glandular}
+    views: {insets: [flower, stem_detail]}
   Senecio vulgaris:
     habit: {shoots: [[0, 620], [-140, 500], [145, 420]], node_count: 5, leaf_size: 145, upper_leaf_scale: 0.7}
     leaf: {width_ratio: 0.4, lobe_count: 4, lobe_depth: 0.62, lobe_exponent: 0.6, lobe_gap: 0.4, lobe_angle: 78, tooth_depth: 0.05, terminal_lobe: 0.1}
@@ -689,14 +691,14 @@ species:
     fruit: {head_spread: 170, beak_ratio: 2.6, pappus_spread: 82, pappus_ratio: 1.5, size_ratio: 1.2}
     views: {insets: [fruit, involucre]}
   Tragopogon pratensis:
-    habit: {node_count: 6, leaf_size: 250, leaf_inclination: 24, upper_leaf_scale: 0.65, branch_count: 1, basal_leaf_count: 4, basal_leaf_size: 280, basal_spread: 30, leaf_range: [0.15, 0.72], branch_reach: 165}
+    habit: {node_count: 6, leaf_size: 250, leaf_inclination: 24, upper_leaf_scale: 0.65, branch_count: 0, basal_leaf_count: 4, basal_leaf_size: 280, basal_spread: 30, leaf_range: [0.15, 0.72], branch_reach: 165, shoots: [[-45, 760], [115, 590]]}
     leaf: {width_ratio: 0.06, widest_at: 0.08, apex_exponent: 1.3, color: "#7ba47c"}
     inflorescence: {flower_size: 177}
     flower: {ray_count: 18, ray_row_count: 2, outer_bract_count: 8, outer_bract_length: 0.62, outer_bract_width: 0.12, involucre_form: flask, involucre_height: 0.2, phyllary_count: 8}
     fruit: {head_spread: 165, pappus_spread: 84, pappus_ratio: 1.1, pappus_color: "#cfc0a0", size_ratio: 1.2}
     views: {insets: [flower, seed]}
   Tripleurospermum inodorum:
-    habit: {node_count: 8, leaf_size: 150, upper_leaf_scale: 0.7, branch_count: 2}
+    habit: {node_count: 8, leaf_size: 150, upper_leaf_scale: 0.7, branch_count: 2, branch_reach: 160}
     leaf: {pair_counts: [8, 3], outline_width: 0.55, outline_widest_at: 0.5, segment_width: 0.05, lobe_count: 0, color: "#4f8546"}
     inflorescence: {type: cyme, flower_count: 3, flower_size: 124, length: 190}
     flower: {ray_count: 21, ray_width: 0.1, involucre_radius: 0.19, involucre_height: 0.12, disc_height: 0.55, ray_inclination: 86, phyllary_edge_color: "#8a6c48"}

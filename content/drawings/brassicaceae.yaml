@@ -2,8 +2,8 @@ family:
   habit: {type: clump, shoots: [[0, 760]], node_count: 5, leaf_size: 160, basal_leaf_size: 170, branch_count: 2}
   stem: {radius: 3}
   inflorescence: {type: crucifer_raceme, length: 290, flower_count: 28, flower_size: 36}
-  flower: {petal_width: 0.72, petal_widest_at: 0.7, sepal_length: 0.24}
-  views: {insets: [fruit, leaf]}
+  flower: {petal_width: 0.72, petal_widest_at: 0.7, sepal_length: 0.24, claw_length: 0.26, petal_inclination: 76}
+  views: {insets: [fruit, leaf], flower: [inflorescence, flower, flower_side]}
 species:
   Alliaria petiolata:
     habit: {node_count: 6, leaf_size: 190, branch_count: 0, upper_leaf_scale: 0.6, basal_leaf_count: 2, basal_leaf_size: 210}
@@ -85,7 +85,7 @@ species:
     leaf: {width_ratio: 0.3}
     stem: {radius: 1.5, color: "#94805c"}
     inflorescence: {length: 220, flower_count: 9, flower_size: 28, fruit_share: 0.55, fruit_pedicel_length: 48, cluster_share: 0.08}
-    flower: {petal_notch: 0.55}
+    flower: {petal_notch: 0.55, claw_length: 0}
     fruit: {width_ratio: 0.45, notch: 0, style_ratio: 0.03}
     views: {insets: [flower, fruit]}
   Kernera saxatilis:
@@ -102,11 +102,12 @@ species:
     flower: {type: small}
     fruit: {width_ratio: 1.05, notch: 0, style_ratio: 0.3, type: winged_disc, widest_at: 0.28, apex_exponent: 0.85, body_ratio: 0, duct_count: 1, duct_length: 0.8, seed_color: "#7f9048", color: "#a8b866", wing_color: "#b9c478"}
   Lunaria annua:
-    habit: {node_count: 5, leaf_size: 190, branch_count: 1, branch_reach: 170, leaf_range: [0.12, 0.8]}
+    habit: {node_count: 5, leaf_size: 190, branch_count: 0, branch_reach: 170, leaf_range: [0.12, 0.8]}
     leaf: {tooth_count: 12, tooth_depth: 0.06}
     inflorescence: {length: 280, flower_count: 14, flower_size: 76, fruit_share: 0.3, fruit_pedicel_length: 36, pedicel_angle: 62, fruit_angle: 55, cluster_share: 0.25}
     tints: {purple: "#ad4aac"}
     fruit: {type: winged_disc, width_ratio: 0.8, notch: 0, body_ratio: 0.95, color: "#c8d29c", visible_seed_count: 5, style_ratio: 0.2, size_ratio: 1.25, seed_color: "#9a8a55"}
+    flower: {claw_length: 0.4, sepal_color: "#8a5a78"}
   Nasturtium officinale:
     habit: {shoots: [[0, 620], [-140, 500], [145, 420]], branch_count: 0, node_count: 4, leaf_size: 145, upper_leaf_scale: 0.8, shoot_curve: 5, runner_leaf_size: 70}
     leaf: {pair_count: 3, width_ratio: 0.75, terminal_scale: 1.6, apex_exponent: 0.5, color: "#437d42"}
@@ -123,14 +124,14 @@ species:
     habit: {node_count: 4, basal_leaf_count: 3, basal_leaf_size: 230}
     leaf: {width_ratio: 0.55, lobe_count: 3, terminal_lobe: 0.42, lobe_exponent: 0.55, lobe_depth: 0.92}
     inflorescence: {length: 260, flower_count: 13, flower_size: 71, fruit_share: 0.42}
-    flower: {vein_color: "#9a86a8", petal_width: 0.58, petal_inclination: 82}
+    flower: {vein_color: "#9a86a8", petal_width: 0.58, petal_inclination: 82, claw_length: 0.42}
     fruit: {constriction: 0.62, seed_count: 5, width_ratio: 0.11, beak_ratio: 0.35, size_ratio: 1.25}
     views: {insets: [fruit, flower]}
   Rorippa palustris:
     habit: {branch_count: 4}
     leaf: {width_ratio: 0.42, lobe_count: 4, terminal_lobe: 0.34, lobe_depth: 0.88, lobe_exponent: 0.7}
     inflorescence: {length: 220, flower_count: 36, flower_size: 19, fruit_share: 0.62, pedicel_angle: 85, fruit_angle: 60, fruit_pedicel_length: 17, cluster_share: 0.07}
-    flower: {petal_length: 0.4, sepal_length: 0.42}
+    flower: {petal_length: 0.4, sepal_length: 0.42, claw_length: 0}
     fruit: {width_ratio: 0.32, size_ratio: 1.2, curvature: 28, seed_count: 5, constriction: 0}
   Rorippa sylvestris:
     habit: {shoots: [[0, 760], [-135, 620], [140, 520]], branch_count: 0, leaf_size: 170, shoot_curve: 2.5}
@@ -143,7 +144,7 @@ species:
     leaf: {tooth_count: 9, tooth_depth: 0.07, width_ratio: 0.5}
     basal_leaf: {division: pinnately_lobed, shape: obovate, lobe_count: 2, terminal_lobe: 0.58, lobe_exponent: 0.6}
     inflorescence: {length: 250, flower_count: 20, flower_size: 60, fruit_share: 0.42, fruit_pedicel_length: 12, fruit_angle: 38}
-    flower: {sepal_length: 0.32, sepal_width: 0.2, sepal_color: "#bcc050"}
+    flower: {sepal_length: 0.32, sepal_width: 0.2, sepal_color: "#bcc050", claw_length: 0}
     fruit: {beak_ratio: 0.42, width_ratio: 0.1, constriction: 0.25, size_ratio: 1.1, seed_count: 6}
   Sisymbrium officinale:
     habit: {branch_count: 0, node_count: 4, leaf_size: 210, basal_leaf_count: 2, basal_leaf_size: 210}
@@ -152,7 +153,7 @@ species:
     fruit: {size_ratio: 1.7, width_ratio: 0.1, curvature: 0}
     views: {insets: [fruit, leaf]}
   Thlaspi arvense:
-    habit: {node_count: 6, leaf_size: 125, branch_count: 1}
+    habit: {node_count: 6, leaf_size: 125, branch_count: 2, branch_reach: 160}
     leaf: {base_lobe: 0.18, width_ratio: 0.28, tooth_count: 6, color: "#82ac58"}
     inflorescence: {length: 320, flower_count: 26, flower_size: 24, fruit_share: 0.58, pedicel_angle: 70, fruit_angle: 38, cluster_share: 0.06}
     fruit: {type: winged_disc, width_ratio: 0.92, notch: 0.3, body_ratio: 0.42, color: "#a3b85c", wing_color: "#d3d890", size_ratio: 1.6, style_ratio: 0.02, widest_at: 0.55}

@@ -2,7 +2,7 @@ family:
   habit: {type: clump, shoots: [[0, 760], [-135, 620], [140, 520]], node_count: 4, leaf_size: 105, upper_leaf_scale: 0.7, branch_count: 0, basal_leaf_count: 0, basal_leaf_size: 130, shoot_curve: 2}
   stem: {radius: 2.5}
   flower: {sepal_length: 0.36, sepal_width: 0.36, anther_color: "#e6d488", stamen_length: 0.24}
-  fruit: {opening: teeth}
+  fruit: {opening: teeth, is_unilocular: true, calyx_ratio: 0.8}
   views: {insets: [flower, stem_node]}
 genera:
   Cerastium:
@@ -13,12 +13,20 @@ genera:
     leaf: {width_ratio: 0.06, color: "#739c84"}
     habit: {leaf_inclination: 28, shoot_curve: 1}
     views: {insets: [flower_front, flower_side]}
+  Minuartia:
+    fruit: {opening: valves, valve_count: 3}
+  Sagina:
+    fruit: {opening: valves, valve_count: 4}
   Saponaria:
     flower: {type: clawed, tube_length: 0.75, calyx_radius: 0.1, petal_width: 0.55, petal_inclination: 82, stamen_length: 0.16, calyx_vein_count: 0}
   Silene:
     flower: {type: clawed, tube_length: 0.55, calyx_radius: 0.14, petal_width: 0.75, petal_inclination: 82, stamen_length: 0.1, anther_color: "#e6e0c0"}
     habit: {shoot_curve: 1}
     views: {insets: [flower_side, leaf]}
+  Spergula:
+    fruit: {opening: valves, valve_count: 5}
+  Spergularia:
+    fruit: {opening: valves, valve_count: 3}
   Stellaria:
     flower: {petal_notch: 0.78, petal_width: 0.62, petal_inclination: 76, stamen_length: 0.17, ovary_size: 0.1}
 species:
@@ -69,7 +77,7 @@ species:
     leaf: {width_ratio: 0.12}
     stem: {radius: 1.9}
     inflorescence: {type: cyme, flower_count: 2, flower_size: 80, length: 120}
-    flower: {ring_color: "#7d1440", spot_color: "#fff4f8", petal_width: 0.68, epicalyx_ratio: 0.5}
+    flower: {ring_color: "#7d1440", spot_color: "#fff4f8", petal_width: 0.68, epicalyx_ratio: 0.5, center_color: "#ec86ac"}
     tints: {pink: "#e0407f"}
   Dianthus superbus:
     habit: {shoots: [[-45, 760], [115, 590]], node_count: 5, leaf_size: 140}
@@ -96,6 +104,8 @@ species:
     inflorescence: {type: branched_spikes, length: 370, flower_count: 170, flower_size: 5, node_count: 10, terminal_share: 0, thickness: 7, branches_per_node: 2, node_range: [0, 1], branch_length: 26, top_branch_scale: 0.7, branch_angle: 40, leaf_size: 36, top_leaf_scale: 0.7}
     flower: {type: small, is_closed: true}
     tints: {green: "#c2cc5a"}
+    fruit: {type: enclosed_nutlet, width_ratio: 0.8}
+    views: {flower: [inflorescence, flower]}
   Minuartia sedoides:
     habit: {type: cushion, rosette_count: 75, shoot_count: 1, sessile_flower_count: 26, flower_size: 29}
     flower: {petal_width: 0.42, petal_inclination: 65, stamen_length: 0.3}
@@ -140,6 +150,8 @@ species:
     leaf: {width_ratio: 0.06}
     inflorescence: {flower_count: 22, flower_size: 18, length: 110}
     flower: {type: small, lobe_count: 5, petal_width: 0.34, petal_widest_at: 0.3, petal_inclination: 35, stamen_length: 0.2}
+    fruit: {type: enclosed_nutlet, color: "#a9a868", tepal_ratio: 1.5, tepal_width: 0.25}
+    views: {flower: [inflorescence, flower]}
   Silene acaulis:
     habit: {type: cushion, rosette_count: 75, shoot_count: 1, sessile_flower_count: 24, flower_size: 42}
     leaf: {color: "#6fa548"}
@@ -162,6 +174,7 @@ species:
     flower: {segment_count: 4, segment_width: 0.085, segment_spread: 30, tube_length: 0.32, calyx_radius: 0.09, sepal_color: "#a8707c", calyx_vein_color: "#6a2c40"}
     tints: {pink: "#ec84be"}
     views: {insets: [flower, stem_node]}
+    fruit: {opening: valves, valve_count: 5}
   Silene nutans:
     habit: {shoots: [[-45, 760], [115, 590]], node_count: 3, leaf_size: 95, basal_leaf_count: 8, basal_leaf_size: 170}
     leaf: {shape: lanceolate, width_ratio: 0.16}
@@ -195,7 +208,7 @@ species:
     flower: {petal_width: 0.75, sepal_length: 0.46}
   Spergularia rubra:
     habit: {type: prostrate, node_count: 5, leaf_size: 54, branch_count: 0, basal_leaf_count: 0, leaves_per_whorl: 4, has_false_whorls: true, stem_count: 9}
-    leaf: {stipule_ratio: 0.25}
+    leaf: {stipule_ratio: 0.07}
     stem: {radius: 1.8}
     inflorescence: {flower_count: 3, flower_size: 41, length: 110}
     flower: {petal_width: 0.6, petal_length: 0.44, petal_widest_at: 0.5, sepal_length: 0.52}

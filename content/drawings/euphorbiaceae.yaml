@@ -1,7 +1,7 @@
 family:
   habit: {type: clump, shoots: [[0, 760]], branch_count: 0, basal_leaf_count: 0}
   fruit: {part_count: 3, width_ratio: 0.85, color: "#9ab062", type: schizocarp}
-  views: {insets: [flower, leaf]}
+  views: {insets: [flower, leaf], flower: [inflorescence, flower]}
 genera:
   Euphorbia:
     inflorescence: {type: spurge_umbel}

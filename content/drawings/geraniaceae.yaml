@@ -3,7 +3,7 @@ family:
   stem: {radius: 2.6}
   inflorescence: {type: cyme, flower_count: 5, length: 130, fruit_count: 1}
   flower: {petal_width: 0.8, sepal_length: 0.3, anther_color: "#7f6aa8"}
-  views: {insets: [flower, leaf]}
+  views: {insets: [flower, leaf], fruit: [fruit, fruiting_branch]}
 species:
   Erodium cicutarium:
     habit: {node_count: 2, leaf_size: 130, basal_leaf_count: 8, basal_leaf_size: 220, basal_spread: 84}
@@ -21,7 +21,7 @@ species:
     tints: {purple: "#d04a9f"}
     habit: {leaf_size: 125, basal_leaf_size: 210, basal_leaf_count: 2}
   Geranium molle:
-    leaf: {segment_count: 7, segment_width: 0.4, cleft_angle: 0, lobe_count: 1, lobe_depth: 0.42, lobe_exponent: 0.5, spread: 145, color: "#82a470"}
+    leaf: {type: palmately_lobed, lobe_count: 7, lobe_depth: 0.55, lobe_exponent: 0.5, spread: 172, tooth_count: 21, tooth_depth: 0.055, color: "#82a470"}
     habit: {leaf_size: 115, basal_leaf_size: 215}
     stem: {hair_scale: 1.6}
     inflorescence: {flower_size: 51, length: 100}
@@ -42,7 +42,7 @@ species:
     tints: {purple: "#cbaade"}
   Geranium pyrenaicum:
     habit: {shoots: [[0, 760], [-135, 620], [140, 520]], leaf_size: 130, basal_leaf_size: 260}
-    leaf: {segment_count: 7, segment_width: 0.42, cleft_angle: 0, lobe_count: 1, lobe_depth: 0.36, lobe_exponent: 0.5, spread: 145}
+    leaf: {type: palmately_lobed, lobe_count: 7, lobe_depth: 0.52, lobe_exponent: 0.5, spread: 168, tooth_count: 21, tooth_depth: 0.05}
     inflorescence: {flower_size: 76, length: 190, flower_count: 5}
     flower: {petal_notch: 0.3, sepal_length: 0.24}
     tints: {purple: "#b866cc"}
@@ -68,7 +68,7 @@ species:
     tints: {purple: "#d03590"}
   Geranium sylvaticum:
     habit: {shoots: [[0, 760]], branch_count: 2, leaf_size: 190, basal_leaf_count: 2, basal_leaf_size: 300, basal_spread: 50, node_count: 2, leaf_range: [0.4, 0.8], branch_reach: 160}
-    leaf: {segment_count: 7, segment_width: 0.2, cleft_angle: 0, lobe_count: 3, lobe_depth: 0.42, spread: 140}
+    leaf: {type: palmately_lobed, lobe_count: 7, lobe_depth: 0.72, lobe_exponent: 0.9, spread: 165, tooth_count: 28, tooth_depth: 0.13}
     stem: {radius: 3.6}
     inflorescence: {flower_size: 86, flower_count: 8, length: 180}
     flower: {petal_width: 0.9, center_color: "#f8f0f8"}

@@ -6,4 +6,4 @@ species:
     inflorescence: {type: branched_spikes, length: 340, flower_count: 80, flower_size: 51, node_count: 0, terminal_share: 1, thickness: 17, cluster_spacing: 30}
     flower: {petal_width: 0.36, petal_inclination: 76, sepal_length: 0.15, anther_color: "#a83890", ovary_color: "#a83890", stamen_length: 0.1, ovary_size: 0.08}
     tints: {purple: "#cc48ac"}
-    views: {insets: [flower, stem_node]}
+    views: {insets: [flower, stem_node], flower: [inflorescence, flower]}

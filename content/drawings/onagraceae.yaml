@@ -12,8 +12,8 @@ species:
     leaf: {petiole_ratio: 0.2, apex_exponent: 1.4, tooth_depth: 0.015, width_ratio: 0.55}
     stem: {radius: 2.6}
     inflorescence: {type: crucifer_raceme, length: 340, flower_count: 20, flower_size: 39, fruit_share: 0.45, cluster_share: 0.42, pedicel_angle: 112, fruit_angle: 135, fruit_pedicel_length: 24, side_branch_count: 0}
-    flower: {petal_notch: 0.5, petal_width: 1.1, stamen_length: 0.5, inferior_ovary_length: 0.3}
-    fruit: {type: schizocarp, part_count: 2, width_ratio: 0.42, color: "#8fa462", size_ratio: 0.6}
+    flower: {petal_notch: 0.5, petal_width: 1.1, stamen_length: 0.5, inferior_ovary_length: 0.3, anther_color: "#f0e4d4"}
+    fruit: {type: schizocarp, part_count: 2, width_ratio: 0.34, color: "#8fa462", size_ratio: 0.6}
     views: {insets: [fruit, leaf]}
   Epilobium angustifolium:
     habit: {node_count: 17, leaf_size: 170, leaf_inclination: 60, leaf_divergence: 137.5}
@@ -22,6 +22,7 @@ species:
     inflorescence: {flower_count: 30, flower_size: 86, length: 370, fruit_share: 0.14, pedicel_ratio: 0.75, bract_ratio: 0.4}
     flower: {inferior_ovary_length: 0.45, petal_notch: 0.04, petal_inclination: 84, petal_width: 0.7, petal_widest_at: 0.72, sepal_length: 0.45, sepal_width: 0.16, sepal_color: "#9a3f6c", stamen_length: 0.36, stigma_lobe_count: 4, style_length: 0.3}
     tints: {pink: "#dd62b4"}
+    views: {flower: [inflorescence, flower]}
   Epilobium hirsutum:
     habit: {branch_count: 2, node_count: 7}
     leaf: {width_ratio: 0.23, tooth_count: 22}

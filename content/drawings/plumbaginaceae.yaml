@@ -6,4 +6,4 @@ species:
     inflorescence: {type: head, flower_count: 36, flower_size: 46, length: 60, bract_ratio: 0.5, coverage: 105}
     flower: {type: radial, tube_length: 0, petal_width: 0.7, sepal_length: 0}
     tints: {pink: "#eea0c8"}
-    views: {insets: [inflorescence, flower]}
+    views: {insets: [inflorescence, flower], flower: [inflorescence, flower]}

@@ -2,8 +2,8 @@ family:
   habit: {type: clump, shoots: [[0, 760]], branch_count: 0, node_count: 5, leaf_size: 170}
   flower: {type: small, is_closed: true, lobe_count: 5, petal_width: 0.85, petal_inclination: 35}
   inflorescence: {type: branched_spikes}
-  fruit: {color: "#4f3626", rib_count: 3}
-  views: {insets: [flower, leaf]}
+  fruit: {type: enclosed_nutlet, tepal_ratio: 1.05, tepal_width: 0.6}
+  views: {insets: [flower, leaf], flower: [inflorescence, flower]}
 genera:
   Rumex:
     inflorescence: {length: 370, flower_count: 260, flower_size: 15, node_count: 7, branch_length: 140, branch_angle: 24, thickness: 8, cluster_spacing: 22, terminal_share: 0.4, node_range: [0, 0.6], fruit_share: 0.7}
@@ -19,7 +19,7 @@ species:
     inflorescence: {length: 100, flower_count: 11, flower_size: 23, node_count: 0, terminal_share: 0.8, thickness: 8, cluster_spacing: 25}
     tints: {green: "#cbd6a4"}
     fruit: {color: "#2f2824"}
-    views: {insets: [flower, leaf]}
+    views: {insets: [flower, leaf], flower: [flower, inflorescence]}
   Oxyria digyna:
     habit: {shoots: [[-60, 620], [110, 470]], node_count: 0, basal_leaf_count: 8, basal_leaf_size: 220, basal_spread: 66}
     leaf: {petiole_ratio: 0.62}
@@ -78,7 +78,7 @@ species:
     basal_leaf: {petiole_ratio: 0.38, width_ratio: 0.24}
     stem: {radius: 2.6}
     inflorescence: {length: 210, flower_count: 80, flower_size: 17, node_count: 0, terminal_share: 0.95, thickness: 12, fruit_share: 0.45, has_basal_fruits: true}
-    fruit: {color: "#7f3a3c", rib_count: 0, size_ratio: 0.85}
+    fruit: {type: achene, color: "#7f3a3c", rib_count: 0, size_ratio: 0.85}
     views: {insets: [inflorescence, leaf]}
   Reynoutria japonica:
     habit: {node_count: 2, leaf_size: 215, upper_leaf_scale: 1, leaf_range: [0.4, 0.85], leaf_inclination: 70}
@@ -87,6 +87,7 @@ species:
     inflorescence: {length: 480, flower_count: 300, flower_size: 18, node_count: 6, branches_per_node: 3, node_range: [0.05, 0.95], branch_length: 135, top_branch_scale: 0.75, branch_angle: 36, branch_turn: 20, bare_share: 0.15, terminal_share: 0, thickness: 5, leaf_size: 205, top_leaf_scale: 0.6, leaf_inclination: 78, nod: 14}
     tints: {white: "#fbf9e6"}
     flower: {is_closed: false}
+    fruit: {type: winged_disc, width_ratio: 0.62, widest_at: 0.66, notch: 0.1, body_ratio: 0.4, color: "#b5a070", wing_color: "#efe9cf", style_ratio: 0, is_pendent: true, seed_color: "#3a2c26"}
   Rumex acetosa:
     habit: {leaf_size: 140, leaf_inclination: 28, basal_leaf_size: 240, basal_leaf_count: 5}
     leaf: {width_ratio: 0.3, base_lobe: 0.3, petiole_ratio: 0, apex_exponent: 0.7}
@@ -99,10 +100,11 @@ species:
     habit: {shoots: [[0, 620], [-140, 500], [145, 420]], node_count: 2, leaf_size: 95, basal_leaf_count: 9, basal_leaf_size: 165, basal_spread: 66}
     leaf: {type: hastate, width_ratio: 0.2, petiole_ratio: 0.35}
     stem: {radius: 1.9, color: "#ab7058"}
-    inflorescence: {length: 260, flower_count: 120, flower_size: 8, node_count: 5, branch_length: 100, thickness: 5, cluster_spacing: 16, fruit_share: 0}
+    inflorescence: {length: 260, flower_count: 150, flower_size: 8, node_count: 5, branch_length: 100, thickness: 5, cluster_spacing: 16, fruit_share: 0, branch_angle: 32}
     flower: {base_color: "#c87840"}
     tints: {red: "#c0402f"}
-    fruit: {wing_color: "#b5503a"}
+    fruit: {type: enclosed_nutlet, color: "#9a6a3a", tepal_count: 3, tepal_ratio: 1.05, tepal_width: 0.8}
+    views: {insets: [inflorescence, basal_leaf]}
   Rumex alpinus:
     habit: {leaf_size: 190, basal_leaf_count: 3, basal_leaf_size: 330, basal_spread: 54}
     leaf: {width_ratio: 0.55}

@@ -3,7 +3,7 @@ family:
   stem: {radius: 2.1}
   flower: {type: small, petal_width: 0.55, stamen_length: 0.2, sepal_length: 0, ovary_size: 0.08}
   inflorescence: {type: branched_spikes, length: 260, flower_count: 130, flower_size: 14, node_count: 4, branches_per_node: 2, branch_length: 105, branch_angle: 48, bare_share: 0.55, thickness: 20, terminal_share: 0.12, node_range: [0, 0.75], leaf_size: 45}
-  views: {insets: [leaf_whorl, flower]}
+  views: {insets: [leaf_whorl, flower], flower: [inflorescence, flower, flower_side], leaf: [leaf_whorl, leaf, stem_detail]}
 species:
   Asperula cynanchica:
     habit: {shoots: [[0, 680], [-105, 590], [110, 540], [-185, 380], [190, 330]], leaves_per_whorl: 4, node_count: 4, leaf_size: 66}

@@ -3,6 +3,12 @@ family:
   stem: {radius: 2.2}
   flower: {petal_width: 0.55, petal_widest_at: 0.55, ovary_size: 0.2, stamen_length: 0.27, stamen_spread: 58}
   fruit: {opening: closed, valve_count: 2}
+genera:
+  Chrysosplenium:
+    fruit: {has_two_beaks: true, beak_ratio: 0.2, is_unilocular: true}
+    views: {flower: [inflorescence, flower]}
+  Saxifraga:
+    fruit: {has_two_beaks: true, beak_ratio: 0.32}
 species:
   Chrysosplenium alternifolium:
     habit: {shoots: [[0, 500], [-125, 410], [130, 350]], node_count: 1, leaf_size: 95, leaf_range: [0.55, 0.55], basal_leaf_count: 5, basal_leaf_size: 170}
@@ -32,7 +38,7 @@ species:
     views: {insets: [flower, tight_rosette]}
   Saxifraga caesia:
     habit: {type: cushion, shoot_count: 5, stalk_length: 420, leaf_scale: 0.85, rosette_count: 70}
-    leaf: {color: "#94b0a8", margin_color: "#e8eee6"}
+    leaf: {color: "#94b0a8"}
     inflorescence: {flower_count: 8, flower_size: 49, length: 160}
     flower: {petal_width: 0.8}
     views: {insets: [flower, tight_rosette]}
@@ -55,7 +61,7 @@ species:
     stem: {color: "#a3846a", radius: 3}
     inflorescence: {flower_count: 15, flower_size: 53, length: 250}
     flower: {petal_width: 0.75, spot_color: "#b84a58"}
-    views: {insets: [flower, tight_rosette]}
+    views: {insets: [flower, tight_rosette], leaf: [tight_rosette, leaf]}
   Saxifraga rotundifolia:
     habit: {shoots: [[0, 760]], node_count: 2, leaf_size: 125, basal_leaf_count: 5, basal_leaf_size: 240, basal_spread: 62}
     leaf: {tooth_count: 10, tooth_depth: 0.09}
@@ -66,4 +72,4 @@ species:
     habit: {shoots: [[-60, 620], [110, 470]], node_count: 0, basal_leaf_count: 12, basal_leaf_size: 135, basal_spread: 84}
     leaf: {tooth_count: 4, tooth_depth: 0.1, tooth_start: 0.55, width_ratio: 0.48, widest_at: 0.74}
     inflorescence: {type: cyme, flower_count: 7, flower_size: 52, length: 220}
-    flower: {petal_width: 0.38, petal_widest_at: 0.4, center_color: "#ecd23c", anther_color: "#e08a70", ovary_color: "#e8b8b0", spot_color: "#e8c020"}
+    flower: {petal_width: 0.38, petal_widest_at: 0.4, center_color: "#ecd23c", anther_color: "#e08a70", ovary_color: "#e8b8b0", spot_color: "#fbf3c8"}

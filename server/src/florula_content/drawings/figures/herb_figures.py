@@ -63,7 +63,7 @@ def build_involucre_figure(plant: DrawingRecord, size: float) -> Model:
     half_closed = head.model_copy(
         update={"ray_inclination": 24, "ray_length": min(head.ray_length or 0.3, 0.34)}
     )
-    return mount_on_stalk(plant, half_closed.build(plant, size * 1.6), size * 0.8, (0.1, 1, -0.14))
+    return mount_on_stalk(plant, half_closed.build(plant, size * 1.3), size * 0.8, (0.1, 1, -0.14))
 
 
 def _get_umbel(plant: DrawingRecord) -> CompoundUmbel:

@@ -64,7 +64,7 @@ def build_floret_dome(radius: float, height: float, color: Array) -> Model:
     )
     if radius < MIN_DISC_RADIUS_FOR_DOTS:
         return dome
-    count = min(int(radius * 2.4), 170)
+    count = min(int(radius * 2.4), 130)
     positions, normals = distribute_on_ellipsoid(count, radius * 2, height * 2, (0, 88))
     floret_radius = 1.05 * (radius * (radius + height * 0.8) / count) ** 0.5
     if radius < MIN_DISC_RADIUS_FOR_FLORETS:

@@ -67,6 +67,7 @@ class RadialFlower(Flower):
     spot_color: HexColor | None = None
     ovary_color: HexColor = PISTIL_COLOR
     inferior_ovary_length: float = Field(default=0.0, ge=0, le=2)
+    claw_length: float = Field(default=0.0, ge=0, le=1)  # enclosed by erect, free sepals
     stigma_lobe_count: int = Field(default=0, ge=0, le=6)
 
     @classmethod
@@ -112,6 +113,12 @@ class RadialFlower(Flower):
             return build_bud(plant, size, 1.25 + 1.6 * self.tube_length)
         count = self.get_petal_count(plant)
         limb = self.build_corolla(plant, size, count) + self.build_center(plant, size)
+        if self.claw_length:
+            length = size * self.claw_length
+            sepals = build_sepals(
+                count, length * 1.1, self.sepal_color or plant.stem_color, 26, 0.42, -34, 45
+            )
+            return anchor_whorl(sepals, 0, size * 0.02) + place(limb, UP * length)
         if self.inferior_ovary_length:
             path = stack_points(0, np.linspace(0, self.inferior_ovary_length * size, 4))
             ovary = build_tube(path, size / 34, self.sepal_color or plant.stem_color)

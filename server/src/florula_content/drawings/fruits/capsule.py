@@ -6,6 +6,7 @@ import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
+from florula_content.drawings.engine.arcs import trace_arcs
 from florula_content.drawings.engine.colors import deepen_color, mix_colors
 from florula_content.drawings.engine.model import Model, as_array, group_by_depth, stack_points
 from florula_content.drawings.engine.solids import (
@@ -29,7 +30,11 @@ from florula_content.drawings.flowers.floral_parts import (
     get_petal_count,
 )
 from florula_content.drawings.fruits.cross_section import build_cross_section
-from florula_content.drawings.fruits.seeds import build_persistent_calyx, build_seed
+from florula_content.drawings.fruits.seeds import (
+    build_persistent_calyx,
+    build_seed,
+    build_seed_group,
+)
 from florula_content.drawings.organs import Defaults, DrawingRecord, Fruit
 from florula_content.drawings.palette import SEED_COLOR, STRAW_COLOR, HexColor
 from florula_content.drawings.traits import Traits
@@ -56,6 +61,8 @@ class Capsule(Fruit):
     opening: Literal["valves", "teeth", "pores", "basal_pores", "lid", "closed"] = "valves"
     beak_ratio: float = Field(default=0.12, ge=0, le=4)
     calyx_ratio: float = Field(default=0.55, ge=0, le=2)
+    has_two_beaks: bool = False
+    is_unilocular: bool = False
 
     @classmethod
     @override
@@ -106,7 +113,9 @@ class Capsule(Fruit):
             )
             body += self._build_opening(size)
             body += build_tube(
-                stack_points(0, np.linspace(0.97, 1 + self.beak_ratio, 4) * size),
+                trace_arcs(UP * size * 0.93, [-18, 18], size * self.beak_ratio, [-35, 35])
+                if self.has_two_beaks
+                else stack_points(0, np.linspace(0.97, 1 + self.beak_ratio, 4) * size),
                 (size / 40, size / 110),
                 deepen_color(self.color, 0.3),
             )
@@ -137,6 +146,8 @@ class Capsule(Fruit):
 
     @override
     def build_detail(self, plant: DrawingRecord, size: float) -> Model:
+        if self.is_unilocular:
+            return build_seed_group(plant, size, self.seed_color, 0.85)
         section = build_cross_section(
             size * 0.8, self.valve_count, self.color, SECTION_COLOR, self.seed_color, 4
         )

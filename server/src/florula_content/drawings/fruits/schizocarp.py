@@ -23,6 +23,7 @@ class Schizocarp(Fruit):
     width_ratio: float = Field(default=0.4, gt=0, le=1.2)  # of one part
     rib_count: int = Field(default=8, ge=0, le=16)
     beak_ratio: float = Field(default=0.16, ge=0, le=8)
+    groove_depth: float = Field(default=0.14, ge=0, le=0.8)
     has_hairs: bool = False
 
     @classmethod
@@ -81,7 +82,7 @@ class Schizocarp(Fruit):
             self.color,
             tip_color=mix_colors(self.color, SEED_COLOR, 0.35),
             rib_count=rib_count,
-            groove_depth=0.14 * bool(rib_count),
+            groove_depth=self.groove_depth * bool(rib_count),
         )
         if self.has_hairs or plant.traits.has_any("fruit_appendage", "hooks", "spines"):
             part += build_hairs(

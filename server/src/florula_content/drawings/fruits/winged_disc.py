@@ -152,7 +152,7 @@ class WingedDisc(Fruit):
                 groove_depth=0.4,
                 gloss=0.6,
             )
-        if self.duct_count:
+        if self.duct_count > 1:
             half = build_ellipsoid(size, size * 0.13, self.color, rib_count=6)
             return place(half, UP * size, compute_directions([0, 180], 170)) + build_tube(
                 stack_points(0, np.array([-0.2, 1]) * size), size / 110, plant.stem_color

@@ -14,6 +14,7 @@ from florula_content.drawings.flowers.clawed import ClawedFlower
 from florula_content.drawings.flowers.cyathium import Cyathium
 from florula_content.drawings.flowers.small_flower import SmallFlower
 from florula_content.drawings.fruits.cypsela import Cypsela
+from florula_content.drawings.fruits.enclosed_nutlet import EnclosedNutlet
 from florula_content.drawings.fruits.plumed_capsule import PlumedCapsule
 from florula_content.drawings.fruits.winged_disc import WingedDisc
 from florula_content.drawings.groups.organ_group import OrganGroup
@@ -39,7 +40,7 @@ GROUP = OrganGroup(
         *(HastateLeaf, CrispedLeaf, ObcordateLeaf),
         *(CompoundUmbel, BranchedSpikes, CruciferRaceme, BractedCluster, SpurgeUmbel),
         *(Capitulum, Cyathium, SmallFlower, ClawedFlower),
-        *(Cypsela, WingedDisc, PlumedCapsule),
+        *(Cypsela, WingedDisc, PlumedCapsule, EnclosedNutlet),
     ),
     figures={
         "head_floret": build_head_floret_figure,

@@ -64,9 +64,9 @@ class BractedCluster(StalkedInflorescence):
         ends = spokes * radius + UP * (radius * 0.55 * (1 - distances**2) + flower_size * 0.15)
         sine, cosine = np.sin(np.radians(self.view_tilt)), np.cos(np.radians(self.view_tilt))
         rotation = as_array([(1, 0, 0), (0, cosine, sine), (0, -sine, cosine)])
-        hub = UP * length
+        hub, scale = UP * length, length / self.length
         ruff = tilt(
-            self._build_ruff(plant, self.bract_length * (length / self.length) ** 0.5, random),
+            self._build_ruff(plant, self.bract_length * max(scale, scale**0.5), random),
             self.view_tilt,
         )
         return Skeleton(

@@ -164,7 +164,7 @@ class CompoundUmbel(Inflorescence):
         rim = np.tile([0.6, 0.6, 0.3], 5) if size > MIN_FLORET_SIZE_FOR_LOBES else np.full(5, 0.56)
         center_color = mix_colors(plant.flower_color, PISTIL_COLOR, 0.22)
         return place(
-            build_disc(rim * size, plant.flower_color, center_color, ink=0.62),
+            build_disc(rim * size, plant.flower_color, center_color, ink=0.75),
             direction=FRONT,
             facing=UP,
         )
