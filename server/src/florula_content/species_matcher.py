@@ -4,6 +4,7 @@ import difflib
 import re
 import unicodedata
 from collections import defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass
 from itertools import pairwise
 
@@ -40,21 +41,23 @@ def get_common_name_keys(name: str) -> set[str]:
     return {re.sub(r"[^a-z]", "", spelling) for spelling in spellings}
 
 
+def find_similar_names(name: str, known_names: Iterable[str], max_count: int) -> list[str]:
+    return difflib.get_close_matches(name, known_names, max_count, MIN_SUGGESTION_SIMILARITY)
+
+
 class SpeciesMatcher:
     """Ignores case, punctuation, authors and aggregate marks, and never guesses a spelling."""
 
     def __init__(self, corpus: Corpus) -> None:
         self.corpus = corpus
         self.names_by_binomial: defaultdict[str, list[IndexedName]] = defaultdict(list)
-        self.species_by_common_name: defaultdict[str, dict[int, Species]] = defaultdict(dict)
+        self.species_by_common_name: defaultdict[str, set[str]] = defaultdict(set)
+        """Scientific names by common name key."""
         for species in corpus.species:
             for name in (species.scientific_name, species.german_checklist_name, *species.synonyms):
                 if name:
                     self._index_scientific_name(species, name)
-            common_names = species.common_names
-            for name in filter(None, (common_names.de, common_names.de_ch, common_names.en)):
-                for key in get_common_name_keys(name):
-                    self.species_by_common_name[key][species.id] = species
+        self._index_common_names()
 
     def match_name(self, name: str) -> Species | None:
         return self.match_scientific_name(name) or self.match_common_name(name)
@@ -79,20 +82,50 @@ class SpeciesMatcher:
         return preferred_matches[0].species if len(species_ids) == 1 else None
 
     def match_common_name(self, name: str) -> Species | None:
-        matches: dict[int, Species] = {}
-        for key in get_common_name_keys(name):
-            matches |= self.species_by_common_name.get(key, {})
-        return next(iter(matches.values())) if len(matches) == 1 else None
+        matches = self._look_up_common_name(name)
+        return self.corpus.species_by_name[matches.pop()] if len(matches) == 1 else None
 
     def describe_mismatch(self, name: str) -> str:
         """Returns the message for an unmatched name, with the species that it may denote."""
-        entries, _ = self._look_up_binomial(name)
-        suggestions = sorted({entry.species.scientific_name for entry in entries})
-        suggestions = suggestions or difflib.get_close_matches(
-            " ".join(name.split()[:2]), self.corpus.species_by_name, 1, MIN_SUGGESTION_SIMILARITY
-        )
+        suggestions = sorted(self._suggest_species(name))
         hint = f"; did you mean {' or '.join(suggestions)}?" if suggestions else ""
         return f"{name!r} matches no single species{hint}"
+
+    def _suggest_species(self, name: str) -> set[str]:
+        entries, _ = self._look_up_binomial(name)
+        if entries:
+            return {entry.species.scientific_name for entry in entries}
+        binomial = " ".join(name.split()[:2])
+        if similar_names := find_similar_names(binomial, self.corpus.species_by_name, 1):
+            return set(similar_names)
+        return {
+            scientific_name
+            for key in get_common_name_keys(name)
+            for similar_key in find_similar_names(key, self.species_by_common_name, 3)
+            for scientific_name in self.species_by_common_name[similar_key]
+        }
+
+    def _index_common_names(self) -> None:
+        """An English name that is also the noun of a German one (Alpenrose) denotes both."""
+        species_by_german_noun: defaultdict[str, set[str]] = defaultdict(set)
+        for species in self.corpus.species:
+            for name in (species.common_names.de, species.common_names.de_ch):
+                for key in get_common_name_keys(name):
+                    self.species_by_common_name[key].add(species.scientific_name)
+                for key in get_common_name_keys(name.split()[-1]):
+                    species_by_german_noun[key].add(species.scientific_name)
+        for species in self.corpus.species:
+            if species.common_names.en:
+                for key in get_common_name_keys(species.common_names.en):
+                    self.species_by_common_name[key].add(species.scientific_name)
+                    self.species_by_common_name[key] |= species_by_german_noun[key]
+
+    def _look_up_common_name(self, name: str) -> set[str]:
+        return {
+            scientific_name
+            for key in get_common_name_keys(name)
+            for scientific_name in self.species_by_common_name.get(key, ())
+        }
 
     def _index_scientific_name(self, species: Species, name: str) -> None:
         words = split_words(name.replace("-", ""))

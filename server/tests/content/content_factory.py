@@ -135,6 +135,15 @@ class ContentFiles:
         previous_traits = self.read_file(f"species/{species_id}.yaml")["traits"]
         self.update_species(species_id, traits=previous_traits | traits)
 
+    def keep_first_species_only(self):
+        kept_stems = {"1", "bellis", "asteraceae"}
+        for subdirectory in ("species", "genera", "families", "lookalikes"):
+            for path in (self.directory / subdirectory).iterdir():
+                if path.stem not in kept_stems:
+                    path.unlink()
+        levels = self.read_file("levels.yaml")
+        self.write_file("levels.yaml", [level | {"species_count": 1} for level in levels])
+
     def read_all_bytes(self):
         return {path: path.read_bytes() for path in self.directory.rglob("*.yaml")}
 

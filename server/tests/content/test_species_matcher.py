@@ -1,6 +1,7 @@
 import pytest
 
 from florula_content.species_matcher import SpeciesMatcher
+from florula_content.validation.validated_corpus import load_corpus
 
 
 @pytest.mark.parametrize(
@@ -38,3 +39,28 @@ def test_suggests_the_species_for_a_misspelling(corpus):
     assert "did you mean Bellis perennis?" in SpeciesMatcher(corpus).describe_mismatch(
         "Belis perennis L."
     )
+
+
+def test_suggests_the_species_for_a_misspelt_common_name(corpus):
+    assert "did you mean Allium ursinum?" in SpeciesMatcher(corpus).describe_mismatch("Berlauch")
+
+
+@pytest.fixture
+def alpenrose_matcher(content):
+    for species_id, german, english in [
+        (1, "Rostblättrige Alpenrose", "Alpenrose"),
+        (2, "Bewimperte Alpenrose", "Hairy Alpenrose"),
+        (3, "Alpen-Hagrose", "Alpine Rose"),
+    ]:
+        names = {"de": german, "de_ch": german, "en": english}
+        content.update_species(species_id, common_names=names)
+    return SpeciesMatcher(load_corpus(content.directory))
+
+
+def test_an_english_name_that_is_a_german_noun_is_ambiguous(alpenrose_matcher):
+    assert alpenrose_matcher.match_name("Alpen-Rose") is None
+
+
+def test_lists_the_candidates_for_an_ambiguous_common_name(alpenrose_matcher):
+    expected = "Allium ursinum or Bellis perennis or Ranunculus ficaria?"
+    assert expected in alpenrose_matcher.describe_mismatch("Alpen-Rose")

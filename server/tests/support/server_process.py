@@ -17,12 +17,13 @@ FLORULA_EXECUTABLE = Path(sys.executable).with_name("florula")
 class ServerProcess:
     """Runs with `variables` as its only settings, and logs to server.log in `directory`."""
 
-    def __init__(self, directory: Path, variables: dict[str, str]) -> None:
+    def __init__(self, directory: Path, variables: dict[str, str], worker_count: int = 1) -> None:
         with socket.socket() as probe:
             probe.bind(("127.0.0.1", 0))
             self._port = probe.getsockname()[1]
         self.url = f"http://127.0.0.1:{self._port}"
         self._directory = directory
+        self._worker_count = worker_count
         self._environment = {
             name: value
             for name, value in os.environ.items()
@@ -31,15 +32,23 @@ class ServerProcess:
         self._process: subprocess.Popen[bytes] | None = None
 
     def start(self) -> None:
+        options = [f"--port={self._port}", f"--workers={self._worker_count}", "--no-access-log"]
         with (self._directory / "server.log").open("ab") as log_file:
             self._process = subprocess.Popen(
-                [FLORULA_EXECUTABLE, "serve", "--port", str(self._port), "--no-access-log"],
+                [FLORULA_EXECUTABLE, "serve", *options],
                 cwd=self._directory,
                 env=self._environment,
                 stdout=log_file,
                 stderr=log_file,
             )
         wait_until(self._is_ready, timeout_seconds=60)
+
+    def stop(self) -> int:
+        """Send SIGTERM, which also ends the workers, and return the exit status."""
+        if self._process is None:
+            raise RuntimeError("the server was not started")
+        self._process.terminate()
+        return self._process.wait(timeout=60)
 
     def kill(self) -> None:
         if self._process is not None:

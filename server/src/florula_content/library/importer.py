@@ -80,7 +80,7 @@ class ImageImporter:
         return image
 
     def _import_file(self, image: LibraryImage, directory: Path, report: ImportReport) -> None:
-        data = normalize_image(read_image_bytes(resolve_image_path(directory, image.file)))
+        data = normalize_image(read_image_bytes(resolve_image_path(directory, image.file))).data
         if duplicate := self.library.accepted.find_duplicate(image.species_id, data):
             check_same_species(image, duplicate)
             report.duplicate_count += 1
@@ -92,7 +92,7 @@ class ImageImporter:
         if image.url in self.known_urls:
             report.duplicate_count += 1
             return
-        data = normalize_image(self.downloader.download_file(image.url))
+        data = normalize_image(self.downloader.download_file(image.url)).data
         self.known_urls.add(image.url)
         stores = (self.library.accepted, self.library.pending)
         if any(store.find_duplicate(image.species_id, data) for store in stores):

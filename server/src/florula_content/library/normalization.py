@@ -2,6 +2,7 @@
 
 import io
 import warnings
+from dataclasses import dataclass
 from pathlib import Path
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
@@ -18,6 +19,12 @@ WEBP_METHOD = 2
 METADATA_KEYS = {"exif", "xmp", "icc_profile"}
 
 
+@dataclass(frozen=True)
+class NormalizedImage:
+    data: bytes
+    pixels: Image.Image
+
+
 def read_image_bytes(path: Path) -> bytes:
     size_bytes = path.stat().st_size
     if size_bytes > MAX_SOURCE_BYTES:
@@ -25,7 +32,7 @@ def read_image_bytes(path: Path) -> bytes:
     return path.read_bytes()
 
 
-def normalize_image(data: bytes) -> bytes:
+def normalize_image(data: bytes) -> NormalizedImage:
     """Returns an upright sRGB WebP of at most MAX_EDGE_PIXELS, without metadata.
 
     Data already in that form is returned unchanged, so that it loses no quality.
@@ -39,7 +46,7 @@ def normalize_image(data: bytes) -> bytes:
                 raise Image.DecompressionBombError
             source.load()
             if is_normalized(source):
-                return data
+                return NormalizedImage(data, source.copy())
             image = convert_to_srgb(ImageOps.exif_transpose(source))
     except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
         raise ContentError(f"image exceeds the limit of {MAX_SOURCE_PIXELS} pixels") from error
@@ -48,7 +55,7 @@ def normalize_image(data: bytes) -> bytes:
     except (OSError, SyntaxError, ValueError, ImageCms.PyCMSError) as error:
         raise ContentError(f"image is broken: {error}") from error
     image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), Image.Resampling.LANCZOS)
-    return encode_webp(image)
+    return NormalizedImage(encode_webp(image), image)
 
 
 def is_normalized(image: Image.Image) -> bool:

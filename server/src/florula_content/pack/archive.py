@@ -5,41 +5,20 @@ import zipfile
 from collections.abc import Iterable
 from pathlib import Path
 
-from pydantic import BaseModel, ConfigDict, ValidationError
-from pydantic.alias_generators import to_camel
+from pydantic import ValidationError
 
-FORMAT_VERSION = 1
-MANIFEST_FILE_NAME = "manifest.json"
-INDEX_FILE_NAME = "index.json"
-ARCHIVE_FILE_NAME = "pack.zip"
+from florula_content.pack.pack_format import (
+    ARCHIVE_FILE_NAME,
+    FORMAT_VERSION,
+    INDEX_FILE_NAME,
+    MANIFEST_FILE_NAME,
+    Manifest,
+    PackIndex,
+    PackIndexEntry,
+)
+
 VERSION_LENGTH = 12
 MEMBER_PERMISSIONS = 0o644
-
-
-class PackModel(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True, frozen=True)
-
-    def encode_json(self) -> bytes:
-        return self.model_dump_json(by_alias=True).encode()
-
-
-class IndexEntry(PackModel):
-    path: str
-    offset: int
-    size_bytes: int
-    sha256: str
-
-
-class PackIndex(PackModel):
-    files: list[IndexEntry]
-
-
-class Manifest(PackModel):
-    version: str
-    file_count: int
-    sha256: str
-    total_bytes: int
-    format_version: int
 
 
 def write_archive(directory: Path, members: Iterable[tuple[str, bytes]]) -> PackIndex:
@@ -52,7 +31,7 @@ def write_archive(directory: Path, members: Iterable[tuple[str, bytes]]) -> Pack
             member.external_attr = MEMBER_PERMISSIONS << 16
             archive.writestr(member, data)
             entries.append(
-                IndexEntry(
+                PackIndexEntry(
                     path=path,
                     offset=file.tell() - len(data),
                     size_bytes=len(data),

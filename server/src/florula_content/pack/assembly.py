@@ -5,21 +5,18 @@ from pathlib import Path
 
 from florula_content.errors import ContentError
 from florula_content.models.corpus import Corpus
-from florula_content.pack.archive import (
-    ARCHIVE_FILE_NAME,
-    Manifest,
-    write_archive,
-    write_index_and_manifest,
-)
+from florula_content.pack.archive import write_archive, write_index_and_manifest
 from florula_content.pack.database import serialize_database
 from florula_content.pack.drawing_source import DrawingSource, Record
-from florula_content.pack.galleries import Galleries, get_thumbnail_path, get_thumbnail_source
+from florula_content.pack.galleries import Galleries
 from florula_content.pack.image_cache import ImageCache
+from florula_content.pack.pack_format import ARCHIVE_FILE_NAME, Manifest
 from florula_content.pack.pack_rules import (
     check_archive_size,
     check_distinct_members,
     check_galleries,
 )
+from florula_content.pack.thumbnail_selection import get_thumbnail_path, get_thumbnail_source
 
 DATABASE_MEMBER_PATH = "content.db"
 
@@ -40,12 +37,14 @@ def assemble_pack(
     image_jobs = {image.member_path: cache.create_gallery_job(image, drawings) for image in images}
     cache.run_jobs(image_jobs.values(), "Images")
 
-    covers = [get_thumbnail_source(species, galleries[species.id]) for species in corpus.species]
+    thumbnail_sources = [
+        get_thumbnail_source(species, galleries[species.id]) for species in corpus.species
+    ]
     thumbnail_jobs = {
-        get_thumbnail_path(cover.species_id): cache.create_thumbnail_job(
-            cover, image_jobs[cover.member_path]
+        get_thumbnail_path(image.species_id): cache.create_thumbnail_job(
+            image, image_jobs[image.member_path]
         )
-        for cover in covers
+        for image in thumbnail_sources
     }
     cache.run_jobs(thumbnail_jobs.values(), "Thumbnails")
 

@@ -3,8 +3,9 @@
 from dataclasses import dataclass
 from pathlib import Path
 
-from florula_content.pack.archive import Manifest, read_intact_manifest
+from florula_content.pack.archive import read_intact_manifest
 from florula_content.pack.fingerprints import hash_pack_inputs, hash_texts
+from florula_content.pack.pack_format import Manifest
 from florula_content.pack.publishing import PackPublisher
 
 

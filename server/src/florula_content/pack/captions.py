@@ -7,8 +7,9 @@ from florula_content.models.trait import ImageOrgan
 
 Label = tuple[str, str]
 """German and English."""
+OrganLabels = dict[ImageOrgan, Label]
 
-ORGAN_LABELS: dict[ImageOrgan, Label] = {
+ORGAN_LABELS: OrganLabels = {
     "habit": ("Ganze Pflanze", "Whole plant"),
     "leaf": ("Blatt", "Leaf"),
     "flower": ("Blüte", "Flower"),
@@ -16,33 +17,59 @@ ORGAN_LABELS: dict[ImageOrgan, Label] = {
     "bark": ("Rinde", "Bark"),
     "twig": ("Zweig", "Twig"),
 }
-SPORE_CONE_LABELS: dict[ImageOrgan, Label] = {
+GROWTH_FORM_LABEL = ("Wuchsform", "Habit")
+INFLORESCENCE_LABEL = ("Blütenstand", "Inflorescence")
+SHEATH_LABEL = ("Stängel und Blattscheide", "Stem and leaf sheath")
+SPORE_BEARING_SHOOT_LABELS: OrganLabels = {
     "leaf": ("Spross", "Shoot"),
-    "flower": ("Fruchtbarer Spross", "Fertile shoot"),
+    "flower": ("Sporentragender Spross", "Spore-bearing shoot"),
     "fruit": ("Sporenbehälter", "Spore cases"),
 }
-GROUP_ORGAN_LABELS: dict[str, dict[ImageOrgan, Label]] = {
-    "fern": {
-        "leaf": ("Wedel", "Frond"),
-        "flower": ("Wedel im Detail", "Frond in detail"),
-        "fruit": ("Sporenbehälter", "Spore cases"),
-    },
-    "horsetail": SPORE_CONE_LABELS,
-    "clubmoss": SPORE_CONE_LABELS,
+GROUP_ORGAN_LABELS: dict[str, OrganLabels] = {
+    "woody": {"habit": GROWTH_FORM_LABEL},
     "conifer": {
+        "habit": GROWTH_FORM_LABEL,
         "leaf": ("Nadeln", "Needles"),
         "flower": ("Blühender Zweig", "Flowering shoot"),
         "fruit": ("Zapfen oder Samen", "Cone or seed"),
     },
+    "grass": {"flower": INFLORESCENCE_LABEL},
+    "sedge": {"flower": INFLORESCENCE_LABEL},
+    "rush": {"flower": INFLORESCENCE_LABEL},
+    "fern": {
+        "leaf": ("Wedel", "Frond"),
+        "flower": ("Sporentragender Wedelteil", "Spore-bearing part of the frond"),
+        "fruit": ("Sporenbehälter", "Spore cases"),
+    },
+    "horsetail": SPORE_BEARING_SHOOT_LABELS,
+    "clubmoss": SPORE_BEARING_SHOOT_LABELS,
 }
+SPORE_LABEL = ("Sporenbehälter und Sporen", "Spore case and spores")
+GROUP_DRAWING_LABELS: dict[str, OrganLabels] = {
+    "conifer": {
+        "leaf": ("Beblätterter Zweig", "Leafy shoot"),
+        "flower": ("Zweig mit Pollenzapfen", "Shoot with pollen cones"),
+    },
+    "grass": {
+        "leaf": SHEATH_LABEL,
+        "flower": ("Blütenstand und Ährchen", "Inflorescence and spikelet"),
+    },
+    "sedge": {"leaf": SHEATH_LABEL},
+    "rush": {"leaf": SHEATH_LABEL},
+    "fern": {"fruit": SPORE_LABEL},
+    "horsetail": {"leaf": SHEATH_LABEL, "fruit": SPORE_LABEL},
+    "clubmoss": {"leaf": ("Spross und Blätter", "Shoot and leaves"), "fruit": SPORE_LABEL},
+}
+"""Views that show something more specific than any photo of the organ does."""
 
 
-def get_organ_label(organ: ImageOrgan, plant_group: str) -> Label:
-    return (ORGAN_LABELS | GROUP_ORGAN_LABELS.get(plant_group, {}))[organ]
+def get_organ_labels(plant_group: str) -> OrganLabels:
+    return ORGAN_LABELS | GROUP_ORGAN_LABELS.get(plant_group, {})
 
 
 def create_drawing_caption(view: DrawingView, plant_group: str) -> LocalizedText:
-    german, english = get_organ_label(view, plant_group)
+    labels = get_organ_labels(plant_group) | GROUP_DRAWING_LABELS.get(plant_group, {})
+    german, english = labels[view]
     return LocalizedText(de=f"{german}, schematische Zeichnung", en=f"{english}, schematic drawing")
 
 
@@ -51,5 +78,5 @@ def create_library_caption(image: LibraryImage, plant_group: str) -> LocalizedTe
         return LocalizedText(de="Historische Tafel", en="Historic plate")
     if image.organ is None:
         return LocalizedText(de="Foto", en="Photo")
-    german, english = get_organ_label(image.organ, plant_group)
+    german, english = get_organ_labels(plant_group)[image.organ]
     return LocalizedText(de=german, en=english)

@@ -11,9 +11,10 @@ from florula_content.models.corpus import Corpus
 from florula_content.models.species import Species
 from florula_content.models.taxon import Taxon
 from florula_content.pack.database_schema import SCHEMA, SCHEMA_VERSION
-from florula_content.pack.galleries import Galleries, get_thumbnail_path
+from florula_content.pack.galleries import Galleries
 from florula_content.pack.illustrations import select_taxon_images, select_trait_examples
 from florula_content.pack.image_properties import ImageProperties
+from florula_content.pack.thumbnail_selection import get_thumbnail_path
 from florula_content.trait_values import get_inapplicable_traits, get_trait_values
 
 

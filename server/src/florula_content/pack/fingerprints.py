@@ -29,7 +29,7 @@ def hash_tree(directory: Path, patterns: Iterable[str]) -> str:
 
 def hash_image_encoder() -> str:
     """Returns a digest of the code that turns pixels into a pack member."""
-    modules = ["library/normalization.py", "pack/image_jobs.py"]
+    modules = ["library/normalization.py", "pack/drawing_thumbnail.py", "pack/image_jobs.py"]
     return hash_texts(hash_tree(PACKAGE_DIRECTORY, modules), version("pillow"))
 
 

@@ -2,7 +2,6 @@
 
 import hashlib
 from collections import defaultdict
-from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Literal
@@ -26,12 +25,6 @@ MIN_LIBRARY_QUIZ_IMAGE_COUNT = 2
 QUIZ_VIEWS: tuple[DrawingView, ...] = ("habit", "flower")
 DRAWING_CREDIT = "Florula"
 DRAWING_LICENSE = "all-rights-reserved"
-THUMBNAIL_VIEWS: dict[str, DrawingView] = {
-    "fern": "leaf",
-    "horsetail": "habit",
-    "clubmoss": "habit",
-    "conifer": "fruit",
-}
 
 
 @dataclass(frozen=True)
@@ -61,10 +54,6 @@ def derive_image_id(species_id: int, name: str) -> int:
     """Returns an id that depends only on the image's identity, because user records store it."""
     digest = hashlib.sha256(f"{species_id}/{name}".encode()).digest()
     return int.from_bytes(digest[:IMAGE_ID_BYTE_COUNT])
-
-
-def get_thumbnail_path(species_id: int) -> str:
-    return f"thumbnails/{species_id}.webp"
 
 
 def plan_galleries(corpus: Corpus, library_directory: Path | None) -> Galleries:
@@ -129,16 +118,3 @@ def describe_drawing(species: Species, view: DrawingView, is_quiz_image: bool) -
         is_quiz_image=is_quiz_image,
         source=view,
     )
-
-
-def get_thumbnail_view(species: Species) -> DrawingView:
-    """Returns the drawing view by which the species is easiest to recognise at a small size."""
-    if species.plant_group == "woody" and species.traits.get("flower_shape") == ("inconspicuous",):
-        return "leaf"
-    return THUMBNAIL_VIEWS.get(species.plant_group, "flower")
-
-
-def get_thumbnail_source(species: Species, gallery: Sequence[GalleryImage]) -> GalleryImage:
-    """Returns the cover if it comes from the library, otherwise the best drawing."""
-    view = get_thumbnail_view(species)
-    return next(image for image in gallery if image.kind != "drawing" or image.source == view)

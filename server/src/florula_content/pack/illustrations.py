@@ -8,7 +8,8 @@ from operator import itemgetter
 from florula_content.drawings.canvas_format import DRAWING_VIEWS
 from florula_content.models.species import Species
 from florula_content.models.trait import Trait, TraitExampleRule, TraitValues
-from florula_content.pack.galleries import KIND_ORDER, Galleries, GalleryImage, get_thumbnail_view
+from florula_content.pack.galleries import KIND_ORDER, Galleries, GalleryImage
+from florula_content.pack.thumbnail_selection import get_thumbnail_view
 from florula_content.trait_values import meets_conditions
 
 TAXON_IMAGE_COUNT = 3

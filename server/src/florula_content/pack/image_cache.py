@@ -61,8 +61,8 @@ class ImageCache:
         if isinstance(image.source, Path):
             return ImageJob(
                 str(image.source),
-                self._get_output_path("library", hash_file(image.source)),
-                partial(encode_library_image, image.source),
+                self._get_output_path(image.kind, hash_file(image.source)),
+                partial(encode_library_image, image.source, image.kind == "plate"),
             )
         record = drawings.records_by_species_id[image.species_id]
         return ImageJob(

@@ -3,8 +3,8 @@
 from collections.abc import Iterator, Mapping
 
 from florula_content.models.corpus import Corpus
-from florula_content.pack.archive import PackIndex
 from florula_content.pack.galleries import Galleries
+from florula_content.pack.pack_format import PackIndex
 
 MIN_IMAGE_COUNT = 4
 BYTES_PER_MEGABYTE = 1_000_000

@@ -5,17 +5,16 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 from fastapi.responses import FileResponse
 
-from florula_server.api.dependencies import AppSettings
-from florula_server.api.errors import describe_errors
-from florula_server.services.published_pack import (
-    ARCHIVE_NAME,
-    INDEX_NAME,
-    MANIFEST_NAME,
+from florula_content.pack.pack_format import (
+    ARCHIVE_FILE_NAME,
+    INDEX_FILE_NAME,
+    MANIFEST_FILE_NAME,
     Manifest,
     PackIndex,
-    PublishedPack,
-    load_published_pack,
 )
+from florula_server.api.dependencies import AppSettings
+from florula_server.api.errors import describe_errors
+from florula_server.services.published_pack import PublishedPack, load_published_pack
 
 ARCHIVE_CONTENT = {"application/zip": {"schema": {"type": "string", "format": "binary"}}}
 
@@ -48,14 +47,14 @@ CurrentPack = Annotated[PublishedPack, Depends(get_published_pack)]
 @router.get("/manifest.json", response_model=Manifest)
 async def get_manifest(pack: CurrentPack) -> FileResponse:
     """The version and checksum of the published pack."""
-    return PackFileResponse.from_pack(pack, MANIFEST_NAME, "application/json")
+    return PackFileResponse.from_pack(pack, MANIFEST_FILE_NAME, "application/json")
 
 
 @router.head("/index.json", include_in_schema=False)
 @router.get("/index.json", response_model=PackIndex)
 async def get_index(pack: CurrentPack) -> FileResponse:
     """The offset, size and checksum of each member of pack.zip."""
-    return PackFileResponse.from_pack(pack, INDEX_NAME, "application/json")
+    return PackFileResponse.from_pack(pack, INDEX_FILE_NAME, "application/json")
 
 
 @router.head("/pack.zip", include_in_schema=False)
@@ -70,4 +69,4 @@ async def get_index(pack: CurrentPack) -> FileResponse:
 )
 async def get_pack(pack: CurrentPack) -> FileResponse:
     """The pack, with Range and If-Range support. Its ETag is the manifest's sha256, quoted."""
-    return PackFileResponse.from_pack(pack, ARCHIVE_NAME, "application/zip")
+    return PackFileResponse.from_pack(pack, ARCHIVE_FILE_NAME, "application/zip")

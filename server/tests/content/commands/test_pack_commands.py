@@ -8,13 +8,7 @@ BUILD_COMMAND = ("pack", "build", "--workers", "1")
 
 @pytest.fixture(autouse=True)
 def reduce_content_to_one_species(content):
-    kept_stems = {"1", "bellis", "asteraceae"}
-    for subdirectory in ("species", "genera", "families", "lookalikes"):
-        for path in (content.directory / subdirectory).iterdir():
-            if path.stem not in kept_stems:
-                path.unlink()
-    levels = content.read_file("levels.yaml")
-    content.write_file("levels.yaml", [level | {"species_count": 1} for level in levels])
+    content.keep_first_species_only()
 
 
 @pytest.fixture

@@ -13,7 +13,7 @@ from florula_content.library.normalization import (
 
 
 def open_normalized(data):
-    return Image.open(io.BytesIO(normalize_image(data)))
+    return Image.open(io.BytesIO(normalize_image(data).data))
 
 
 def test_applies_the_exif_rotation():
@@ -33,7 +33,9 @@ def test_strips_the_gps_position(image_format):
 
 
 def test_strips_xmp():
-    assert b"Latitude" not in normalize_image(encode_image(create_image(1), xmp=b"<Latitude/>"))
+    assert (
+        b"Latitude" not in normalize_image(encode_image(create_image(1), xmp=b"<Latitude/>")).data
+    )
 
 
 def test_converts_and_strips_a_colour_profile():
@@ -53,7 +55,7 @@ def test_puts_transparent_areas_on_white():
 
 def test_does_not_reencode_a_normalized_image():
     data = encode_image(create_image(1), quality=50)
-    assert normalize_image(data) == data
+    assert normalize_image(data).data == data
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "WEBP", "PNG"])

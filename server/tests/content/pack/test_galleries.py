@@ -2,9 +2,11 @@ import pytest
 from tests.content.image_factory import write_image_csv
 
 from florula_content.errors import ContentError
-from florula_content.pack.galleries import get_thumbnail_source, plan_galleries
+from florula_content.pack.captions import create_drawing_caption
+from florula_content.pack.galleries import plan_galleries
 from florula_content.pack.illustrations import select_taxon_images
 from florula_content.pack.pack_rules import check_galleries
+from florula_content.pack.thumbnail_selection import get_thumbnail_source
 
 
 @pytest.fixture
@@ -48,6 +50,26 @@ def test_an_image_without_an_author_credits_its_source(plan_with_rows):
 
 def test_the_leaf_of_a_fern_is_captioned_as_a_schematic_frond(corpus):
     assert plan_galleries(corpus, None)[5][1].caption.en == "Frond, schematic drawing"
+
+
+@pytest.mark.parametrize(
+    ("plant_group", "view", "expected"),
+    [
+        ("woody", "habit", "Habit"),
+        ("conifer", "flower", "Shoot with pollen cones"),
+        ("grass", "leaf", "Stem and leaf sheath"),
+        ("sedge", "flower", "Inflorescence"),
+        ("horsetail", "leaf", "Stem and leaf sheath"),
+    ],
+)
+def test_a_caption_names_what_the_view_shows(plant_group, view, expected):
+    assert create_drawing_caption(view, plant_group).en == f"{expected}, schematic drawing"
+
+
+@pytest.mark.parametrize(("kind", "expected"), [("photo", "photo"), ("plate", "drawing")])
+def test_a_thumbnail_is_never_cropped_from_a_plate(corpus, plan_with_rows, kind, expected):
+    gallery = plan_with_rows({"file": "a.webp", "kind": kind})[1]
+    assert get_thumbnail_source(corpus.species[0], gallery).kind == expected
 
 
 def test_the_thumbnail_of_a_herb_without_photos_shows_the_flower(corpus):

@@ -1,13 +1,11 @@
-import pytest
 from PIL import Image
 
-from florula_content.drawings.canvas_format import DRAWING_HEIGHT, DRAWING_WIDTH, PAPER_COLOR
-from florula_content.pack.image_jobs import frame_drawing
+from florula_content.pack.image_jobs import encode_library_image
 
 
-@pytest.mark.parametrize("inset_box", [(500, 100, 650, 250), (100, 600, 250, 750)])
-def test_the_thumbnail_of_a_drawing_is_its_main_figure(inset_box):
-    drawing = Image.new("RGB", (DRAWING_WIDTH, DRAWING_HEIGHT), PAPER_COLOR)
-    drawing.paste("green", (50, 50, 450, 450))
-    drawing.paste("red", inset_box)
-    assert frame_drawing(drawing).crop((8, 8, 184, 184)).getcolors() == [(176 * 176, (0, 128, 0))]
+def test_the_placeholder_of_a_plate_is_its_paper_color(tmp_path):
+    plate = Image.new("RGB", (200, 300), "#f0e0c0")
+    plate.paste("green", (20, 0, 180, 280))
+    plate.save(tmp_path / "plate.png")
+    image = encode_library_image(tmp_path / "plate.png", is_plate=True)
+    assert image.properties.placeholder_color == "#f0e0c0"
