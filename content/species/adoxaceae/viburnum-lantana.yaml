@@ -8,7 +8,7 @@ common_names:
   en: Wayfaring-tree
 levels: [L1, L2, L3, SILVER]
 height_cm: [100, 400]
-flowering_months: [4, 5]
+flowering_months: [4, 6]
 red_list:
   ch: LC
   de: '*'

@@ -8,7 +8,7 @@ common_names:
   en: Lesser Water-parsnip
 levels: [SILVER]
 height_cm: [30, 80]
-flowering_months: [6, 8]
+flowering_months: [7, 9]
 red_list:
   ch: LC
   de: '*'

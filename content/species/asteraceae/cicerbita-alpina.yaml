@@ -8,7 +8,7 @@ common_names:
   en: Alpine Blue-sow-thistle
 levels: [L3]
 height_cm: [60, 200]
-flowering_months: [7, 8]
+flowering_months: [7, 9]
 red_list:
   ch: LC
   de: '*'

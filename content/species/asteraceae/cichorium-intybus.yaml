@@ -8,7 +8,7 @@ common_names:
   en: Chicory
 levels: [L1, L2, L3, BRONZE, SILVER]
 height_cm: [30, 120]
-flowering_months: [7, 9]
+flowering_months: [7, 10]
 red_list:
   ch: LC
   de: '*'

@@ -8,7 +8,7 @@ common_names:
   en: Shaggy Soldier
 levels: [SILVER]
 height_cm: [10, 60]
-flowering_months: [6, 10]
+flowering_months: [5, 10]
 red_list:
   ch: null
   de: nb

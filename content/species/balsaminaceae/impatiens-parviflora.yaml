@@ -7,7 +7,7 @@ common_names:
   de_ch: Kleinblütiges Springkraut
   en: Small Balsam
 levels: [L2, L3, BRONZE, SILVER]
-height_cm: [20, 60]
+height_cm: [20, 100]
 flowering_months: [6, 10]
 red_list:
   ch: null

@@ -48,7 +48,7 @@ traits:
   scent: [none]
   milky_sap: [none]
   armature: [none]
-  flower_color: [yellow, green]
+  flower_color: [yellow, brown]
   flower_shape: [inconspicuous]
   flower_size: [under_5_mm]
   inflorescence: [catkin]

@@ -8,7 +8,7 @@ common_names:
   en: Shepherd's-purse
 levels: [L1, L2, L3, BRONZE, SILVER]
 height_cm: [10, 50]
-flowering_months: [3, 10]
+flowering_months: [1, 12]
 red_list:
   ch: LC
   de: '*'

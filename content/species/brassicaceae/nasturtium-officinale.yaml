@@ -8,7 +8,7 @@ common_names:
   en: Water-cress
 levels: [SILVER]
 height_cm: [20, 80]
-flowering_months: [5, 9]
+flowering_months: [5, 10]
 red_list:
   ch: LC
   de: '*'

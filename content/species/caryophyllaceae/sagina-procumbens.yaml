@@ -7,7 +7,7 @@ common_names:
   de_ch: Niederliegendes Mastkraut
   en: Procumbent Pearlwort
 levels: [SILVER]
-height_cm: [2, 10]
+height_cm: [2, 15]
 flowering_months: [5, 9]
 red_list:
   ch: LC

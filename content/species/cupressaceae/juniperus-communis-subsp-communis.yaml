@@ -7,7 +7,7 @@ common_names:
   de_ch: Gewöhnlicher Wacholder
   en: Common Juniper
 levels: [L1, L2, L3, SILVER]
-height_cm: [100, 600]
+height_cm: [100, 1000]
 flowering_months: [4, 5]
 red_list:
   ch: LC

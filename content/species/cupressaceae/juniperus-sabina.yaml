@@ -19,10 +19,12 @@ is_toxic: true
 warning:
   de: >-
     Sehr giftig, besonders die Triebspitzen; schon Hautkontakt kann Blasen verursachen. Die Beerenzapfen
-    ähneln denen des Gewöhnlichen Wacholders.
+    ähneln denen des Gewöhnlichen Wacholders, der niederliegende Wuchs dem des Zwerg-Wacholders;
+    beide tragen nur Nadeln.
   en: >-
     Highly poisonous, especially the shoot tips; even skin contact can blister. The berry-like
-    cones resemble those of Common Juniper.
+    cones resemble those of Common Juniper, the prostrate habit that of Dwarf Juniper; both bear
+    only needles.
 key_features:
   - organ: leaf
     de: Blätter schuppenförmig, anliegend, zerrieben widerlich scharf riechend

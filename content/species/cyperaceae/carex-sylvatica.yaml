@@ -8,7 +8,7 @@ common_names:
   en: Wood-sedge
 levels: [L1, L2, L3, BRONZE, SILVER]
 height_cm: [30, 70]
-flowering_months: [4, 6]
+flowering_months: [5, 7]
 red_list:
   ch: LC
   de: '*'

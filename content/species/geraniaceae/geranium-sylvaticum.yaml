@@ -18,8 +18,8 @@ origin:
 is_toxic: false
 warning:
   de: >-
-    Die Blätter ähneln denen des tödlich giftigen Eisenhuts, der an denselben Stellen wächst,
-    aber keine Nebenblätter hat.
+    Die Blätter ähneln denen des Blauen und des Gelben Eisenhuts, die tödlich giftig sind und
+    an denselben Stellen wachsen, aber keine Nebenblätter haben.
   en: >-
     The leaves resemble those of deadly Monk's-hood and Wolf's-bane, which grow in the same places
     but have no stipules.

@@ -7,7 +7,7 @@ common_names:
   de_ch: Acker-Taubnessel
   en: Red Dead-nettle
 levels: [L1, L2, L3, BRONZE, SILVER]
-height_cm: [10, 25]
+height_cm: [10, 40]
 flowering_months: [3, 10]
 red_list:
   ch: LC

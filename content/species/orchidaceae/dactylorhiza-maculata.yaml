@@ -8,7 +8,7 @@ common_names:
   en: Heath Spotted-orchid
 levels: [L1, L2, L3, SILVER]
 height_cm: [20, 60]
-flowering_months: [6, 7]
+flowering_months: [5, 8]
 red_list:
   ch: LC
   de: '3'

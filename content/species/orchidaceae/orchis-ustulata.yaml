@@ -7,7 +7,7 @@ common_names:
   de_ch: Schwärzliches Knabenkraut
   en: Burnt Orchid
 levels: [L3]
-height_cm: [10, 35]
+height_cm: [10, 30]
 flowering_months: [5, 7]
 red_list:
   ch: NT

@@ -8,7 +8,7 @@ common_names:
   en: Common Field-speedwell
 levels: [L1, L2, L3, BRONZE, SILVER]
 height_cm: [10, 40]
-flowering_months: [2, 10]
+flowering_months: [1, 12]
 red_list:
   ch: null
   de: nb

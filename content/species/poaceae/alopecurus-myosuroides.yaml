@@ -8,7 +8,7 @@ common_names:
   en: Black-grass
 levels: [SILVER]
 height_cm: [20, 60]
-flowering_months: [5, 7]
+flowering_months: [5, 9]
 red_list:
   ch: LC
   de: '*'

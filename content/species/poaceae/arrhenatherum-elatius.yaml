@@ -8,7 +8,7 @@ common_names:
   en: False Oat-grass
 levels: [L1, L2, L3, BRONZE, SILVER]
 height_cm: [50, 150]
-flowering_months: [5, 7]
+flowering_months: [5, 9]
 red_list:
   ch: LC
   de: '*'

@@ -8,7 +8,7 @@ common_names:
   en: Yellow Oat-grass
 levels: [L1, L2, L3, SILVER]
 height_cm: [30, 80]
-flowering_months: [5, 8]
+flowering_months: [5, 7]
 red_list:
   ch: LC
   de: '*'

@@ -8,7 +8,7 @@ common_names:
   en: Cowslip
 levels: [L1, L2, L3, BRONZE, SILVER]
 height_cm: [10, 30]
-flowering_months: [4, 5]
+flowering_months: [4, 6]
 red_list:
   ch: LC
   de: V

@@ -8,7 +8,7 @@ common_names:
   en: Lesser Spearwort
 levels: [SILVER]
 height_cm: [15, 50]
-flowering_months: [6, 9]
+flowering_months: [5, 9]
 red_list:
   ch: NT
   de: '*'

@@ -7,7 +7,7 @@ common_names:
   de_ch: Zweigriffeliger Weissdorn
   en: Midland Hawthorn
 levels: [L2, L3, BRONZE, SILVER]
-height_cm: [200, 600]
+height_cm: [200, 800]
 flowering_months: [4, 5]
 red_list:
   ch: LC

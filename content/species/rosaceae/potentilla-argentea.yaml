@@ -8,7 +8,7 @@ common_names:
   en: Hoary Cinquefoil
 levels: [SILVER]
 height_cm: [15, 40]
-flowering_months: [6, 8]
+flowering_months: [6, 9]
 red_list:
   ch: LC
   de: '*'

@@ -8,7 +8,7 @@ common_names:
   en: Sibbaldia
 levels: [L3]
 height_cm: [2, 10]
-flowering_months: [7, 8]
+flowering_months: [6, 8]
 red_list:
   ch: LC
   de: '*'
@@ -36,13 +36,13 @@ morphology:
     and there are only five stamens.
 facts:
   de: >-
-    Die arktisch-alpine Art lebt in sauren Schneetälchen, die erst im Juli ausapern. Linné widmete
-    sie dem schottischen Naturforscher Robert Sibbald. Als Merkhilfe dient drei mal drei: drei
-    Blättchen mit je drei Zähnen.
+    Die arktisch-alpine Art lebt in sauren Schneetälchen, die erst im Juni oder Juli ausapern.
+    Linné widmete sie dem schottischen Naturforscher Robert Sibbald. Als Merkhilfe dient drei
+    mal drei: drei Blättchen mit je drei Zähnen.
   en: >-
-    This arctic-alpine species lives in acid snowbeds that melt out only in July. Linnaeus dedicated
-    it to the Scottish naturalist Robert Sibbald. Remember three times three: three leaflets with
-    three teeth each.
+    This arctic-alpine species lives in acid snowbeds that melt out only in June or July. Linnaeus
+    dedicated it to the Scottish naturalist Robert Sibbald. Remember three times three: three
+    leaflets with three teeth each.
 traits:
   plant_group: [herb]
   growth_form: [creeping, rosette]

@@ -7,7 +7,7 @@ common_names:
   de_ch: Ackerröte
   en: Field Madder
 levels: [SILVER]
-height_cm: [5, 20]
+height_cm: [5, 30]
 flowering_months: [5, 10]
 red_list:
   ch: LC

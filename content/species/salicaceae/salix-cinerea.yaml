@@ -7,7 +7,7 @@ common_names:
   de_ch: Grau-Weide
   en: Grey Willow
 levels: [BRONZE, SILVER]
-height_cm: [200, 500]
+height_cm: [200, 600]
 flowering_months: [3, 4]
 red_list:
   ch: LC

@@ -7,7 +7,7 @@ common_names:
   de_ch: Sommerflieder
   en: Butterfly-bush
 levels: [L2, L3, SILVER]
-height_cm: [100, 300]
+height_cm: [100, 500]
 flowering_months: [7, 9]
 red_list:
   ch: null

@@ -8,7 +8,7 @@ common_names:
   en: Common Figwort
 levels: [BRONZE, SILVER]
 height_cm: [50, 120]
-flowering_months: [6, 8]
+flowering_months: [6, 9]
 red_list:
   ch: LC
   de: '*'
