@@ -1,7 +1,7 @@
 import type { Species } from '~/domain/catalog';
 import type { LocalDate } from '~/domain/localDate';
 import type { Answer } from '~/domain/trainer/answer';
-import { applyReview, type Progress } from '~/domain/trainer/leitner';
+import { applyReview, type Progress, type Review } from '~/domain/trainer/leitner';
 import { getProgressId } from '~/domain/trainer/question';
 import { formatScopeKey } from '~/domain/trainer/scope';
 import type { SessionSetup } from '~/domain/trainer/sessionSetup';
@@ -71,12 +71,30 @@ export async function recordAttempt(
   return previousProgress;
 }
 
+/**
+ * Deletes the attempt and rebuilds the progress from `previousProgress`. Later attempts about the
+ * same item, which a session opened from the feedback can have stored, are applied again.
+ */
 export async function undoAttempt(
   connection: SqlConnection,
   { id, session: { subject }, species }: Attempt,
   previousProgress: Progress | undefined,
 ): Promise<void> {
-  const table = subject === 'species' ? 'attempt' : 'taxon_attempt';
+  const progressId = getProgressId(species, subject);
+  const [table, idColumn] =
+    subject === 'species' ? ['attempt', 'species_id'] : ['taxon_attempt', 'taxon_name'];
+  const laterRows = await connection.getRows<Omit<Review, 'isCorrect'> & { correct: number }>(
+    `SELECT correct, at, local_date AS localDate, image_id AS imageId
+     FROM ${table} JOIN session ON session.id = session_id
+     WHERE ${table}.rowid > (SELECT rowid FROM ${table} WHERE id = ?)
+       AND subject = ? AND ${idColumn} = ?
+     ORDER BY ${table}.rowid`,
+    [id, subject, progressId],
+  );
+  let progress = previousProgress;
+  for (const row of laterRows) {
+    progress = applyReview(progress, { ...row, isCorrect: row.correct === 1 });
+  }
   await connection.run(`DELETE FROM ${table} WHERE id = ?`, [id]);
-  await writeProgress(connection, subject, getProgressId(species, subject), previousProgress);
+  await writeProgress(connection, subject, progressId, progress);
 }
