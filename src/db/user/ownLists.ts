@@ -1,6 +1,8 @@
 import type { OwnList } from '~/domain/ownList';
 import type { SqlConnection } from '~/platform/sqlConnection';
 
+import { deleteExamDate } from './examDates';
+
 type OwnListRow = Omit<OwnList, 'speciesIds'> & { speciesIds: string };
 
 export async function readOwnLists(connection: SqlConnection): Promise<OwnList[]> {
@@ -30,8 +32,10 @@ export function renameOwnList(
   return connection.run('UPDATE own_list SET name = ? WHERE id = ?', [name, listId]);
 }
 
-export function deleteOwnList(connection: SqlConnection, listId: string): Promise<void> {
-  return connection.run('DELETE FROM own_list WHERE id = ?', [listId]);
+/** Also deletes the list's exam date. The progress of its species stays. */
+export async function deleteOwnList(connection: SqlConnection, listId: string): Promise<void> {
+  await connection.run('DELETE FROM own_list WHERE id = ?', [listId]);
+  await deleteExamDate(connection, { kind: 'list', listId });
 }
 
 /** Skips species that the list holds. Does nothing for a deleted list, which an undo can name. */
