@@ -4,6 +4,7 @@ import {
   insertMockExam,
   readMockExam,
   readMockExamAnswers,
+  readRunningMockExam,
   type StoredMockExam,
   writeMockExamAnswer,
 } from '~/db/user/mockExams';
@@ -25,13 +26,18 @@ export interface LoadedMockExam {
   questions: MockExamQuestion[];
 }
 
-/** Draws the plants and stores the exam, which starts its clock. */
+/**
+ * Draws the plants and stores the exam, which starts its clock. Resolves with the id of the running
+ * exam: if there is one already, as after the first tap of a double tap, nothing is stored.
+ */
 export async function startMockExam(
   connection: SqlConnection,
   { id, level }: { id: string; level: LevelCode },
   { catalog, database }: Content,
   { getCurrentTime, getRandomNumber }: Pick<Adapters, 'getCurrentTime' | 'getRandomNumber'>,
-): Promise<void> {
+): Promise<string> {
+  const runningExam = await readRunningMockExam(connection);
+  if (runningExam) return runningExam.id;
   const format = catalog.levels[level].examFormat;
   const levelIds = getLevelSpecies(catalog, level).map((species) => species.id);
   const speciesIds = sampleItems(levelIds, format.questionCount, getRandomNumber);
@@ -43,6 +49,7 @@ export async function startMockExam(
   const time = getCurrentTime();
   const start = { startedAt: time.toISOString(), localDate: toLocalDate(time) };
   await insertMockExam(connection, { id, level, format, ...start }, questions);
+  return id;
 }
 
 /** Leaves out the questions whose species the installed pack lacks. */

@@ -54,6 +54,19 @@ describe('the intro', () => {
 });
 
 describe('a running exam', () => {
+  it('is stored once for two taps on Start', async () => {
+    const device = await openIntro();
+    const startButton = await screen.findByRole('button', { name: 'Start mock exam' });
+
+    await act(async () => {
+      fireEvent.press(startButton);
+      fireEvent.press(startButton);
+    });
+
+    await screen.findByLabelText('Question 1 of 20');
+    expect(await readTable(device, 'mock_exam')).toHaveLength(1);
+  });
+
   it('draws different species of its pool, as many as the format says', async () => {
     const { plants } = await startExam('SILVER');
     expect(new Set(plants.filter(({ levels }) => levels.includes('SILVER'))).size).toBe(32);

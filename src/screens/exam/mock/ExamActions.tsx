@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/ui/Button';
@@ -20,15 +19,13 @@ export function StartExamButton({ level }: { level: LevelCode }) {
   const pack = useInstalledPack();
   const write = useUserWrite();
   const push = usePush();
-  const [isStarting, setIsStarting] = useState(false);
 
   async function startExam() {
-    setIsStarting(true);
-    const id = adapters.createUuid();
-    if (await write((connection) => startMockExam(connection, { id, level }, pack, adapters))) {
-      push('MockExam', { examId: id });
-    }
-    setIsStarting(false);
+    let examId = adapters.createUuid();
+    const isStarted = await write(async (connection) => {
+      examId = await startMockExam(connection, { id: examId, level }, pack, adapters);
+    });
+    if (isStarted) push('MockExam', { examId });
   }
 
   return (
@@ -36,7 +33,6 @@ export function StartExamButton({ level }: { level: LevelCode }) {
       icon="play"
       className="grow"
       label={t('exam.mock.start')}
-      isDisabled={isStarting}
       onPress={() => void startExam()}
     />
   );
