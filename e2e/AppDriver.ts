@@ -5,7 +5,8 @@ import { prepareUserDatabase } from '~/db/user/userDatabase';
 import type { Catalog } from '~/domain/catalog';
 import { createI18n } from '~/i18n/createI18n';
 import type { SqlConnection } from '~/platform/sqlConnection';
-import { type Settings, SETTINGS_STORAGE_KEY, SETTINGS_VERSION } from '~/stores/settingsStore';
+import { SETTINGS_STORAGE_KEY } from '~/stores/settingsStorage';
+import type { Settings } from '~/stores/settingsStore';
 
 import { type Display, DISPLAYS } from './displays';
 import { loadCatalog } from '../dev/databases';
@@ -74,12 +75,12 @@ export class AppDriver {
     });
   }
 
-  private async storeUserData(state: Partial<Settings>, databaseBytes?: Uint8Array) {
+  private async storeUserData(settings: Partial<Settings>, databaseBytes?: Uint8Array) {
     await this.page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html' }));
     await this.page.goto('/blank');
     await this.page.evaluate(
-      ([key, settings]) => localStorage.setItem(key, settings),
-      [SETTINGS_STORAGE_KEY, JSON.stringify({ state, version: SETTINGS_VERSION })],
+      ([key, text]) => localStorage.setItem(key, text),
+      [SETTINGS_STORAGE_KEY, JSON.stringify(settings)],
     );
     if (databaseBytes) await this.page.evaluate(storeUserDatabase, databaseBytes);
   }

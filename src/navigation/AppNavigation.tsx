@@ -8,6 +8,7 @@ import { ToastHost } from '~/components/ui/ToastHost';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useOutboxDispatcher } from '~/screens/feedback/useOutboxDispatcher';
 import { useReminderSchedule } from '~/screens/more/reminder/useReminderSchedule';
+import { useSettingsPersistence } from '~/screens/startup/useSettingsPersistence';
 import { useSheetStore } from '~/stores/sheetStore';
 import { useColors, useIsDarkTheme } from '~/theme/themeContext';
 
@@ -18,6 +19,7 @@ export function AppNavigation() {
   const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0);
   useOutboxDispatcher();
   useReminderSchedule();
+  useSettingsPersistence();
   const stack = useMemo(() => <RootStack />, []);
   return (
     <NavigationContainer theme={useNavigationTheme()} onReady={hideSplashScreen}>

@@ -1,4 +1,4 @@
-import { array, boolean, lazy, number, object, string } from 'yup';
+import { array, boolean, lazy, number, object, reach, type Schema, string } from 'yup';
 
 import { LEVEL_CODES } from '~/domain/catalog';
 import type { Scope } from '~/domain/trainer/scope';
@@ -35,13 +35,13 @@ const settingsSchema = object({
     isEnabled: boolean().required(),
     hour: defineInteger(0, 23),
     minute: defineInteger(0, 59),
-  }),
+  }).required(),
   trainerSetup: object({
     scope: scopeSchema,
     subject: defineChoice(SUBJECTS),
     mode: defineChoice(TRAINER_MODES),
     length: defineInteger(1, MAX_SESSION_LENGTH),
-  }),
+  }).required(),
 } satisfies Record<keyof Settings, unknown>);
 
 /**
@@ -51,4 +51,15 @@ const settingsSchema = object({
 export function mergeBackupSettings(currentSettings: Settings, backupSettings: object): Settings {
   const merged = { ...currentSettings, ...backupSettings };
   return settingsSchema.validateSync(merged, { stripUnknown: true }) as Settings;
+}
+
+/** Leaves out unknown settings and invalid values, which could crash every launch. */
+export function pickValidSettings(storedSettings: object): Partial<Settings> {
+  return Object.fromEntries(
+    Object.entries(storedSettings).filter(
+      ([name, value]) =>
+        name in settingsSchema.fields &&
+        (reach(settingsSchema, name) as Schema).isValidSync(value, { strict: true }),
+    ),
+  );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { prepareUserDatabase } from '~/db/user/userDatabase';
 import { createSeededRandom } from '~/domain/random';
-import { SETTINGS_STORAGE_KEY, SETTINGS_VERSION } from '~/stores/settingsStore';
+import { SETTINGS_STORAGE_KEY } from '~/stores/settingsStorage';
 
 import { openSqlJsConnection } from '../../dev/databases';
 import { createContentPack, getInstalledFiles, hashBytes } from '../packs';
@@ -57,7 +57,7 @@ function FakeDateTimePicker({ label, onChange }) {
 export async function createFakeDevice({ settings = {}, ...overrides } = {}) {
   contentPack ??= await createContentPack();
   const userConnection = await openSqlJsConnection();
-  const storedSettings = JSON.stringify({ state: settings, version: SETTINGS_VERSION });
+  const storedSettings = JSON.stringify(settings);
   const device = {
     time: new Date('2027-05-10T10:00:00'),
     contentPack,

@@ -1,4 +1,4 @@
-/** zustand with a `create` that records its stores, so that each launch starts with fresh ones. */
+/** zustand with a `create` that records its stores, so that each launch starts with their initial state. */
 const zustand = jest.requireActual('zustand');
 const stores = new Set();
 
@@ -15,9 +15,5 @@ export function create(initializer) {
 }
 
 export function resetStores() {
-  for (const store of stores) {
-    // Detached first, or the reset would overwrite the stored settings.
-    store.persist?.setOptions({ storage: { getItem() {}, setItem() {}, removeItem() {} } });
-    store.setState(store.getInitialState(), true);
-  }
+  for (const store of stores) store.setState(store.getInitialState(), true);
 }

@@ -18,6 +18,8 @@ export const common: typeof english = {
   saveFailed: 'Das ließ sich nicht speichern. Bitte versuche es noch einmal.',
   storageFull:
     'Nicht gespeichert: Der Speicher deines Telefons ist voll. Gib Platz frei und versuche es noch einmal.',
+  settingsNotSaved:
+    'Deine Einstellungen konnten nicht gespeichert werden. Sie gelten, bis du die App beendest.',
   crashTitle: 'Etwas ist schiefgelaufen',
   crashMessage: 'Dein Fortschritt, deine Listen und Notizen sind sicher.',
   recordsFailedTitle: 'Deine Daten ließen sich nicht öffnen',

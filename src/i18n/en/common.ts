@@ -15,6 +15,7 @@ export const common = {
   loadFailedMessage: 'Nothing is lost. Please try again.',
   saveFailed: 'That could not be saved. Please try again.',
   storageFull: 'Not saved: your phone’s storage is full. Free up some space and try again.',
+  settingsNotSaved: 'Your settings could not be saved. They apply until you close the app.',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your progress, lists and notes are safe.',
   recordsFailedTitle: 'Your records could not be opened',

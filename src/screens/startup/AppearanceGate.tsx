@@ -7,7 +7,8 @@ import { useColorScheme } from 'react-native';
 
 import { useAdapters } from '~/hooks/useAdapters';
 import { createI18n } from '~/i18n/createI18n';
-import { loadSettings, useSettingsStore } from '~/stores/settingsStore';
+import { loadSettings } from '~/stores/settingsStorage';
+import { useSettingsStore } from '~/stores/settingsStore';
 import { FONTS } from '~/theme/fonts';
 import { IsDarkThemeContext } from '~/theme/themeContext';
 import { ThemeScope } from '~/theme/ThemeScope';
