@@ -4,6 +4,7 @@ import { createBackupFile } from '~/services/backup/backupFile';
 import { useSettingsStore } from '~/stores/settingsStore';
 
 import { createPickedFile } from './createPickedFile';
+import { blockUserDatabase } from '../blockUserDatabase';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import {
   createSampleDatabase,
@@ -115,6 +116,42 @@ it('shows the restored records and applies the restored settings', async () => {
 
   expect(await screen.findByText('3')).toBeOnTheScreen();
   expect(useSettingsStore.getState()).toMatchObject(SAMPLE_SETTINGS);
+});
+
+it('reports a failed restore after the user has left the screen', async () => {
+  await openBackupScreen();
+  await pickFile(backupText);
+  await screen.findByText('Saved on 10 May 2027, 10:00');
+  const unblock = blockUserDatabase(device);
+  await press('Replace with backup');
+  await press('Back');
+
+  await unblock(new Error('disk I/O error'));
+
+  expect(await screen.findByText('Not restored. Nothing has changed.')).toBeOnTheScreen();
+});
+
+it('shows the restored list on the Trainer tab, which was loaded before the restore', async () => {
+  await openBackupScreen();
+  await restoreBackup();
+
+  await press('Back');
+  await openTab('Trainer');
+
+  expect(await screen.findByText('Frühblüher')).toBeOnTheScreen();
+});
+
+it('sends the feedback that a backup holds as queued', async () => {
+  backupText = backupText.replace('"sent"', '"queued"');
+  await openBackupScreen();
+
+  await restoreBackup();
+
+  await waitFor(() =>
+    expect(device.fetch.mock.calls.map(([request]) => request.url)).toContain(
+      `${device.apiUrl}/feedback`,
+    ),
+  );
 });
 
 it('schedules the reminder of the backup', async () => {

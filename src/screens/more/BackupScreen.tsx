@@ -17,7 +17,7 @@ import { useColors } from '~/theme/themeContext';
 
 import { RecordCountRows } from './backup/RecordCountRows';
 import { RestoreSheet } from './backup/RestoreSheet';
-import { type BackupAction, useBackupActions } from './backup/useBackupActions';
+import { type BackupAction, getFailureTitleKey, useBackupActions } from './backup/useBackupActions';
 
 export function BackupScreen() {
   const { t } = useTranslation();
@@ -33,9 +33,7 @@ export function BackupScreen() {
         {failure && (
           <Notice
             tone="danger"
-            title={t(
-              `more.backup.${failure.action === 'export' ? 'exportFailed' : 'restoreFailed'}`,
-            )}
+            title={t(getFailureTitleKey(failure.action))}
             message={t(`more.backup.errors.${failure.code}`, {
               maxMegabytes: MAX_BACKUP_BYTES / 1_000_000,
             })}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,10 +37,15 @@ function getFailureCode(error: unknown): BackupFailure['code'] {
   return isStorageFullError(error) ? 'storageFull' : 'unknown';
 }
 
+export function getFailureTitleKey(action: BackupAction) {
+  return action === 'export' ? 'more.backup.exportFailed' : 'more.backup.restoreFailed';
+}
+
 export function useBackupActions() {
   const { t } = useTranslation();
   const { fileExchange, getCurrentTime } = useAdapters();
   const userDatabase = useUserDatabase();
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { setReminderEnabled } = useReminderSwitch();
   const [runningAction, setRunningAction] = useState<BackupAction | null>(null);
@@ -48,12 +54,18 @@ export function useBackupActions() {
   // State is updated too late to stop the second tap of a double tap.
   const isRunningRef = useRef(false);
 
+  function reportFailure(action: BackupAction, error: unknown) {
+    setFailure({ action, code: getFailureCode(error) });
+    // The user has left the screen that shows the failure.
+    if (!navigation.isFocused()) showToast({ message: t(getFailureTitleKey(action)) });
+  }
+
   async function runAction(action: BackupAction, task: () => Promise<void>) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setRunningAction(action);
     setFailure(null);
-    await task().catch((error) => setFailure({ action, code: getFailureCode(error) }));
+    await task().catch((error) => reportFailure(action, error));
     isRunningRef.current = false;
     setRunningAction(null);
   }
