@@ -36,6 +36,7 @@ export async function startSmtpSink(outputDirectory: string): Promise<Record<str
     SMTP_SECURITY: 'none',
     SMTP_USERNAME: '',
     SMTP_PASSWORD: '',
+    SMTP_CA_FILE: '',
     FEEDBACK_SENDER: 'florula@example.org',
     FEEDBACK_RECIPIENT: 'owner@example.org',
     RELAY_INTERVAL_SECONDS: '1',

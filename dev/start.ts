@@ -9,8 +9,8 @@ import { existsSync } from 'node:fs';
 
 import concurrently from 'concurrently';
 
+import { type ApiProcess, prepareApiProcess } from './apiProcess';
 import { createDevEnvironment, FLORULA_PATH } from './environment';
-import { startSmtpSink } from './smtpSink';
 
 const API_PORT = 8000;
 const PHONE_METRO_PORT = 8081;
@@ -54,15 +54,15 @@ function prepareDatabase(): string {
   return isReady ? `Owner login      ${OWNER_USERNAME} / ${password}` : MISSING_DATABASE_MESSAGE;
 }
 
-function createCommands(mailSettings: Record<string, string>) {
+function createCommands(api: ApiProcess) {
   const phoneHost = lanAddress || '127.0.0.1';
   return [
     {
       name: 'api',
-      command: `${FLORULA_PATH} serve --host ${lanAddress ? '0.0.0.0' : '127.0.0.1'} --port ${API_PORT}`,
+      command: `"${api.executablePath}" serve --host ${lanAddress ? '0.0.0.0' : '127.0.0.1'} --port ${API_PORT}`,
+      cwd: api.cwd,
       env: {
-        ...env,
-        ...mailSettings,
+        ...api.env,
         CORS_ORIGINS: `http://localhost:${PREVIEW_PORT},http://127.0.0.1:${PREVIEW_PORT}`,
         TOKEN_SECRET: randomBytes(32).toString('hex'),
       },
@@ -95,7 +95,7 @@ async function startServers(): Promise<void> {
   if (!existsSync(FLORULA_PATH)) exitWithMessage(MISSING_PACKAGES_MESSAGE);
   if (!runFlorula(['pack', 'build'])) exitWithMessage('The content pack could not be built.');
   const databaseReport = prepareDatabase();
-  const commands = createCommands(await startSmtpSink(MAIL_DIRECTORY));
+  const commands = createCommands(await prepareApiProcess(env, MAIL_DIRECTORY));
 
   console.log(`
 Browser preview  http://localhost:${PREVIEW_PORT} (add /?fresh for a first launch)

@@ -5,8 +5,8 @@ import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { API_PORT, MAIL_DIRECTORY, PREVIEW_PORT } from './ports';
-import { createDevEnvironment, FLORULA_PATH } from '../dev/environment';
-import { startSmtpSink } from '../dev/smtpSink';
+import { prepareApiProcess } from '../dev/apiProcess';
+import { createDevEnvironment } from '../dev/environment';
 
 const EXECUTE_SQL_SCRIPT = `
 import os, sys, psycopg
@@ -32,18 +32,15 @@ async function serveUntilSignal(databaseName: string): Promise<void> {
   const databaseUrl = new URL(devEnvironment.DATABASE_URL!);
   databaseUrl.pathname = databaseName;
   rmSync(MAIL_DIRECTORY, { recursive: true, force: true });
-  const env = {
-    ...devEnvironment,
-    ...(await startSmtpSink(MAIL_DIRECTORY)),
-    DATABASE_URL: databaseUrl.href,
-    CORS_ORIGINS: options.origin,
-  };
-  execFileSync(FLORULA_PATH, ['migrate'], { env, stdio: 'inherit' });
+  const { executablePath, cwd, env } = await prepareApiProcess(
+    { ...devEnvironment, DATABASE_URL: databaseUrl.href, CORS_ORIGINS: options.origin },
+    MAIL_DIRECTORY,
+  );
+  const spawnOptions = { cwd, env, stdio: 'inherit' } as const;
+  execFileSync(executablePath, ['migrate'], spawnOptions);
 
-  const server = spawn(FLORULA_PATH, ['serve', '--port', options.port, '--no-access-log'], {
-    env,
-    stdio: 'inherit',
-  });
+  const serveArguments = ['serve', '--port', options.port, '--no-access-log'];
+  const server = spawn(executablePath, serveArguments, spawnOptions);
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.kill());
   const [exitCode] = await once(server, 'exit');
   process.exitCode = exitCode ?? 0;
