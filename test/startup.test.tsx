@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from './fakes/createFakeDevice';
 import { launchApp, press, renderApp } from './launchApp';
+import { readTable } from './trainerActions';
 
 it('opens the five tabs', async () => {
   await launchApp();
@@ -39,4 +40,37 @@ it('asks for an app update if the user database has a newer version', async () =
   renderApp(device);
 
   expect(await screen.findByText(/saved by a newer version/)).toBeOnTheScreen();
+});
+
+it('opens the app on Retry after a render error', async () => {
+  const device = await createFakeDevice();
+  const { getCurrentTime } = device;
+  device.getCurrentTime = () => {
+    throw new Error('getCurrentTime failed');
+  };
+  // React logs the error that the boundary catches.
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  renderApp(device);
+  await screen.findByText('Something went wrong');
+  consoleError.mockRestore();
+  device.getCurrentTime = getCurrentTime;
+
+  await press('Retry');
+
+  expect(await screen.findByText('Start 20 questions')).toBeOnTheScreen();
+});
+
+it('edge case 16: shows an error screen and keeps the database if a migration fails', async () => {
+  const device = await createFakeDevice();
+  await device.userConnection.execute(
+    `INSERT INTO note VALUES (1, 'By the brook', '2027-05-02T08:00:00.000Z');
+     DROP TABLE progress;
+     PRAGMA user_version = 0`,
+  );
+
+  renderApp(device);
+
+  expect(await screen.findByText('Your records could not be opened')).toBeOnTheScreen();
+  expect(await readTable(device, 'note')).toMatchObject([{ text: 'By the brook' }]);
+  await expect(readTable(device, 'progress')).rejects.toThrow('no such table');
 });

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { writeExamDate } from '~/db/user/examDates';
 import { addDays } from '~/domain/localDate';
 
 import { createFakeDevice } from '../fakes/createFakeDevice';
-import { changeAppState, launchApp, press } from '../launchApp';
+import { changeAppState, launchApp, openTab, press } from '../launchApp';
 import { recordAnswers, repeatAnswer, TODAY } from '../statistics/recordAnswers';
 import {
   answerWithFirstOption,
@@ -20,6 +20,14 @@ async function launchWithExamIn(dayCount, device?, scope = LEVEL_1_SETUP.scope) 
   device ??= await createFakeDevice({ settings: { trainerSetup: LEVEL_1_SETUP } });
   await writeExamDate(device.userConnection, scope, addDays(TODAY, dayCount));
   return launchApp(device);
+}
+
+function moveAllSpeciesToLastBox(device) {
+  return device.userConnection.run(
+    `INSERT INTO progress WITH RECURSIVE ids (id) AS
+       (SELECT 1 UNION ALL SELECT id + 1 FROM ids WHERE id < 2000)
+     SELECT id, 5, '2027-05-26', 5, 5, 'right', '2027-05-10T08:00:00.000Z', NULL FROM ids`,
+  );
 }
 
 async function findTargetCount() {
@@ -54,13 +62,23 @@ it('counts a session towards the target in its summary', async () => {
 it('keeps the day’s target after progress and a restart', async () => {
   const device = await launchWithExamIn(7);
   const targetCount = await findTargetCount();
-  await device.userConnection.run(
-    `INSERT INTO progress WITH RECURSIVE ids (id) AS
-       (SELECT 1 UNION ALL SELECT id + 1 FROM ids WHERE id < 2000)
-     SELECT id, 5, '2027-05-26', 5, 5, 'right', '2027-05-10T08:00:00.000Z', NULL FROM ids`,
-  );
+  await moveAllSpeciesToLastBox(device);
   await launchApp(device);
   expect(await findTargetCount()).toBe(targetCount);
+});
+
+it('plans again after a reset of the trainer progress', async () => {
+  const device = await createFakeDevice({ settings: { trainerSetup: LEVEL_1_SETUP } });
+  await moveAllSpeciesToLastBox(device);
+  await launchWithExamIn(7, device);
+  const targetCount = await findTargetCount();
+  await openTab('More');
+  await press(/Reset trainer progress/);
+  await press('Reset progress');
+
+  await openTab('Trainer');
+
+  await waitFor(async () => expect(await findTargetCount()).toBeGreaterThan(targetCount));
 });
 
 it('raises the target after missed days', async () => {

@@ -35,6 +35,18 @@ it('keeps the local date of an answer after the time zone changes', async () => 
   expect(await readTable(device, 'progress')).toMatchObject([{ due_at: '2027-06-16' }]);
 });
 
+it('charts an answer on its local date after the time zone changes', async () => {
+  const device = await startListSession(['Bellis perennis']);
+  device.time = new TZDate('2027-06-15T00:30:00+02:00', 'Europe/Zurich');
+  await pickOption('Bellis perennis');
+
+  device.time = new TZDate('2027-06-16T09:00:00+09:00', 'Asia/Tokyo');
+  await launchApp(device);
+  await press('Statistics');
+
+  expect(await screen.findByLabelText('15th Jun: 100% correct')).toBeOnTheScreen();
+});
+
 it('updates the due count when the app returns to the foreground the next morning', async () => {
   const names = ['Abies alba', 'Picea abies', 'Larix decidua', 'Pinus sylvestris', 'Taxus baccata'];
   const device = await createDeviceWithList(names);
