@@ -1,4 +1,4 @@
-export function createTaxon(overrides = {}) {
+function createTaxon(overrides = {}) {
   return {
     rank: 'genus',
     id: 1,

@@ -6,7 +6,7 @@ import { isSwissLevel } from '~/domain/levels';
 import { formatScopeKey, type Scope } from '~/domain/trainer/scope';
 import { useCatalog } from '~/hooks/useContent';
 import { useLevelTitle } from '~/hooks/useLevelTitle';
-import { useOwnLists } from '~/hooks/useUserRecords';
+import { useOwnLists } from '~/hooks/useOwnLists';
 
 import { Select, SelectLink, type SelectOption } from './ui/Select';
 

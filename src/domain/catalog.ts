@@ -111,3 +111,7 @@ export function getSpeciesByIds(catalog: Catalog, speciesIds: readonly number[])
 export function getLevelSpecies(catalog: Catalog, level: LevelCode): Species[] {
   return catalog.species.filter((species) => species.levels.includes(level));
 }
+
+export function getHeldValues(species: Species, trait: Trait): TraitValue[] {
+  return trait.values.filter(({ id }) => species.traitValueIds.includes(id));
+}

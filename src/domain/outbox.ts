@@ -1,4 +1,4 @@
-export type OutboxStatus = 'queued' | 'sent' | 'failed';
+type OutboxStatus = 'queued' | 'sent' | 'failed';
 
 export interface FeedbackMessage {
   /** The server stores each id once, so a message can safely be sent again. */

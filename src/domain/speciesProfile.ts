@@ -1,5 +1,6 @@
 import {
   type Catalog,
+  getHeldValues,
   getSpeciesByIds,
   type Language,
   type Species,
@@ -89,8 +90,8 @@ export function getSpeciesTraitValues(
   species: Species,
   traitCode: string,
 ): TraitValue[] {
-  const values = catalog.traits.find(({ code }) => code === traitCode)?.values ?? [];
-  return values.filter(({ id }) => species.traitValueIds.includes(id));
+  const trait = catalog.traits.find(({ code }) => code === traitCode);
+  return trait ? getHeldValues(species, trait) : [];
 }
 
 export function getSynonyms({ germanChecklistName, synonyms }: Species): string[] {

@@ -1,5 +1,6 @@
 import {
   type Catalog,
+  getHeldValues,
   type Language,
   ORGANS,
   type Species,
@@ -15,13 +16,11 @@ export interface TraitComparison {
 }
 
 function compareTraits(own: Species, other: Species, catalog: Catalog): TraitComparison[] {
-  const getValues = (species: Species, trait: Trait) =>
-    trait.values.filter(({ id }) => species.traitValueIds.includes(id));
   return ORGANS.flatMap((category) => catalog.traits.filter((trait) => trait.category === category))
     .map((trait) => ({
       trait,
-      ownValues: getValues(own, trait),
-      otherValues: getValues(other, trait),
+      ownValues: getHeldValues(own, trait),
+      otherValues: getHeldValues(other, trait),
     }))
     .filter(({ ownValues, otherValues }) => ownValues.length > 0 && otherValues.length > 0);
 }

@@ -1,6 +1,6 @@
 import { cachePerCatalog } from './cachePerCatalog';
 
-/** By trait value id, the positions in `catalog.species` of the species that hold the value. */
+/** By trait value id, the indexes in `catalog.species` of the species that hold the value. */
 export const getSpeciesIndexesByValueId = cachePerCatalog((catalog): number[][] => {
   const indexesByValueId: number[][] = [];
   for (const trait of catalog.traits) {

@@ -1,4 +1,4 @@
-export interface DailyReminder {
+interface DailyReminder {
   hour: number;
   minute: number;
   title: string;

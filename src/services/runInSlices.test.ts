@@ -3,12 +3,12 @@ import { runInSlices } from './runInSlices';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-/** Each step advances the clock by 5 ms and appends its index to `log`. */
+/** Each step advances the clock by 5 ms, appends its index to `log` and yields its progress. */
 function* createSteps(log) {
   for (let index = 0; index < 4; index++) {
     jest.setSystemTime(Date.now() + 5);
     log.push(index);
-    yield;
+    yield (index + 1) / 4;
   }
   return 'result';
 }
@@ -33,4 +33,11 @@ it('runs no further slice once aborted', async () => {
   await jest.runAllTimersAsync();
   expect(await errorPromise).toBeInstanceOf(Error);
   expect(log).toEqual([0, 1]);
+});
+
+it('reports the progress once per slice', async () => {
+  const onProgress = jest.fn();
+  void runInSlices(createSteps([]), new AbortController().signal, onProgress);
+  await jest.runAllTimersAsync();
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });

@@ -2,7 +2,7 @@ import type { ContentErrorReason } from '~/services/content/ContentError';
 import type { TaskProgress } from '~/services/content/createProgressTracker';
 import type { InstalledPack } from '~/services/content/installedPack';
 
-export type ContentPhase =
+type ContentPhase =
   /** Reading the pack on the device. */
   | 'opening'
   | 'idle'

@@ -1,4 +1,4 @@
-export const ACCEPTED = { outcome: 'accepted' };
+const ACCEPTED = { outcome: 'accepted' };
 export const REJECTED = { outcome: 'rejected' };
 export const UNAVAILABLE = { outcome: 'unavailable' };
 

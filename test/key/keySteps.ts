@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { launchApp, openTab, press } from '../launchApp';
 
-export const REGULAR_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const REGULAR_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const SMALL_WINDOW = { width: 320, height: 568, scale: 2, fontScale: 2 };
 
 export async function openKey(window = REGULAR_WINDOW) {

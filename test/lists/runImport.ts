@@ -1,10 +1,8 @@
+import { completeSteps } from '~/domain/steps';
 import { previewImport } from '~/services/lists/previewImport';
 
 export function runImport(input, catalog) {
-  const steps = previewImport(input, catalog);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return completeSteps(previewImport(input, catalog));
 }
 
 /** Returns "Name" for a matched row, "Name | Name?" if ambiguous and "unmatched: text". */

@@ -7,7 +7,7 @@ import { useColors } from '~/theme/themeContext';
 
 import { CHART_LABEL_HEIGHT, ChartLabel } from './ChartLabel';
 
-export interface PercentPoint {
+interface PercentPoint {
   /** From 0 at the left edge to 1 at the right edge. */
   position: number;
   percent: number;

@@ -29,7 +29,7 @@ const VARIANT_CLASSES = {
   scientificSmall: 'font-serifRegular text-body',
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 
 // iOS offers scales above 3, at which a single botanical name no longer fits on a line.
 export const MAX_FONT_SCALE = 2;

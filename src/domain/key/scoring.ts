@@ -8,7 +8,7 @@ const NO_DATA_POINTS = 0.5;
 const MIN_LISTED_SCORE = 0.5;
 
 /** A trait with at least one selected value. */
-export interface TouchedTrait {
+interface TouchedTrait {
   trait: Trait;
   /** By species index: 1 for any selected value, NO_DATA_POINTS, or 0 for a mismatch. */
   points: Float32Array;

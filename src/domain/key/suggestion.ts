@@ -24,7 +24,7 @@ export const HARD_TO_OBSERVE_TRAIT_CODES = new Set([
 const HARD_TO_OBSERVE_WEIGHT = 0.5;
 
 /** A plant is usually keyed in flower, before it has fruit. */
-export function isReadilyObservable(trait: Trait): boolean {
+function isReadilyObservable(trait: Trait): boolean {
   return trait.category !== 'fruit' && !HARD_TO_OBSERVE_TRAIT_CODES.has(trait.code);
 }
 

@@ -1,6 +1,7 @@
 import { matchCells } from './matchCells';
-import { getSpeciesLookup } from './speciesLookup';
+import { buildSpeciesLookup } from './speciesLookup';
 import { loadCatalog } from '../../../dev/databases';
+import { completeSteps } from '../steps';
 
 let catalog;
 beforeAll(async () => {
@@ -8,7 +9,7 @@ beforeAll(async () => {
 });
 
 function matchNames(...cells) {
-  const { status, candidates } = matchCells(cells, getSpeciesLookup(catalog));
+  const { status, candidates } = matchCells(cells, completeSteps(buildSpeciesLookup(catalog)));
   return [status, ...candidates.map(({ scientificName }) => scientificName)];
 }
 

@@ -1,10 +1,20 @@
-import { cachePerCatalog } from '../cachePerCatalog';
+import { cacheStepsPerCatalog } from '../cachePerCatalog';
 import type { Catalog, Species } from '../catalog';
 import { foldName } from '../foldName';
 import { groupBy } from '../groupBy';
 import { isOneTypoApart } from '../names/isOneTypoApart';
-import { getNameIndex } from '../names/nameIndex';
+import { buildNameIndex } from '../names/nameIndex';
 import { foldScientificName, parseScientificName } from '../names/parseScientificName';
+import { mapInSteps, type Steps } from '../steps';
+
+export interface SpeciesLookup {
+  /** Returns the species that have `text` as a scientific name, synonym or common name. */
+  findExact: (text: string) => Species[];
+  /** Returns the species that `text` names with a typo, an abbreviated genus or another subspecies. */
+  findSimilar: (text: string) => Species[];
+  findGenusMembers: (text: string) => Species[];
+  isGenusWord: (word: string) => boolean;
+}
 
 interface NameEntry {
   key: string;
@@ -28,10 +38,14 @@ function getCommonNameKeys({ commonNameDe, commonNameDeCh, commonNameEn }: Speci
   );
 }
 
-function createEntries(catalog: Catalog, getKeys: (species: Species) => string[]): NameEntry[] {
-  return catalog.species.flatMap((species) =>
+function* buildEntries(
+  catalog: Catalog,
+  getKeys: (species: Species) => string[],
+): Steps<NameEntry[]> {
+  const entriesBySpecies = yield* mapInSteps(catalog.species, (species) =>
     Array.from(new Set(getKeys(species)), (key) => ({ key, species })),
   );
+  return entriesBySpecies.flat();
 }
 
 function createFinder(entries: NameEntry[]): (key: string) => Species[] {
@@ -53,30 +67,29 @@ function createTypoFinder(entries: NameEntry[]): (key: string) => Species[] {
   };
 }
 
-function createSpeciesLookup(catalog: Catalog) {
-  const { species: speciesNames, genus: genusNames } = getNameIndex(catalog);
+export const buildSpeciesLookup = cacheStepsPerCatalog(function* (catalog): Steps<SpeciesLookup> {
+  const { species: speciesNames, genus: genusNames } = yield* buildNameIndex(catalog);
   const partsBySpecies = new Map(
-    catalog.species.map((species) => [
-      species,
-      speciesNames.scientific.getNames(species).map(parseScientificName),
-    ]),
+    yield* mapInSteps(catalog.species, (species) => {
+      const parts = speciesNames.scientific.getNames(species).map(parseScientificName);
+      return [species, parts] as const;
+    }),
   );
-  const createScientificEntries = (getKey: (parts: string[]) => string) =>
-    createEntries(catalog, (species) => partsBySpecies.get(species)!.map(getKey));
+  const buildScientificEntries = (getKey: (parts: string[]) => string) =>
+    buildEntries(catalog, (species) => partsBySpecies.get(species)!.map(getKey));
 
-  const commonEntries = createEntries(catalog, getCommonNameKeys);
+  const commonEntries = yield* buildEntries(catalog, getCommonNameKeys);
   const findByCommonKey = createFinder(commonEntries);
-  const findByGenusWord = createFinder(createScientificEntries(([genus]) => genus));
+  const findByGenusWord = createFinder(yield* buildScientificEntries(([genus]) => genus));
   const findByBinomial = createFinder([
-    ...createScientificEntries(([genus, epithet]) => `${genus} ${epithet}`),
-    ...createScientificEntries(([genus, epithet]) => `${genus[0]} ${epithet}`),
+    ...(yield* buildScientificEntries(([genus, epithet]) => `${genus} ${epithet}`)),
+    ...(yield* buildScientificEntries(([genus, epithet]) => `${genus[0]} ${epithet}`)),
   ]);
   const findByTypo = createTypoFinder([
-    ...createScientificEntries((parts) => parts.join('')),
+    ...(yield* buildScientificEntries((parts) => parts.join(''))),
     ...commonEntries,
   ]);
 
-  /** Returns the species that have `text` as a scientific name, synonym or common name. */
   function findExact(text: string): Species[] {
     const scientificHits = speciesNames.scientific.findItems(text);
     if (scientificHits.length > 0) return scientificHits;
@@ -90,7 +103,6 @@ function createSpeciesLookup(catalog: Catalog) {
     ];
   }
 
-  /** Returns the species that `text` names with a typo, an abbreviated genus or another subspecies. */
   function findSimilar(text: string): Species[] {
     const parts = parseScientificName(text);
     const keys = Array.from(new Set([parts.join(''), foldName(text)]));
@@ -108,8 +120,4 @@ function createSpeciesLookup(catalog: Catalog) {
   }
 
   return { findExact, findSimilar, findGenusMembers, isGenusWord };
-}
-
-export type SpeciesLookup = ReturnType<typeof createSpeciesLookup>;
-
-export const getSpeciesLookup = cachePerCatalog(createSpeciesLookup);
+});

@@ -1,7 +1,8 @@
-import { cachePerCatalog } from '../cachePerCatalog';
+import { cacheStepsPerCatalog } from '../cachePerCatalog';
 import type { Catalog, Species, Taxon } from '../catalog';
 import { foldName } from '../foldName';
 import { groupBy } from '../groupBy';
+import { completeSteps, mapInSteps, type Steps } from '../steps';
 import { foldScientificName } from './parseScientificName';
 
 /** The valid names of one kind, such as the species' scientific names. */
@@ -17,15 +18,15 @@ export interface NameTables<Item> {
   german: NameTable<Item>;
 }
 
-function createNameTable<Item>(
+function* buildNameTable<Item>(
   items: Item[],
   foldText: (text: string) => string,
   getNames: (item: Item) => string[],
-): NameTable<Item> {
-  const entries = items.flatMap((item) =>
+): Steps<NameTable<Item>> {
+  const entries = yield* mapInSteps(items, (item) =>
     Array.from(new Set(getNames(item).map(foldText)), (key) => ({ key, item })),
   );
-  const entriesByKey = groupBy(entries, ({ key }) => key);
+  const entriesByKey = groupBy(entries.flat(), ({ key }) => key);
   const findItems = (text: string) =>
     (entriesByKey.get(foldText(text)) ?? []).map(({ item }) => item);
   return { foldText, getNames, findItems };
@@ -35,7 +36,7 @@ function getBinomial(species: Species): string {
   return species.scientificName.split(' ', 2).join(' ');
 }
 
-function createSpeciesTables(catalog: Catalog): NameTables<Species> {
+function* buildSpeciesTables(catalog: Catalog): Steps<NameTables<Species>> {
   const speciesByBinomial = groupBy(catalog.species, getBinomial);
   const getScientificNames = (species: Species) => {
     const names = [species.scientificName, ...species.synonyms];
@@ -47,30 +48,36 @@ function createSpeciesTables(catalog: Catalog): NameTables<Species> {
     return isSoleSubspecies ? [...names, binomial] : names;
   };
   return {
-    scientific: createNameTable(catalog.species, foldScientificName, getScientificNames),
-    german: createNameTable(catalog.species, foldName, (species) => [
+    scientific: yield* buildNameTable(catalog.species, foldScientificName, getScientificNames),
+    german: yield* buildNameTable(catalog.species, foldName, (species) => [
       species.commonNameDe,
       species.commonNameDeCh,
     ]),
   };
 }
 
-function createTaxonTables(taxa: Taxon[]): NameTables<Taxon> {
+function* buildTaxonTables(taxa: Taxon[]): Steps<NameTables<Taxon>> {
   return {
-    scientific: createNameTable(taxa, foldScientificName, (taxon) => [
+    scientific: yield* buildNameTable(taxa, foldScientificName, (taxon) => [
       taxon.scientificName,
       ...taxon.synonyms,
     ]),
     // A German name can list alternatives: "Mehlbeere, Eberesche".
-    german: createNameTable(taxa, foldName, ({ commonName }) => [
+    german: yield* buildNameTable(taxa, foldName, ({ commonName }) => [
       commonName.de,
       ...commonName.de.split(/, | und /),
     ]),
   };
 }
 
-export const getNameIndex = cachePerCatalog((catalog) => ({
-  species: createSpeciesTables(catalog),
-  family: createTaxonTables(catalog.families),
-  genus: createTaxonTables(catalog.genera),
-}));
+export const buildNameIndex = cacheStepsPerCatalog(function* (catalog) {
+  return {
+    species: yield* buildSpeciesTables(catalog),
+    family: yield* buildTaxonTables(catalog.families),
+    genus: yield* buildTaxonTables(catalog.genera),
+  };
+});
+
+export function getNameIndex(catalog: Catalog) {
+  return completeSteps(buildNameIndex(catalog));
+}

@@ -4,7 +4,7 @@ const IGNORED_MARKER = /^(aggr?\.?|s\.?\s?l\.?|s\.?str\.?|spp?\.?|spec\.|×|x)$/
 const AUTHOR_WORD = /^[A-ZÀ-Þ(&]|[.),]$|^(.|et|ex|de|von|van|non|auct|auctt|sensu)$/;
 
 /** Keeps the letters only, in lower case and without diacritics. */
-export function foldLatinWord(word: string): string {
+function foldLatinWord(word: string): string {
   return word
     .normalize('NFD')
     .toLowerCase()

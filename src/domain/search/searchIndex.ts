@@ -1,4 +1,5 @@
 import { foldNameToWords } from '../foldName';
+import { completeSteps, mapInSteps, type Steps } from '../steps';
 
 /** Among equally good matches, a name of an earlier kind ranks higher. */
 export const NAME_KINDS = ['accepted', 'synonym', 'family'] as const;
@@ -76,6 +77,13 @@ export function createSearchIndex<Item>(
   items: readonly Item[],
   getNames: (item: Item) => SearchName[],
 ): SearchIndex<Item> {
+  return completeSteps(buildSearchIndex(items, getNames));
+}
+
+export function* buildSearchIndex<Item>(
+  items: readonly Item[],
+  getNames: (item: Item) => SearchName[],
+): Steps<SearchIndex<Item>> {
   // Items share names, such as their family's, and each is folded once.
   const namesByKey = new Map<string, IndexedName>();
   const getIndexedName = (name: SearchName) => {
@@ -83,12 +91,12 @@ export function createSearchIndex<Item>(
     if (!namesByKey.has(key)) namesByKey.set(key, indexName(name));
     return namesByKey.get(key)!;
   };
-  const entries = items.map((item) => {
+  const entries = yield* mapInSteps(items, (item) => {
     const names = Array.from(new Set(getNames(item).map(getIndexedName)));
     const allText = names.map(({ spaced, compact }) => `${spaced} ${compact}`).join('');
     return { item, names, allText };
   });
-  return { entries, terms: collectTerms(Array.from(namesByKey.values())) };
+  return { entries, terms: yield* collectTerms(Array.from(namesByKey.values())) };
 }
 
 function indexName({ kind, text }: SearchName): IndexedName {
@@ -97,13 +105,14 @@ function indexName({ kind, text }: SearchName): IndexedName {
   return { kind, text, words, compact, kindRank, spaced: ` ${words.join(' ')}` };
 }
 
-function collectTerms(names: IndexedName[]): SearchTerm[] {
+function* collectTerms(names: IndexedName[]): Steps<SearchTerm[]> {
   const termsByText = new Map<string, SearchTerm>();
   for (const name of names) {
     for (const text of [...name.words, name.compact]) {
       if (!termsByText.has(text)) termsByText.set(text, createTerm(text));
       termsByText.get(text)!.names.push(name);
     }
+    yield;
   }
   return Array.from(termsByText.values());
 }

@@ -1,6 +1,7 @@
-import { cachePerCatalog } from '../cachePerCatalog';
+import { cacheStepsPerCatalog } from '../cachePerCatalog';
 import type { Catalog, Species } from '../catalog';
-import { createSearchIndex, type SearchHit, type SearchName, toSearchNames } from './searchIndex';
+import { completeSteps } from '../steps';
+import { buildSearchIndex, type SearchHit, type SearchName, toSearchNames } from './searchIndex';
 import { searchItems } from './searchItems';
 
 export function getSpeciesNames(species: Species): SearchName[] {
@@ -17,11 +18,11 @@ export function getSpeciesNames(species: Species): SearchName[] {
   ];
 }
 
-export const getSpeciesSearchIndex = cachePerCatalog((catalog) =>
-  createSearchIndex(catalog.species, getSpeciesNames),
+export const buildSpeciesSearchIndex = cacheStepsPerCatalog((catalog) =>
+  buildSearchIndex(catalog.species, getSpeciesNames),
 );
 
 /** Searches names, synonyms and families. A blank query returns every species. */
 export function searchSpecies(catalog: Catalog, query: string): SearchHit<Species>[] {
-  return searchItems(getSpeciesSearchIndex(catalog), query);
+  return searchItems(completeSteps(buildSpeciesSearchIndex(catalog)), query);
 }

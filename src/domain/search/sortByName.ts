@@ -1,5 +1,7 @@
+import { compareStrings } from '../compareStrings';
+
 /** Returns the form in which names are sorted: Ä as A, ß as ss, and word by word. */
-export function getSortKey(name: string): string {
+function getSortKey(name: string): string {
   return name
     .toLowerCase()
     .normalize('NFD')
@@ -9,11 +11,11 @@ export function getSortKey(name: string): string {
     .trim();
 }
 
-/** Returns a sorted copy. Keys are compared directly, since a collator is slow on Hermes. */
+/** Returns a sorted copy. */
 export function sortByName<Item>(items: readonly Item[], getName: (item: Item) => string): Item[] {
   return items
     .map((item) => ({ item, key: getSortKey(getName(item)) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .sort((a, b) => compareStrings(a.key, b.key))
     .map(({ item }) => item);
 }
 

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '../localDate';
 import type { Progress } from '../trainer/leitner';
 
-export const FORECAST_DAY_COUNT = 14;
+const FORECAST_DAY_COUNT = 14;
 
 export interface ForecastDay {
   localDate: LocalDate;

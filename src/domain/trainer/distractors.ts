@@ -51,8 +51,8 @@ function computeSimilarities(target: Species, catalog: Catalog): number[] {
   const sharedCounts = new Array<number>(catalog.species.length).fill(0);
   for (const valueId of target.traitValueIds) {
     const speciesIndexes = indexesByValueId[valueId];
-    for (let position = 0; position < speciesIndexes.length; position++) {
-      sharedCounts[speciesIndexes[position]]++;
+    for (let index = 0; index < speciesIndexes.length; index++) {
+      sharedCounts[speciesIndexes[index]]++;
     }
   }
   return catalog.species.map((species, index) => {

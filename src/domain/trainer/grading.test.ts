@@ -1,12 +1,12 @@
-import { loadCatalog } from '../../../dev/databases';
 import { getGradingRules, gradeWrittenAnswer } from './grading';
+import { loadCatalog } from '../../../dev/databases';
 
 let catalog;
 beforeAll(async () => {
   catalog = await loadCatalog();
 });
 
-function grade(scientificName: string, speciesText: string, familyText = '', level = 'L1') {
+function gradeAnswer(scientificName: string, speciesText: string, familyText = '', level = 'L1') {
   const target = catalog.species.find((species) => species.scientificName === scientificName);
   const rules = getGradingRules({ kind: 'level', level }, catalog);
   return gradeWrittenAnswer({ speciesText, familyText }, target, catalog, rules);
@@ -26,7 +26,7 @@ it.each([
   ['Juniperus communis subsp. communis', 'Juniperus communis'],
   ['Empetrum nigrum subsp. hermaphroditum', 'Empetrum nigrum'],
 ])('gives 2 points for %s typed as "%s"', (name, text) => {
-  expect(grade(name, text)).toMatchObject({
+  expect(gradeAnswer(name, text)).toMatchObject({
     speciesPoints: 2,
     species: { correctedSpelling: null },
   });
@@ -35,7 +35,7 @@ it.each([
 it.each(['Belis perennis', 'Bellis perrennis', 'Bellis perenins', 'Bellis perannis'])(
   'accepts the typo "%s" and shows the spelling',
   (text) => {
-    expect(grade('Bellis perennis', text).species).toEqual({
+    expect(gradeAnswer('Bellis perennis', text).species).toEqual({
       isCorrect: true,
       correctedSpelling: 'Bellis perennis',
     });
@@ -51,20 +51,23 @@ it.each([
   ['Pinus mugo subsp. uncinata', 'Pinus mugo'],
   ['Ranunculus ficaria', 'Ficaria'],
 ])('gives 1 point for %s typed as "%s"', (name, text) => {
-  expect(grade(name, text)).toMatchObject({ speciesPoints: 1, species: { isCorrect: false } });
+  expect(gradeAnswer(name, text)).toMatchObject({
+    speciesPoints: 1,
+    species: { isCorrect: false },
+  });
 });
 
 it.each(['', '   ', '%', 'Leucanthemum vulgare'])('gives no point for "%s"', (text) => {
-  expect(grade('Bellis perennis', text).speciesPoints).toBe(0);
+  expect(gradeAnswer('Bellis perennis', text).speciesPoints).toBe(0);
 });
 
 it('takes another valid name for that name, not for a typo', () => {
-  expect(grade('Carex flacca', '', 'Poaceae').familyPoints).toBe(0);
-  expect(grade('Carum carvi', 'Arum').speciesPoints).toBe(0);
+  expect(gradeAnswer('Carex flacca', '', 'Poaceae').familyPoints).toBe(0);
+  expect(gradeAnswer('Carum carvi', 'Arum').speciesPoints).toBe(0);
 });
 
 it('reports which species was named instead', () => {
-  expect(grade('Primula veris', 'Primula elatior').namedSpecies.scientificName).toBe(
+  expect(gradeAnswer('Primula veris', 'Primula elatior').namedSpecies.scientificName).toBe(
     'Primula elatior',
   );
 });
@@ -72,24 +75,24 @@ it('reports which species was named instead', () => {
 it.each(['Asteraceae', 'asteracea', 'Compositae'])(
   'gives 0.5 points for the family "%s"',
   (text) => {
-    expect(grade('Bellis perennis', '', text).familyPoints).toBe(0.5);
+    expect(gradeAnswer('Bellis perennis', '', text).familyPoints).toBe(0.5);
   },
 );
 
 it.each(['Gewöhnliche Kiefer', 'Wald-Föhre', 'waldfoehre'])(
   'accepts the German name "%s" for a BANU pool',
   (text) => {
-    expect(grade('Pinus sylvestris', text, '', 'BRONZE').speciesPoints).toBe(2);
+    expect(gradeAnswer('Pinus sylvestris', text, '', 'BRONZE').speciesPoints).toBe(2);
   },
 );
 
 it('refuses German names for a Swiss level', () => {
-  expect(grade('Pinus sylvestris', 'Wald-Föhre').speciesPoints).toBe(0);
+  expect(gradeAnswer('Pinus sylvestris', 'Wald-Föhre').speciesPoints).toBe(0);
 });
 
 it('gives full points for every species typed with its author and family', () => {
   const failures = catalog.species.filter(({ scientificName, author, family }) => {
-    const result = grade(
+    const result = gradeAnswer(
       scientificName,
       `${scientificName} ${author ?? ''}`,
       family.scientificName,
@@ -104,7 +107,7 @@ it('accepts no species under the scientific name of another', () => {
   const confusions = catalog.genera.flatMap(({ speciesIds }) => {
     const names = speciesIds.map((id) => catalog.speciesById.get(id).scientificName);
     return names.flatMap((name) =>
-      names.filter((other) => other !== name && grade(name, other).species.isCorrect),
+      names.filter((other) => other !== name && gradeAnswer(name, other).species.isCorrect),
     );
   });
 

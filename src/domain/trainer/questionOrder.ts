@@ -1,3 +1,4 @@
+import { compareStrings } from '../compareStrings';
 import type { LocalDate } from '../localDate';
 import { type RandomSource, shuffleItems } from '../random';
 import { isDue, type Schedule } from './leitner';
@@ -56,11 +57,6 @@ function compareByDueDate(a: Schedule, b: Schedule): number {
 
 function compareByBox(a: Schedule, b: Schedule): number {
   return a.box - b.box || compareStrings(a.lastAskedAt, b.lastAskedAt);
-}
-
-function compareStrings(a: string, b: string): number {
-  if (a === b) return 0;
-  return a < b ? -1 : 1;
 }
 
 function shuffleWithDifferentFirst<Id>(ids: readonly Id[], excludedId: Id, random: RandomSource) {

@@ -1,7 +1,7 @@
 import type { Scope } from './scope';
 
 export const TRAINER_MODES = ['mc', 'covered', 'written'] as const;
-export type TrainerMode = (typeof TRAINER_MODES)[number];
+type TrainerMode = (typeof TRAINER_MODES)[number];
 
 /**
  * What a question asks for: the pictured species, its family, its genus, or the family that a set

@@ -56,7 +56,6 @@ export const species: typeof english = {
   lookalikes: {
     title: 'Ähnliche Arten',
     dangerous: 'Gefährliche Verwechslung',
-    compare: 'Vergleichen',
     compareWith: 'Vergleichen mit…',
     relatives: 'Nächste Verwandte',
     noRelativesTitle: 'Finde eine Art zum Vergleichen',

@@ -54,7 +54,6 @@ export const species = {
   lookalikes: {
     title: 'Look-alikes',
     dangerous: 'Dangerous confusion',
-    compare: 'Compare',
     compareWith: 'Compare with…',
     relatives: 'Closest relatives',
     noRelativesTitle: 'Find a species to compare',

@@ -13,6 +13,7 @@ import { NavigationBar } from '~/components/ui/NavigationBar';
 import { StatusMessage } from '~/components/ui/StatusMessage';
 import type { LevelCode, Species } from '~/domain/catalog';
 import type { OwnList } from '~/domain/ownList';
+import { getListResults } from '~/domain/search/listResults';
 import { searchSpecies } from '~/domain/search/searchSpecies';
 import { useCatalog } from '~/hooks/useContent';
 import type { ScreenProps } from '~/navigation/routes';
@@ -37,9 +38,9 @@ function useFilteredSpecies(query: string, level: LevelCode | null): Species[] {
   const catalog = useCatalog();
   const sortedSpecies = useSortedSpecies(catalog.species);
   return useMemo(() => {
-    const species =
-      query.trim() === '' ? sortedSpecies : searchSpecies(catalog, query).map(({ item }) => item);
-    return level ? species.filter(({ levels }) => levels.includes(level)) : species;
+    const search = (text: string) => searchSpecies(catalog, text);
+    const { hits } = getListResults({ sortedItems: sortedSpecies, search, query, level });
+    return hits.map(({ item }) => item);
   }, [catalog, sortedSpecies, query, level]);
 }
 

@@ -7,7 +7,7 @@ import { Sheet } from '~/components/ui/Sheet';
 import { addListSpecies, removeListSpecies } from '~/db/user/ownLists';
 import type { OwnList } from '~/domain/ownList';
 import { useAdapters } from '~/hooks/useAdapters';
-import { useOwnLists } from '~/hooks/useUserRecords';
+import { useOwnLists } from '~/hooks/useOwnLists';
 import { useUserWrite } from '~/hooks/useUserWrite';
 
 import { ActionRow } from './ActionRow';

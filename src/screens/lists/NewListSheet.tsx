@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { QueryView } from '~/components/ui/QueryView';
 import { Sheet } from '~/components/ui/Sheet';
-import { useOwnLists } from '~/hooks/useUserRecords';
+import { useOwnLists } from '~/hooks/useOwnLists';
 
 import { ListNameForm } from './ListNameForm';
 import { useCreateList } from './useCreateList';

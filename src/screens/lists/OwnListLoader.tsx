@@ -6,7 +6,7 @@ import { QueryView } from '~/components/ui/QueryView';
 import { Screen } from '~/components/ui/Screen';
 import { StatusMessage } from '~/components/ui/StatusMessage';
 import type { OwnList } from '~/domain/ownList';
-import { useOwnLists } from '~/hooks/useUserRecords';
+import { useOwnLists } from '~/hooks/useOwnLists';
 
 interface OwnListLoaderProps {
   listId: string;

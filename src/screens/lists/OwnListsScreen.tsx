@@ -10,7 +10,7 @@ import { Screen } from '~/components/ui/Screen';
 import { SectionGap, SectionHeader } from '~/components/ui/Section';
 import { StatusMessage } from '~/components/ui/StatusMessage';
 import type { OwnList } from '~/domain/ownList';
-import { useOwnLists } from '~/hooks/useUserRecords';
+import { useOwnLists } from '~/hooks/useOwnLists';
 import { usePush } from '~/navigation/routes';
 
 import { ActionRow } from './ActionRow';

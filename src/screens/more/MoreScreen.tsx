@@ -8,8 +8,8 @@ import { Screen } from '~/components/ui/Screen';
 import { readOutbox } from '~/db/user/outbox';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useLanguage } from '~/hooks/useLanguage';
+import { useOwnLists } from '~/hooks/useOwnLists';
 import { useUserQuery } from '~/hooks/useUserQuery';
-import { useOwnLists } from '~/hooks/useUserRecords';
 import { formatDateTime } from '~/i18n/formatDateTime';
 import { usePush } from '~/navigation/routes';
 

@@ -14,12 +14,13 @@ import { Screen } from '~/components/ui/Screen';
 import type { LevelCode, Species } from '~/domain/catalog';
 import { getListResults } from '~/domain/search/listResults';
 import type { SearchHit } from '~/domain/search/searchIndex';
-import { getSpeciesSearchIndex, searchSpecies } from '~/domain/search/searchSpecies';
+import { buildSpeciesSearchIndex, searchSpecies } from '~/domain/search/searchSpecies';
 import { getSortName, sortSpecies } from '~/domain/search/sortSpecies';
 import { useCatalog } from '~/hooks/useContent';
 import { useListSort } from '~/hooks/useListSort';
 import { useNamePreference } from '~/hooks/useNamePreference';
 import { usePush } from '~/navigation/routes';
+import { runInSlices } from '~/services/runInSlices';
 
 import { SpeciesHitRow } from './SpeciesHitRow';
 
@@ -34,7 +35,12 @@ export function SpeciesListScreen() {
   const [sort, setSort] = useListSort();
 
   // Built after the first render, so that the first keystroke does not wait for it.
-  useEffect(() => void getSpeciesSearchIndex(catalog), [catalog]);
+  useEffect(() => {
+    const controller = new AbortController();
+    // After an abort, the first search runs the remaining steps.
+    runInSlices(buildSpeciesSearchIndex(catalog), controller.signal).catch(() => undefined);
+    return () => controller.abort();
+  }, [catalog]);
 
   const sortedItems = useMemo(
     () => sortSpecies(catalog.species, sort, namePreference),

@@ -1,6 +1,7 @@
 import type { paths } from '~/api/schema';
 import type { Adapters } from '~/platform/adapters';
 
+import { concatenateBytes } from '../concatenateBytes';
 import { ContentError } from './ContentError';
 import type { PackManifest } from './packLayout';
 import { parseManifest } from './parsePack';
@@ -95,18 +96,16 @@ async function fetchBytes(
   request: ContentRequest,
   maxBytes: number,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const chunks: { offset: number; chunk: Uint8Array }[] = [];
+  const chunks: Uint8Array[] = [];
   let byteCount = 0;
   await streamContent(server, request, (chunk) => {
-    chunks.push({ offset: byteCount, chunk });
+    chunks.push(chunk);
     byteCount += chunk.length;
     if (byteCount > maxBytes) {
       throw new ContentError('invalidResponse', `${request.path} exceeds ${maxBytes} bytes`);
     }
   });
-  const bytes = new Uint8Array(byteCount);
-  for (const { offset, chunk } of chunks) bytes.set(chunk, offset);
-  return bytes;
+  return concatenateBytes(chunks);
 }
 
 export async function fetchManifest(

@@ -1,8 +1,9 @@
 import { Unzip, UnzipInflate } from 'fflate';
 
 import { ImportError, MAX_INFLATED_BYTES } from '~/domain/lists/importLimits';
+import type { Steps } from '~/domain/steps';
 
-import type { Steps } from './steps';
+import { concatenateBytes } from '../concatenateBytes';
 
 // Deflate expands at most 1,032-fold, so one chunk inflates to at most about 4 MB.
 const CHUNK_BYTES = 4096;
@@ -23,7 +24,7 @@ export function* inflateWorkbook(bytes: Uint8Array): Steps<Map<string, Uint8Arra
       inflatedBytes += chunk.length;
       assertInflatedSize(inflatedBytes);
       chunks.push(chunk);
-      if (isFinal) parts.set(file.name.toLowerCase(), concatenateChunks(chunks));
+      if (isFinal) parts.set(file.name.toLowerCase(), concatenateBytes(chunks));
     };
     file.start();
   });
@@ -44,14 +45,4 @@ function assertInflatedSize(sizeBytes: number): void {
       `Workbook inflates to at least ${sizeBytes} bytes; limit ${MAX_INFLATED_BYTES}`,
     );
   }
-}
-
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }

@@ -4,11 +4,11 @@ import { assertImportSize, ImportError } from '~/domain/lists/importLimits';
 import { dropHeadings, type MatchedRow } from '~/domain/lists/importPreview';
 import { type ImportRow, splitEnumerations } from '~/domain/lists/importRow';
 import { matchCells } from '~/domain/lists/matchCells';
-import { getSpeciesLookup } from '~/domain/lists/speciesLookup';
+import { buildSpeciesLookup } from '~/domain/lists/speciesLookup';
+import type { Steps } from '~/domain/steps';
 
 import { readTextRows } from './readTextRows';
 import { readWorkbookRows } from './readWorkbookRows';
-import type { Steps } from './steps';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 // The container of .xls and .doc files, and of password-protected .xlsx files.
@@ -21,8 +21,7 @@ export function* previewImport(input: string | Uint8Array, catalog: Catalog): St
   const rows = splitEnumerations(
     typeof input === 'string' ? readTextRows(input) : yield* readFileRows(input),
   );
-  yield;
-  const lookup = getSpeciesLookup(catalog);
+  const lookup = yield* buildSpeciesLookup(catalog);
   const matchedRows: MatchedRow[] = [];
   for (const row of rows) {
     yield matchedRows.length / rows.length;

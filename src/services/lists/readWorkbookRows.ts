@@ -1,9 +1,9 @@
 import { ImportError } from '~/domain/lists/importLimits';
 import { appendRow, type ImportRow } from '~/domain/lists/importRow';
+import type { Steps } from '~/domain/steps';
 
 import { inflateWorkbook } from './inflateWorkbook';
 import { scanXml } from './scanXml';
-import type { Steps } from './steps';
 
 type Parts = Map<string, Uint8Array>;
 

@@ -1,6 +1,6 @@
 import { Parser } from 'saxen';
 
-import type { Steps } from './steps';
+import type { Steps } from '~/domain/steps';
 
 const CHUNK_LENGTH = 16_384;
 

@@ -8,7 +8,7 @@ import { SpeciesNames } from '~/components/SpeciesNames';
 import { Icon } from '~/components/ui/Icon';
 import { ListRow } from '~/components/ui/ListRow';
 import { Text } from '~/components/ui/Text';
-import type { Species, Trait } from '~/domain/catalog';
+import { getHeldValues, type Species, type Trait } from '~/domain/catalog';
 import type { KeyResult } from '~/domain/key/scoring';
 import { formatTraitValues } from '~/domain/traitComparison';
 import { useLanguage } from '~/hooks/useLanguage';
@@ -67,7 +67,7 @@ function ScoreBadge({ result }: { result: KeyResult }) {
 function MismatchNote({ species, trait }: { species: Species; trait: Trait }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const ownValues = trait.values.filter(({ id }) => species.traitValueIds.includes(id));
+  const ownValues = getHeldValues(species, trait);
   const difference = t('key.results.mismatch', {
     trait: trait.label[language],
     values: formatTraitValues(ownValues, language) || t('key.results.notApplicable'),

@@ -7,7 +7,7 @@ import { getListNameFromFileName } from '~/domain/lists/listCsv';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useCatalog } from '~/hooks/useContent';
 import { previewImport } from '~/services/lists/previewImport';
-import { runSteps } from '~/services/lists/steps';
+import { runInSlices } from '~/services/runInSlices';
 
 export interface ImportFailure {
   source: 'file' | 'text';
@@ -46,10 +46,10 @@ export function useListImport() {
   }
 
   async function checkInput(input: string | Uint8Array, name: string, signal: AbortSignal) {
-    const rows = await runSteps(previewImport(input, catalog), signal, (fraction) =>
+    const rows = await runInSlices(previewImport(input, catalog), signal, (fraction) =>
       setState({ stage: 'checking', fraction }),
     );
-    if (rows) setState({ stage: 'preview', rows, suggestedName: name });
+    setState({ stage: 'preview', rows, suggestedName: name });
   }
 
   const importText = (text: string) =>
