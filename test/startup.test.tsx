@@ -43,17 +43,15 @@ it('asks for an app update if the user database has a newer version', async () =
 });
 
 it('opens the app on Retry after a render error', async () => {
-  const device = await createFakeDevice();
-  const { getCurrentTime } = device;
-  device.getCurrentTime = () => {
-    throw new Error('getCurrentTime failed');
+  const DateTimePicker = () => {
+    throw new Error('DateTimePicker failed to render');
   };
+  await launchApp(await createFakeDevice({ DateTimePicker }));
   // React logs the error that the boundary catches.
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  renderApp(device);
+  await press('Set an exam date');
   await screen.findByText('Something went wrong');
   consoleError.mockRestore();
-  device.getCurrentTime = getCurrentTime;
 
   await press('Retry');
 
