@@ -90,7 +90,7 @@ function ScoreHeader({ exam }: { exam: StoredMockExam }) {
           </Text>
           <Text variant="display">
             {t('exam.mock.pointValue', score)}
-            <Text variant="title" color="textSecondary">
+            <Text variant="titleInline" color="textSecondary">
               {' '}
               {t('exam.mock.ofPoints', score)}
             </Text>

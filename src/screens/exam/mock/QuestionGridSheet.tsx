@@ -32,7 +32,7 @@ export function QuestionGridSheet(props: QuestionGridSheetProps) {
               role="button"
               aria-label={t(`exam.mock.${hasAnswer ? 'answered' : 'open'}Plant`, { position })}
               onPress={() => onSelect(index)}
-              className="w-1/5 p-1 active:opacity-70"
+              className="w-[19.9%] p-1 active:opacity-70"
             >
               <View
                 className={clsx(

@@ -22,7 +22,7 @@ export function DailyTargetSection({ plan, target }: DailyTargetSectionProps) {
     <View className="gap-3 px-4 pb-4">
       <Text variant="display">
         {plan.answeredTodayCount}
-        <Text variant="title" color="textSecondary">
+        <Text variant="titleInline" color="textSecondary">
           {' '}
           {t('exam.plan.ofQuestions', { targetCount: target.questionCount })}
         </Text>
