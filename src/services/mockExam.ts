@@ -12,7 +12,7 @@ import { type Catalog, getLevelSpecies, type LevelCode } from '~/domain/catalog'
 import type { MockExam, MockExamQuestion } from '~/domain/exam/mockExam';
 import { toLocalDate } from '~/domain/localDate';
 import { sampleItems } from '~/domain/random';
-import { gradeWrittenAnswer } from '~/domain/trainer/grading';
+import { gradeWrittenAnswer, sumPoints } from '~/domain/trainer/grading';
 import { orderQuizImages } from '~/domain/trainer/question';
 import type { Adapters } from '~/platform/adapters';
 import type { SqlConnection } from '~/platform/sqlConnection';
@@ -83,7 +83,7 @@ export async function handInMockExam(
     const grade = gradeWrittenAnswer(question, question.species, catalog, exam.format);
     await writeMockExamAnswer(connection, exam.id, {
       ...question,
-      points: grade.speciesPoints + grade.familyPoints,
+      points: sumPoints(grade),
       isCorrect: grade.species.isCorrect,
     });
   }

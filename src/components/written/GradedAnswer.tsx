@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Species } from '~/domain/catalog';
-import type { GradingRules, WrittenAnswer, WrittenGrade } from '~/domain/trainer/grading';
+import {
+  type GradingRules,
+  sumPoints,
+  type WrittenAnswer,
+  type WrittenGrade,
+} from '~/domain/trainer/grading';
 
 import { SpeciesNames } from '../SpeciesNames';
 import { GradedField } from './GradedField';
@@ -18,10 +23,7 @@ interface GradedAnswerProps {
 /** The species with the points for it, and the two graded fields. */
 export function GradedAnswer({ species, answer, grade, rules }: GradedAnswerProps) {
   const { t } = useTranslation();
-  const total = {
-    points: grade.speciesPoints + grade.familyPoints,
-    maxPoints: rules.speciesPoints + rules.familyPoints,
-  };
+  const total = { points: sumPoints(grade), maxPoints: sumPoints(rules) };
   return (
     <View className="gap-3.5 px-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">

@@ -1,6 +1,6 @@
 import type { ExamFormat, LevelCode, Species } from '../catalog';
 import type { SpeciesImage } from '../portraits';
-import type { WrittenAnswer } from '../trainer/grading';
+import { sumPoints, type WrittenAnswer } from '../trainer/grading';
 
 export interface MockExam {
   id: string;
@@ -44,12 +44,8 @@ export interface MockExamScore {
   verdict: Verdict;
 }
 
-export function getMaxQuestionPoints(format: ExamFormat): number {
-  return format.speciesPoints + format.familyPoints;
-}
-
 export function getPointThresholds(format: ExamFormat, questionCount = format.questionCount) {
-  const maxPoints = questionCount * getMaxQuestionPoints(format);
+  const maxPoints = questionCount * sumPoints(format);
   return {
     maxPoints,
     passPoints: (maxPoints * format.passPercent) / 100,

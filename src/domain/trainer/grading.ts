@@ -39,6 +39,11 @@ export function getGradingRules(scope: Scope, catalog: Catalog): GradingRules {
   return { ...catalog.levels.L1.examFormat, acceptsGermanNames: true };
 }
 
+/** Returns the points of a `WrittenGrade`, or the maximum for one question under `GradingRules`. */
+export function sumPoints(points: Pick<WrittenGrade, 'speciesPoints' | 'familyPoints'>): number {
+  return points.speciesPoints + points.familyPoints;
+}
+
 export function gradeWrittenAnswer(
   { speciesText, familyText }: WrittenAnswer,
   target: Species,

@@ -7,7 +7,8 @@ import { Icon } from '~/components/ui/Icon';
 import { SectionHeader } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import type { ExamFormat } from '~/domain/catalog';
-import { getMaxQuestionPoints, isAnswered, type MockExamQuestion } from '~/domain/exam/mockExam';
+import { isAnswered, type MockExamQuestion } from '~/domain/exam/mockExam';
+import { sumPoints } from '~/domain/trainer/grading';
 
 import { AnswerSheet } from './AnswerSheet';
 
@@ -34,9 +35,7 @@ export function AnswerList({ questions, format }: AnswerListProps) {
           key={question.index}
           species={question.species}
           detail={formatAnswer(question)}
-          trailing={
-            <Points points={question.points ?? 0} maxPoints={getMaxQuestionPoints(format)} />
-          }
+          trailing={<Points points={question.points ?? 0} maxPoints={sumPoints(format)} />}
           onPress={() => setOpenQuestion(question)}
         />
       ))}

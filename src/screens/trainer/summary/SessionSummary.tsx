@@ -8,7 +8,7 @@ import { Button } from '~/components/ui/Button';
 import { SectionGap } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import type { Answer } from '~/domain/trainer/answer';
-import { getGradingRules } from '~/domain/trainer/grading';
+import { getGradingRules, sumPoints } from '~/domain/trainer/grading';
 import type { Question } from '~/domain/trainer/question';
 import type { SessionSetup } from '~/domain/trainer/sessionSetup';
 import { useCatalog } from '~/hooks/useContent';
@@ -83,8 +83,8 @@ function ExamPoints({ setup, results }: Pick<SessionSummaryProps, 'setup' | 'res
   return (
     <Text variant="label" color="textSecondary">
       {t('trainer.summary.pointsScore', {
-        points: grades.reduce((sum, grade) => sum + grade.speciesPoints + grade.familyPoints, 0),
-        maxPoints: grades.length * (rules.speciesPoints + rules.familyPoints),
+        points: grades.reduce((sum, grade) => sum + sumPoints(grade), 0),
+        maxPoints: grades.length * sumPoints(rules),
       })}
     </Text>
   );
