@@ -8,9 +8,10 @@ MAX_QUOTED_VALUE_LENGTH = 80
 class ContentError(Exception):
     """One or more problems that the owner can fix, each described in a single line."""
 
-    def __init__(self, *problems: str) -> None:
+    def __init__(self, *problems: str, advice: str | None = None) -> None:
         super().__init__(*problems)
         self.problems = problems
+        self.advice = advice
 
     def __str__(self) -> str:
         return "\n".join(self.problems)

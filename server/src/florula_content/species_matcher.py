@@ -13,6 +13,7 @@ from florula_content.models.species import Species
 
 RANK_WORDS = {"subsp", "ssp", "subspec", "var"}
 HYBRID_FORMULA = re.compile(r"^\W*\w+\s+[\w-]{2,}.*(\sx\s|×)")
+MISAPPLIED_NAME = re.compile(r"\bauct\b.*\bnon\b")
 UMLAUT_SPELLINGS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue", "ß": "ss"})
 MIN_SUGGESTION_SIMILARITY = 0.8
 
@@ -64,7 +65,7 @@ class SpeciesMatcher:
 
     def match_scientific_name(self, name: str) -> Species | None:
         """Returns the one species that name denotes. An accepted name wins over a synonym."""
-        if HYBRID_FORMULA.match(name):
+        if HYBRID_FORMULA.match(name) or MISAPPLIED_NAME.search(name):
             return None
         entries, later_words = self._look_up_binomial(name)
         matches = [entry for entry in entries if entry.infraspecific_epithet in later_words]
@@ -79,7 +80,14 @@ class SpeciesMatcher:
             ]
         preferred_matches = [entry for entry in matches if not entry.is_synonym] or matches
         species_ids = {entry.species.id for entry in preferred_matches}
-        return preferred_matches[0].species if len(species_ids) == 1 else None
+        if len(species_ids) != 1:
+            return None
+        match = preferred_matches[0]
+        # An autonym, as in "Pinus mugo subsp. mugo", repeats the epithet and names nothing new.
+        own_epithets = (split_words(name)[1], match.infraspecific_epithet)
+        other_words = [word for word in later_words if word not in own_epithets]
+        other_species = self._find_later_species(split_words(name)[0], other_words)
+        return match.species if other_species <= {match.species.scientific_name} else None
 
     def match_common_name(self, name: str) -> Species | None:
         matches = self._look_up_common_name(name)
@@ -92,9 +100,10 @@ class SpeciesMatcher:
         return f"{name!r} matches no single species{hint}"
 
     def _suggest_species(self, name: str) -> set[str]:
-        entries, _ = self._look_up_binomial(name)
+        entries, later_words = self._look_up_binomial(name)
         if entries:
-            return {entry.species.scientific_name for entry in entries}
+            later_species = self._find_later_species(split_words(name)[0], later_words)
+            return {entry.species.scientific_name for entry in entries} | later_species
         binomial = " ".join(name.split()[:2])
         if similar_names := find_similar_names(binomial, self.corpus.species_by_name, 1):
             return set(similar_names)
@@ -133,6 +142,19 @@ class SpeciesMatcher:
             species, find_infraspecific_epithet(words), name != species.scientific_name
         )
         self.names_by_binomial[" ".join(words[:2])].append(entry)
+
+    def _find_later_species(self, genus: str, later_words: list[str]) -> set[str]:
+        """Returns the species that follow a binomial, as in "Quercus robur / petraea"."""
+        binomials = [
+            *(f"{genus} {word}" for word in later_words),
+            *(" ".join(words) for words in pairwise(later_words)),
+        ]
+        return {
+            entry.species.scientific_name
+            for binomial in binomials
+            for entry in self.names_by_binomial.get(binomial, ())
+            if entry.infraspecific_epithet in (None, binomial.split()[1])
+        }
 
     def _look_up_binomial(self, name: str) -> tuple[list[IndexedName], list[str]]:
         """Returns the entries of the binomial that name starts with, and the words after it."""

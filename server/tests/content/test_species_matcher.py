@@ -10,6 +10,7 @@ from florula_content.validation.validated_corpus import load_corpus
         ("bellis  perennis ", "Bellis perennis"),
         ("Bellis\u00a0perennis L., 1753", "Bellis perennis"),
         ("Ficaria verna Huds.", "Ranunculus ficaria"),
+        ("Ficaria verna (Ranunculus ficaria)", "Ranunculus ficaria"),
         ("Ficaria ranunculoides", "Ranunculus ficaria"),
         ("Ranunculus ficaria subsp. bulbilifer", "Ranunculus ficaria"),
         ("Ranunculus montanus agg.", "Ranunculus montanus aggr."),
@@ -29,9 +30,28 @@ def test_matches_a_name_as_lists_spell_it(corpus, name, expected):
 
 @pytest.mark.parametrize(
     "name",
-    ["", "Bellis", "Belis perennis", "Pinus mugo subsp. rotundata", "Bellis perennis x sylvestris"],
+    [
+        "",
+        "Bellis",
+        "Bellis perennis auct. non L.",
+        "Belis perennis",
+        "Pinus mugo subsp. rotundata",
+        "Bellis perennis x sylvestris",
+    ],
 )
 def test_does_not_guess(corpus, name):
+    assert SpeciesMatcher(corpus).match_name(name) is None
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        "Ranunculus ficaria / montanus",
+        "Ranunculus ficaria L. und R. montanus Willd.",
+        "Bellis perennis, Allium ursinum",
+    ],
+)
+def test_refuses_a_name_of_two_species(corpus, name):
     assert SpeciesMatcher(corpus).match_name(name) is None
 
 

@@ -71,7 +71,7 @@ def set_level(
         if species_list.problems and not skip_unmatched:
             raise ContentError(
                 *species_list.problems,
-                "nothing was changed; correct these rows or pass --skip-unmatched",
+                advice="Nothing was changed. Correct these rows or pass --skip-unmatched.",
             )
         update = plan_level_update(
             corpus, level.upper(), species_list.species_ids, bool(species_list.problems)

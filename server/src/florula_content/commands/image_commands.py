@@ -74,7 +74,7 @@ def import_images(
     }
     with (
         report_problems(),
-        edit_library(directory) as library,
+        edit_library(directory, create=True) as library,
         create_http_client(contact) as client,
     ):
         matcher = SpeciesMatcher(load_corpus(content_directory))
@@ -103,7 +103,7 @@ def accept_images(
 
     check_selection(codes, is_all_selected)
     with report_problems(), edit_library(require_library_directory(library_directory)) as library:
-        images = library.find_pending_images(codes) if codes else list(library.pending.images)
+        images = library.find_pending_images(None if is_all_selected else codes)
         for image in track_progress(images, len(images), "Accepting"):
             library.accept_image(image, is_quiz_image)
     typer.echo(f"Accepted {len(images)}; {len(library.pending.images)} still pending.")
@@ -120,7 +120,7 @@ def reject_images(
 
     check_selection(codes, is_all_selected)
     with report_problems(), edit_library(require_library_directory(library_directory)) as library:
-        images = library.find_pending_images(codes) if codes else list(library.pending.images)
+        images = library.find_pending_images(None if is_all_selected else codes)
         for image in images:
             library.reject_image(image)
     typer.echo(f"Rejected {len(images)}; {len(library.pending.images)} still pending.")
@@ -152,8 +152,8 @@ def render_contact_sheet(
     worker_count: WorkerCountOption = None,
 ) -> None:
     """Write sheets of drawings beside their historic plates, of the library or of downloads."""
-    from florula_content.library import sheet_tiles
-    from florula_content.library.contact_sheet import write_contact_sheets
+    from florula_content.contact_sheets import sheet_tiles
+    from florula_content.contact_sheets.sheet_layout import write_contact_sheets
     from florula_content.library.image_library import ImageLibrary
     from florula_content.pack.drawing_source import load_drawing_source
     from florula_content.pack.galleries import plan_galleries

@@ -1,5 +1,6 @@
 """`florula pack`."""
 
+import gc
 from pathlib import Path
 from typing import Annotated
 
@@ -16,6 +17,8 @@ from florula_content.commands.options import (
     get_library_directory,
 )
 from florula_content.commands.reporting import report_problems
+
+GC_ALLOCATION_THRESHOLD = 100_000
 
 pack_app = typer.Typer(help="Build the content pack that phones download.", no_args_is_help=True)
 
@@ -35,6 +38,8 @@ def build_content_pack(
     """Validate the content, render its images and publish the pack, unless it is up to date."""
     from florula_content.pack.builder import BuildOptions, build_pack
 
+    # The build keeps nearly all objects that it allocates, so frequent collections only cost time.
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     options = BuildOptions(
         content_directory=content_directory,
         library_directory=get_library_directory(library_directory),

@@ -18,6 +18,8 @@ def report_problems() -> Iterator[None]:
             typer.echo(f"Error: {problem}", err=True)
         if len(error.problems) > 1:
             typer.echo(f"{len(error.problems)} problems.", err=True)
+        if error.advice:
+            typer.echo(error.advice, err=True)
         raise typer.Exit(1) from error
     except OSError as error:
         typer.echo(f"Error: {error}", err=True)

@@ -7,7 +7,7 @@ from pathlib import Path
 
 from florula_content.errors import ContentError
 from florula_content.library.image_store import FILE_DIGEST_LENGTH, ImageStore
-from florula_content.library.library_csv import INDEX_FILE_NAME, write_library
+from florula_content.library.library_csv import CSV_FILE_NAME, write_library
 from florula_content.library.library_image import LibraryImage
 
 
@@ -35,7 +35,10 @@ class ImageLibrary:
         with self._rejected_urls_path.open("a", encoding="utf-8") as file:
             file.write(f"{url}\n")
 
-    def find_pending_images(self, review_codes: Sequence[str]) -> list[LibraryImage]:
+    def find_pending_images(self, review_codes: Sequence[str] | None) -> list[LibraryImage]:
+        """Returns the images with review_codes, or all pending images for None."""
+        if review_codes is None:
+            return list(self.pending.images)
         images_by_code = {get_review_code(image): image for image in self.pending.images}
         codes = dict.fromkeys(code.lower() for code in review_codes)
         if unknown_codes := [code for code in codes if code not in images_by_code]:
@@ -58,14 +61,16 @@ class ImageLibrary:
 
 
 @contextmanager
-def edit_library(directory: Path) -> Iterator[ImageLibrary]:
+def edit_library(directory: Path, *, create: bool = False) -> Iterator[ImageLibrary]:
     """Yields the library under a lock, since two commands would overwrite each other's rows."""
+    if not create and not (directory / CSV_FILE_NAME).exists():
+        raise ContentError(f"{directory} is not an image library: it has no {CSV_FILE_NAME}")
     directory.mkdir(parents=True, exist_ok=True)
     with (directory / ".lock").open("w") as lock_file:
         try:
             fcntl.flock(lock_file, fcntl.LOCK_EX | fcntl.LOCK_NB)
         except BlockingIOError as error:
             raise ContentError(f"another command is changing the library {directory}") from error
-        if not (directory / INDEX_FILE_NAME).exists():
+        if not (directory / CSV_FILE_NAME).exists():
             write_library(directory, [])
         yield ImageLibrary(directory)

@@ -8,7 +8,7 @@ from pathlib import Path
 from PIL import Image, ImageChops, ImageStat
 
 from florula_content.atomic_files import write_file_atomically
-from florula_content.library.library_csv import INDEX_FILE_NAME, read_library, write_library
+from florula_content.library.library_csv import CSV_FILE_NAME, read_library, write_library
 from florula_content.library.library_image import LibraryImage, resolve_image_path
 
 FILE_DIGEST_LENGTH = 8
@@ -32,7 +32,7 @@ class ImageStore:
 
     def __init__(self, directory: Path) -> None:
         self.directory = directory
-        self.images = read_library(directory) if (directory / INDEX_FILE_NAME).exists() else []
+        self.images = read_library(directory) if (directory / CSV_FILE_NAME).exists() else []
         self._digests: dict[str, str] = {}
         self._signatures: dict[str, Image.Image] = {}
 

@@ -14,7 +14,7 @@ from florula_content.library.library_image import (
 )
 from florula_content.tables import read_csv_candidates, write_csv
 
-INDEX_FILE_NAME = "images.csv"
+CSV_FILE_NAME = "images.csv"
 REQUIRED_COLUMNS = {"scientific_name", "license"}
 
 
@@ -52,7 +52,7 @@ def name_cells(columns: Sequence[str], cells: Sequence[str]) -> dict[str, str]:
 def read_library(library_directory: Path) -> list[LibraryImage]:
     """Returns the library's images, or raises a ContentError that lists every invalid row."""
     images, problems = [], []
-    for row in read_image_rows(library_directory / INDEX_FILE_NAME):
+    for row in read_image_rows(library_directory / CSV_FILE_NAME):
         try:
             image = parse_library_image(row.cells)
             resolve_image_path(library_directory, image.file)
@@ -70,6 +70,6 @@ def write_library(library_directory: Path, images: Sequence[LibraryImage]) -> No
     rows = [image.get_cells() for image in sorted(images, key=lambda image: image.species_id)]
     columns = list(dict.fromkeys([*COLUMNS, *(column for row in rows for column in row)]))
     write_csv(
-        library_directory / INDEX_FILE_NAME,
+        library_directory / CSV_FILE_NAME,
         [columns, *([row.get(column, "") for column in columns] for row in rows)],
     )

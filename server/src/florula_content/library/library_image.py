@@ -89,9 +89,14 @@ def parse_library_image(cells: Mapping[str, str]) -> LibraryImage:
         raise ContentError(*describe_validation_error(error)) from error
 
 
+def get_image_path(directory: Path, file: str) -> Path:
+    """Returns the path of file without checking it. file may use Windows separators."""
+    return directory / file.replace("\\", "/")
+
+
 def resolve_image_path(directory: Path, file: str) -> Path:
     """Returns the existing file below directory, following symbolic links before the check."""
-    path = (directory / file.replace("\\", "/")).resolve()
+    path = get_image_path(directory, file).resolve()
     if not path.is_relative_to(directory.resolve()):
         raise ContentError(f"file {file!r} is outside {directory}")
     if not path.is_file():

@@ -7,6 +7,7 @@ from florula_content.pack.archive import read_intact_manifest
 from florula_content.pack.fingerprints import hash_pack_inputs, hash_texts
 from florula_content.pack.pack_format import Manifest
 from florula_content.pack.publishing import PackPublisher
+from florula_content.pack.worker_pool import create_worker_pool, import_job_modules
 
 
 @dataclass(frozen=True)
@@ -40,18 +41,20 @@ def build_pack(options: BuildOptions) -> BuildResult:
 
 
 def write_pack(output_directory: Path, options: BuildOptions) -> Manifest:
-    # Recognising an unchanged pack must not wait for the drawing libraries to load.
-    from florula_content.pack.assembly import assemble_pack
-    from florula_content.pack.drawing_source import load_drawing_source
-    from florula_content.pack.galleries import plan_galleries
-    from florula_content.pack.image_cache import ImageCache
-    from florula_content.pack.worker_pool import create_worker_pool
-    from florula_content.validation.validated_corpus import load_corpus
-
-    corpus = load_corpus(options.content_directory)
-    galleries = plan_galleries(corpus, options.library_directory)
-    drawings = load_drawing_source(corpus, options.content_directory)
     with create_worker_pool(options.worker_count) as pool:
+        # One worker loads the drawing code while this process reads the content.
+        pool.submit(import_job_modules)
+
+        # Recognising an unchanged pack must not wait for the drawing libraries to load.
+        from florula_content.pack.assembly import assemble_pack
+        from florula_content.pack.drawing_source import load_drawing_source
+        from florula_content.pack.galleries import plan_galleries
+        from florula_content.pack.image_cache import ImageCache
+        from florula_content.validation.validated_corpus import load_corpus
+
+        corpus = load_corpus(options.content_directory)
+        galleries = plan_galleries(corpus, options.library_directory)
+        drawings = load_drawing_source(corpus, options.content_directory)
         cache = ImageCache(options.cache_directory, pool)
         return assemble_pack(
             output_directory, corpus, galleries, drawings, cache, options.max_size_mb

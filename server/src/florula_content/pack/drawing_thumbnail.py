@@ -62,16 +62,16 @@ def find_main_figure(ink: InkMask) -> Box:
         Box(
             columns.start, rows.start + inner_rows.start, columns.stop, rows.start + inner_rows.stop
         )
-        for rows in find_ink_ranges(ink.any(axis=1))
-        for columns in find_ink_ranges(ink[rows].any(axis=0))
-        for inner_rows in find_ink_ranges(ink[np.ix_(rows, columns)].any(axis=1))
+        for rows in find_inked_rows(ink)
+        for columns in find_inked_rows(ink[rows].T)
+        for inner_rows in find_inked_rows(ink[np.ix_(rows, columns)])
     ]
     page = Box(0, 0, ink.shape[1], ink.shape[0])
     return max(boxes, key=lambda box: max(box.width, box.height), default=page)
 
 
-def find_ink_ranges(has_ink: InkMask) -> list[range]:
-    """Returns the runs of pixel lines with ink, joined across small gaps."""
-    indexes = np.flatnonzero(has_ink)
+def find_inked_rows(ink: InkMask) -> list[range]:
+    """Returns the runs of rows with ink, joined across small gaps."""
+    indexes = np.flatnonzero(ink.any(axis=1))
     runs = np.split(indexes, np.flatnonzero(np.diff(indexes) > MIN_FIGURE_GAP_PIXELS) + 1)
     return [range(run[0], run[-1] + 1) for run in runs if run.size]

@@ -6,8 +6,8 @@ from collections.abc import Iterable
 from importlib.metadata import version
 from pathlib import Path
 
-from florula_content.library.library_csv import INDEX_FILE_NAME, read_library
-from florula_content.library.library_image import resolve_image_path
+from florula_content.library.library_csv import CSV_FILE_NAME, read_library
+from florula_content.library.library_image import get_image_path
 
 PACKAGE_DIRECTORY = Path(__file__).parents[1]
 
@@ -50,6 +50,6 @@ def hash_pack_inputs(content_directory: Path, library_directory: Path | None) ->
     ]
     if library_directory:
         images = read_library(library_directory)
-        digests.append(hash_file(library_directory / INDEX_FILE_NAME))
-        digests += [hash_file(resolve_image_path(library_directory, row.file)) for row in images]
+        digests.append(hash_file(library_directory / CSV_FILE_NAME))
+        digests += [hash_file(get_image_path(library_directory, row.file)) for row in images]
     return hash_texts(*digests)

@@ -9,8 +9,8 @@ from urllib.parse import urlsplit
 
 from florula_content.drawings.canvas_format import DRAWING_VIEWS, DrawingView
 from florula_content.errors import ContentError
-from florula_content.library.library_csv import INDEX_FILE_NAME, read_library
-from florula_content.library.library_image import LibraryImage, resolve_image_path
+from florula_content.library.library_csv import CSV_FILE_NAME, read_library
+from florula_content.library.library_image import LibraryImage, get_image_path
 from florula_content.models.base import LocalizedText
 from florula_content.models.corpus import Corpus
 from florula_content.models.species import Species
@@ -82,7 +82,7 @@ def plan_library_images(corpus: Corpus, library_directory: Path) -> Galleries:
             images[species.id].append(describe_library_image(species, image, library_directory))
         else:
             problems.append(
-                f"{library_directory / INDEX_FILE_NAME}: file {image.file!r}: no species has "
+                f"{library_directory / CSV_FILE_NAME}: file {image.file!r}: no species has "
                 f"species_id {image.species_id} and scientific_name {image.scientific_name!r}"
             )
     if problems:
@@ -101,7 +101,7 @@ def describe_library_image(species: Species, image: LibraryImage, directory: Pat
         license=image.license,
         source_url=image.source_url or None,
         is_quiz_image=bool(image.is_quiz_image),
-        source=resolve_image_path(directory, image.file),
+        source=get_image_path(directory, image.file),
     )
 
 

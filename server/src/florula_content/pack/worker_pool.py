@@ -1,5 +1,6 @@
 """The process pool for image jobs."""
 
+import importlib
 import multiprocessing
 import os
 import signal
@@ -14,6 +15,10 @@ def create_worker_pool(worker_count: int | None) -> ProcessPoolExecutor:
     # Forking is unsafe while the progress bar's thread runs.
     context = multiprocessing.get_context("spawn")
     return ProcessPoolExecutor(worker_count, context, initializer=initialize_worker)
+
+
+def import_job_modules() -> None:
+    importlib.import_module("florula_content.pack.image_cache")
 
 
 def initialize_worker() -> None:

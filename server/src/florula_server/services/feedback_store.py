@@ -9,6 +9,8 @@ from sqlalchemy.orm import Session
 
 from florula_server.models import Feedback, FeedbackStatus
 
+INSERT_STATEMENT = insert(Feedback).on_conflict_do_nothing().returning(Feedback.id)
+
 
 class FeedbackNotFoundError(Exception):
     """No feedback has the given id."""
@@ -24,13 +26,8 @@ def store_feedback(session: Session, feedback_id: UUID, message: str, reply_to: 
     Raises `FeedbackConflictError` if the id holds other content, which would otherwise be
     acknowledged and lost.
     """
-    inserted_id = session.scalar(
-        insert(Feedback)
-        .values(id=feedback_id, message=message, reply_to=reply_to)
-        .on_conflict_do_nothing()
-        .returning(Feedback.id)
-    )
-    if inserted_id is not None:
+    values = {"id": feedback_id, "message": message, "reply_to": reply_to}
+    if session.connection().scalar(INSERT_STATEMENT, values) is not None:
         return True
     stored = session.get_one(Feedback, feedback_id)
     if (stored.message, stored.reply_to) != (message, reply_to):

@@ -2,11 +2,12 @@
 
 import math
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete, func
+from sqlalchemy import Interval, bindparam, case, delete, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
+from sqlalchemy.sql.dml import ReturningInsert
 
 from florula_server.models import RateLimitCounter
 
@@ -28,18 +29,13 @@ class RateLimitExceededError(Exception):
         self.retry_after_seconds = retry_after_seconds
 
 
-def count_request(session: Session, limit: RateLimit) -> None:
-    """Count one request, and raise `RateLimitExceededError` if it is over `limit`."""
-    window_end = func.now() + timedelta(seconds=limit.window_seconds)
+def build_count_statement() -> ReturningInsert[int, datetime, datetime]:
+    """Return the upsert that counts a request, and starts a new window after an expired one."""
+    window_end = func.now() + bindparam("window", type_=Interval)
     is_expired = RateLimitCounter.expires_at <= func.now()
-    request_count, expires_at, now = session.execute(
+    return (
         insert(RateLimitCounter)
-        .values(
-            action=limit.action,
-            client_address=limit.client_address,
-            request_count=1,
-            expires_at=window_end,
-        )
+        .values(request_count=1, expires_at=window_end)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.action, RateLimitCounter.client_address],
             set_={
@@ -48,7 +44,21 @@ def count_request(session: Session, limit: RateLimit) -> None:
             },
         )
         .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at, func.now())
-    ).one()
+    )
+
+
+# Built once, because building the statement takes longer than executing it.
+COUNT_STATEMENT = build_count_statement()
+
+
+def count_request(session: Session, limit: RateLimit) -> None:
+    """Count one request, and raise `RateLimitExceededError` if it is over `limit`."""
+    parameters = {
+        "action": limit.action,
+        "client_address": limit.client_address,
+        "window": timedelta(seconds=limit.window_seconds),
+    }
+    request_count, expires_at, now = session.connection().execute(COUNT_STATEMENT, parameters).one()
     if request_count > limit.max_requests:
         raise RateLimitExceededError(limit, math.ceil(expires_at.timestamp() - now.timestamp()))
 

@@ -58,7 +58,7 @@ def test_import_needs_a_library_directory(run_command):
 
 
 def test_refuses_to_change_a_library_that_is_in_use(run_images, library_directory):
-    with edit_library(library_directory):
+    with edit_library(library_directory, create=True):
         assert "another command" in run_images("accept", "--all").stderr
 
 
@@ -104,3 +104,9 @@ def test_renders_a_contact_sheet_of_pending_images(download_images, run_images):
 def test_a_contact_sheet_refuses_an_unknown_taxon(run_command):
     result = run_command("images", "render-contact-sheet", "--taxon", "Rosaceae")
     assert "no family, genus or species is named" in result.stderr
+
+
+def test_accept_does_not_create_a_library(run_command, tmp_path):
+    result = run_command("images", "accept", "--all", "--library-directory", "misspelt")
+    assert "is not an image library" in result.stderr
+    assert not (tmp_path / "misspelt").exists()

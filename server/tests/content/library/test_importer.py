@@ -26,7 +26,10 @@ def library_directory(tmp_path):
 @pytest.fixture
 def import_source(corpus, library_directory):
     def run_importer(source, **default_cells):
-        with edit_library(library_directory) as library, create_http_client(None) as client:
+        with (
+            edit_library(library_directory, create=True) as library,
+            create_http_client(None) as client,
+        ):
             downloader = Downloader(client, library.partial_download_directory, interval_seconds=0)
             importer = ImageImporter(library, SpeciesMatcher(corpus), downloader)
             return importer.import_source(source, default_cells)

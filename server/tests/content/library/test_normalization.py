@@ -38,7 +38,7 @@ def test_strips_xmp():
     )
 
 
-def test_converts_and_strips_a_colour_profile():
+def test_converts_and_strips_a_color_profile():
     profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
     data = encode_image(create_image(1), "JPEG", icc_profile=profile)
     assert "icc_profile" not in open_normalized(data).info

@@ -113,7 +113,7 @@ def test_thumbnails_are_square(assembled_pack, path):
     assert Image.open(io.BytesIO(assembled_pack.read_members()[path])).size == (192, 192)
 
 
-def test_the_placeholder_is_the_mean_colour_of_a_photo(pack):
+def test_the_placeholder_is_the_mean_color_of_a_photo(pack):
     Image.new("RGB", (20, 20), "#336699").save(pack.library_directory / "a.webp", lossless=True)
     pack.assemble()
     query = "SELECT placeholder_color FROM image WHERE species_id = 1 AND position = 0"

@@ -78,7 +78,7 @@ def test_species_traits_include_the_derived_values(select_rows):
     assert {"under_10_cm", "10_to_30_cm", "3", "4", "5"} <= {code for (code,) in rows}
 
 
-def test_flower_colour_is_inapplicable_to_ferns_and_conifers(select_rows):
+def test_flower_color_is_inapplicable_to_ferns_and_conifers(select_rows):
     assert select_rows(
         """SELECT species_id FROM species_inapplicable_trait JOIN trait ON trait.id = trait_id
         WHERE code = 'flower_color' ORDER BY species_id"""
@@ -98,7 +98,7 @@ def test_trait_ids_follow_the_display_order(select_rows):
     assert [name for (name,) in rows] == ["habit", "flower", "leaf", "stem", "fruit", "habitat"]
 
 
-def test_the_example_of_a_colour_is_a_flower_photo(select_rows):
+def test_the_example_of_a_color_is_a_flower_photo(select_rows):
     assert select_example(select_rows, "flower_color", "white") == [(1, "photo", "flower")]
 
 

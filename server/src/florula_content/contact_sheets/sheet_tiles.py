@@ -3,9 +3,9 @@
 from collections.abc import Sequence
 from pathlib import Path
 
+from florula_content.contact_sheets.sheet_layout import Tile
 from florula_content.drawings.canvas_format import DrawingView
 from florula_content.errors import ContentError
-from florula_content.library.contact_sheet import Tile
 from florula_content.library.image_library import get_review_code
 from florula_content.library.image_store import ImageStore
 from florula_content.models.corpus import Corpus

@@ -1,6 +1,6 @@
 from tests.content.image_factory import create_image
 
-from florula_content.library.contact_sheet import TILES_PER_SHEET, Tile, write_contact_sheets
+from florula_content.contact_sheets.sheet_layout import TILES_PER_SHEET, Tile, write_contact_sheets
 
 
 def create_tiles(tmp_path, tile_count):

@@ -1,0 +1,1 @@
+"""Sheets of labelled images, for reviewing drawings, the library and downloads."""
