@@ -69,6 +69,35 @@
     inconspicuous: {de: Unscheinbar, en: Inconspicuous}
     spathe: {de: Kolben mit Hüllblatt, en: Spathe}
 
+- code: flower_shade
+  is_multi: false
+  applies_when:
+    flower_color: [yellow, orange, red, pink, purple, blue]
+    flower_shape: [star, cross, bell, funnel, salver, tube, urn, two_lipped, pea, orchid, irregular,
+      composite_head]
+  example:
+    organ: flower
+    kind: photo
+    prefer:
+      flower_color: [purple]
+      flower_size: [20_to_40_mm, over_40_mm]
+  label:
+    de: Farbton der Blüte
+    en: Flower shade
+  help:
+    de: >-
+      Betrachte eine frische, farbige Blüte. Blass sind etwa Zartrosa, Hellblau und Schwefelgelb,
+      kräftig Goldgelb und Himmelblau, dunkel Weinrot und Tiefviolett. Bei rein weißen Blüten
+      lässt du das Merkmal aus.
+    en: >-
+      Look at a fresh, coloured flower. Soft pink, light blue and sulphur yellow are pale, golden
+      yellow and sky blue are bright, wine red and deep violet are dark. Skip this for pure white
+      flowers.
+  values:
+    pale: {de: Blass, en: Pale}
+    bright: {de: Kräftig, en: Bright}
+    dark: {de: Dunkel, en: Dark}
+
 - code: flowering_month
   is_multi: true
   applies_when:
@@ -189,6 +218,60 @@
     axillary: {de: In Blattachseln, en: In leaf axils}
     catkin: {de: Kätzchen, en: Catkin}
     spadix: {de: Kolben, en: Spadix}
+
+- code: inflorescence_outline
+  is_multi: true
+  applies_when:
+    plant_group: [herb, woody, grass, sedge, rush]
+  example:
+    organ: habit
+    kind: drawing
+    prefer:
+      plant_group: [herb]
+  label:
+    de: Umriss des Blütenstands
+    en: Outline of the flowers
+  help:
+    de: >-
+      Tritt einen Schritt zurück: Welche Form bilden die Blüten zusammen, gleich wie sie verzweigt
+      sind? Ein Körbchen zählt als eine Blüte, eine Grasähre als Kerze. Wähle im Zweifel zwei
+      Formen.
+    en: >-
+      Take a step back: what shape do the flowers make together, however they are branched? A
+      daisy-like head counts as one flower, and a grass spike as a candle. If in doubt, choose
+      two shapes.
+  values:
+    single: {de: Einzelne Blüten, en: Single flowers}
+    bunch: {de: Kleines Büschel, en: Small bunch}
+    ball: {de: Kugel, en: Ball}
+    plate: {de: Teller oder Schirm, en: Plate or dome}
+    candle: {de: Kerze, en: Candle}
+    spray: {de: Locker verzweigt, en: Loose spray}
+    along_stem: {de: Entlang des Stängels, en: Along the stem}
+    tassel: {de: Hängende Quaste, en: Hanging tassel}
+
+- code: inflorescence_size
+  is_multi: true
+  applies_when:
+    inflorescence: [raceme, spike, panicle, corymb, umbel, compound_umbel, cyme, coiled_cyme,
+      whorls, head, catkin, spadix]
+  example: {organ: habit, kind: drawing}
+  label:
+    de: Größe des Blütenstands
+    en: Size of the flower cluster
+  help:
+    de: >-
+      Miss zur Blütezeit eine ganze Dolde, Traube, Ähre oder Rispe, ein Köpfchen oder ein Kätzchen
+      ohne den Stiel. Es zählt das größere Maß von Länge und Breite. Bei Korbblütlern misst du
+      alle Körbchen eines Stängels zusammen.
+    en: >-
+      At flowering time, measure one whole umbel, raceme, spike, panicle, head or catkin without
+      its stalk. Use the larger of length and width. In the daisy family, measure all the heads
+      of one stem together.
+  values:
+    under_3_cm: {de: Unter 3 cm, en: Under 3 cm}
+    3_to_10_cm: {de: 3–10 cm, en: 3–10 cm}
+    over_10_cm: {de: Über 10 cm, en: Over 10 cm}
 
 - code: flower_symmetry
   is_multi: false
@@ -758,6 +841,25 @@
     none: {de: Fehlend, en: None}
     few: {de: Wenige, en: Few}
     several: {de: Zahlreich, en: Several}
+
+- code: graminoid_inflorescence_posture
+  is_multi: false
+  applies_when:
+    plant_group: [grass, sedge, rush]
+  example: {organ: habit, kind: drawing}
+  label:
+    de: Haltung von Ähre oder Rispe
+    en: Posture of spike or panicle
+  help:
+    de: >-
+      Betrachte bei Gräsern, Sauergräsern und Binsen einen voll entwickelten Halm von der Seite.
+      Nickend heißt, dass die Spitze überhängt oder die Ährchen herabhängen.
+    en: >-
+      In grasses, sedges and rushes, look at a fully grown stem from the side. Nodding means that
+      the tip arches over or the spikelets hang down.
+  values:
+    upright: {de: Aufrecht, en: Upright}
+    nodding: {de: Nickend, en: Nodding}
 
 - code: grass_inflorescence
   is_multi: true

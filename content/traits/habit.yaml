@@ -52,6 +52,32 @@
     tuft: {de: Horst, en: Tuft}
     floating: {de: Schwimmend, en: Floating}
 
+- code: graminoid_habit
+  is_multi: false
+  applies_when:
+    plant_group: [grass, sedge, rush]
+  example: {organ: habit, kind: drawing}
+  label:
+    de: Gras auf den ersten Blick
+    en: Grass at first glance
+  help:
+    de: >-
+      Betrachte bei Gräsern, Sauergräsern und Binsen die ganze Pflanze. Wiesengräser sind mittelhoch
+      und flachblättrig, schilfartige Pflanzen hoch und in dichten Beständen, binsenartige bestehen
+      fast nur aus runden Halmen.
+    en: >-
+      In grasses, sedges and rushes, look at the whole plant. Meadow grasses are of medium height
+      with flat leaves, reed-like plants are tall and form dense stands, and rush-like ones are
+      little more than round stems.
+  values:
+    low_tuft: {de: Niedriges Büschel, en: Low tuft}
+    wiry_tuft: {de: Feinborstiger Horst, en: 'Fine, wiry tuft'}
+    meadow_grass: {de: Wie Wiesengras, en: Like meadow grass}
+    soft_arching: {de: Weich überhängend, en: Soft and arching}
+    coarse_tussock: {de: 'Großer, derber Horst', en: 'Large, coarse tussock'}
+    reed_like: {de: Schilfartig, en: Reed-like}
+    rush_like: {de: Binsenartig, en: Rush-like}
+
 - code: height
   is_multi: true
   example:

@@ -90,6 +90,42 @@
     multiply_divided: {de: Mehrfach geteilt, en: Repeatedly divided}
     reduced: {de: Schuppen oder blattlos, en: Scales or leafless}
 
+- code: foliage_type
+  is_multi: true
+  applies_when:
+    leaf_division: [simple, pinnately_lobed, palmately_lobed, palmately_divided, trifoliate, digitate,
+      pinnate, multiply_divided]
+  example: {organ: leaf, kind: drawing}
+  label:
+    de: Blatt auf den ersten Blick
+    en: Leaf at first glance
+  help:
+    de: >-
+      Woran erinnern die auffälligsten Blätter? Es zählt der Gesamteindruck, nicht die Verwandtschaft.
+      Winzig heißt etwa so klein wie bei Thymian oder Heidekraut. Wähle im Zweifel zwei Typen.
+    en: >-
+      What do the most noticeable leaves remind you of? Go by the overall impression, not by kinship.
+      Tiny means about as small as in thyme or heather. If in doubt, choose two types.
+  values:
+    grass_like: {de: Wie Gras, en: Like grass}
+    willow_like: {de: Schmal wie Weide, en: Narrow like willow}
+    oval: {de: Schlicht oval, en: Plain oval}
+    lily_like: {de: Wie Maiglöckchen, en: Like lily of the valley}
+    nettle_like: {de: Wie Brennnessel, en: Like nettle}
+    rounded: {de: Rundlich, en: Roundish}
+    rhubarb_like: {de: Groß wie Rhabarber, en: Large like rhubarb}
+    arrow_like: {de: Wie eine Pfeilspitze, en: Like an arrowhead}
+    oak_like: {de: Gelappt wie Eiche, en: Lobed like oak}
+    dandelion_like: {de: Wie Löwenzahn, en: Like dandelion}
+    thistle_like: {de: Wie Distel, en: Like thistle}
+    hand_like: {de: Wie eine Hand, en: Like a hand}
+    clover_like: {de: Wie Klee, en: Like clover}
+    ladder_like: {de: Wie eine Leiter, en: Like a ladder}
+    celery_like: {de: Grob geteilt wie Sellerie, en: Coarsely cut like celery}
+    feathery: {de: Fein wie Möhrenkraut, en: Feathery like carrot}
+    tiny: {de: Winzig, en: Tiny}
+    succulent: {de: Dickfleischig, en: Succulent}
+
 - code: leaf_margin
   is_multi: true
   applies_when:

@@ -10,7 +10,7 @@ const TEXT_ONLY_TRAIT_CODES = `
   flower_sex flowering_stage ray_count receptacle_scales umbel_ray_count umbel_bracteoles
   spikelet_florets spikelet_length stigma_count leaf_length leaf_texture leaflet_count
   leaf_persistence blade_width stalk_scales utricle_hairs habitat altitude soil_moisture
-  soil_reaction light`.split(/\s+/);
+  soil_reaction light inflorescence_size`.split(/\s+/);
 
 let catalog;
 let choices;

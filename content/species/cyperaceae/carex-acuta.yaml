@@ -47,9 +47,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [upright]
+  graminoid_habit: [reed_like]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [brown, green]
+  inflorescence_outline: [candle]
+  graminoid_inflorescence_posture: [nodding]
   sedge_spikes: [distinct_sexes]
   stigma_count: [two]
   spike_posture: [upright, drooping]

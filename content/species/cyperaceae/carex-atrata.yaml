@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [tuft]
+  graminoid_habit: [low_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [brown]
+  inflorescence_outline: [bunch]
+  graminoid_inflorescence_posture: [nodding]
   sedge_spikes: [distinct_sexes]
   stigma_count: [three]
   spike_posture: [drooping, upright]

@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [upright, ascending]
+  graminoid_habit: [soft_arching]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [green, yellow]
+  inflorescence_outline: [bunch]
+  graminoid_inflorescence_posture: [nodding]
   sedge_spikes: [uniform]
   stigma_count: [two]
   glume_color: [pale]

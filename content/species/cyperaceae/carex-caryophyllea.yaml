@@ -48,9 +48,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [upright, tuft]
+  graminoid_habit: [low_tuft]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [brown, green]
+  inflorescence_outline: [bunch]
+  graminoid_inflorescence_posture: [upright]
   sedge_spikes: [distinct_sexes]
   stigma_count: [three]
   spike_posture: [upright]

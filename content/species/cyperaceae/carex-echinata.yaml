@@ -43,9 +43,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [tuft]
+  graminoid_habit: [low_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [green, brown]
+  inflorescence_outline: [bunch]
+  graminoid_inflorescence_posture: [upright]
   sedge_spikes: [uniform]
   stigma_count: [two]
   glume_color: [brown, pale]

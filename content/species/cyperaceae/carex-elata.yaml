@@ -48,9 +48,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [tuft]
+  graminoid_habit: [coarse_tussock]
   life_span: [perennial]
   runners: [none]
   flower_color: [brown, green]
+  inflorescence_outline: [candle]
+  graminoid_inflorescence_posture: [upright]
   sedge_spikes: [distinct_sexes]
   stigma_count: [two]
   spike_posture: [upright]

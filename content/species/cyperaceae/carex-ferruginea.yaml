@@ -46,9 +46,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [tuft, upright]
+  graminoid_habit: [soft_arching]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [brown]
+  inflorescence_outline: [tassel]
+  graminoid_inflorescence_posture: [nodding]
   sedge_spikes: [distinct_sexes]
   stigma_count: [three]
   spike_posture: [drooping]

@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [tuft]
+  graminoid_habit: [meadow_grass]
   life_span: [perennial]
   runners: [none]
   flower_color: [green, brown]
+  inflorescence_outline: [bunch]
+  graminoid_inflorescence_posture: [upright]
   sedge_spikes: [uniform]
   stigma_count: [two]
   glume_color: [brown, pale]

@@ -46,9 +46,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [upright]
+  graminoid_habit: [meadow_grass]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [brown, green]
+  inflorescence_outline: [candle]
+  graminoid_inflorescence_posture: [upright]
   sedge_spikes: [distinct_sexes]
   stigma_count: [three]
   spike_posture: [upright]

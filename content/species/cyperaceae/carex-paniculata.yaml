@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [tuft]
+  graminoid_habit: [coarse_tussock]
   life_span: [perennial]
   runners: [none]
   flower_color: [brown]
+  inflorescence_outline: [candle]
+  graminoid_inflorescence_posture: [upright]
   sedge_spikes: [branched]
   stigma_count: [two]
   glume_color: [brown]

@@ -43,9 +43,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [tuft]
+  graminoid_habit: [soft_arching]
   life_span: [perennial]
   runners: [none]
   flower_color: [green]
+  inflorescence_outline: [along_stem]
+  graminoid_inflorescence_posture: [nodding]
   sedge_spikes: [uniform]
   stigma_count: [two]
   glume_color: [pale]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [upright]
+  graminoid_habit: [reed_like]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [green, yellow]
+  inflorescence_outline: [candle]
+  graminoid_inflorescence_posture: [upright]
   sedge_spikes: [distinct_sexes]
   stigma_count: [three]
   spike_posture: [upright]

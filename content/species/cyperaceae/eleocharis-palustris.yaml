@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [upright]
+  graminoid_habit: [rush_like]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [brown]
+  inflorescence_outline: [candle]
+  graminoid_inflorescence_posture: [upright]
   sedge_spikes: [single]
   stigma_count: [two]
   glume_color: [brown]

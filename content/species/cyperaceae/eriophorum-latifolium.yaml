@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [tuft, upright]
+  graminoid_habit: [meadow_grass]
   life_span: [perennial]
   runners: [none]
   flower_color: [white, brown]
+  inflorescence_outline: [tassel]
+  graminoid_inflorescence_posture: [nodding]
   sedge_spikes: [cotton]
   stigma_count: [three]
   glume_color: [blackish]

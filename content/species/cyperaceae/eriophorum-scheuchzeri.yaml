@@ -46,9 +46,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [upright]
+  graminoid_habit: [rush_like]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [white, brown]
+  inflorescence_outline: [ball]
+  graminoid_inflorescence_posture: [upright]
   sedge_spikes: [cotton]
   stigma_count: [three]
   glume_color: [blackish]

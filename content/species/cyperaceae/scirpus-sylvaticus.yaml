@@ -43,9 +43,12 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [upright]
+  graminoid_habit: [reed_like]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [green, brown]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   sedge_spikes: [branched]
   stigma_count: [three]
   glume_color: [blackish]

@@ -47,9 +47,12 @@ facts:
 traits:
   plant_group: [rush]
   growth_form: [upright]
+  graminoid_habit: [rush_like]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [brown]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   glume_color: [blackish]
   rush_inflorescence: [heads]
   leaf_arrangement: [alternate]

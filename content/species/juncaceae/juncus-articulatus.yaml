@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [rush]
   growth_form: [ascending, tuft]
+  graminoid_habit: [rush_like]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [brown]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   glume_color: [brown, blackish]
   rush_inflorescence: [heads]
   leaf_arrangement: [alternate]

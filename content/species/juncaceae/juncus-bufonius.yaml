@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [rush]
   growth_form: [tuft, ascending]
+  graminoid_habit: [low_tuft]
   life_span: [annual]
   runners: [none]
   flower_color: [green]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   glume_color: [pale]
   rush_inflorescence: [loose]
   leaf_arrangement: [alternate, basal]

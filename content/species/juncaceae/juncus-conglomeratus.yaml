@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [rush]
   growth_form: [tuft]
+  graminoid_habit: [rush_like]
   life_span: [perennial]
   runners: [none]
   flower_color: [brown]
+  inflorescence_outline: [ball]
+  graminoid_inflorescence_posture: [upright]
   glume_color: [brown]
   rush_inflorescence: [lateral]
   leaf_arrangement: [basal]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [rush]
   growth_form: [tuft]
+  graminoid_habit: [rush_like]
   life_span: [perennial]
   runners: [none]
   flower_color: [brown, green]
+  inflorescence_outline: [bunch]
+  graminoid_inflorescence_posture: [upright]
   glume_color: [pale, brown]
   rush_inflorescence: [lateral]
   leaf_arrangement: [basal]

@@ -46,9 +46,12 @@ facts:
 traits:
   plant_group: [rush]
   growth_form: [tuft]
+  graminoid_habit: [wiry_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [green]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   glume_color: [pale]
   rush_inflorescence: [loose]
   leaf_arrangement: [basal]

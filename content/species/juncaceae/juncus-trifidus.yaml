@@ -46,9 +46,12 @@ facts:
 traits:
   plant_group: [rush]
   growth_form: [tuft]
+  graminoid_habit: [wiry_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [brown]
+  inflorescence_outline: [bunch]
+  graminoid_inflorescence_posture: [upright]
   glume_color: [brown, blackish]
   rush_inflorescence: [few_flowered]
   leaf_arrangement: [alternate]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [rush]
   growth_form: [tuft, upright]
+  graminoid_habit: [low_tuft]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [yellow]
+  inflorescence_outline: [bunch]
+  graminoid_inflorescence_posture: [upright]
   glume_color: [pale]
   rush_inflorescence: [heads]
   leaf_arrangement: [basal, alternate]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [rush]
   growth_form: [tuft, upright]
+  graminoid_habit: [soft_arching]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [white]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   glume_color: [pale]
   rush_inflorescence: [loose]
   leaf_arrangement: [alternate, basal]

@@ -46,9 +46,12 @@ facts:
 traits:
   plant_group: [rush]
   growth_form: [tuft]
+  graminoid_habit: [low_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [brown]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   glume_color: [brown]
   rush_inflorescence: [loose]
   leaf_arrangement: [basal, alternate]

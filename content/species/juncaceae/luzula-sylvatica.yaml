@@ -43,9 +43,12 @@ facts:
 traits:
   plant_group: [rush]
   growth_form: [tuft]
+  graminoid_habit: [coarse_tussock]
   life_span: [perennial]
   runners: [none]
   flower_color: [brown]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   glume_color: [brown]
   rush_inflorescence: [loose]
   leaf_arrangement: [basal, alternate]

@@ -57,6 +57,8 @@ traits:
   petal_count: [six]
   flower_size: [10_to_20_mm]
   inflorescence: [raceme]
+  inflorescence_outline: [candle]
+  inflorescence_size: [over_10_cm]
   flower_symmetry: [bilateral]
   flower_count: [over_20]
   flower_orientation: [sideways]

@@ -49,9 +49,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [creeping, ascending]
+  graminoid_habit: [meadow_grass]
   life_span: [perennial]
   runners: [above_ground]
   flower_color: [green, purple]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [narrow_panicle, open_panicle]
   spikelet_florets: [one]
   spikelet_length: [under_4_mm]

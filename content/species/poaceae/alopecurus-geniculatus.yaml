@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [ascending, creeping]
+  graminoid_habit: [low_tuft]
   life_span: [perennial]
   runners: [above_ground]
   flower_color: [green, purple]
+  inflorescence_outline: [candle]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [cylindrical]
   spikelet_florets: [one]
   spikelet_length: [under_4_mm]

@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft, upright]
+  graminoid_habit: [meadow_grass]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [green, purple]
+  inflorescence_outline: [candle]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [cylindrical]
   spikelet_florets: [one]
   spikelet_length: [4_to_10_mm]

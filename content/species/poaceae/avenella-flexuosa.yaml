@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft]
+  graminoid_habit: [wiry_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [brown, purple]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [two_or_three]
   spikelet_length: [4_to_10_mm]

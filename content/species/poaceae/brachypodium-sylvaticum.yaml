@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft, upright]
+  graminoid_habit: [soft_arching]
   life_span: [perennial]
   runners: [none]
   flower_color: [green]
+  inflorescence_outline: [candle]
+  graminoid_inflorescence_posture: [nodding]
   grass_inflorescence: [raceme]
   spikelet_florets: [four_or_more]
   spikelet_length: [over_10_mm]

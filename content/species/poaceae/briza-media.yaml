@@ -43,9 +43,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft, upright]
+  graminoid_habit: [meadow_grass]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [purple, green]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [nodding]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [four_or_more]
   spikelet_length: [4_to_10_mm]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft, upright]
+  graminoid_habit: [meadow_grass]
   life_span: [annual]
   runners: [none]
   flower_color: [green, purple]
+  inflorescence_outline: [tassel]
+  graminoid_inflorescence_posture: [nodding]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [four_or_more]
   spikelet_length: [over_10_mm]

@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft, upright]
+  graminoid_habit: [coarse_tussock]
   life_span: [perennial]
   runners: [none]
   flower_color: [green, purple]
+  inflorescence_outline: [bunch]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [clustered]
   spikelet_florets: [two_or_three, four_or_more]
   spikelet_length: [4_to_10_mm]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft, ascending]
+  graminoid_habit: [low_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [green, purple]
+  inflorescence_outline: [bunch]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [narrow_panicle, raceme]
   spikelet_florets: [four_or_more]
   spikelet_length: [4_to_10_mm]

@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft]
+  graminoid_habit: [coarse_tussock]
   life_span: [perennial]
   runners: [none]
   flower_color: [green, purple]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [two_or_three]
   spikelet_length: [4_to_10_mm]

@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft, ascending]
+  graminoid_habit: [meadow_grass]
   life_span: [annual]
   runners: [none]
   flower_color: [green, purple]
+  inflorescence_outline: [bunch]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [clustered]
   spikelet_florets: [one]
   spikelet_length: [under_4_mm]

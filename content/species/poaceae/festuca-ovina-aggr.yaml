@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft]
+  graminoid_habit: [wiry_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [green, purple]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [narrow_panicle]
   spikelet_florets: [four_or_more]
   spikelet_length: [4_to_10_mm]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [ascending, creeping, floating]
+  graminoid_habit: [soft_arching]
   life_span: [perennial]
   runners: [above_ground]
   flower_color: [green]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [narrow_panicle]
   spikelet_florets: [four_or_more]
   spikelet_length: [over_10_mm]

@@ -49,9 +49,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [upright]
+  graminoid_habit: [reed_like]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [green, brown]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [four_or_more]
   spikelet_length: [4_to_10_mm]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [upright]
+  graminoid_habit: [soft_arching]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [purple, brown]
+  inflorescence_outline: [tassel]
+  graminoid_inflorescence_posture: [nodding]
   grass_inflorescence: [raceme]
   spikelet_florets: [two_or_three]
   spikelet_length: [4_to_10_mm]

@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [upright]
+  graminoid_habit: [soft_arching]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [purple, brown]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [one]
   spikelet_length: [4_to_10_mm]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft]
+  graminoid_habit: [wiry_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [purple, green]
+  inflorescence_outline: [candle]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [spike]
   spikelet_florets: [one]
   spikelet_length: [4_to_10_mm, over_10_mm]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft, upright]
+  graminoid_habit: [meadow_grass]
   life_span: [perennial]
   runners: [none]
   flower_color: [green]
+  inflorescence_outline: [candle]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [cylindrical]
   spikelet_florets: [one]
   spikelet_length: [under_4_mm]

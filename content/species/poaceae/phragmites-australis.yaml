@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [upright]
+  graminoid_habit: [reed_like]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [brown, purple]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [nodding]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [four_or_more, two_or_three]
   spikelet_length: [over_10_mm]

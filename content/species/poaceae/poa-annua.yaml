@@ -47,9 +47,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft, ascending]
+  graminoid_habit: [low_tuft]
   life_span: [annual]
   runners: [none]
   flower_color: [green]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [four_or_more, two_or_three]
   spikelet_length: [4_to_10_mm]

@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft]
+  graminoid_habit: [low_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [green, purple]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [narrow_panicle, open_panicle]
   spikelet_florets: [four_or_more, two_or_three]
   spikelet_length: [4_to_10_mm]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [ascending]
+  graminoid_habit: [meadow_grass]
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [green, purple]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [narrow_panicle]
   spikelet_florets: [four_or_more, two_or_three]
   spikelet_length: [4_to_10_mm]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft, upright]
+  graminoid_habit: [soft_arching]
   life_span: [perennial]
   runners: [none]
   flower_color: [green]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [nodding]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [two_or_three]
   spikelet_length: [under_4_mm, 4_to_10_mm]

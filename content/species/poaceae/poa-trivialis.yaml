@@ -43,9 +43,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [ascending, tuft]
+  graminoid_habit: [meadow_grass]
   life_span: [perennial]
   runners: [above_ground]
   flower_color: [green, purple]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [two_or_three, four_or_more]
   spikelet_length: [under_4_mm]

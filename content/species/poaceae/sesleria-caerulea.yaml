@@ -46,9 +46,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft]
+  graminoid_habit: [low_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [blue, purple]
+  inflorescence_outline: [ball]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [cylindrical]
   spikelet_florets: [two_or_three]
   spikelet_length: [4_to_10_mm]

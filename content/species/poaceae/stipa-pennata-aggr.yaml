@@ -45,9 +45,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft]
+  graminoid_habit: [wiry_tuft]
   life_span: [perennial]
   runners: [none]
   flower_color: [green, white]
+  inflorescence_outline: [tassel]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [narrow_panicle]
   spikelet_florets: [one]
   spikelet_length: [over_10_mm]

@@ -44,9 +44,12 @@ facts:
 traits:
   plant_group: [grass]
   growth_form: [tuft, upright]
+  graminoid_habit: [meadow_grass]
   life_span: [perennial]
   runners: [none]
   flower_color: [yellow, green]
+  inflorescence_outline: [spray]
+  graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [two_or_three]
   spikelet_length: [4_to_10_mm]

@@ -1,5 +1,6 @@
 import type { Trait, TraitValue } from '~/domain/catalog';
 
+import { APPEARANCE_PICTOGRAMS } from './appearancePictograms';
 import { FLOWER_PICTOGRAMS } from './flowerPictograms';
 import { FRUIT_PICTOGRAMS } from './fruitPictograms';
 import { HABIT_PICTOGRAMS } from './habitPictograms';
@@ -15,6 +16,7 @@ export const PICTOGRAMS: PictogramsByTrait = {
   ...STEM_PICTOGRAMS,
   ...FRUIT_PICTOGRAMS,
   ...HABIT_PICTOGRAMS,
+  ...APPEARANCE_PICTOGRAMS,
 };
 
 /** Values that concern neither shape nor colour have no pictogram. */
