@@ -104,6 +104,7 @@ genera:
           color: "#74805c"
           hair_count: 100
   Symphytum:
+    views: {insets: [flower, stem_node]}
     tints: {purple: "#9c448c"}
     stem: {radius: 7}
     habit:

@@ -179,7 +179,7 @@ species:
     habit: {shoots: [[-45, 760], [115, 590]], node_count: 3, leaf_size: 95, basal_leaf_count: 8, basal_leaf_size: 170}
     leaf: {shape: lanceolate, width_ratio: 0.16}
     basal_leaf: {shape: obovate, petiole_ratio: 0.35}
-    inflorescence: {type: raceme, flower_count: 7, flower_size: 89, length: 290, is_secund: true, pedicel_ratio: 1, nod: 18}
+    inflorescence: {type: panicle, flower_count: 9, flower_size: 80, length: 320, width_ratio: 0.55, nod: 18}
     flower: {segment_count: 2, segment_width: 0.13, segment_spread: 13, calyx_radius: 0.085, stamen_length: 0.42, stamen_spread: 16, petal_inclination: 100, calyx_vein_color: "#6a4a48"}
     views: {insets: [flower, flower_side]}
   Silene pratensis:

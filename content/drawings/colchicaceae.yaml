@@ -3,7 +3,7 @@ family:
 genera:
   Colchicum:
     tints: {pink: "#dca0d4"}
-    stem: {radius: 6, color: "#f0e8e4"}
+    stem: {tuber_form: corm, radius: 6, color: "#f0e8e4"}
     views: {insets: [leaf, fruit], leaf: [leaf, leaf_underside, underground_organ]}
     habit:
       type: clump

@@ -92,6 +92,7 @@ genera:
       stalk_length: 8
       stalk_inclination: 80
       tendril_length: 150
+      is_rootless: true
     leaf: {color: "#c46c60"}
     inflorescence:
       type: dense_head

@@ -1,5 +1,6 @@
 genera:
   Bryonia:
+    stem: {tuber_form: spindle}
     tints: {white: "#f0f2cc"}
     views: {insets: [flower, fruit]}
     habit:
@@ -13,7 +14,7 @@ genera:
       tendril_length: 150
       fruit_count: 2
     leaf: {lobe_count: 5, lobe_depth: 0.42, lobe_exponent: 1.9, petiole_ratio: 0.3, spread: 145}
-    inflorescence: {type: umbel, flower_count: 4, length: 60, bract_ratio: 0}
+    inflorescence: {type: raceme, flower_count: 4, length: 70}
     flower: {vein_color: "#6c9448", petal_width: 0.6}
     fruit: {size_ratio: 0.45}
 species:

@@ -3,7 +3,7 @@ family:
   fruit: {valve_count: 3}
 genera:
   Crocus:
-    stem: {radius: 6, color: "#e8e4d8"}
+    stem: {tuber_form: corm, radius: 6, color: "#e8e4d8"}
     habit:
       type: clump
       shoots: [[10, 330], [-130, 230]]
@@ -13,7 +13,7 @@ genera:
       basal_spread: 20
       branch_count: 0
       side_shoot_scale: 0.8
-    leaf: {width_ratio: 0.045, color: "#48784a"}
+    leaf: {type: marked, width_ratio: 0.045, color: "#48784a", stripe_color: "#eaefd2"}
     inflorescence:
       type: bracteate_raceme
       flower_count: 1

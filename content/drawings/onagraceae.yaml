@@ -11,10 +11,10 @@ species:
     habit: {node_count: 3, leaf_size: 195, leaf_inclination: 68, shoots: [[-45, 760], [115, 590]], side_shoot_scale: 0.6}
     leaf: {petiole_ratio: 0.2, apex_exponent: 1.4, tooth_depth: 0.015, width_ratio: 0.55}
     stem: {radius: 2.6}
-    inflorescence: {type: crucifer_raceme, length: 340, flower_count: 20, flower_size: 39, fruit_share: 0.45, cluster_share: 0.42, pedicel_angle: 112, fruit_angle: 135, fruit_pedicel_length: 24, side_branch_count: 0}
+    inflorescence: {type: crucifer_raceme, length: 340, flower_count: 20, flower_size: 48, fruit_share: 0.45, cluster_share: 0.42, pedicel_angle: 112, fruit_angle: 135, fruit_pedicel_length: 24, side_branch_count: 0}
     flower: {petal_notch: 0.5, petal_width: 1.1, stamen_length: 0.5, inferior_ovary_length: 0.3, anther_color: "#f0e4d4"}
-    fruit: {type: schizocarp, part_count: 2, width_ratio: 0.34, color: "#8fa462", size_ratio: 0.6}
-    views: {insets: [fruit, leaf]}
+    fruit: {type: hooked_nut, size_ratio: 0.55}
+    views: {insets: [fruit, leaf], fruit: [fruit, fruiting_branch]}
   Epilobium angustifolium:
     habit: {node_count: 17, leaf_size: 170, leaf_inclination: 60, leaf_divergence: 137.5}
     leaf: {width_ratio: 0.14}

@@ -1,5 +1,5 @@
 family:
-  stem: {radius: 5.5}
+  stem: {radius: 5.5, tuber_form: paired}
   views:
     insets: [sessile_flower, leaf]
     fruit: [fruit, fruiting_branch]
@@ -53,6 +53,7 @@ genera:
       lobe_spread: 12
       lip_color: "#f2d460"
   Coeloglossum:
+    stem: {tuber_form: palmate}
     tints: {green: "#b4c068"}
     habit: {leaf_size: 190, leaf_inclination: 38}
     inflorescence: {flower_count: 18, length: 290, bract_sizes: [68, 32]}
@@ -112,6 +113,7 @@ genera:
           radii: [0, 0.06, 0.07, 0.05, 0]
           color: "#a87c18"
   Dactylorhiza:
+    stem: {tuber_form: palmate}
     leaf: {spot_color: "#3c2c30"}
     inflorescence: {pedicel_ratio: 0.22}
     flower:
@@ -148,7 +150,7 @@ genera:
           gloss: 0.5
   Gymnadenia:
     tints: {pink: "#dc8cc8"}
-    stem: {radius: 4.2}
+    stem: {tuber_form: palmate, radius: 4.2}
     habit: {node_count: 5, leaf_size: 300, leaf_inclination: 18, upper_leaf_scale: 0.3}
     inflorescence: {flower_count: 46, length: 300, frontality: 0.25, pedicel_ratio: 0.2}
     flower:
@@ -198,6 +200,7 @@ genera:
       lip_color: "#ac8048"
     fruit: {color: "#9c7848"}
   Nigritella:
+    stem: {tuber_form: palmate}
     tints: {red: "#741428"}
     views: {insets: [flower_cluster, sessile_flower]}
     habit:

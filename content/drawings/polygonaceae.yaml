@@ -78,8 +78,14 @@ species:
     basal_leaf: {petiole_ratio: 0.38, width_ratio: 0.24}
     stem: {radius: 2.6}
     inflorescence: {length: 210, flower_count: 80, flower_size: 17, node_count: 0, terminal_share: 0.95, thickness: 12, fruit_share: 0.45, has_basal_fruits: true}
-    fruit: {type: achene, color: "#7f3a3c", rib_count: 0, size_ratio: 0.85}
-    views: {insets: [inflorescence, leaf]}
+    # The species rarely sets seed, so the fruit view shows its bulbils.
+    fruit:
+      type: assembled
+      size_ratio: 1.1
+      parts:
+        - {form: shell, path: [[0, 0], [0.85, 0]], radii: [0.03, 0.24, 0.25, 0.13, 0.02], color: "#7f3a3c", tip_color: "#a8705c", gloss: 0.3}
+        - {origin: [0.78, 0], azimuths: [90], length: 0.42, width: 0.35, apex: 1.1, inclination: 10, twist: 70, color: "#7fa850", min_size: 60}
+    views: {insets: [inflorescence, leaf], fruit: [inflorescence, fruit]}
   Reynoutria japonica:
     habit: {node_count: 2, leaf_size: 215, upper_leaf_scale: 1, leaf_range: [0.4, 0.85], leaf_inclination: 70}
     leaf: {width_ratio: 0.82, widest_at: 0.2, base_exponent: 0.3, apex_exponent: 1.5, petiole_ratio: 0.16}

@@ -340,6 +340,7 @@ species:
           color: "#d8d0a0"
           min_size: 60
   Aconitum napellus:
+    stem: {tuber_form: spindle}
     tints: {blue: "#5454c8"}
     leaf: {segment_width: 0.08, lobe_count: 1, segment_count: 5, color: "#48784a"}
     inflorescence: {flower_size: 105}
@@ -607,6 +608,7 @@ species:
     flower: {sepal_length: 0.32}
     fruit: {achene_count: 26, beak_curve: 90}
   Ranunculus ficaria:
+    stem: {tuber_form: clustered}
     views: {insets: [flower, leaf], fruit: [fruit, seed]}
     habit:
       shoots: [[0, 500], [-150, 410], [150, 370]]

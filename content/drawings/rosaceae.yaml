@@ -116,9 +116,9 @@ species:
     flower: {stamen_length: 0.5, anther_color: "#e9dc9a"}
     fruit: {achene_count: 8}
   Fragaria vesca:
-    habit: {basal_leaf_count: 5, basal_leaf_scale: 1.9, basal_spread: 44, height: 470}
+    habit: {basal_leaf_count: 5, basal_leaf_scale: 1.9, basal_spread: 44, height: 520, branch_count: 0}
     leaf: {tooth_count: 10, tooth_depth: 0.08, vein_count: 9, width_ratio: 0.68, spread: 95}
-    inflorescence: {type: raceme, flower_count: 5, fruit_share: 0.35, length: 130, pedicel_ratio: 1.2}
+    inflorescence: {type: cyme, flower_count: 5, fruit_count: 2, length: 170, fork_angle: 32}
     flower: {petal_width: 1.05, ovary_size: 0.2, petal_inclination: 80}
     fruit: {size_ratio: 0.7, width_ratio: 0.85}
     views: {insets: [fruit, leaf]}
@@ -137,7 +137,7 @@ species:
   Geum urbanum:
     habit: {height: 740, node_count: 3, leaf_scale: 1.05, basal_spread: 55}
     leaf: {stipule_ratio: 0.24, petiole_ratio: 0.32, spread: 75, width_ratio: 0.5}
-    inflorescence: {type: raceme, flower_count: 4, flower_size: 62, fruit_share: 0.3, pedicel_ratio: 2, length: 170}
+    inflorescence: {type: cyme, flower_count: 4, flower_size: 62, fruit_count: 1, length: 220}
     flower: {petal_width: 0.7, petal_inclination: 84, sepal_length: 0.44, ovary_size: 0.22}
     basal_leaf: {stipule_ratio: 0}
   Malus sylvestris:

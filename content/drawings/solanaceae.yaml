@@ -48,7 +48,7 @@ species:
       lobe_depth: 0.85
       lobe_gap: 0.1
       width_ratio: 0.6
-    inflorescence: {flower_count: 6, flower_size: 81}
+    inflorescence: {type: cyme, flower_count: 6, flower_size: 81, length: 110, fork_angle: 42}
     flower:
       parts:
         - count: 5

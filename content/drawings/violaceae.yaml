@@ -46,7 +46,8 @@ species:
       stalk_inclination: 22
       flower_size: 66
     leaf:
-      stipule_ratio: 0.3
+      stipule_ratio: 0.55
+      stipule_lobe_count: 3
       width_ratio: 0.4
       tooth_count: 5
       tooth_depth: 0.06
@@ -188,7 +189,8 @@ species:
       stalk_inclination: 22
       flower_size: 108
     leaf:
-      stipule_ratio: 0.3
+      stipule_ratio: 0.55
+      stipule_lobe_count: 3
       width_ratio: 0.4
       tooth_count: 5
       tooth_depth: 0.06

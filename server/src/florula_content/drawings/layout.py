@@ -1,12 +1,37 @@
 """Arrangement of figures on the page."""
 
+from dataclasses import dataclass
+
 from florula_content.drawings.engine.canvas import Panel, fit_model, measure_model
 from florula_content.drawings.engine.model import Model
 from florula_content.drawings.organs import DrawingRecord
 from florula_content.drawings.registry import FIGURES
 
-HABIT_PANEL = Panel(22, 24, 484, 852)
-INSET_PANELS = (Panel(528, 50, 170, 330), Panel(528, 430, 170, 360))
+Point = tuple[int, int]
+
+
+@dataclass(frozen=True)
+class HabitLayout:
+    plant_panel: Panel
+    inset_panels: tuple[Panel, Panel]
+    rules: tuple[tuple[Point, Point], ...]
+    label_position: Point
+
+
+TALL_HABIT_LAYOUT = HabitLayout(
+    plant_panel=Panel(22, 24, 484, 852),
+    inset_panels=(Panel(528, 50, 170, 330), Panel(528, 430, 170, 360)),
+    rules=(((516, 50), (516, 866)), ((540, 405), (690, 405)), ((540, 812), (690, 812))),
+    label_position=(614, 846),
+)
+WIDE_HABIT_LAYOUT = HabitLayout(
+    plant_panel=Panel(22, 24, 676, 620),
+    inset_panels=(Panel(36, 676, 212, 204), Panel(286, 676, 212, 204)),
+    rules=(((30, 660), (690, 660)), ((267, 684), (267, 866)), ((516, 684), (516, 866))),
+    label_position=(614, 775),
+)
+# Plant height per width, below which the wide layout shows the plant at least 10 % larger.
+MAX_WIDE_ASPECT_RATIO = 1.16
 INSET_SIZE = 190
 MAIN_FIGURE_SIZE = 520
 SECONDARY_FIGURE_SIZE = 230
@@ -25,12 +50,16 @@ DETAIL_LAYOUTS = {
 }
 
 
-def lay_out_habit(record: DrawingRecord) -> Model:
-    """Return the whole plant with its magnified insets, in page coordinates."""
-    page = fit_model(record.habit.build(record), HABIT_PANEL)
-    for name, panel in zip(record.views.insets or record.habit.insets, INSET_PANELS, strict=False):
+def lay_out_habit(record: DrawingRecord) -> tuple[Model, HabitLayout]:
+    """Return the whole plant with its magnified insets, in page coordinates, and their layout."""
+    plant = record.habit.build(record)
+    width, height = measure_model(plant)
+    layout = WIDE_HABIT_LAYOUT if height / width < MAX_WIDE_ASPECT_RATIO else TALL_HABIT_LAYOUT
+    page = fit_model(plant, layout.plant_panel)
+    inset_names = record.views.insets or record.habit.insets
+    for name, panel in zip(inset_names, layout.inset_panels, strict=False):
         page += fit_model(FIGURES[name](record, INSET_SIZE), panel)
-    return page
+    return page, layout
 
 
 def lay_out_details(record: DrawingRecord, figure_names: tuple[str, ...]) -> Model:

@@ -19,6 +19,7 @@ from florula_content.drawings.palette import DEFAULT_TINTS, HexColor
 from florula_content.drawings.traits import Traits
 
 FlowerStage = Literal["bud", "open"]
+TuberForm = Literal["round", "corm", "spindle", "clustered", "paired", "palmate"]
 Defaults = dict[str, object]
 
 REFERENCE_HEIGHT_CM = 35
@@ -109,6 +110,7 @@ class Stem(Parameters):
     hair_scale: float = Field(default=1.0, gt=0, le=4)
     has_single_hair_line: bool = False
     spiny_wing_width: float = Field(default=0.0, ge=0, le=20)
+    tuber_form: TuberForm = "round"  # applies if the underground_organ trait is tuber
 
 
 class Views(Parameters):

@@ -11,13 +11,19 @@ from florula_content.drawings.scale_cue import draw_scale_cue
 
 def render_view(record: DrawingRecord, view: DrawingView) -> Image.Image:
     """Render `view` as an RGB image. Equal records give equal pixels."""
+    has_backdrop = view in ("habit", "flower") and record.traits.is_typically(
+        "flower_color", "white"
+    )
     if view == "habit":
-        image = paint_page(lay_out_habit(record), record.seed)
-        draw_scale_cue(image, record.height_cm)
+        page, layout = lay_out_habit(record)
+        image = paint_page(page, record.seed, has_backdrop=has_backdrop)
+        draw_scale_cue(image, record.height_cm, layout)
         return image
     figure_names = {
         "leaf": record.views.leaf or record.leaf.figures,
         "flower": record.views.flower or record.flower.figures,
         "fruit": record.views.fruit or record.fruit.figures,
     }
-    return paint_page(lay_out_details(record, figure_names[view]), record.seed)
+    return paint_page(
+        lay_out_details(record, figure_names[view]), record.seed, has_backdrop=has_backdrop
+    )

@@ -6,11 +6,11 @@ from pathlib import Path
 import matplotlib
 from PIL import Image, ImageDraw, ImageFont
 
+from florula_content.drawings.layout import HabitLayout
+
 RULE_COLOR = "#ddd5bd"
 LABEL_COLOR = "#6b6450"
 LABEL_FONT_SIZE = 23
-RULES = (((516, 50), (516, 866)), ((540, 405), (690, 405)), ((540, 812), (690, 812)))
-LABEL_POSITION = (614, 846)
 MIN_HEIGHT_CM_FOR_METRES = 300
 
 
@@ -29,9 +29,9 @@ def format_height(height_cm: tuple[int, int]) -> str:
     return f"{high} {unit}" if low == high else f"{low}\N{EN DASH}{high} {unit}"
 
 
-def draw_scale_cue(image: Image.Image, height_cm: tuple[int, int]) -> None:
+def draw_scale_cue(image: Image.Image, height_cm: tuple[int, int], layout: HabitLayout) -> None:
     drawing = ImageDraw.Draw(image)
-    for rule in RULES:
+    for rule in layout.rules:
         drawing.line(rule, fill=RULE_COLOR)
     label = f"\N{UP DOWN ARROW} {format_height(height_cm)}"
-    drawing.text(LABEL_POSITION, label, fill=LABEL_COLOR, font=_load_font(), anchor="mm")
+    drawing.text(layout.label_position, label, fill=LABEL_COLOR, font=_load_font(), anchor="mm")

@@ -23,10 +23,14 @@ def trace_arcs(
     return as_array(as_array(starts).reshape(-1, 1, 3) + steps.cumsum(axis=1) - steps[:, :1])
 
 
+def compute_headings(vectors: Array) -> Array:
+    """Return the angles of `vectors` in the page plane, in degrees from +y towards +x."""
+    return as_array(np.degrees(np.arctan2(vectors[..., 0], vectors[..., 1])))
+
+
 def get_headings(path: Array, fractions: ArrayLike) -> Array:
     """Return the heading of `path` at `fractions`, in degrees from +y towards +x."""
-    tangents = interpolate_path(compute_tangents(path), fractions)
-    return as_array(np.degrees(np.arctan2(tangents[..., 0], tangents[..., 1])))
+    return compute_headings(interpolate_path(compute_tangents(path), fractions))
 
 
 def alternate_signs(count: int) -> Array:

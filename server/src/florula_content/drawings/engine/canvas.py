@@ -8,6 +8,7 @@ from matplotlib.transforms import IdentityTransform
 from PIL import Image
 
 from florula_content.drawings.canvas_format import DRAWING_HEIGHT, DRAWING_WIDTH, PAPER_COLOR
+from florula_content.drawings.engine.backdrop import paint_backdrop
 from florula_content.drawings.engine.model import Model, collect_points
 from florula_content.drawings.engine.tessellation import tessellate
 from florula_content.drawings.engine.transforms import map_points
@@ -43,13 +44,16 @@ def fit_model(model: Model, panel: Panel) -> Model:
     return map_points(model, lambda points: points * scale + offset)
 
 
-def paint_page(model: Model, seed: int) -> Image.Image:
+def paint_page(model: Model, seed: int, *, has_backdrop: bool = False) -> Image.Image:
     """Paint `model`, given in page coordinates with y upwards, as an RGB image."""
     renderer = RendererAgg(DRAWING_WIDTH, DRAWING_HEIGHT, DOTS_PER_INCH)  # type: ignore[no-untyped-call]
     pixels = np.asarray(renderer.buffer_rgba())  # type: ignore[no-untyped-call]
-    pixels.view(np.uint32)[:] = PAPER_PIXEL.view(np.uint32)[0]
+    packed_pixels, packed_paper = pixels.view(np.uint32)[..., 0], PAPER_PIXEL.view(np.uint32)[0]
+    packed_pixels[:] = packed_paper
     corners, colors = tessellate(model)
     renderer.draw_gouraud_triangles(renderer.new_gc(), corners, colors, IdentityTransform())
     image = Image.frombytes("RGB", (DRAWING_WIDTH, DRAWING_HEIGHT), pixels.data, "raw", "RGBX")
+    if has_backdrop:
+        paint_backdrop(image, pixels, packed_pixels == packed_paper)
     apply_watercolor(image, seed)
     return image

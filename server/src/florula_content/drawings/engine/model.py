@@ -70,11 +70,6 @@ def stack_layers(model: Model, anchor: ArrayLike | None = None) -> Model:
     return [replace(batch, anchors=np.tile(point, (len(batch.points), 1))) for batch in model]
 
 
-def sort_by_face(model: Model) -> Model:
-    """Depth sort every quad and segment separately, for surfaces that enclose other parts."""
-    return [replace(batch, anchors=None, is_grouped=False) for batch in model]
-
-
 def merge_outlines(model: Model) -> Model:
     """Paint `model` in list order with one outline around the union of its surfaces."""
     return [

@@ -1,4 +1,4 @@
-"""Tubes, surfaces of revolution, lofts and lines."""
+"""Tubes, surfaces of revolution and lines."""
 
 import numpy as np
 from numpy.typing import ArrayLike
@@ -155,28 +155,6 @@ def build_ellipsoid(
         groove_depth=groove_depth,
         gloss=gloss,
     )
-
-
-def build_loft(
-    sections: ArrayLike,
-    size: float,
-    color: Color,
-    *,
-    tip_color: Color | None = None,
-    rib_step: int = 0,
-) -> Model:
-    """Build a smooth sheet through control points (sections, points, 3) in multiples of `size`.
-
-    The sheet passes through every control point and is visible from both sides.
-    """
-    controls = as_array(sections) * size
-    row_count, column_count = count_samples(size, 6, 5, 24), count_samples(size, 9, 5, 17)
-    rows = sample_spline(controls.reshape(len(controls), -1), row_count).reshape(row_count, -1, 3)
-    columns = sample_spline(rows.swapaxes(0, 1).reshape(rows.shape[1], -1), column_count)
-    grid = columns.reshape(column_count, row_count, 3).swapaxes(0, 1)
-    base, tip = parse_color(color), parse_color(color if tip_color is None else tip_color)
-    colors = base + (tip - base) * np.linspace(0, 1, row_count)[:, None, None]
-    return [Surface(grid[None], colors, rib_step=rib_step)]
 
 
 def distribute_on_ellipsoid(

@@ -56,10 +56,6 @@ def build_flower_side_figure(plant: DrawingRecord, size: float) -> Model:
     return mount_on_stalk(plant, plant.flower.build(plant, size), size, direction)
 
 
-def build_bud_figure(plant: DrawingRecord, size: float) -> Model:
-    return mount_on_stalk(plant, plant.flower.build(plant, size * 1.8, "bud"), size, SIDE_DIRECTION)
-
-
 def add_peduncle(plant: DrawingRecord, inflorescence: Model, scale: float) -> Model:
     path = stack_points(0, np.linspace(-PEDUNCLE_LENGTH * scale, 0, 4))
     return build_tube(path, plant.stem.radius * 0.58 * scale**0.6, plant.stem_color) + inflorescence

@@ -1,7 +1,7 @@
 """Fruits, their contents and the fruiting inflorescence."""
 
 from florula_content.drawings.engine.model import Model
-from florula_content.drawings.engine.transforms import FRONT
+from florula_content.drawings.engine.transforms import FRONT, place
 from florula_content.drawings.figures.flower_figures import (
     add_peduncle,
     get_inflorescence_scale,
@@ -17,7 +17,11 @@ PENDENT_DIRECTION = (0.2, -1.0, 0.35)
 
 def build_fruit_figure(plant: DrawingRecord, size: float) -> Model:
     direction = PENDENT_DIRECTION if plant.fruit.is_pendent else UPRIGHT_DIRECTION
-    return mount_on_stalk(plant, plant.fruit.build(plant, size), size * 0.75, direction, FRONT)
+    fruit = plant.fruit.build(plant, size)
+    traits = plant.traits
+    if traits.is_typically("inflorescence", "head") and traits.is_typically("fruit_type", "achene"):
+        return place(fruit, direction=direction)  # the achenes of a head are sessile
+    return mount_on_stalk(plant, fruit, size * 0.75, direction, FRONT)
 
 
 def build_seed_figure(plant: DrawingRecord, size: float) -> Model:

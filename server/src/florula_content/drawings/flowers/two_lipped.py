@@ -33,7 +33,6 @@ class TwoLippedFlower(CalyxTubeFlower):
     hood_curve: float = Field(default=85, ge=0, le=200)
     hood_flattening: float = Field(default=1.0, gt=0, le=2)
     hood_color: PartColor = "flower"
-    hood_tip_color: PartColor | None = None
     hood_hair_count: int = Field(default=0, ge=0, le=300)
     upper_lobe_count: int = Field(default=2, ge=1, le=4)
     lip_length: float = Field(default=0.4, gt=0, le=1.2)
@@ -180,6 +179,5 @@ class TwoLippedFlower(CalyxTubeFlower):
             wrap=235,
             flattening=self.hood_flattening,
             color=self.hood_color,
-            tip_color=self.hood_tip_color,
             hair_count=self.hood_hair_count,
         )

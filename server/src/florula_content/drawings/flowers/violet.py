@@ -21,7 +21,6 @@ class VioletFlower(AssembledFlower):
     display_direction: tuple[float, float, float] = (-0.6, -0.05, 1.0)
     petal_width: float = Field(default=0.6, gt=0, le=1.3)
     lateral_azimuth: float = Field(default=112, ge=45, le=140)
-    upper_color: PartColor = "flower"
     lateral_color: PartColor = "flower"
     lower_color: PartColor = "flower"
     throat_color: PartColor = "#f6f2f0"
@@ -52,7 +51,6 @@ class VioletFlower(AssembledFlower):
                 widest_at=0.66,
                 inclination=72,
                 bend=25,
-                color=self.upper_color,
             ),
             FloralPart(
                 origin=(0.1, 0),

@@ -15,6 +15,7 @@ from florula_content.drawings.organs import DrawingRecord, Fruit
 from florula_content.drawings.palette import HexColor
 
 ARIL_PROFILE = ((0, 0.05), (0.12, 0.34), (0.5, 0.48), (0.85, 0.42), (0.96, 0.3))
+ARIL_COLOR = "#f08a24"
 
 
 class CupAril(Fruit):
@@ -42,7 +43,6 @@ class LobedCapsule(Fruit):
     type: str = "lobed_capsule"
     is_pendent: bool = True
     color: HexColor = "#dc5c84"
-    aril_color: HexColor = "#f08a24"
 
     @override
     def build(self, plant: DrawingRecord, size: float) -> Model:
@@ -55,4 +55,4 @@ class LobedCapsule(Fruit):
 
     @override
     def build_detail(self, plant: DrawingRecord, size: float) -> Model:
-        return build_seed(size, self.aril_color)
+        return build_seed(size, ARIL_COLOR)

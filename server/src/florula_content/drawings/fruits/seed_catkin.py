@@ -3,7 +3,6 @@
 from typing import ClassVar
 
 import numpy as np
-from pydantic import Field
 from typing_extensions import override
 
 from florula_content.drawings.engine.arcs import trace_arcs
@@ -25,13 +24,12 @@ class SeedCatkin(Fruit):
 
     type: str = "seed_catkin"
     color: HexColor = "#a3b56c"
-    capsule_count: int = Field(default=CAPSULE_COUNT, ge=3, le=80)
 
     @override
     def build(self, plant: DrawingRecord, size: float) -> Model:
-        heights = np.linspace(0.85, 0.08, self.capsule_count) * size
-        sides = np.resize([-1, 0.35, 1, -0.35], self.capsule_count)
-        length = size * 1.25 / self.capsule_count**0.5
+        heights = np.linspace(0.85, 0.08, CAPSULE_COUNT) * size
+        sides = np.resize([-1, 0.35, 1, -0.35], CAPSULE_COUNT)
+        length = size * 1.25 / CAPSULE_COUNT**0.5
         capsule = build_lens(
             length, length * 0.4, self.color, deepen_color(self.color, -0.25), widest_at=0.28
         )

@@ -1,4 +1,4 @@
-"""The utricle of Carex, and the bristled nutlet of the other sedges."""
+"""The utricle and the bristled nutlet of sedges."""
 
 from typing import ClassVar
 

@@ -15,6 +15,7 @@ from florula_content.drawings.flowers.cyathium import Cyathium
 from florula_content.drawings.flowers.small_flower import SmallFlower
 from florula_content.drawings.fruits.cypsela import Cypsela
 from florula_content.drawings.fruits.enclosed_nutlet import EnclosedNutlet
+from florula_content.drawings.fruits.hooked_nut import HookedNut
 from florula_content.drawings.fruits.plumed_capsule import PlumedCapsule
 from florula_content.drawings.fruits.winged_disc import WingedDisc
 from florula_content.drawings.groups.organ_group import OrganGroup
@@ -40,7 +41,7 @@ GROUP = OrganGroup(
         *(HastateLeaf, CrispedLeaf, ObcordateLeaf),
         *(CompoundUmbel, BranchedSpikes, CruciferRaceme, BractedCluster, SpurgeUmbel),
         *(Capitulum, Cyathium, SmallFlower, ClawedFlower),
-        *(Cypsela, WingedDisc, PlumedCapsule, EnclosedNutlet),
+        *(Cypsela, WingedDisc, PlumedCapsule, EnclosedNutlet, HookedNut),
     ),
     figures={
         "head_floret": build_head_floret_figure,

@@ -1,7 +1,6 @@
 """Organ types and figures that apply to any flowering plant."""
 
 from florula_content.drawings.figures.flower_figures import (
-    build_bud_figure,
     build_flower_figure,
     build_flower_front_figure,
     build_flower_side_figure,
@@ -77,7 +76,6 @@ GROUP = OrganGroup(
         "flower": build_flower_figure,
         "flower_front": build_flower_front_figure,
         "flower_side": build_flower_side_figure,
-        "bud": build_bud_figure,
         "inflorescence": build_inflorescence_figure,
         "fruit": build_fruit_figure,
         "seed": build_seed_figure,

@@ -5,8 +5,14 @@ from pydantic import Field
 from typing_extensions import override
 
 from florula_content.drawings.canvas_format import PAPER_COLOR
+from florula_content.drawings.engine.arcs import alternate_signs, get_headings
 from florula_content.drawings.engine.colors import mix_colors
-from florula_content.drawings.engine.curves import sample_bezier
+from florula_content.drawings.engine.curves import (
+    interpolate_path,
+    resample_path,
+    sample_bezier,
+    sample_spline,
+)
 from florula_content.drawings.engine.model import (
     Model,
     Surface,
@@ -25,6 +31,7 @@ from florula_content.drawings.engine.transforms import (
 )
 from florula_content.drawings.flowers.floral_parts import FILAMENT_COLOR
 from florula_content.drawings.habits.roots import build_roots
+from florula_content.drawings.habits.stems import build_ochreae
 from florula_content.drawings.organs import DrawingRecord, Habit
 from florula_content.drawings.traits import Traits
 
@@ -41,6 +48,8 @@ FLOATING_LEAF_POSES = (
     (0, -130, 175),
 )
 FORESHORTENING = 0.68
+FLOATING_STEM_KNOTS = ((-135, -110, -30), (-70, -30, 0), (20, 10, 0), (100, 70, 0))
+PEDUNCLE_LENGTH = 50
 
 
 class FloatingHabit(Habit):
@@ -59,8 +68,35 @@ class FloatingHabit(Habit):
 
     @override
     def build(self, plant: DrawingRecord) -> Model:
-        plants = self._build_rooted_plant(plant) if self.depth else self._build_fronds(plant)
-        return _build_water() + plants
+        if not self.depth:
+            return _build_water() + self._build_fronds(plant)
+        if plant.traits.is_typically("leaf_arrangement", "basal"):
+            return _build_water() + self._build_rooted_plant(plant)
+        return _build_water() + self._build_floating_stem(plant)
+
+    def _build_floating_stem(self, plant: DrawingRecord) -> Model:
+        """Build a stem that rises to the surface and bears alternate leaves along it."""
+        root = as_array((-90, -self.depth, -60))
+        knots = np.vstack([root, root * (1.5, 0.7, 1), FLOATING_STEM_KNOTS])
+        path = resample_path(sample_spline(knots, 40), 30)
+        radius = plant.stem.radius
+        model = build_tube(path, radius, plant.stem_color) + place(build_roots(plant), root)
+        fractions = np.linspace(0.52, 0.94, self.leaf_count)
+        headings = get_headings(path, fractions) + alternate_signs(self.leaf_count) * 68
+        nodes = interpolate_path(path, fractions)
+        leaves = place(
+            plant.leaf.build(plant, self.leaf_size * 1.15),
+            nodes / (1, FORESHORTENING, 1),
+            compute_directions(0, headings),
+        )
+        model += stretch(leaves, y=FORESHORTENING) + build_ochreae(plant, path, fractions, radius)
+        feet = np.vstack([path[-1], nodes[-2]])[: self.flower_count] + FRONT * 20
+        for index, foot in enumerate(feet):
+            scale = 1.1 if index else 1.5
+            top = foot + UP * PEDUNCLE_LENGTH * scale
+            model += build_tube(np.linspace(foot, top, 4), radius * 0.7, plant.stem_color)
+            model += place(plant.inflorescence.build(plant, scale, index), top)
+        return model
 
     def _build_rooted_plant(self, plant: DrawingRecord) -> Model:
         poses = as_array(FLOATING_LEAF_POSES[: self.leaf_count])

@@ -13,6 +13,7 @@ from florula_content.drawings.engine.transforms import (
     place,
     warp,
 )
+from florula_content.drawings.habits.leaf_bases import build_leaf_bases
 from florula_content.drawings.leaves.blade_leaf import BladeLeaf
 from florula_content.drawings.organs import DrawingRecord
 
@@ -108,7 +109,7 @@ def build_leaves_along(
     positions = interpolate_path(path, fractions)[node]
     size = float(sizes.max())
     leaf = build_stem_leaf(plant, size, float(fractions.mean()))
-    return pose_leaves(
+    return build_leaf_bases(plant, path, fractions, sizes) + pose_leaves(
         leaf, size, positions, directions, sizes[node] / size, random, 26 if per_node < 3 else 8
     )
 

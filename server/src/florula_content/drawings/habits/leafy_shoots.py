@@ -6,8 +6,8 @@ import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
+from florula_content.drawings.engine.arcs import alternate_signs, get_headings
 from florula_content.drawings.engine.curves import (
-    compute_tangents,
     interpolate_path,
     resample_path,
     sample_bezier,
@@ -90,6 +90,7 @@ class LeafyShootsHabit(Habit):
     fruit_count: int = Field(default=0, ge=0, le=12)  # the lowest axils bear fruits
     tendril_length: float = Field(default=0, ge=0, le=250)
     is_rooting: bool = False
+    is_rootless: bool = False  # a stem parasite
 
     @classmethod
     @override
@@ -103,7 +104,7 @@ class LeafyShootsHabit(Habit):
         rosette = build_rosette(
             plant, self.basal_leaf_count, self.leaf_size * 1.3, 70, plant.create_random("rosette")
         )
-        model = place(build_roots(plant) + rosette, base)
+        model = [] if self.is_rootless else place(build_roots(plant) + rosette, base)
         for index, knots in enumerate(shoots):
             path = resample_path(
                 stack_points(*sample_spline(knots, 40).T), 48 if self.posture == "twining" else 22
@@ -133,7 +134,7 @@ class LeafyShootsHabit(Habit):
         model = build_stem(plant, path, (radius, radius * 0.5), random)
         model += self._build_leaves(plant, path, axis, fractions, sizes, random)
         nodes = interpolate_path(path, fractions)
-        sides = np.where(np.arange(len(nodes)) % 2, -1.0, 1.0)
+        sides = alternate_signs(len(nodes))
         if self.is_rooting and not variant:
             model += build_root_fibers(nodes[: len(nodes) // 2].repeat(3, axis=0), 55, 35, random)
         if self.tendril_length:
@@ -144,7 +145,7 @@ class LeafyShootsHabit(Habit):
         )
         nodes, sides = nodes[is_flowering], sides[is_flowering]
         if self.is_paired:
-            nodes, sides = nodes.repeat(2, axis=0), np.tile([1.0, -1.0], len(nodes))
+            nodes, sides = nodes.repeat(2, axis=0), alternate_signs(2 * len(nodes))
         if not len(nodes):
             return model
         build_flowers = (
@@ -179,12 +180,11 @@ class LeafyShootsHabit(Habit):
             )
         per_node = 2 if plant.traits.is_typically("leaf_arrangement", "opposite") else 1
         fractions, sizes = fractions.repeat(per_node), sizes.repeat(per_node)
-        tangents = interpolate_path(compute_tangents(axis), fractions)
         is_left = np.arange(len(fractions)) % 2 == 1
         right_share = 0.25 if self.posture == "arching" else -1.0
-        angles = np.degrees(
-            np.arctan2(tangents[:, 0], tangents[:, 1])
-        ) - self.leaf_inclination * np.where(is_left, 1, right_share)
+        angles = get_headings(axis, fractions) - self.leaf_inclination * np.where(
+            is_left, 1, right_share
+        )
         size = float(sizes.max())
         return pose_leaves(
             build_stem_leaf(plant, size, 0.3),

@@ -7,12 +7,12 @@ from florula_content.drawings.engine.curves import sample_bezier
 from florula_content.drawings.engine.model import Array, Model, stack_points
 from florula_content.drawings.engine.solids import (
     build_body,
-    build_ellipsoid,
     build_lines,
     build_tube,
 )
 from florula_content.drawings.engine.transforms import FRONT, UP, compute_directions, place
 from florula_content.drawings.flowers.floral_parts import FILAMENT_COLOR
+from florula_content.drawings.habits.tubers import build_tuber
 from florula_content.drawings.organs import DrawingRecord
 from florula_content.drawings.palette import ROOT_COLOR
 
@@ -70,14 +70,13 @@ def build_roots(plant: DrawingRecord) -> Model:
             path[2:14] - FRONT * 9, ROOT_LENGTH * 0.7, 35, random
         ) + build_tube(path, rings, deepen_color(ROOT_COLOR, 0.15))
     if organ in ("bulb", "tuber"):
-        if organ == "bulb":
-            body = build_body(BULB_PROFILE, 62, BULB_COLOR, tip_color=FILAMENT_COLOR, rib_count=12)
-        else:
-            body = build_ellipsoid(56, 50, ROOT_COLOR, tip_color=BULB_COLOR)
         origins = stack_points(np.linspace(-8, 8, 9), -50, -20)
-        return build_root_fibers(origins, ROOT_LENGTH * 0.55, 60, random, 0.9) + place(
-            body, -UP * 54
-        )
+        fibers = build_root_fibers(origins, ROOT_LENGTH * 0.55, 60, random, 0.9)
+        if organ == "tuber":
+            has_fibers = plant.stem.tuber_form in ("round", "corm", "spindle")
+            return (fibers if has_fibers else []) + build_tuber(plant)
+        bulb = build_body(BULB_PROFILE, 62, BULB_COLOR, tip_color=FILAMENT_COLOR, rib_count=12)
+        return fibers + place(bulb, -UP * 54)
     return build_root_fibers(
         stack_points(np.linspace(-radius, radius, 12), 2), ROOT_LENGTH, 65, random
     )

@@ -4,7 +4,7 @@ import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
-from florula_content.drawings.engine.arcs import alternate_signs, trace_arcs
+from florula_content.drawings.engine.arcs import alternate_signs, compute_headings, trace_arcs
 from florula_content.drawings.engine.colors import deepen_color, mix_colors
 from florula_content.drawings.engine.model import Model, stack_points
 from florula_content.drawings.engine.solids import build_lines, build_tube
@@ -70,7 +70,7 @@ class Anthela(Inflorescence):
         for _ in range(self.fork_depth):
             steps = (paths[:, -1] - paths[:, -2]).repeat(self.fork_count, axis=0)
             headings = (
-                np.degrees(np.arctan2(steps[:, 0], steps[:, 1]))
+                compute_headings(steps)
                 + np.resize(np.linspace(-1, 1, self.fork_count), len(steps)) * self.fork_angle
                 + random.normal(0, 8, len(steps))
             )

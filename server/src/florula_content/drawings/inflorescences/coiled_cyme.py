@@ -3,7 +3,6 @@
 from typing import ClassVar
 
 import numpy as np
-from pydantic import Field
 from typing_extensions import override
 
 from florula_content.drawings.engine.curves import interpolate_path
@@ -15,13 +14,14 @@ from florula_content.drawings.traits import Traits
 
 COIL_SAMPLE_COUNT = 18
 
+COIL_DEGREES = 200
+
 
 class CoiledCyme(StalkedInflorescence):
     typical_length: ClassVar[float] = 200
     count_factor: ClassVar[float] = 0.8
 
     type: str = "coiled_cyme"
-    coil_angle: float = Field(default=200, ge=20, le=420)
 
     @classmethod
     @override
@@ -43,7 +43,7 @@ class CoiledCyme(StalkedInflorescence):
         fractions = 1 - 0.75 * age**1.2
         axes, starts, ends = [], [], []
         for side, reach in ((1, 1.3), (-1, 1.05)):
-            steps = compute_directions(0, side * (14 + self.coil_angle * t**3))
+            steps = compute_directions(0, side * (14 + COIL_DEGREES * t**3))
             path = (steps.cumsum(axis=0) - steps[0]) * length * reach / COIL_SAMPLE_COUNT
             outward = cross(interpolate_path(steps, fractions), FRONT) * -side
             rows = stack_points(0, 0.3, np.where(np.arange(per_branch) % 2, 0.9, -0.2))

@@ -4,7 +4,12 @@ import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
-from florula_content.drawings.engine.arcs import alternate_signs, get_headings, trace_arcs
+from florula_content.drawings.engine.arcs import (
+    alternate_signs,
+    compute_headings,
+    get_headings,
+    trace_arcs,
+)
 from florula_content.drawings.engine.colors import deepen_color, mix_colors
 from florula_content.drawings.engine.curves import interpolate_path
 from florula_content.drawings.engine.model import Array, Model
@@ -92,7 +97,7 @@ class GrassPanicle(Inflorescence):
         segments = np.minimum(along.astype(int), branches.shape[1] - 2)
         steps = branches[owners, segments + 1] - branches[owners, segments]
         starts = branches[owners, segments] + steps * (along - segments)[:, None]
-        headings = np.degrees(np.arctan2(steps[:, 0], steps[:, 1]))
+        headings = compute_headings(steps)
         headings += (1 - 2 * (ranks % 2)) * (ranks > 0) * random.uniform(12, 42, len(ranks))
         hanging = np.sign(headings) * 172 - headings + random.normal(0, 12, len(ranks))
         pedicels = trace_arcs(

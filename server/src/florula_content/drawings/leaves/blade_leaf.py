@@ -49,6 +49,9 @@ LEAF_HAIRS = {
 MIN_LENGTH_FOR_HAIRS = 38
 MIN_LENGTH_FOR_SURFACE_HAIRS = 110
 STIPULE_RATIOS = {"small": 0.06, "leaf_like": 0.19}
+PINNATIFID_STIPULE = BladeShape(
+    0.5, 0.4, 0.7, 0.7, lobe_depth=0.85, lobe_gap=0.45, terminal_lobe=0.35, vein_angle=42
+)
 LONG_STALKED_SHAPES = ("round", "heart", "kidney", "arrow", "triangular")
 
 
@@ -95,6 +98,7 @@ class BladeLeaf(Leaf):
     long_hair_ratio: float = Field(default=0.0, ge=0, le=0.3)  # hair length per blade length
     sheath_ratio: float = Field(default=0.0, ge=0, le=0.4)  # an inflated petiole base
     stipule_ratio: float = Field(default=0.0, ge=0, le=0.6)
+    stipule_lobe_count: int = Field(default=0, ge=0, le=8)  # lobe pairs of a pinnatifid stipule
 
     @classmethod
     @override
@@ -149,11 +153,10 @@ class BladeLeaf(Leaf):
             color = mix_colors(plant.stem_color, PALE_UNDERSIDE_COLOR, 0.45)
             model += build_ellipsoid(length, length * 0.48, color, taper=0.2, rib_count=10)
         if self.stipule_ratio:
-            stipule = build_blade(
-                BladeShape(min(0.1 + 2 * self.stipule_ratio, 0.6), 0.3, 0.6, 1.2),
-                size * self.stipule_ratio,
-                self.get_paint(plant),
-            )
+            shape = BladeShape(min(0.1 + 2 * self.stipule_ratio, 0.6), 0.3, 0.6, 1.2)
+            if self.stipule_lobe_count:
+                shape = replace(PINNATIFID_STIPULE, lobe_count=self.stipule_lobe_count)
+            stipule = build_blade(shape, size * self.stipule_ratio, self.get_paint(plant))
             model = place(stipule, direction=compute_directions([0, 180], 38)) + model
         return stack_layers(model)
 

@@ -1,4 +1,4 @@
-"""Simple leaves with a dark blotch or with gland dots."""
+"""Simple leaves with a dark blotch, a central stripe or gland dots."""
 
 import numpy as np
 from typing_extensions import override
@@ -18,6 +18,7 @@ from florula_content.drawings.traits import Traits
 class MarkedLeaf(SimpleLeaf):
     type: str = "marked"
     blotch_color: HexColor | None = None
+    stripe_color: HexColor | None = None
     dot_color: HexColor | None = None
     rim_dot_color: HexColor | None = None
 
@@ -35,6 +36,9 @@ class MarkedLeaf(SimpleLeaf):
                 length * 0.2, length * shape.width_ratio * 0.34, self.blotch_color, ink=0
             )
             marks += place(half, UP * length * 0.56, compute_directions([0, 180], 160))
+        if self.stripe_color:
+            width = length * shape.width_ratio * 0.2
+            marks += build_lens(length * 0.97, width, self.stripe_color, bluntness=1, ink=0)
         if self.dot_color and length > 90:
             marks += build_spots(
                 blade, 70, length / 110, self.dot_color, plant.create_random("dots")

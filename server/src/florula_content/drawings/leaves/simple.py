@@ -9,13 +9,12 @@ from florula_content.drawings.leaves.blade_leaf import BladeLeaf
 from florula_content.drawings.organs import DrawingRecord
 from florula_content.drawings.traits import Traits
 
-CLASPING_ATTACHMENTS = ("clasping", "fused_pair", "decurrent")
+BROAD_BASE_ATTACHMENTS = ("clasping", "fused_pair", "decurrent")
 REDUCED_LEAF_SCALE = 0.35
 
 
 class SimpleLeaf(BladeLeaf):
     type: str = "simple"
-    is_peltate: bool = False
 
     @classmethod
     @override
@@ -25,16 +24,15 @@ class SimpleLeaf(BladeLeaf):
     @override
     def build_lamina(self, plant: DrawingRecord, length: float) -> Model:
         shape = self.get_outline(plant)
-        if self.is_peltate:
-            shape = replace(
-                shape, palmate_spread=180, width_ratio=1.05, lobe_count=9, lobe_depth=0.03
-            )
         if self.division == "reduced":
             length *= REDUCED_LEAF_SCALE
         if not self.petiole_ratio and plant.traits.has_any(
-            "leaf_attachment", *CLASPING_ATTACHMENTS
+            "leaf_attachment", *BROAD_BASE_ATTACHMENTS
         ):
+            is_auriculate = plant.traits.has_any("leaf_attachment", "clasping")
             shape = replace(
-                shape, base_width=max(shape.base_width, 0.55), base_lobe=max(shape.base_lobe, 0.07)
+                shape,
+                base_width=max(shape.base_width, 0.55),
+                base_lobe=max(shape.base_lobe, 0.07 * is_auriculate),
             )
         return self.build_blade(plant, shape, length / max(1, shape.width_ratio * 0.9))
