@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import initSqlJs from 'sql.js';
 
 import { loadCatalog, readContentDatabaseBytes } from '../../dev/databases';
+import { chooseValue, findValueChip, getMatchCount } from '../key/keySteps';
 import { launchApp, openTab, press, renderApp } from '../launchApp';
 import { changePack, createContentPack, encodeText, getInstalledFiles, hashFiles } from '../packs';
 import { answerWithFirstOption, LEVEL_1_SETUP, startSession } from '../trainerActions';
@@ -85,6 +86,29 @@ describe('an update', () => {
     await openStorageScreen();
 
     expect(screen.getByText('2.0.0')).toBeOnTheScreen();
+  });
+
+  it('keeps the choices of the key although it renumbers the trait values', async () => {
+    const database = new (await initSqlJs()).Database(readContentDatabaseBytes());
+    database.exec('UPDATE trait_value SET id = id + 5000');
+    for (const table of ['trait_value_text', 'trait_condition', 'trait_example', 'species_trait']) {
+      database.exec(`UPDATE ${table} SET trait_value_id = trait_value_id + 5000`);
+    }
+    const { device, server } = await createDeviceWithServer();
+    server.pack = await createContentPack(database.export());
+    await launchApp(device);
+    await openTab('Key');
+    await chooseValue('Flower', 'Flower colour: Yellow');
+    const matchCount = getMatchCount();
+
+    await openStorageScreen();
+    await press(/^Download \d/);
+    await press('Use new content now');
+    await screen.findByRole('button', { name: /^Start \d+ questions/ });
+    await openTab('Key');
+
+    expect(await findValueChip('Flower colour: Yellow')).toBeChecked();
+    expect(getMatchCount()).toBe(matchCount);
   });
 
   it('edge case 13: asks for an app update on a newer format, and keeps the old pack', async () => {
