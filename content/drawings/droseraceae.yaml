@@ -1,3 +1,5 @@
+family:
+  fruit: {is_unilocular: true}
 genera:
   Drosera:
     stem: {radius: 2.4, color: "#b8604c"}

@@ -2,7 +2,7 @@ family:
   habit: {type: clump, branch_count: 0}
   leaf: {petiole_ratio: 0}
   basal_leaf: {petiole_ratio: 0}
-  fruit: {width_ratio: 0.24, valve_count: 2}
+  fruit: {is_unilocular: true, width_ratio: 0.24, valve_count: 2}
 genera:
   Centaurium:
     tints: {pink: "#ec84b0"}

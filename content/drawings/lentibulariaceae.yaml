@@ -1,5 +1,5 @@
 family:
-  fruit: {valve_count: 2}
+  fruit: {is_unilocular: true, valve_count: 2}
 genera:
   Pinguicula:
     stem: {radius: 2.8}

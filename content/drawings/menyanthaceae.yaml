@@ -1,3 +1,5 @@
+family:
+  fruit: {is_unilocular: true}
 genera:
   Menyanthes:
     stem: {radius: 5}

@@ -1,5 +1,5 @@
 family:
-  fruit: {valve_count: 5}
+  fruit: {is_unilocular: true, valve_count: 5}
 genera:
   Anagallis:
     tints: {red: "#ec5430"}

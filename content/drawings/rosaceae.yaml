@@ -116,7 +116,7 @@ species:
     flower: {stamen_length: 0.5, anther_color: "#e9dc9a"}
     fruit: {achene_count: 8}
   Fragaria vesca:
-    habit: {basal_leaf_count: 5, basal_leaf_scale: 1.9, basal_spread: 44, height: 520, branch_count: 0}
+    habit: {type: clump, shoots: [[0, 540]], node_count: 0, branch_count: 0, basal_leaf_count: 5, basal_leaf_size: 300, basal_spread: 42, runner_leaf_size: 70}
     leaf: {tooth_count: 10, tooth_depth: 0.08, vein_count: 9, width_ratio: 0.68, spread: 95}
     inflorescence: {type: cyme, flower_count: 5, fruit_count: 2, length: 170, fork_angle: 32}
     flower: {petal_width: 1.05, ovary_size: 0.2, petal_inclination: 80}

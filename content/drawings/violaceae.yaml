@@ -116,6 +116,7 @@ species:
       width_ratio: 1
       opening: closed
       valve_count: 3
+      is_unilocular: true
       color: "#a4a868"
       is_pendent: true
   Viola odorata:
@@ -136,6 +137,7 @@ species:
       width_ratio: 1
       opening: closed
       valve_count: 3
+      is_unilocular: true
       color: "#9c8c78"
       is_pendent: true
   Viola reichenbachiana:

@@ -10,17 +10,26 @@ from florula_content.drawings.figures.flower_figures import (
 from florula_content.drawings.inflorescences.cyme import Cyme
 from florula_content.drawings.inflorescences.stalked import StalkedInflorescence
 from florula_content.drawings.organs import DrawingRecord
+from florula_content.drawings.traits import Traits
 
 UPRIGHT_DIRECTION = (0.14, 1.0, 0.3)
 PENDENT_DIRECTION = (0.2, -1.0, 0.35)
 
 
+def _has_sessile_achenes(traits: Traits) -> bool:
+    """Return False for a composite, whose fruit figure is the whole head on its peduncle."""
+    return (
+        traits.is_typically("inflorescence", "head")
+        and traits.is_typically("fruit_type", "achene")
+        and not traits.is_typically("flower_shape", "composite_head")
+    )
+
+
 def build_fruit_figure(plant: DrawingRecord, size: float) -> Model:
     direction = PENDENT_DIRECTION if plant.fruit.is_pendent else UPRIGHT_DIRECTION
     fruit = plant.fruit.build(plant, size)
-    traits = plant.traits
-    if traits.is_typically("inflorescence", "head") and traits.is_typically("fruit_type", "achene"):
-        return place(fruit, direction=direction)  # the achenes of a head are sessile
+    if _has_sessile_achenes(plant.traits):
+        return place(fruit, direction=direction)
     return mount_on_stalk(plant, fruit, size * 0.75, direction, FRONT)
 
 
