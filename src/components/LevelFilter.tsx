@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { LEVEL_CODES, type LevelCode } from '~/domain/catalog';
+import { useDeferredChange } from '~/hooks/useDeferredChange';
 
 import { Chip } from './ui/Chip';
 
@@ -13,6 +14,7 @@ interface LevelFilterProps {
 
 export function LevelFilter({ level, onChange }: LevelFilterProps) {
   const { t } = useTranslation();
+  const [shownLevel, changeLevel] = useDeferredChange(level, onChange);
   return (
     <View role="radiogroup" aria-label={t('species.levelFilter')}>
       <ScrollView
@@ -26,8 +28,8 @@ export function LevelFilter({ level, onChange }: LevelFilterProps) {
             key={option ?? 'all'}
             isStretched
             label={option ? t(`common.levels.${option}`) : t('common.allLevels')}
-            isSelected={option === level}
-            onPress={() => onChange(option)}
+            isSelected={option === shownLevel}
+            onPress={() => changeLevel(option)}
           />
         ))}
       </ScrollView>

@@ -5,16 +5,19 @@ import {
   getLetterMask,
   HEAD_LENGTH,
   type IndexedName,
+  type SearchIndex,
   type SearchTerm,
 } from './searchIndex';
 import { isOneTypoApart } from '../names/isOneTypoApart';
+
+type TermIndex = Omit<SearchIndex<unknown>, 'entries'>;
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 /** Returns the names that `query` matches within a few edits, each with its edit count. */
-export function findNearNames(terms: SearchTerm[], query: FoldedText): Map<IndexedName, number> {
-  const [firstMatches, ...otherMatches] = query.words.map((word) => matchWord(terms, word));
+export function findNearNames(index: TermIndex, query: FoldedText): Map<IndexedName, number> {
+  const [firstMatches, ...otherMatches] = query.words.map((word) => matchWord(index, word));
   const editCounts = new Map<IndexedName, number>();
   firstMatches.forEach((firstEditCount, name) => {
     const editCount = otherMatches.reduce(
@@ -26,13 +29,13 @@ export function findNearNames(terms: SearchTerm[], query: FoldedText): Map<Index
   });
   // The query may divide a name into words differently than the catalogue does.
   const isRetriedCompact = editCounts.size === 0 && otherMatches.length > 0;
-  return isRetriedCompact ? matchWord(terms, query.compact) : editCounts;
+  return isRetriedCompact ? matchWord(index, query.compact) : editCounts;
 }
 
-function matchWord(terms: SearchTerm[], word: string): Map<IndexedName, number> {
+function matchWord(index: TermIndex, word: string): Map<IndexedName, number> {
   const maxEditCount = getMaxEditCount(word);
   const editCounts = new Map<IndexedName, number>();
-  for (const term of selectCandidates(terms, word, maxEditCount)) {
+  for (const term of selectCandidates(index, word, maxEditCount)) {
     const editCount = countPrefixEdits(word, term.text, maxEditCount);
     if (editCount > maxEditCount) continue;
     for (const name of term.names) {
@@ -51,16 +54,19 @@ function getMaxEditCount(word: string): number {
  * Rejects terms without computing a distance. Each letter of `word` costs an edit if the term lacks
  * it, and so does each of its first letters that the term's head lacks.
  */
-function selectCandidates(terms: SearchTerm[], word: string, maxEditCount: number): SearchTerm[] {
+function selectCandidates(
+  { terms, letterMasks, headMasks }: TermIndex,
+  word: string,
+  maxEditCount: number,
+): SearchTerm[] {
   const letterMask = getLetterMask(word);
   const headMask = getLetterMask(word.slice(0, HEAD_LENGTH - maxEditCount));
   const candidates: SearchTerm[] = [];
   for (let index = 0; index < terms.length; index++) {
-    const term = terms[index];
-    let missingMask = (letterMask & ~term.letterMask) | (headMask & ~term.headMask);
+    let missingMask = (letterMask & ~letterMasks[index]) | (headMask & ~headMasks[index]);
     // Each edit clears the lowest bit.
     for (let edit = 0; edit < maxEditCount; edit++) missingMask &= missingMask - 1;
-    if (missingMask === 0) candidates.push(term);
+    if (missingMask === 0) candidates.push(terms[index]);
   }
   return candidates;
 }

@@ -20,6 +20,8 @@ export interface IndexedName extends SearchName, FoldedText {
   kindRank: number;
   /** Each word after a space, so that a word prefix is a substring. */
   spaced: string;
+  /** The indexes of the entries that have this name. */
+  entryIndexes: number[];
 }
 
 export interface SearchEntry<Item> {
@@ -34,15 +36,16 @@ export const HEAD_LENGTH = 7;
 /** A distinct word or compact name. */
 export interface SearchTerm {
   text: string;
-  letterMask: number;
-  /** The letter mask of the first HEAD_LENGTH letters. */
-  headMask: number;
   names: IndexedName[];
 }
 
 export interface SearchIndex<Item> {
   entries: SearchEntry<Item>[];
   terms: SearchTerm[];
+  /** By term. Each near-spelling search reads all of them, so they lie together in memory. */
+  letterMasks: Int32Array;
+  /** Likewise, for each term's first HEAD_LENGTH letters. */
+  headMasks: Int32Array;
 }
 
 export interface SearchHit<Item> {
@@ -96,28 +99,34 @@ export function* buildSearchIndex<Item>(
     const allText = names.map(({ spaced, compact }) => `${spaced} ${compact}`).join('');
     return { item, names, allText };
   });
-  return { entries, terms: yield* collectTerms(Array.from(namesByKey.values())) };
+  entries.forEach(({ names }, index) => names.forEach((name) => name.entryIndexes.push(index)));
+  const terms = yield* collectTerms(Array.from(namesByKey.values()));
+  const letterMasks = yield* mapInSteps(terms, ({ text }) => getLetterMask(text));
+  const headMasks = yield* mapInSteps(terms, ({ text }) =>
+    getLetterMask(text.slice(0, HEAD_LENGTH)),
+  );
+  return {
+    entries,
+    terms,
+    letterMasks: new Int32Array(letterMasks),
+    headMasks: new Int32Array(headMasks),
+  };
 }
 
 function indexName({ kind, text }: SearchName): IndexedName {
   const { words, compact } = foldText(text);
   const kindRank = NAME_KINDS.indexOf(kind);
-  return { kind, text, words, compact, kindRank, spaced: ` ${words.join(' ')}` };
+  return { kind, text, words, compact, kindRank, spaced: ` ${words.join(' ')}`, entryIndexes: [] };
 }
 
 function* collectTerms(names: IndexedName[]): Steps<SearchTerm[]> {
   const termsByText = new Map<string, SearchTerm>();
   for (const name of names) {
     for (const text of [...name.words, name.compact]) {
-      if (!termsByText.has(text)) termsByText.set(text, createTerm(text));
+      if (!termsByText.has(text)) termsByText.set(text, { text, names: [] });
       termsByText.get(text)!.names.push(name);
     }
     yield;
   }
   return Array.from(termsByText.values());
-}
-
-function createTerm(text: string): SearchTerm {
-  const headMask = getLetterMask(text.slice(0, HEAD_LENGTH));
-  return { text, letterMask: getLetterMask(text), headMask, names: [] };
 }

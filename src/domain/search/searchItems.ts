@@ -31,8 +31,12 @@ export function searchItems<Item>(index: SearchIndex<Item>, query: string): Sear
   const hits = rankEntries(candidates, createNameRanker(foldedQuery), false);
   if (hits.length > 0) return hits;
 
-  const editCounts = findNearNames(index.terms, foldedQuery);
-  return rankEntries(index.entries, (name) => editCounts.get(name) ?? NO_MATCH, true);
+  const editCounts = findNearNames(index, foldedQuery);
+  const nearIndexes = new Set(Array.from(editCounts.keys()).flatMap((name) => name.entryIndexes));
+  const nearEntries = Array.from(nearIndexes)
+    .sort((a, b) => a - b)
+    .map((entryIndex) => index.entries[entryIndex]);
+  return rankEntries(nearEntries, (name) => editCounts.get(name) ?? NO_MATCH, true);
 }
 
 function createNameRanker({ words, compact }: FoldedText): (name: IndexedName) => number {
