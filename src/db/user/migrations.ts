@@ -50,7 +50,8 @@ export const MIGRATIONS: readonly string[] = [
     chosen_species_id INTEGER
   ) STRICT;
   CREATE INDEX attempt_by_session ON attempt (session_id);
-  -- Covers the statistics queries.
+  -- These two cover the statistics queries.
+  CREATE INDEX attempt_by_species ON attempt (species_id, local_date, at, mode, correct);
   CREATE INDEX attempt_by_date
     ON attempt (local_date, species_id, at, mode, correct, chosen_species_id);
 

@@ -11,7 +11,7 @@ export interface AnswerFilter {
 }
 
 // The unary plus makes SQLite scan the date range once, instead of seeking for every species.
-const FILTER_CONDITION = `local_date BETWEEN ?1 AND ?2
+const BY_DATE_CONDITION = `local_date BETWEEN ?1 AND ?2
   AND +species_id IN (SELECT value FROM json_each(?3))`;
 const TALLY_COLUMNS = 'count(*) AS answerCount, sum(correct) AS correctCount';
 const MAX_CONFUSION_COUNT = 50;
@@ -28,7 +28,7 @@ export function readDailyTallies(
 ): Promise<DailyTally[]> {
   return selectRows(
     connection,
-    `SELECT local_date AS localDate, ${TALLY_COLUMNS} FROM attempt WHERE ${FILTER_CONDITION}
+    `SELECT local_date AS localDate, ${TALLY_COLUMNS} FROM attempt WHERE ${BY_DATE_CONDITION}
      GROUP BY local_date ORDER BY local_date`,
     filter,
   );
@@ -40,7 +40,8 @@ export async function readSpeciesTallies(
 ): Promise<Map<number, AnswerTally>> {
   const rows = await selectRows<AnswerTally & { speciesId: number }>(
     connection,
-    `SELECT species_id AS speciesId, ${TALLY_COLUMNS} FROM attempt WHERE ${FILTER_CONDITION}
+    `SELECT species_id AS speciesId, ${TALLY_COLUMNS} FROM attempt
+     WHERE species_id IN (SELECT value FROM json_each(?3)) AND local_date BETWEEN ?1 AND ?2
      GROUP BY species_id`,
     filter,
   );
@@ -56,7 +57,7 @@ export function readConfusions(
     connection,
     `SELECT min(species_id, chosen_species_id) AS firstSpeciesId,
        max(species_id, chosen_species_id) AS secondSpeciesId, count(*) AS count
-     FROM attempt WHERE NOT correct AND chosen_species_id != species_id AND ${FILTER_CONDITION}
+     FROM attempt WHERE NOT correct AND chosen_species_id != species_id AND ${BY_DATE_CONDITION}
      GROUP BY firstSpeciesId, secondSpeciesId
      ORDER BY count DESC, max(at) DESC LIMIT ${MAX_CONFUSION_COUNT}`,
     filter,
@@ -71,20 +72,32 @@ export async function readRecallResults(
   connection: SqlConnection,
   filter: AnswerFilter,
 ): Promise<Map<number, boolean>> {
-  // Beside min() or max(), SQLite takes the other columns from the row that holds the extreme.
+  const isFirstOfDay = ['attempt', 'exam_answer']
+    .map(
+      (table) => `NOT EXISTS (SELECT 1 FROM ${table} WHERE species_id = answer.species_id
+                    AND local_date = answer.local_date AND at < answer.at)`,
+    )
+    .join(' AND ');
+  // Beside max(), SQLite takes the other columns from the row that holds the maximum.
   const rows = await selectRows<{ speciesId: number; correct: number }>(
     connection,
-    `WITH first_answer AS (
-       SELECT local_date, species_id, min(at), mode, correct FROM (
-         SELECT local_date, species_id, at, mode, correct FROM attempt WHERE ${FILTER_CONDITION}
-         UNION ALL
-         SELECT local_date, species_id, started_at, 'mockExam', correct
-         FROM mock_exam JOIN mock_exam_answer ON exam_id = mock_exam.id
-         WHERE viewed AND correct IS NOT NULL AND ${FILTER_CONDITION}
-       ) GROUP BY species_id, local_date ORDER BY species_id, local_date
+    `WITH exam_answer AS MATERIALIZED (
+       SELECT species_id, local_date, started_at AS at, correct
+       FROM mock_exam JOIN mock_exam_answer ON exam_id = mock_exam.id
+       WHERE viewed AND correct IS NOT NULL AND ${BY_DATE_CONDITION}
+     ), latest_recall_attempt AS (
+       SELECT (
+         SELECT rowid FROM attempt AS answer
+         WHERE species_id = value AND local_date BETWEEN ?1 AND ?2
+           AND mode != 'mc' AND ${isFirstOfDay}
+         ORDER BY local_date DESC LIMIT 1
+       ) FROM json_each(?3)
      )
-     SELECT species_id AS speciesId, max(local_date), correct FROM first_answer
-     WHERE mode != 'mc' GROUP BY species_id`,
+     SELECT species_id AS speciesId, max(local_date), correct FROM (
+       SELECT species_id, local_date, correct FROM attempt WHERE rowid IN latest_recall_attempt
+       UNION ALL
+       SELECT species_id, local_date, correct FROM exam_answer AS answer WHERE ${isFirstOfDay}
+     ) GROUP BY species_id`,
     filter,
   );
   return new Map(rows.map(({ speciesId, correct }) => [speciesId, correct === 1]));
