@@ -1,5 +1,5 @@
-import { createSpecies } from '../../test/factories';
 import { getCommonName } from './commonName';
+import { createSpecies } from '../../test/factories';
 
 const pine = createSpecies({ id: 1, commonNameDe: 'Wald-Kiefer', commonNameDeCh: 'Wald-Föhre' });
 

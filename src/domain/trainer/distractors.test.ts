@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createCatalog, createSpecies } from '../../../test/factories';
 import { chooseDistractors } from './distractors';
+import { createCatalog, createSpecies } from '../../../test/factories';
 
 /** The first species is the target. */
 function chooseIds(species, scopeIds = species.map(({ id }) => id)) {

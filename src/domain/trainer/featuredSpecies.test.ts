@@ -1,5 +1,5 @@
-import { createProgress, createSpecies } from '../../../test/factories';
 import { getFeaturedCandidates } from './featuredSpecies';
+import { createProgress, createSpecies } from '../../../test/factories';
 
 const species = [1, 2, 3].map((id) => createSpecies({ id }));
 const getCandidateIds = (progressEntries) =>
