@@ -1,4 +1,4 @@
-import './coveredScreens.css';
+import './preview.css';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';

@@ -75,5 +75,5 @@ it('shows no caption in the zoom before the answer', async () => {
 
   await press('Enlarge image');
 
-  expect(screen.getByTestId('image-viewer')).toHaveTextContent(/^\W*Schematic drawing$/);
+  expect(screen.getByTestId('image-viewer')).toHaveTextContent(/^\W*Schematic$/);
 });

@@ -52,6 +52,6 @@ export const common: typeof english = {
     publicDomain: 'Gemeinfrei',
     edited: 'Verkleinert oder zugeschnitten',
     openSource: 'Quelle',
-    schematic: 'Schematische Zeichnung',
+    schematic: 'Schema',
   },
 };

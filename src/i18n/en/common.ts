@@ -48,6 +48,6 @@ export const common = {
     publicDomain: 'Public domain',
     edited: 'Resized or cropped',
     openSource: 'Source',
-    schematic: 'Schematic drawing',
+    schematic: 'Schematic',
   },
 };

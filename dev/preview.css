@@ -6,3 +6,10 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone draws no focus ring around a field or an option. */
+input,
+textarea,
+[role='option'] {
+  outline: none;
+}
