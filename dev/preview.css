@@ -13,3 +13,24 @@ textarea,
 [role='option'] {
   outline: none;
 }
+
+/* The browser ignores `maxFontSizeMultiplier`, with which `Text` limits the growth of headings. */
+#root .text-wordmark {
+  font-size: min(2.75rem, 44px * 1.2);
+  line-height: calc(52 / 44);
+}
+#root .text-display {
+  font-size: min(2.75rem, 44px * 1.2);
+  line-height: calc(48 / 44);
+}
+#root .text-titleLarge {
+  font-size: min(1.75rem, 28px * 1.3);
+  line-height: calc(34 / 28);
+}
+#root .text-title {
+  font-size: min(1.25rem, 20px * 1.6);
+  line-height: calc(26 / 20);
+}
+#root .text-titleInline {
+  font-size: min(1.25rem, 20px * 1.6);
+}

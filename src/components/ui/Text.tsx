@@ -34,6 +34,15 @@ type TextVariant = keyof typeof VARIANT_CLASSES;
 // iOS offers scales above 3, at which a single botanical name no longer fits on a line.
 export const MAX_FONT_SCALE = 2;
 
+/** Headings grow less than body text, as the system's do. dev/preview.css applies the same limits. */
+const HEADING_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  wordmark: 1.2,
+  display: 1.2,
+  titleLarge: 1.3,
+  title: 1.6,
+  titleInline: 1.6,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorToken;
@@ -45,7 +54,7 @@ export function Text({ variant = 'body', color = 'text', className, style, ...pr
   const textStyle = useMemo(() => [{ color: colorValue }, style], [colorValue, style]);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={HEADING_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       className={clsx(VARIANT_CLASSES[variant], className)}
       style={textStyle}
       {...props}
