@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { getIndexFileName } from '~/services/content/packLayout';
+import { getIndexFileName, getMemberFileName } from '~/services/content/packLayout';
 
 import { changeAppState, launchApp, press, renderApp } from '../launchApp';
 import { encodeText, getInstalledFiles, hashBytes, hashFiles } from '../packs';
@@ -180,11 +180,15 @@ describe('an interrupted download', () => {
     await screen.findByText(/^Not enough storage/);
     device.packStorage.writeFile = writeFile;
     server.ranges = [];
+    const missingPaths = server.pack.index.files
+      .filter((member) => !files.has(getMemberFileName(member)))
+      .map(({ path }) => path);
 
     await press('Retry');
     await findTabs();
 
-    expect(server.getRequestedPaths()).not.toContain('content.db');
+    expect(missingPaths.length).toBeLessThan(server.pack.index.files.length);
+    expect(server.getRequestedPaths().sort()).toEqual(missingPaths.sort());
   });
 });
 
