@@ -12,6 +12,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
+  workers: '75%',
   reporter: 'list',
   use: {
     baseURL: runningPreviewUrl ?? `http://127.0.0.1:${PREVIEW_PORT}`,
