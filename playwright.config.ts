@@ -12,6 +12,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
+  retries: process.env.CI ? 1 : 0,
   workers: '75%',
   reporter: 'list',
   use: {

@@ -34,3 +34,8 @@ textarea,
 #root .text-titleInline {
   font-size: min(1.25rem, 20px * 1.6);
 }
+
+/* Yoga lets a text shrink below the width of its longest word; CSS flexbox by default does not. */
+:where([dir='auto']) {
+  min-width: 0;
+}

@@ -19,10 +19,15 @@ async function openCategory(app: AppDriver, category: Organ) {
 async function scrollUntilRendered(app: AppDriver, locator) {
   await app.page.mouse.move(app.display.width / 2, app.display.height * 0.6);
   await app.waitUntilSettled();
-  while ((await locator.count()) === 0) {
-    await app.page.mouse.wheel(0, SCROLL_STEP);
-    await app.page.waitForTimeout(100);
-  }
+  // A row can appear and go again while the list still corrects its estimated heights.
+  do {
+    while ((await locator.count()) === 0) {
+      await app.page.mouse.wheel(0, SCROLL_STEP);
+      await app.page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+      await app.page.waitForTimeout(100);
+    }
+    await app.waitUntilSettled();
+  } while ((await locator.count()) === 0);
 }
 
 async function findTrait(traitCode: string) {
