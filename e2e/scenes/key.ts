@@ -23,7 +23,7 @@ async function scrollUntilRendered(app: AppDriver, locator) {
   do {
     while ((await locator.count()) === 0) {
       await app.page.mouse.wheel(0, SCROLL_STEP);
-      await app.page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+      await app.page.evaluate(() => new Promise(requestAnimationFrame));
       await app.page.waitForTimeout(100);
     }
     await app.waitUntilSettled();
