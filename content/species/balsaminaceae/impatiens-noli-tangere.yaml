@@ -7,7 +7,7 @@ common_names:
   de_ch: Wald-Springkraut
   en: Touch-me-not Balsam
 levels: [L2, L3, BRONZE, SILVER]
-height_cm: [30, 100]
+height_cm: [30, 80]
 flowering_months: [6, 9]
 red_list:
   ch: LC

@@ -7,7 +7,7 @@ common_names:
   de_ch: Echter Ackersalat
   en: Common Cornsalad
 levels: [L2, L3, SILVER]
-height_cm: [5, 30]
+height_cm: [5, 20]
 flowering_months: [4, 5]
 red_list:
   ch: LC

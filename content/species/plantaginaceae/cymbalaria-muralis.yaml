@@ -7,7 +7,7 @@ common_names:
   de_ch: Zimbelkraut
   en: Ivy-leaved Toadflax
 levels: [L1, L2, L3, SILVER]
-height_cm: [5, 40]
+height_cm: [5, 10]
 flowering_months: [4, 10]
 red_list:
   ch: LC
