@@ -43,7 +43,7 @@ const MISSING_IN_HERMES = [
 const restrictImports = (group, message) => ['error', { patterns: [{ group, message }] }];
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'server', 'android', 'ios', '**/.expo', 'src/api/schema.d.ts']),
+  globalIgnores(['**/build', 'server', 'android', 'ios', '**/.expo', 'src/api/schema.d.ts']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
