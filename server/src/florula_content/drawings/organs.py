@@ -112,6 +112,10 @@ class Stem(Parameters):
     spiny_wing_width: float = Field(default=0.0, ge=0, le=20)
     tuber_form: TuberForm = "round"  # applies if the underground_organ trait is tuber
 
+    def get_peduncle_radius(self, scale: float) -> float:
+        """Return the radius of the main axis of an inflorescence that is built at `scale`."""
+        return float(self.radius * 0.58 * scale**0.6)
+
 
 class Views(Parameters):
     """Figure names of each view, the main figure first. Empty selects the organ's default."""

@@ -24,8 +24,9 @@ def format_height(height_cm: tuple[int, int]) -> str:
     """Format a height range in a notation that is the same in every language."""
     low, high = height_cm
     unit = "cm"
-    if high >= MIN_HEIGHT_CM_FOR_METRES and low >= 100:
-        low, high, unit = round(low / 100), round(high / 100), "m"
+    # A fraction would need a decimal separator, which differs between languages.
+    if high >= MIN_HEIGHT_CM_FOR_METRES and low % 100 == high % 100 == 0:
+        low, high, unit = low // 100, high // 100, "m"
     return f"{high} {unit}" if low == high else f"{low}\N{EN DASH}{high} {unit}"
 
 

@@ -11,6 +11,13 @@ def test_traits_select_the_organ_type(build_record):
     assert build_record(leaf_division=["pinnate", "simple"]).leaf.type == "pinnate"
 
 
+@pytest.mark.parametrize(("inflorescence", "expected_count"), [("spike", 1), ("whorls", 6)])
+def test_inflorescence_trait_sets_the_flowers_per_node(build_record, inflorescence, expected_count):
+    record = build_record(inflorescence=[inflorescence])
+
+    assert record.inflorescence.flowers_per_node == expected_count
+
+
 def test_species_overrides_genus_and_genus_overrides_family(build_record):
     record = build_record("""
 family: {leaf: {tooth_count: 5, vein_count: 5, petiole_ratio: 0.5}}
@@ -66,6 +73,8 @@ def test_record_survives_pickling(build_record):
         ("family: {flower: {type: cube}}", "family.flower.type = 'cube'"),
         ('family: {tints: {blue: "#ffcc00"}}', "#ffcc00 is not a shade of blue"),
         ("family: {views: {insets: [cube]}}", "unknown figures ['cube']"),
+        ("family: {flower: {involucre_hairs: hariy}}", "family.flower.involucre_hairs = 'hariy'"),
+        ("family: {flower: {type: clawed, tube_length: 0}}", "family.flower.tube_length = 0"),
         ("family: [", "invalid YAML"),
     ],
 )

@@ -8,6 +8,9 @@ from florula_content.drawings.canvas_format import (
     DRAWING_WIDTH,
     PAPER_COLOR,
 )
+from florula_content.drawings.engine.model import collect_points
+from florula_content.drawings.layout import lay_out_details
+from florula_content.drawings.registry import ORGAN_TYPES
 from florula_content.drawings.render import render_view
 from florula_content.drawings.scale_cue import format_height
 
@@ -40,7 +43,29 @@ def test_flower_view_shows_the_flower_color_trait(build_record, color, expected_
 
 @pytest.mark.parametrize(
     ("height_cm", "expected"),
-    [((5, 25), "5–25 cm"), ((1, 1), "1 cm"), ((1500, 4000), "15–40 m"), ((50, 400), "50–400 cm")],
+    [
+        ((5, 25), "5–25 cm"),
+        ((1, 1), "1 cm"),
+        ((1500, 4000), "15–40 m"),
+        ((50, 400), "50–400 cm"),
+        ((150, 400), "150–400 cm"),
+    ],
 )
-def test_format_height(height_cm, expected):
+def test_format_height_uses_metres_only_for_whole_metres(height_cm, expected):
     assert format_height(height_cm) == expected
+
+
+@pytest.mark.parametrize(
+    ("section", "organ_type"),
+    [
+        (section, name)
+        for section in ("inflorescence", "flower", "fruit")
+        for name in ORGAN_TYPES[section]
+    ],
+)
+def test_organ_type_builds_finite_geometry_from_its_defaults(build_record, section, organ_type):
+    record = build_record(f"family: {{{section}: {{type: {organ_type}}}}}")
+
+    page = lay_out_details(record, (section,))
+
+    assert np.isfinite(collect_points(page)).all()

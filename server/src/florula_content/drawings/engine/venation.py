@@ -76,11 +76,8 @@ def trace_vein_network(margin: Array, width: float) -> Array:
     y = np.arange(margin[:, 1].min(), margin[:, 1].max(), cell * 1.3)[:, None]
     has_rung = (np.arange(len(x)) + np.arange(len(y))[:, None]) % 2 == 0
     nodes = stack_points(x, y + np.where(has_rung, 0.2, -0.2) * cell)
-    nodes += np.random.default_rng(NETWORK_SEED).normal(0, NETWORK_JITTER * cell, nodes.shape) * (
-        1,
-        1,
-        0,
-    )
+    jitter = np.random.default_rng(NETWORK_SEED).normal(0, NETWORK_JITTER * cell, nodes.shape)
+    nodes[..., :2] += jitter[..., :2]
     inside = _find_inside(
         nodes, np.vstack([ORIGIN, margin[:: max(1, len(margin) // 80)], margin[-1]])
     )

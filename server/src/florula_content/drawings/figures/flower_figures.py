@@ -58,7 +58,7 @@ def build_flower_side_figure(plant: DrawingRecord, size: float) -> Model:
 
 def add_peduncle(plant: DrawingRecord, inflorescence: Model, scale: float) -> Model:
     path = stack_points(0, np.linspace(-PEDUNCLE_LENGTH * scale, 0, 4))
-    return build_tube(path, plant.stem.radius * 0.58 * scale**0.6, plant.stem_color) + inflorescence
+    return build_tube(path, plant.stem.get_peduncle_radius(scale), plant.stem_color) + inflorescence
 
 
 def get_inflorescence_scale(plant: DrawingRecord, size: float) -> float:

@@ -17,7 +17,7 @@ PENDENT_DIRECTION = (0.2, -1.0, 0.35)
 
 
 def _has_sessile_achenes(traits: Traits) -> bool:
-    """Return False for a composite, whose fruit figure is the whole head on its peduncle."""
+    """Return whether the fruit figure is one achene of a head; a composite shows the whole head."""
     return (
         traits.is_typically("inflorescence", "head")
         and traits.is_typically("fruit_type", "achene")

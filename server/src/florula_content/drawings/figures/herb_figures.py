@@ -9,7 +9,7 @@ from florula_content.drawings.engine.patches import build_disc
 from florula_content.drawings.engine.solids import build_ellipsoid, build_lines, build_tube
 from florula_content.drawings.engine.transforms import FRONT, UP, compute_directions, place, warp
 from florula_content.drawings.figures.flower_figures import add_peduncle, mount_on_stalk
-from florula_content.drawings.flowers.capitulum import Capitulum
+from florula_content.drawings.flowers.capitulum import get_capitulum
 from florula_content.drawings.flowers.floral_parts import FILAMENT_COLOR, build_lobed_tube
 from florula_content.drawings.fruits.cypsela import PAPPUS_SHADOW_COLOR
 from florula_content.drawings.habits.foliage import LEAVES_PER_WHORL
@@ -26,7 +26,7 @@ STEM_CAVITY_COLOR = "#faf6e8"
 
 def build_head_floret_figure(plant: DrawingRecord, size: float) -> Model:
     """Show the ligulate and the tubular floret of a head, as far as it has them."""
-    head = plant.flower if isinstance(plant.flower, Capitulum) else Capitulum()
+    head = get_capitulum(plant)
     corollas: list[Model] = []
     if head.ray_count and head.form != "discoid":
         width = size * min(head.ray_width * 2.2, 0.5)
@@ -59,7 +59,7 @@ def build_head_floret_figure(plant: DrawingRecord, size: float) -> Model:
 
 def build_involucre_figure(plant: DrawingRecord, size: float) -> Model:
     """Show a half-closed head from the side, so that its involucre is large."""
-    head = plant.flower if isinstance(plant.flower, Capitulum) else Capitulum()
+    head = get_capitulum(plant)
     half_closed = head.model_copy(
         update={"ray_inclination": 24, "ray_length": min(head.ray_length or 0.3, 0.34)}
     )

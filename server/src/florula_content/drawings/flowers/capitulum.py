@@ -19,7 +19,12 @@ from florula_content.drawings.flowers.florets import (
     build_funnel_floret,
     build_ligule,
 )
-from florula_content.drawings.flowers.involucre import Involucre, PhyllaryTip
+from florula_content.drawings.flowers.involucre import (
+    Involucre,
+    InvolucreForm,
+    InvolucreHairs,
+    PhyllaryTip,
+)
 from florula_content.drawings.organs import Defaults, DrawingRecord, Flower, FlowerStage
 from florula_content.drawings.palette import HexColor
 from florula_content.drawings.traits import Traits
@@ -27,7 +32,7 @@ from florula_content.drawings.traits import Traits
 HeadForm = Literal["radiate", "ligulate", "discoid", "tufted"]
 
 RAY_COUNTS = {"up_to_8": 6, "9_to_20": 14, "over_20": 26}
-INVOLUCRE_ROW_COUNTS = {"one_row": 1, "two_rows": 2, "overlapping": 4}
+INVOLUCRE_ROW_COUNTS = {"one_row": 1, "two_rows": 2}
 PHYLLARY_TIP_COLORS = {
     "dark": "#3d4030",
     "papery": "#cdbb8f",
@@ -80,11 +85,11 @@ class Capitulum(Flower):
     disc_height: float = Field(default=0.4, gt=0, le=2)  # in multiples of the disc radius
     tuft_length: float = Field(default=0.42, gt=0, le=1)
     tuft_spread: float = Field(default=48, ge=0, le=110)
-    involucre_form: Literal["bowl", "cylinder", "flask", "globe"] = "bowl"
+    involucre_form: InvolucreForm = "bowl"
     involucre_height: float = Field(default=0.17, gt=0, le=1.2)
     involucre_radius: float = Field(default=0.18, gt=0, le=0.6)
     involucre_color: HexColor = "#86a05c"
-    involucre_hairs: str = "hairless"
+    involucre_hairs: InvolucreHairs = "hairless"
     phyllary_row_count: int = Field(default=4, ge=1, le=10)
     phyllary_count: int = Field(default=14, ge=4, le=30)
     phyllary_tip: PhyllaryTip = "plain"
@@ -114,12 +119,9 @@ class Capitulum(Flower):
             "phyllary_tip_color": PHYLLARY_TIP_COLORS.get(tip),
             "spine_length": {"spiny": 0.1, "hooked": 0.16, "recurved": 0.12}.get(tip, 0.0),
             "involucre_hairs": traits.get_typical("involucre_hairs", "hairless"),
-            "phyllary_row_count": traits.look_up("involucre_rows", INVOLUCRE_ROW_COUNTS, 4),
         } | HEAD_FORM_DEFAULTS[form]
-        if not traits.is_typically("involucre_rows", "overlapping"):
-            defaults["phyllary_row_count"] = traits.look_up(
-                "involucre_rows", INVOLUCRE_ROW_COUNTS, 4
-            )
+        if row_count := traits.look_up("involucre_rows", INVOLUCRE_ROW_COUNTS, 0):
+            defaults["phyllary_row_count"] = row_count
         if form == "radiate":
             defaults["disc_color"] = "#eebb24"
         return defaults
@@ -233,3 +235,8 @@ class Capitulum(Flower):
         else:
             center = build_floret_dome(rim_radius * 1.05, rim_radius * self.disc_height, color)
         return group_by_depth(center, UP * size * (0.03 * self.ray_row_count + 0.02))
+
+
+def get_capitulum(plant: DrawingRecord) -> Capitulum:
+    """Return the head of `plant`, or a default head if its flower has another type."""
+    return plant.flower if isinstance(plant.flower, Capitulum) else Capitulum()

@@ -38,6 +38,7 @@ class ClawedFlower(RadialFlower):
     """`segment_count` cuts each petal into narrow segments. `tube_length` is the calyx length."""
 
     type: str = "clawed"
+    tube_length: float = Field(default=0.6, gt=0, le=3)
     calyx_radius: float = Field(default=0.1, gt=0, le=0.5)
     calyx_mouth: float = Field(default=0.8, gt=0, le=1.5)  # in multiples of calyx_radius
     calyx_vein_count: int = Field(default=10, ge=0, le=30)
@@ -73,6 +74,7 @@ class ClawedFlower(RadialFlower):
             limb, UP * size * self.tube_length
         )
 
+    @override
     def build_petal(self, plant: DrawingRecord, length: float, paint: BladePaint) -> Model:
         if self.segment_count:
             segment = build_lens(

@@ -20,6 +20,8 @@ from florula_content.drawings.engine.solids import build_body, build_lines, buil
 from florula_content.drawings.engine.transforms import ORIGIN, UP, normalize
 from florula_content.drawings.flowers.floral_parts import anchor_whorl
 
+InvolucreForm = Literal["bowl", "cylinder", "flask", "globe"]
+InvolucreHairs = Literal["hairless", "hairy", "glandular", "woolly"]
 PhyllaryTip = Literal["plain", "dark", "spiny", "hooked", "fringed", "papery", "recurved"]
 
 # Relative radius at evenly spaced heights.
@@ -42,7 +44,7 @@ class Involucre:
 
     height: float
     radius: float
-    form: str
+    form: InvolucreForm
     row_count: int
     phyllary_count: int  # per row
     tip: PhyllaryTip
@@ -50,7 +52,7 @@ class Involucre:
     tip_color: Color
     edge_color: Color | None
     spine_length: float
-    hair_type: str
+    hair_type: InvolucreHairs
 
     @property
     def rim_radius(self) -> float:

@@ -29,6 +29,7 @@ class SmallFlower(RadialFlower):
     def matches(cls, traits: Traits) -> bool:
         return False
 
+    @override
     def get_petal_count(self, plant: DrawingRecord) -> int:
         return self.lobe_count or super().get_petal_count(plant)
 

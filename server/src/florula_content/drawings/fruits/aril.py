@@ -12,9 +12,9 @@ from florula_content.drawings.engine.solids import build_body, build_ellipsoid
 from florula_content.drawings.engine.transforms import UP, compute_directions, place, stretch
 from florula_content.drawings.fruits.seeds import build_seed
 from florula_content.drawings.organs import DrawingRecord, Fruit
-from florula_content.drawings.palette import HexColor
 
 ARIL_PROFILE = ((0, 0.05), (0.12, 0.34), (0.5, 0.48), (0.85, 0.42), (0.96, 0.3))
+CAPSULE_COLOR = "#dc5c84"
 ARIL_COLOR = "#f08a24"
 
 
@@ -42,11 +42,10 @@ class CupAril(Fruit):
 class LobedCapsule(Fruit):
     type: str = "lobed_capsule"
     is_pendent: bool = True
-    color: HexColor = "#dc5c84"
 
     @override
     def build(self, plant: DrawingRecord, size: float) -> Model:
-        lobe = build_ellipsoid(size * 0.72, size * 0.5, self.color, taper=-0.2, gloss=0.2)
+        lobe = build_ellipsoid(size * 0.72, size * 0.5, CAPSULE_COLOR, taper=-0.2, gloss=0.2)
         seeds = place(
             self.build_detail(plant, size * 0.45),
             stack_points(np.array([-0.16, 0.16]) * size, size * 0.52),

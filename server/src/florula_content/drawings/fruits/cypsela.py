@@ -29,7 +29,7 @@ from florula_content.drawings.engine.transforms import (
     place,
     place_whorl,
 )
-from florula_content.drawings.flowers.capitulum import Capitulum
+from florula_content.drawings.flowers.capitulum import get_capitulum
 from florula_content.drawings.flowers.floral_parts import build_sepals
 from florula_content.drawings.flowers.florets import build_floret_dome
 from florula_content.drawings.organs import Defaults, DrawingRecord, Fruit
@@ -84,7 +84,7 @@ class Cypsela(Fruit):
     @override
     def build(self, plant: DrawingRecord, size: float) -> Model:
         random = plant.create_random("fruiting head")
-        head = plant.flower if isinstance(plant.flower, Capitulum) else Capitulum()
+        head = get_capitulum(plant)
         involucre = head.get_involucre(size)
         involucre = replace(involucre, color=mix_colors(involucre.color, STRAW_COLOR, 0.55))
         if not self.has_hairs or self.pappus_ratio < 1:

@@ -9,9 +9,9 @@ from florula_content.drawings.engine.model import Array, Model, stack_layers, st
 from florula_content.drawings.engine.solids import build_body, build_lines
 from florula_content.drawings.fruits.seeds import build_seed_group
 from florula_content.drawings.organs import DrawingRecord, Fruit
-from florula_content.drawings.palette import HexColor
 
 BUR_PROFILE = ((0, 0.04), (0.2, 0.16), (0.55, 0.28), (0.7, 0.24), (0.9, 0.04))
+BUR_COLOR = "#97a058"
 HOOK_COLOR = "#a5603f"
 
 
@@ -25,7 +25,6 @@ def build_hooked_bristles(starts: Array, headings: Array, length: float, color: 
 class HookedBur(Fruit):
     type: str = "hooked_bur"
     is_pendent: bool = True
-    color: HexColor = "#97a058"
 
     @override
     def build(self, plant: DrawingRecord, size: float) -> Model:
@@ -33,7 +32,7 @@ class HookedBur(Fruit):
         starts = stack_points(offsets * size * 0.26, size * 0.6)
         bristles = build_hooked_bristles(starts, offsets * 62, size * 0.34, HOOK_COLOR)
         return stack_layers(
-            build_body(BUR_PROFILE, size, self.color, rib_count=10, groove_depth=0.15) + bristles
+            build_body(BUR_PROFILE, size, BUR_COLOR, rib_count=10, groove_depth=0.15) + bristles
         )
 
     @override

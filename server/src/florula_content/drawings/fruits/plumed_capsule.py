@@ -11,6 +11,7 @@ from florula_content.drawings.engine.transforms import ORIGIN, UP, compute_direc
 from florula_content.drawings.organs import DrawingRecord, Fruit
 from florula_content.drawings.palette import SEED_COLOR, HexColor
 
+MIN_SIZE_FOR_VALVES = 170
 SEED_PLUME_COLOR = "#a9a596"
 
 
@@ -21,7 +22,7 @@ class PlumedCapsule(Fruit):
 
     @override
     def build(self, plant: DrawingRecord, size: float) -> Model:
-        if size < 170:
+        if size < MIN_SIZE_FOR_VALVES:
             return build_tube(
                 trace_arcs(ORIGIN, 0, size, 10, 6),
                 np.array([0.5, 1, 1, 0.6]) * size / 42,

@@ -44,9 +44,7 @@ from florula_content.drawings.inflorescences.head import Head
 from florula_content.drawings.inflorescences.panicle import Panicle
 from florula_content.drawings.inflorescences.raceme import Raceme
 from florula_content.drawings.inflorescences.solitary import SolitaryFlower
-from florula_content.drawings.inflorescences.spike import Spike
 from florula_content.drawings.inflorescences.umbel import Umbel
-from florula_content.drawings.inflorescences.whorls import Whorls
 from florula_content.drawings.leaves.digitate import DigitateLeaf
 from florula_content.drawings.leaves.multiply_divided import MultiplyDividedLeaf
 from florula_content.drawings.leaves.palmately_divided import PalmatelyDividedLeaf
@@ -61,7 +59,7 @@ GROUP = OrganGroup(
         *(AscendingHabit, RosetteHabit, CreepingHabit, CushionHabit, ErectHabit),
         *(PinnatelyLobedLeaf, PalmatelyLobedLeaf, PalmatelyDividedLeaf, DigitateLeaf),
         *(PinnateLeaf, MultiplyDividedLeaf, SimpleLeaf),
-        *(SolitaryFlower, Spike, Panicle, Corymb, Umbel, Cyme, CoiledCyme, Whorls, Head),
+        *(SolitaryFlower, Panicle, Corymb, Umbel, Cyme, CoiledCyme, Head),
         *(AxillaryFlowers, Raceme),
         *(TubularFlower, RadialFlower),
         *(FleshyFruit, AggregateFruit, Achene, AcheneCluster, Follicles, Pod, Silicle),

@@ -20,12 +20,14 @@ from florula_content.drawings.habits.foliage import build_stem_leaf, pose_leaves
 from florula_content.drawings.inflorescences.raceme import MIN_SPIRAL_COUNT
 from florula_content.drawings.inflorescences.stalked import (
     MIN_FRUIT_MATURITY,
+    OPEN_MATURITY,
     Skeleton,
     StalkedInflorescence,
     build_straight_axis,
 )
-from florula_content.drawings.organs import DrawingRecord
+from florula_content.drawings.organs import Defaults, DrawingRecord
 from florula_content.drawings.palette import HexColor
+from florula_content.drawings.traits import Traits
 
 # Flowers on the far side of the axis would be hidden, so all are spread over the near side.
 NEAR_SIDE_AZIMUTHS = (-25, 205)
@@ -55,6 +57,17 @@ class BracteateRaceme(StalkedInflorescence):
     involucre_inclination: float = Field(default=84, ge=10, le=120)
     involucre_size: float = Field(default=200, gt=0, le=400)
 
+    @classmethod
+    @override
+    def matches(cls, traits: Traits) -> bool:
+        return traits.is_typically("inflorescence", "spike", "spadix", "whorls")
+
+    @classmethod
+    @override
+    def derive_defaults(cls, traits: Traits) -> Defaults:
+        is_whorled = traits.is_typically("inflorescence", "whorls")
+        return super().derive_defaults(traits) | {"flowers_per_node": 6 if is_whorled else 1}
+
     @override
     def lay_out(
         self,
@@ -74,9 +87,9 @@ class BracteateRaceme(StalkedInflorescence):
         maturities = np.where(
             ages < self.bud_share,
             0.0,
-            np.where(ages > 1 - self.fruit_share, MIN_FRUIT_MATURITY, 0.5),
+            np.where(ages > 1 - self.fruit_share, MIN_FRUIT_MATURITY, OPEN_MATURITY),
         )
-        is_open = maturities == 0.5
+        is_open = maturities == OPEN_MATURITY
         inclinations = np.where(
             is_open,
             self.flower_inclination,

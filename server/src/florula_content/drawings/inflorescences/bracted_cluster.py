@@ -21,6 +21,7 @@ from florula_content.drawings.engine.transforms import (
 )
 from florula_content.drawings.flowers.floral_parts import anchor_whorl
 from florula_content.drawings.inflorescences.stalked import (
+    OPEN_MATURITY,
     Skeleton,
     StalkedInflorescence,
     build_straight_axis,
@@ -73,7 +74,7 @@ class BractedCluster(StalkedInflorescence):
             [build_straight_axis(length)],
             np.tile(hub, (count, 1)),
             hub + ends @ rotation,
-            np.full(count, 0.5),
+            np.full(count, OPEN_MATURITY),
             place(ruff, hub),
             normalize(UP + spokes * self.divergence) @ rotation,
         )

@@ -11,7 +11,7 @@ from florula_content.drawings.inflorescences.stalked import (
     Skeleton,
     StalkedInflorescence,
     build_straight_axis,
-    draw_maturities,
+    sample_maturities,
 )
 from florula_content.drawings.organs import DrawingRecord
 
@@ -51,6 +51,6 @@ class BractedCyme(StalkedInflorescence):
             [build_straight_axis(length * 0.68)],
             np.tile(hub, (count, 1)),
             ends,
-            draw_maturities(count, random),
+            sample_maturities(count, random),
             bract,
         )

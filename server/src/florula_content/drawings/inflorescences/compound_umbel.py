@@ -114,7 +114,7 @@ class CompoundUmbel(Inflorescence):
         hub = UP * max(self.length * scale - ray_length, 12)
         stalk = build_tube(
             sample_bezier(ORIGIN, hub, count=3),
-            plant.stem.radius * 0.58 * scale**0.6,
+            plant.stem.get_peduncle_radius(scale),
             plant.stem_color,
         )
         return stalk + place(tilt(crown, UMBEL_VIEW_TILT), hub)

@@ -13,7 +13,7 @@ from florula_content.drawings.inflorescences.stalked import (
     Skeleton,
     StalkedInflorescence,
     build_straight_axis,
-    draw_maturities,
+    sample_maturities,
 )
 from florula_content.drawings.organs import DrawingRecord
 from florula_content.drawings.traits import Traits
@@ -57,4 +57,4 @@ class Corymb(StalkedInflorescence):
         tips = hubs[np.unique(nearest)]
         branches = sample_bezier(bases, (bases + tips) * (0.62, 0.47, 0.62), tips, count=6)
         axes = [build_straight_axis(float(bases[:, 1].max()) + 1), branches]
-        return Skeleton(axes, hubs[nearest], ends, draw_maturities(count, random, 0.08))
+        return Skeleton(axes, hubs[nearest], ends, sample_maturities(count, random, 0.08))

@@ -13,6 +13,7 @@ from florula_content.drawings.engine.transforms import (
     place,
 )
 from florula_content.drawings.inflorescences.stalked import (
+    OPEN_MATURITY,
     Skeleton,
     StalkedInflorescence,
     build_straight_axis,
@@ -74,6 +75,6 @@ class CruciferRaceme(StalkedInflorescence):
             [build_straight_axis(length)],
             np.concatenate([fruit_starts, flower_starts]),
             np.concatenate([fruit_ends, flower_starts + spokes * reach]),
-            np.concatenate([np.ones(fruit_count), np.where(is_bud, 0.0, 0.5)]),
+            np.concatenate([np.ones(fruit_count), np.where(is_bud, 0.0, OPEN_MATURITY)]),
             directions=normalize(np.concatenate([fruit_directions, facings])),
         )

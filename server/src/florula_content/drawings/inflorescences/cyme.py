@@ -14,7 +14,7 @@ from florula_content.drawings.inflorescences.stalked import (
     MIN_FRUIT_MATURITY,
     Skeleton,
     StalkedInflorescence,
-    draw_maturities,
+    sample_maturities,
 )
 from florula_content.drawings.organs import DrawingRecord
 from florula_content.drawings.traits import Traits
@@ -70,7 +70,7 @@ class Cyme(StalkedInflorescence):
         step = 1 if plant.traits.has_any("leaf_arrangement", "opposite", "whorled") else 3
         directions = compute_directions(np.arange(len(forks)) * 180, 62)
         bracts = place(bract, forks[::step], directions[::step])
-        maturities = draw_maturities(count, random)
+        maturities = sample_maturities(count, random)
         maturities[: min(self.fruit_count, count - 1)] = MIN_FRUIT_MATURITY
         return Skeleton(
             axes,

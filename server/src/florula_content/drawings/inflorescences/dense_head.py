@@ -131,7 +131,7 @@ class DenseHead(StalkedInflorescence):
             leaf = build_stem_leaf(plant, self.leaf_size * factor, 1.0)
             head += place(leaf, (0, -height * 0.5, -size), compute_directions([0, 180], [78, 84]))
         stalk = build_tube(
-            skeleton.axes[0], plant.stem.radius * 0.58 * scale**0.6, plant.stem_color
+            skeleton.axes[0], plant.stem.get_peduncle_radius(scale), plant.stem_color
         )
         return stack_layers(stalk, -FRONT * size) + place(
             tilt(head, self.view_tilt), UP * stalk_length

@@ -5,7 +5,11 @@ from pydantic import Field
 from typing_extensions import override
 
 from florula_content.drawings.engine.transforms import FRONT, compute_directions
-from florula_content.drawings.inflorescences.stalked import Skeleton, StalkedInflorescence
+from florula_content.drawings.inflorescences.stalked import (
+    OPEN_MATURITY,
+    Skeleton,
+    StalkedInflorescence,
+)
 from florula_content.drawings.organs import Defaults, DrawingRecord
 from florula_content.drawings.traits import Traits
 
@@ -49,4 +53,4 @@ class Fascicle(StalkedInflorescence):
         ends = compute_directions(0, headings) * reach[:, None] + FRONT * random.uniform(
             0, 6, (count, 1)
         )
-        return Skeleton([], np.zeros((count, 3)), ends, np.full(count, 0.5))
+        return Skeleton([], np.zeros((count, 3)), ends, np.full(count, OPEN_MATURITY))

@@ -1,4 +1,4 @@
-"""Sessile flowers crowded into a ball or a short cylinder."""
+"""Sessile flowers crowded into a ball."""
 
 from typing import ClassVar
 
@@ -11,6 +11,7 @@ from florula_content.drawings.engine.solids import build_ellipsoid, distribute_o
 from florula_content.drawings.engine.transforms import UP, place
 from florula_content.drawings.flowers.floral_parts import build_sepals
 from florula_content.drawings.inflorescences.stalked import (
+    OPEN_MATURITY,
     Skeleton,
     StalkedInflorescence,
     build_straight_axis,
@@ -26,7 +27,6 @@ class Head(StalkedInflorescence):
     count_factor: ClassVar[float] = 1.5
 
     type: str = "head"
-    elongation: float = Field(default=1.0, ge=0.2, le=5)
     coverage: float = Field(default=125, ge=30, le=180)  # degrees from the top
     bract_ratio: float = Field(default=0.9, ge=0, le=4)  # in multiples of the head's diameter
 
@@ -44,15 +44,13 @@ class Head(StalkedInflorescence):
         flower_size: float,
         random: np.random.Generator,
     ) -> Skeleton:
-        diameter = flower_size * PACKING_DIAMETER * (count / self.elongation) ** 0.5
-        positions, normals = distribute_on_ellipsoid(
-            count, diameter, diameter * self.elongation, (0, self.coverage)
-        )
+        diameter = flower_size * PACKING_DIAMETER * count**0.5
+        positions, normals = distribute_on_ellipsoid(count, diameter, diameter, (0, self.coverage))
         ends = positions + UP * length
-        base = UP * (length - diameter * self.elongation * 0.4)
+        base = UP * (length - diameter * 0.4)
         extras = place(
             build_ellipsoid(
-                diameter * self.elongation * 0.85,
+                diameter * 0.85,
                 diameter * 0.85,
                 deepen_color(mix_colors(plant.stem_color, plant.flower_color, 0.5), 0.3),
             ),
@@ -66,7 +64,7 @@ class Head(StalkedInflorescence):
             [build_straight_axis(length)],
             ends - normals * 2,
             ends,
-            np.full(count, 0.5),
+            np.full(count, OPEN_MATURITY),
             extras,
             normals,
         )

@@ -18,7 +18,7 @@ from florula_content.drawings.inflorescences.stalked import (
     Skeleton,
     StalkedInflorescence,
     build_straight_axis,
-    draw_maturities,
+    sample_maturities,
     spread_azimuths,
 )
 from florula_content.drawings.organs import DrawingRecord
@@ -67,4 +67,4 @@ class Panicle(StalkedInflorescence):
         ends = starts + normalize(directions) * flower_size * self.pedicel_ratio * 1.2
         used = np.unique(branch)
         axes = [build_straight_axis(length * 0.8), sample_bezier(bases[used], tips[used], count=5)]
-        return Skeleton(axes, starts, ends, draw_maturities(count, random))
+        return Skeleton(axes, starts, ends, sample_maturities(count, random))

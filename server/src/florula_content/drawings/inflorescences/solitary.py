@@ -8,6 +8,7 @@ from typing_extensions import override
 from florula_content.drawings.engine.model import stack_points
 from florula_content.drawings.inflorescences.stalked import (
     FLOWER_SIZES,
+    OPEN_MATURITY,
     Skeleton,
     StalkedInflorescence,
     build_straight_axis,
@@ -42,7 +43,7 @@ class SolitaryFlower(StalkedInflorescence):
         if plant.traits.is_typically("flower_orientation", "nodding"):
             end[:, 0] = np.sign(end[:, 0]) * flower_size * 0.5
         start = stack_points(0, [length * 0.25])
-        return Skeleton([build_straight_axis(length * 0.26)], start, end, np.array([0.5]))
+        return Skeleton([build_straight_axis(length * 0.26)], start, end, np.array([OPEN_MATURITY]))
 
     @classmethod
     @override

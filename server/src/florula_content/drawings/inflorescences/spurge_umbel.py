@@ -16,6 +16,7 @@ from florula_content.drawings.engine.transforms import (
 )
 from florula_content.drawings.flowers.cyathium import build_cyathial_bracts
 from florula_content.drawings.inflorescences.stalked import (
+    OPEN_MATURITY,
     Skeleton,
     StalkedInflorescence,
     build_straight_axis,
@@ -81,5 +82,9 @@ class SpurgeUmbel(StalkedInflorescence):
             )
             extras += place(bracts, forks, UP + FRONT, UP)
         return Skeleton(
-            [build_straight_axis(hub[1]), rays], starts, ends, np.full(len(ends), 0.5), extras
+            [build_straight_axis(hub[1]), rays],
+            starts,
+            ends,
+            np.full(len(ends), OPEN_MATURITY),
+            extras,
         )

@@ -25,6 +25,7 @@ FLOWER_SIZES = {
 }
 FLOWER_COUNTS = {"one": 1, "2_to_5": 4, "6_to_20": 10, "over_20": 28}
 MAX_BUD_MATURITY = 0.16
+OPEN_MATURITY = 0.5
 MIN_FRUIT_MATURITY = 1.0
 # Flowers shrink until they cover at most this area, in square layout units.
 MAX_FLOWER_AREA = 90_000
@@ -52,9 +53,10 @@ def spread_azimuths(count: int, random: np.random.Generator) -> Array:
     return as_array(sides * 180 + random.uniform(-42, 42, count))
 
 
-def draw_maturities(count: int, random: np.random.Generator, bud_share: float = 0.22) -> Array:
+def sample_maturities(count: int, random: np.random.Generator, bud_share: float = 0.22) -> Array:
     """Return the maturities of open flowers with `bud_share` buds among them."""
-    return as_array(np.where(random.permutation(count) < int(count * bud_share + 0.3), 0.0, 0.5))
+    is_bud = random.permutation(count) < int(count * bud_share + 0.3)
+    return as_array(np.where(is_bud, 0.0, OPEN_MATURITY))
 
 
 class StalkedInflorescence(Inflorescence):
@@ -109,7 +111,7 @@ class StalkedInflorescence(Inflorescence):
         if is_fruiting:
             skeleton = replace(skeleton, maturities=np.full(len(skeleton.ends), MIN_FRUIT_MATURITY))
         skeleton = self._arch(skeleton, length, random)
-        radius = plant.stem.radius * 0.58 * scale**0.6
+        radius = plant.stem.get_peduncle_radius(scale)
         model = list(skeleton.extras or [])
         for order, paths in enumerate(skeleton.axes):
             model += build_tube(paths, np.array([1, 0.65]) * radius * 0.7**order, plant.stem_color)

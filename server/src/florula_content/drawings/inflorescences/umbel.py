@@ -6,15 +6,15 @@ import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
-from florula_content.drawings.engine.model import Model, as_array
+from florula_content.drawings.engine.model import Model
 from florula_content.drawings.engine.solids import distribute_on_ellipsoid
-from florula_content.drawings.engine.transforms import UP, compute_directions, normalize, place
+from florula_content.drawings.engine.transforms import UP, compute_directions, place
 from florula_content.drawings.flowers.floral_parts import build_sepals
 from florula_content.drawings.inflorescences.stalked import (
     Skeleton,
     StalkedInflorescence,
     build_straight_axis,
-    draw_maturities,
+    sample_maturities,
 )
 from florula_content.drawings.organs import DrawingRecord
 from florula_content.drawings.traits import Traits
@@ -28,7 +28,6 @@ class Umbel(StalkedInflorescence):
 
     type: str = "umbel"
     spread: float = Field(default=68, ge=5, le=175)
-    is_secund: bool = False
     bract_ratio: float = Field(default=0.25, ge=0, le=2)  # in multiples of the pedicel length
 
     @classmethod
@@ -52,8 +51,6 @@ class Umbel(StalkedInflorescence):
             directions = compute_directions(random.uniform(-35, 35, count), fan)
         else:
             _, directions = distribute_on_ellipsoid(count, 1, 1, (0, self.spread))
-        if self.is_secund:
-            directions = normalize(directions + as_array((0.8, -0.1, 0)))
         ends = hub + directions * ray_length * random.uniform(0.85, 1.1, (count, 1))
         bracts: Model = []
         if self.bract_ratio:
@@ -64,6 +61,6 @@ class Umbel(StalkedInflorescence):
             [build_straight_axis(hub[1])],
             np.tile(hub, (count, 1)),
             ends,
-            draw_maturities(count, random),
+            sample_maturities(count, random),
             bracts,
         )
