@@ -12,7 +12,7 @@ function createAbortPromise(signal: AbortSignal) {
 
 /**
  * Serves `pack` under /content/ through its `fetch`. Tests may assign `pack`, `chunkBytes`, and:
- * - `answerRange(range)`, which returns `{ status, headers, bytes }` in place of the real answer;
+ * - `answerRange(range)`, which returns `{ status, headers, bytes }` in place of the real response;
  * - `beforeChunk(offset)`, which runs before each chunk of pack.zip. It cuts the connection by
  *   throwing, and holds it by returning a pending promise.
  */
@@ -42,7 +42,7 @@ export function createFakeContentServer(pack, chunkBytes = 256 * 1024) {
     },
   };
 
-  function getAnswer(path: string, range) {
+  function getResponse(path: string, range) {
     const { manifest, indexBytes, zipBytes } = server.pack;
     if (path === '/content/manifest.json') return { bytes: encodeText(JSON.stringify(manifest)) };
     if (path === '/content/index.json') return { bytes: indexBytes };
@@ -63,8 +63,8 @@ export function createFakeContentServer(pack, chunkBytes = 256 * 1024) {
     const abortPromise = createAbortPromise(signal);
     const [start, end] = requestHeaders.Range?.match(/\d+/g).map(Number) ?? [];
     const range = start === undefined ? null : { start, end };
-    const answer = getAnswer(new URL(url).pathname, range);
-    const { status = 200, headers = {}, bytes = new Uint8Array() } = answer;
+    const response = getResponse(new URL(url).pathname, range);
+    const { status = 200, headers = {}, bytes = new Uint8Array() } = response;
     let sentBytes = 0;
 
     async function read() {

@@ -41,3 +41,13 @@ it('aborts a request after the timeout', async () => {
 
   expect(await result).toEqual({ outcome: 'unavailable' });
 });
+
+it('times out a request that ignores its abort signal', async () => {
+  jest.useFakeTimers();
+  const onResult = jest.fn();
+  sendWith(() => new Promise(() => {})).then(onResult);
+
+  await jest.advanceTimersByTimeAsync(SEND_TIMEOUT_MS);
+
+  expect(onResult).toHaveBeenCalledWith({ outcome: 'unavailable' });
+});

@@ -105,7 +105,7 @@ describe('a first install', () => {
   });
 });
 
-describe('edge case 9: a wrong answer to a Range request', () => {
+describe('edge case 9: a wrong response to a Range request', () => {
   const getRangeHeaders = ({ start, end }) => ({ 'Content-Range': `bytes ${start}-${end}/99999` });
 
   it.each([

@@ -2,9 +2,9 @@ export type ContentErrorReason =
   /** No connection, or the connection broke. */
   | 'unreachable'
   | 'stalled'
-  /** The server answered with a 4xx or 5xx status. */
+  /** The server responded with a 4xx or 5xx status. */
   | 'refused'
-  /** The answer is not what was requested, as from a captive portal. */
+  /** The response is not what was requested, as from a captive portal. */
   | 'invalidResponse'
   /** The pack matches its checksums but cannot be used. */
   | 'invalidPack'

@@ -1,3 +1,4 @@
+import { rejectOnAbort } from '~/api/rejectOnAbort';
 import type { paths } from '~/api/schema';
 import type { Adapters } from '~/platform/adapters';
 
@@ -29,7 +30,7 @@ interface ContentRequest {
 function checkResponse({ status, headers }: Response, { path, range }: ContentRequest): void {
   if (status !== (range ? 206 : 200)) {
     const reason = status >= 400 ? 'refused' : 'invalidResponse';
-    throw new ContentError(reason, `${path} answered with status ${status}`);
+    throw new ContentError(reason, `${path} responded with status ${status}`);
   }
   const contentRange = headers.get('Content-Range');
   if (range && !contentRange?.startsWith(`bytes ${range.start}-${range.end}/`)) {
@@ -53,7 +54,7 @@ export async function streamContent(
   async function waitForNetwork<Result>(operation: Promise<Result>): Promise<Result> {
     const timeoutId = setTimeout(abortRequest, STALL_TIMEOUT_MS);
     try {
-      return await operation;
+      return await rejectOnAbort(operation, controller.signal);
     } catch (error) {
       const isStalled = controller.signal.aborted && !signal.aborted;
       throw new ContentError(isStalled ? 'stalled' : 'unreachable', `${path}: ${error}`);

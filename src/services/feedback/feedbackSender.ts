@@ -1,4 +1,5 @@
 import type { ApiClient } from '~/api/createApiClient';
+import { rejectOnAbort } from '~/api/rejectOnAbort';
 import type { FeedbackMessage, SendResult } from '~/domain/outbox';
 
 export interface FeedbackSender {
@@ -17,7 +18,7 @@ export function createApiFeedbackSender(client: ApiClient): FeedbackSender {
       body: { id, message, replyTo },
       signal,
     });
-    // A captive portal also answers 200, so only the echoed id proves delivery.
+    // A captive portal also responds with 200, so only the echoed id proves delivery.
     if (data?.id === id) return { outcome: 'accepted' };
     if (response.status >= 400 && response.status < 500) return { outcome: 'rejected' };
     const retryAfterSeconds = Number(response.headers.get('Retry-After')) || 0;
@@ -29,7 +30,7 @@ export function createApiFeedbackSender(client: ApiClient): FeedbackSender {
       const controller = new AbortController();
       const timeoutId = setTimeout(() => controller.abort(), SEND_TIMEOUT_MS);
       try {
-        return await postFeedback(message, controller.signal);
+        return await rejectOnAbort(postFeedback(message, controller.signal), controller.signal);
       } catch {
         return { outcome: 'unavailable' };
       } finally {
