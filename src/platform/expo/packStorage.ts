@@ -13,6 +13,24 @@ const backupExclusion = requireOptionalNativeModule<{
   excludeFromBackup(directoryUri: string): Promise<void>;
 }>('BackupExclusion');
 
+/** iOS refuses writes while the volume still reports some free blocks. */
+const FULL_VOLUME_MARGIN_BYTES = 50e6;
+
+/** A full volume throws ENOSPC on both platforms, which `isStorageFullError` recognises. */
+function writeAllBytes(file: File, bytes: Uint8Array<ArrayBuffer>): void {
+  try {
+    file.write(bytes);
+  } catch (error) {
+    // iOS reports only a description in the user's language.
+    if (Paths.availableDiskSpace >= bytes.length + FULL_VOLUME_MARGIN_BYTES) throw error;
+    throw new Error(`ENOSPC: ${error}`);
+  }
+  // Android ignores the result of FileChannel.write, which stops early when the volume is full.
+  if (file.size !== bytes.length) {
+    throw new Error(`ENOSPC: wrote ${file.size} of ${bytes.length} bytes to ${file.name}`);
+  }
+}
+
 export function createPackStorage(): PackStorage {
   const directory = new Directory(Paths.document, PACK_DIRECTORY_NAME);
   const directoryUri = directory.uri;
@@ -35,7 +53,7 @@ export function createPackStorage(): PackStorage {
     writeFile: async (fileName, bytes) => {
       if (!isDirectoryPrepared) await prepareDirectory();
       const temporaryFile = new File(directory, `${fileName}.tmp`);
-      temporaryFile.write(bytes);
+      writeAllBytes(temporaryFile, bytes);
       await temporaryFile.move(new File(directory, fileName), { overwrite: true });
     },
     deleteFile: async (fileName) => {
