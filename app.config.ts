@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'org.florula.app';
 const BRAND_COLOR = '#007241';
+const DARK_BRAND_COLOR = '#43D18C';
 
 /** Permissions that the template or a library declares and Florula does not use. */
 const BLOCKED_ANDROID_PERMISSIONS = [
@@ -21,6 +22,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
@@ -34,6 +36,7 @@ const config: ExpoConfig = {
     // Listed before expo-notifications, because mods run in reverse order.
     './plugins/withoutPushEntitlement',
     './plugins/withPackBackupExclusion',
+    ['./plugins/withAndroidAccentColor', { light: BRAND_COLOR, dark: DARK_BRAND_COLOR }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
     [
