@@ -60,3 +60,8 @@ def test_layout_follows_the_proportions_of_the_plant(build_record, template, exp
 def test_backdrop_tints_the_paper_only_beside_white(color, is_tinted):
     image = paint_page(place(build_disc(40, color), (360, 450, 0)), 0, has_backdrop=True)
     assert (image.getpixel((405, 450)) != ImageColor.getrgb(PAPER_COLOR)) == is_tinted
+
+
+def test_floating_stem_with_one_leaf_bears_its_flowers(build_record):
+    record = build_record("family: {habit: {leaf_count: 1}}", growth_form=["floating"])
+    assert collect_points(record.habit.build(record))[:, 1].max() > record.inflorescence.length

@@ -3,10 +3,9 @@
 import numpy as np
 
 from florula_content.drawings.engine.arcs import alternate_signs
-from florula_content.drawings.engine.curves import interpolate_path, sample_bezier
+from florula_content.drawings.engine.curves import sample_bezier
 from florula_content.drawings.engine.model import Model, stack_layers, stack_points
 from florula_content.drawings.engine.patches import build_disc
-from florula_content.drawings.engine.solids import build_tube
 from florula_content.drawings.engine.transforms import FRONT, ORIGIN, place, warp
 from florula_content.drawings.habits.foliage import (
     LEAVES_PER_WHORL,
@@ -14,12 +13,11 @@ from florula_content.drawings.habits.foliage import (
     build_rosette,
 )
 from florula_content.drawings.habits.herb import HerbHabit
-from florula_content.drawings.habits.stems import build_stem
+from florula_content.drawings.habits.stems import build_ochreae, build_stem
 from florula_content.drawings.leaves.blade_leaf import BladeLeaf
 from florula_content.drawings.leaves.simple import SimpleLeaf
 from florula_content.drawings.organs import DrawingRecord, Leaf
 
-SHEATH_COLOR = "#cdb98c"
 LEAF_ENLARGEMENT = 1.4
 MAX_PETIOLE_RATIO = 0.34
 
@@ -88,13 +86,7 @@ def build_stem_node_figure(plant: DrawingRecord, size: float) -> Model:
     per_whorl = (
         plant.habit.leaves_per_whorl if isinstance(plant.habit, HerbHabit) else LEAVES_PER_WHORL
     )
-    if plant.traits.is_typically("stipules", "sheath"):
-        sheath = build_tube(
-            stack_points(0, [0, size * 0.06, size * 0.12]),
-            (radius * 1.5, radius * 1.8),
-            SHEATH_COLOR,
-        )
-        model += place(sheath, interpolate_path(path, fractions))
+    model += build_ochreae(plant, path, fractions, radius * 1.2)
     return model + build_leaves_along(
         plant, path, fractions, sizes, random, inclination=46, leaves_per_whorl=per_whorl
     )

@@ -81,7 +81,7 @@ def build_leafy_twig_figure(plant: DrawingRecord, size: float) -> Model:
     habit = _get_woody_habit(plant).model_copy(update={"leaf_size": size * 0.42})
     path = trace_arcs(ORIGIN, 3, size * 1.2, -6)[0]
     return habit.build_wood(plant, path, size / 48) + habit.build_foliage(
-        plant, [(path, habit.get_nodes(path, 0.1))]
+        plant, [(path, habit.compute_node_fractions(path, 0.1))]
     )
 
 

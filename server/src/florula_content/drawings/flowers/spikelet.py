@@ -43,7 +43,7 @@ class Spikelet(Flower):
     type: str = "spikelet"
     floret_count: int = Field(default=5, ge=1, le=16)
     width_ratio: float = Field(default=0.34, gt=0, le=1.3)
-    glume_length: float = Field(default=0.4, ge=0, le=1.2)
+    glume_length: float = Field(default=0.4, gt=0, le=1.2)
     glume_count: int = Field(default=2, ge=0, le=2)
     glume_awn_length: float = Field(default=0, ge=0, le=3)
     awn_length: float = Field(default=0, ge=0, le=9)

@@ -38,7 +38,7 @@ class ClumpHabit(HerbHabit):
     def build(self, plant: DrawingRecord) -> Model:
         random = plant.create_random("habit")
         main_height = self.shoots[0][1]
-        sized = self.model_copy(
+        scaled_habit = self.model_copy(
             update={
                 "leaf_scale": self.leaf_size / get_leaf_size(plant),
                 "height": main_height * 0.5,
@@ -47,7 +47,7 @@ class ClumpHabit(HerbHabit):
         model = build_roots(plant) + self.build_basal_leaves(plant) + self._build_runner(plant)
         for index, (x, height) in enumerate(self.shoots):
             direction = (x / 240 * self.shoot_curve + random.normal(0, 0.05), 1, 0)
-            model += sized.build_shoot(
+            model += scaled_habit.build_shoot(
                 plant,
                 ORIGIN,
                 (x, height, -12 * index),

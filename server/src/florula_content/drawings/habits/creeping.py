@@ -24,7 +24,7 @@ class CreepingHabit(HerbHabit):
     @classmethod
     @override
     def matches(cls, traits: Traits) -> bool:
-        return traits.is_typically("growth_form", "creeping", "floating")
+        return traits.is_typically("growth_form", "creeping")
 
     @classmethod
     @override

@@ -78,7 +78,7 @@ class DwarfShrubHabit(WoodyHabit):
                 -12 * index,
             )
             path = trace_stem(interpolate_path(stem, fraction), top, (x / 160, 1, 0), random)
-            shoots.append((path, self.get_nodes(path, self.leaf_start)))
+            shoots.append((path, self.compute_node_fractions(path, self.leaf_start)))
             model += self.build_wood(plant, path, 3.8 if self.leaf_size > 40 else 2.6)
             forks = np.linspace(0.3, 0.85, self.twig_count)
             sides = alternate_signs(self.twig_count) * (-1) ** index
@@ -89,7 +89,7 @@ class DwarfShrubHabit(WoodyHabit):
                 -sides * 25,
                 5,
             )
-            shoots += [(twig, self.get_nodes(twig, 0.25)) for twig in twigs]
+            shoots += [(twig, self.compute_node_fractions(twig, 0.25)) for twig in twigs]
             model += build_tube(twigs, 1.6, self.twig_color)
             if is_flowering and is_terminal:
                 model += place(

@@ -72,15 +72,17 @@ def build_fertile_panicle(plant: DrawingRecord, length: float) -> Model:
         alternate_signs(14) * -16,
         6,
     )
-    beads = np.concatenate(
+    sporangium_positions = np.concatenate(
         [branches[:8, 1:].reshape(-1, 3), branches[8:, 2::3].reshape(-1, 3)]
     ).repeat(2, axis=0)
-    beads += stack_points(alternate_signs(len(beads)) * length / 70, 0, 5)
+    sporangium_positions += stack_points(
+        alternate_signs(len(sporangium_positions)) * length / 70, 0, 5
+    )
     color = get_frond(plant).rachis_color
     return (
         build_tube(stack_points(0, np.linspace(0, length * 0.95, 6)), (length / 80, 1), color)
         + build_lines(branches, color, 2)
-        + place(build_disc(length / 56, SPORANGIUM_COLOR, "#ead98a"), beads)
+        + place(build_disc(length / 56, SPORANGIUM_COLOR, "#ead98a"), sporangium_positions)
     )
 
 
@@ -138,10 +140,14 @@ class FernHabit(Habit):
             else [(-150, -14, 60), (-50, 0, 60), (60, 0, 60), (160, -8, 60)],
             12,
         )
-        stock = build_tube(rhizome, (11, 15, 6) if is_tufted else (4, 7, 7, 5), FERN_RHIZOME_COLOR)
+        rhizome_tube = build_tube(
+            rhizome, (11, 15, 6) if is_tufted else (4, 7, 7, 5), FERN_RHIZOME_COLOR
+        )
         model += (
-            stock
-            + build_hairs(stock, 160, 9, random, lean=-1, color=STALK_SCALE_COLOR, opacity=0.9)
+            rhizome_tube
+            + build_hairs(
+                rhizome_tube, 160, 9, random, lean=-1, color=STALK_SCALE_COLOR, opacity=0.9
+            )
             + build_root_fibers(rhizome - FRONT * 20, 52, 65, random, 0.9)
         )
         return model + place(

@@ -90,11 +90,11 @@ class FloatingHabit(Habit):
             compute_directions(0, headings),
         )
         model += stretch(leaves, y=FORESHORTENING) + build_ochreae(plant, path, fractions, radius)
-        feet = np.vstack([path[-1], nodes[-2]])[: self.flower_count] + FRONT * 20
-        for index, foot in enumerate(feet):
+        peduncle_bases = np.vstack([path[-1], nodes[-2:-1]])[: self.flower_count] + FRONT * 20
+        for index, peduncle_base in enumerate(peduncle_bases):
             scale = 1.1 if index else 1.5
-            top = foot + UP * PEDUNCLE_LENGTH * scale
-            model += build_tube(np.linspace(foot, top, 4), radius * 0.7, plant.stem_color)
+            top = peduncle_base + UP * PEDUNCLE_LENGTH * scale
+            model += build_tube(np.linspace(peduncle_base, top, 4), radius * 0.7, plant.stem_color)
             model += place(plant.inflorescence.build(plant, scale, index), top)
         return model
 
@@ -109,9 +109,9 @@ class FloatingHabit(Habit):
             plant, self.leaf_size
         )
         model = stretch(place(blade, bases, directions), y=FORESHORTENING)
-        feet = stack_points([0, -70, 85], [0, 20, -25], 60)[: self.flower_count]
+        peduncle_bases = stack_points([0, -70, 85], [0, 20, -25], 60)[: self.flower_count]
         root = as_array((0, -self.depth, -80))
-        tops = np.vstack([bases * (1, FORESHORTENING, 0), feet * (1, 1, 0)]) - FRONT * 60
+        tops = np.vstack([bases * (1, FORESHORTENING, 0), peduncle_bases * (1, 1, 0)]) - FRONT * 60
         paths = sample_bezier(
             root,
             root + tops * (1.3, 0, 0) + UP * 150,
@@ -122,8 +122,10 @@ class FloatingHabit(Habit):
         model += build_tube(paths, plant.stem.radius * 0.8, plant.stem_color) + place(
             build_roots(plant), root, scale=1.4
         )
-        for index, foot in enumerate(feet):
-            model += place(plant.inflorescence.build(plant, 0.75 if index else 1.0, index), foot)
+        for index, peduncle_base in enumerate(peduncle_bases):
+            model += place(
+                plant.inflorescence.build(plant, 0.75 if index else 1.0, index), peduncle_base
+            )
         return model
 
     def _build_fronds(self, plant: DrawingRecord) -> Model:

@@ -52,10 +52,9 @@ class HorsetailHabit(Habit):
         )
         has_pale_shoot = plant.traits.is_typically("horsetail_cone", "pale_shoot")
         for index, (x, heading, height) in enumerate(HORSETAIL_SHOOTS[: self.shoot_count]):
-            path = trace_arcs((x, -4, -30 * index), heading, height, heading, self.node_count + 1)[
-                0
-            ]
-            model += self.build_jointed_stem(
+            start = (x, -4, -30 * index)
+            path = trace_arcs(start, heading, height, heading, self.node_count + 1)[0]
+            model += self._build_jointed_stem(
                 plant, path, plant.stem.radius, plant.stem_color
             ) + self._build_branches(plant, path, height / 760, random)
             if not has_pale_shoot and index % 2 == 0:
@@ -64,7 +63,7 @@ class HorsetailHabit(Habit):
             model += place(self.build_fertile_shoot(plant, 400), (-160, -10, 90), (-0.06, 1, 0))
         return model
 
-    def build_jointed_stem(
+    def _build_jointed_stem(
         self, plant: DrawingRecord, path: Array, radius: float, color: Color, taper: float = 0.4
     ) -> Model:
         sheaths = place(
@@ -82,7 +81,7 @@ class HorsetailHabit(Habit):
             plant = plant.model_copy(
                 update={"leaf": plant.leaf.model_copy(update={"color": PALE_SHEATH_COLOR})}
             )
-        stem = self.build_jointed_stem(
+        stem = self._build_jointed_stem(
             plant, path, length / 44, PALE_SHOOT_COLOR if is_pale else plant.stem_color, 0.8
         )
         return stem + place(

@@ -22,7 +22,7 @@ class ProstrateHabit(HerbHabit):
     @override
     def build(self, plant: DrawingRecord) -> Model:
         random = plant.create_random("habit")
-        sized = self.model_copy(
+        scaled_habit = self.model_copy(
             update={
                 "leaf_scale": self.leaf_size / get_leaf_size(plant),
                 "height": PROSTRATE_STEM_LENGTH / 2,
@@ -36,7 +36,7 @@ class ProstrateHabit(HerbHabit):
         model = build_rosette(plant, self.basal_leaf_count, self.leaf_size * 1.5, 100, random)
         for variant, selected in enumerate((~is_lateral, is_lateral)):
             share = MAT_WIDTH_RATIO if variant else 1.0
-            shoot = sized.build_shoot(
+            shoot = scaled_habit.build_shoot(
                 plant,
                 ORIGIN,
                 (20, PROSTRATE_STEM_LENGTH * share, 0),

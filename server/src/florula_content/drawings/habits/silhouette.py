@@ -73,9 +73,9 @@ def build_silhouette(
         outline="rim",
         ink=0.35,
     )
-    lean = np.linspace(-1, 1, 5) * 40 * width_ratio**0.8 if is_shrub else np.zeros(1)
+    stem_headings = np.linspace(-1, 1, 5) * 40 * width_ratio**0.8 if is_shrub else np.zeros(1)
     stems = build_tube(
-        trace_arcs(-FRONT * 6, lean, height * 0.8, -lean * 0.4, 5),
+        trace_arcs(-FRONT * 6, stem_headings, height * 0.8, -stem_headings * 0.4, 5),
         (1.3, 0.8) if is_shrub else (height / 40, height / 110),
         bark_color,
     )

@@ -2,6 +2,7 @@
 
 import numpy as np
 from pydantic import Field
+from typing_extensions import override
 
 from florula_content.drawings.engine.model import Model, as_array, stack_layers
 from florula_content.drawings.engine.solids import build_lines
@@ -51,6 +52,7 @@ class TightRosettesHabit(ClumpHabit):
     offset_count: int = Field(default=3, ge=0, le=len(OFFSET_POSITIONS))
     has_cobweb: bool = False
 
+    @override
     def build_basal_leaves(self, plant: DrawingRecord) -> Model:
         radius = self.basal_leaf_size
         rosette = build_tight_rosette(

@@ -66,8 +66,10 @@ class TwigHabit(WoodyHabit):
         )
         branches = self._trace_branches(plant, path, is_bare=is_bare)
         first_node = 0.55 if branches and not is_bare else 0.38 if is_bare else 0.3
-        shoots = [(path, self.get_nodes(path, first_node, 0.9 if is_terminal else 0.99))]
-        shoots += [(branch, self.get_nodes(branch, 0.35, 1)) for branch in branches]
+        shoots = [
+            (path, self.compute_node_fractions(path, first_node, 0.9 if is_terminal else 0.99))
+        ]
+        shoots += [(branch, self.compute_node_fractions(branch, 0.35, 1)) for branch in branches]
         model = self.build_wood(plant, path, 6.5) + self.build_foliage(
             plant, shoots, has_end_leaf=not is_terminal
         )
@@ -125,9 +127,9 @@ class TwigHabit(WoodyHabit):
         reach = min(1, (310 - self.leaf_size) / 210)
         rows = SIDE_BRANCHES[1:2] if is_bare else SIDE_BRANCHES[: 3 if self.leaf_size < 100 else 2]
         turn = plant.create_random("branches").uniform(0.3, 0.5)
-        return [
-            trace_arcs(interpolate_path(path, fraction), heading, length * reach, -heading * turn)[
-                0
-            ]
-            for fraction, heading, length in rows
-        ]
+        fractions, headings, lengths = as_array(rows).T
+        return list(
+            trace_arcs(
+                interpolate_path(path, fractions), headings, lengths * reach, -headings * turn
+            )
+        )

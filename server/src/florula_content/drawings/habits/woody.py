@@ -102,9 +102,9 @@ class WoodyHabit(Habit):
         if plant.traits.is_typically("armature", "prickles") or plant.traits.is_typically(
             "stem_hairs", "spreading", "felted", "bristly"
         ):
-            wooden = plant.model_copy(update={"stem": Stem(color=self.twig_color)})
+            twig_record = plant.model_copy(update={"stem": Stem(color=self.twig_color)})
             return build_stem(
-                wooden,
+                twig_record,
                 path,
                 (radius, radius * 0.5),
                 random,
@@ -116,7 +116,7 @@ class WoodyHabit(Habit):
             twig, int(measure_path(path)[-1] / 9), 1.6, random, lean=2, color=LENTICEL_COLOR
         )
 
-    def get_nodes(self, path: Array, start: float, end: float = 0.97) -> Array:
+    def compute_node_fractions(self, path: Array, start: float, end: float = 0.97) -> Array:
         """Return the fractions of `path` from `start` to `end` that bear leaves."""
         length = float(measure_path(path)[-1]) * (end - start)
         return np.linspace(
@@ -230,12 +230,14 @@ class WoodyHabit(Habit):
         count, size = max(self.fruit_count, 1), self.fruit_size * scale
         axis = normalize((side * 0.3, -1, 0) if plant.fruit.is_pendent else (side * 0.75, 0.7, 0))
         stalk_length = self.fruit_stalk * scale + 3
-        hub = (
+        cluster_origin = (
             start
             + normalize(axis + stack_points(side * 0.8, 0)) * stalk_length
             + FLOWER_LAYER * 1.6
         )
-        stalk = sample_bezier(start, hub - axis * stalk_length * 0.6, hub, count=8)
+        stalk = sample_bezier(
+            start, cluster_origin - axis * stalk_length * 0.6, cluster_origin, count=8
+        )
         index = np.arange(count)
         if self.has_fruit_spike and count > 4:
             bases = stack_points(
@@ -269,7 +271,7 @@ class WoodyHabit(Habit):
         pedicels = sample_bezier(bases * 0, bases, bases, tips, count=6) - FRONT * size
         fruit = plant.fruit.build(plant, size)
         cluster = build_tube(pedicels, 1.1 * scale, SHOOT_COLOR) + place(fruit, tips, directions)
-        model = build_tube(stalk, 1.7 * scale, SHOOT_COLOR) + place(cluster, hub, axis)
+        model = build_tube(stalk, 1.7 * scale, SHOOT_COLOR) + place(cluster, cluster_origin, axis)
         if self.has_fruit_bract:
             model += place(build_peduncle_bract(stalk_length * 1.5), stalk[1], (side, -0.15, 0))
         return model

@@ -24,7 +24,7 @@ from florula_content.drawings.habits.graminoid import get_grass_blade
 from florula_content.drawings.organs import DrawingRecord, Inflorescence
 from florula_content.drawings.traits import Traits
 
-LOCK_COUNT = 46
+HAIR_TUFT_COUNT = 46
 
 
 class CottonHeads(Inflorescence):
@@ -66,14 +66,14 @@ class CottonHeads(Inflorescence):
         )
 
     def _build_head(self, plant: DrawingRecord, size: float, random: np.random.Generator) -> Model:
-        count = LOCK_COUNT if self.head_count == 1 else LOCK_COUNT // 3
+        count = HAIR_TUFT_COUNT if self.head_count == 1 else HAIR_TUFT_COUNT // 3
         headings = random.permutation(np.linspace(-self.spread, self.spread, count))
         lift = max(0.08, (self.spread - 60) / 230)
-        lock = build_lens(
+        tuft = build_lens(
             size * (1 - lift), size * 0.2, MEMBRANE_COLOR, COTTON_COLOR, widest_at=0.62, ink=0.22
         )
-        locks = place(
-            warp(lock, size, sway=14),
+        tufts = place(
+            warp(tuft, size, sway=14),
             UP * size * lift,
             compute_directions(0, headings),
             scale=np.linspace(1, 0.7, count),
@@ -84,4 +84,4 @@ class CottonHeads(Inflorescence):
         glumes = place(
             build_glume(plant, size * 0.26), direction=compute_directions(0, [-32, 32, 0])
         )
-        return stack_layers(build_lines(hairs, COTTON_SHADOW_COLOR, opacity=0.8) + locks + glumes)
+        return stack_layers(build_lines(hairs, COTTON_SHADOW_COLOR, opacity=0.8) + tufts + glumes)

@@ -91,20 +91,22 @@ class GrassPanicle(Inflorescence):
         counts = np.maximum(1, np.round(self.spikelets_per_branch * vigor * min(scale, 1))).astype(
             int
         )
-        owners = np.arange(len(branches)).repeat(counts)
+        branch_indices = np.arange(len(branches)).repeat(counts)
         ranks = np.concatenate([np.arange(count) for count in counts])
-        along = (1 - (1 - self.bare_share) * ranks / counts[owners]) * (branches.shape[1] - 1)
+        along = (1 - (1 - self.bare_share) * ranks / counts[branch_indices]) * (
+            branches.shape[1] - 1
+        )
         segments = np.minimum(along.astype(int), branches.shape[1] - 2)
-        steps = branches[owners, segments + 1] - branches[owners, segments]
-        starts = branches[owners, segments] + steps * (along - segments)[:, None]
+        steps = branches[branch_indices, segments + 1] - branches[branch_indices, segments]
+        starts = branches[branch_indices, segments] + steps * (along - segments)[:, None]
         headings = compute_headings(steps)
         headings += (1 - 2 * (ranks % 2)) * (ranks > 0) * random.uniform(12, 42, len(ranks))
-        hanging = np.sign(headings) * 172 - headings + random.normal(0, 12, len(ranks))
+        pendent_turns = np.sign(headings) * 172 - headings + random.normal(0, 12, len(ranks))
         pedicels = trace_arcs(
             starts,
             headings,
             size * self.pedicel_ratio * random.uniform(0.5, 1.3, len(ranks)) + 0.5,
-            hanging * self.has_pendent_spikelets,
+            pendent_turns * self.has_pendent_spikelets,
             6 if self.has_pendent_spikelets else 2,
         )
         color = deepen_color(
@@ -135,9 +137,10 @@ class GrassPanicle(Inflorescence):
             sides = lean * np.where(np.arange(len(level)) % 4 == 3, -0.3, 1.0)
         vigor = (1 - 0.8 * level) * (1 - 0.13 * ranks) * random.uniform(0.85, 1.05, len(level))
         fractions = 1 - (1 - level) ** 1.25
-        headings = get_headings(axis, fractions) + sides * self.branch_angle * (1 - 0.3 * level) * (
-            1 - 0.26 * (ranks // 2)
-        ) * random.uniform(0.8, 1.15, len(level))
+        divergences = sides * self.branch_angle * (1 - 0.3 * level) * (1 - 0.26 * (ranks // 2))
+        headings = get_headings(axis, fractions) + divergences * random.uniform(
+            0.8, 1.15, len(level)
+        )
         branches = trace_arcs(
             interpolate_path(axis, fractions),
             headings,
@@ -145,6 +148,5 @@ class GrassPanicle(Inflorescence):
             sides * self.branch_droop,
             7,
         )
-        return np.concatenate(
-            [branches, axis[None, -2:-1] + (axis[-1] - axis[-2]) * np.linspace(0, 1, 7)[:, None]]
-        ), np.append(vigor, 0.1)
+        terminal_branch = np.linspace(axis[-2], axis[-1], 7)
+        return np.concatenate([branches, terminal_branch[None]]), np.append(vigor, 0.1)

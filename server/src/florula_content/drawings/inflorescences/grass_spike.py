@@ -50,14 +50,12 @@ class GrassSpike(Inflorescence):
     def build(self, plant: DrawingRecord, scale: float, variant: int = 0) -> Model:
         size, lean = self.spikelet_size * scale**0.7, -1 if variant % 2 else 1
         count = max(2, round(self.spikelet_count * min(scale, 1) ** 0.5))
-        axis = trace_arcs(ORIGIN, 0, self.length * scale - size * 0.7, self.nod * lean, count + 1)[
-            0
-        ]
+        axis_length = self.length * scale - size * 0.7
+        axis = trace_arcs(ORIGIN, 0, axis_length, self.nod * lean, count + 1)[0]
         sides = np.full(count, lean) if self.is_secund else alternate_signs(count)
         axis[1:, 0] += sides * size * 0.04
-        headings = get_headings(axis, np.linspace(0, 1, count + 1))[
-            1:
-        ] + sides * self.spikelet_angle * np.append(np.ones(count - 1), 0.2)
+        divergences = sides * self.spikelet_angle * np.append(np.ones(count - 1), 0.2)
+        headings = get_headings(axis, np.linspace(0, 1, count + 1))[1:] + divergences
         turns = (lean * 165 - headings) * self.has_pendent_spikelets
         pedicels = trace_arcs(axis[1:], headings, size * self.pedicel_ratio + 1, turns, 6)
         spikelet = stretch(plant.flower.build(plant, size), x=0.62 if self.is_broadside else 1)

@@ -33,7 +33,7 @@ FEMALE_SPIKE_FORMS = {
 }
 
 
-def build_sedge_spike(
+def _build_sedge_spike(
     plant: DrawingRecord,
     length: float,
     width: float,
@@ -41,27 +41,27 @@ def build_sedge_spike(
     angle: float,
     glume_ratio: float,
     *,
-    is_male: bool = False,
+    has_utricles: bool,
 ) -> Model:
     """Build a spike of `count` flowers that diverge by up to `angle` degrees."""
-    size = min(width * (1.2 if is_male else 0.8), length * 0.6)
+    size = min(width * (0.8 if has_utricles else 1.2), length * 0.6)
     levels = np.linspace(1, 0, count)
     across = (
         np.cos(np.radians(np.arange(count) * GOLDEN_ANGLE))
         if count > 20
         else alternate_signs(count) * np.resize([1, 1, 0.3], count)
     )
-    is_starry = angle > 70
+    is_stellate = angle > 70
     headings = (
         np.sign(across)
         * np.abs(across) ** 0.6
         * angle
-        * (1.35 - levels if is_starry else np.interp(levels, (0, 0.85, 1), (1, 1, 0.3)))
+        * (1.35 - levels if is_stellate else np.interp(levels, (0, 0.85, 1), (1, 1, 0.3)))
     )
     positions = stack_points(
         across * width * 0.12, levels * (length - size * 0.8), 6 - 3 * np.abs(across) - 4 * levels
     )
-    if is_male:
+    if not has_utricles:
         flower = build_lens(
             size,
             size * 0.42,
@@ -149,14 +149,14 @@ class SedgeSpikes(Inflorescence):
         )
 
     def build_spike(self, plant: DrawingRecord, scale: float) -> Model:
-        return build_sedge_spike(
+        return _build_sedge_spike(
             plant,
             self.spike_length * scale,
             self.spike_width * scale,
             self.flower_count,
             self.flower_angle,
             self.glume_ratio,
-            is_male=not self.has_utricles,
+            has_utricles=self.has_utricles,
         )
 
     @override
@@ -192,14 +192,14 @@ class SedgeSpikes(Inflorescence):
                 scale=vigor[selected],
             )
         if self.male_count:
-            male = build_sedge_spike(
+            male = _build_sedge_spike(
                 plant,
                 self.male_length * organ_scale,
                 self.male_width * organ_scale,
                 30,
                 15,
                 0,
-                is_male=True,
+                has_utricles=False,
             )
             ranks = np.arange(self.male_count)
             levels = 1 - 0.09 * ranks
@@ -213,12 +213,12 @@ class SedgeSpikes(Inflorescence):
             )
         count = min(self.bract_count, self.spike_count)
         if count:
-            away = np.where(sides[:count], -sides[:count], 1)
+            bract_sides = np.where(sides[:count], -sides[:count], 1)
             paths = trace_arcs(
                 starts[:count],
-                headings[:count] + away * self.bract_angle,
+                headings[:count] + bract_sides * self.bract_angle,
                 self.bract_length * scale * 0.62 ** np.arange(count),
-                away * 16,
+                bract_sides * 16,
             )
             model += get_grass_blade(plant).build_blades(plant, paths, 0.62 * max(scale, 1))
         return model

@@ -233,10 +233,8 @@ class BladeLeaf(Leaf):
             model += build_margin_hairs(model, int(length * 0.5), hair_length, random, opacity=0.75)
         hair_type = plant.traits.get_typical("leaf_hairs")
         if hair_type in LEAF_HAIRS:
-            hair_length, count = (
-                LEAF_HAIRS[hair_type][0] * length**0.5,
-                int(LEAF_HAIRS[hair_type][1] * length),
-            )
+            length_factor, density = LEAF_HAIRS[hair_type]
+            hair_length, count = length_factor * length**0.5, int(density * length)
             model += build_margin_hairs(model, count, hair_length, random)
             if hair_type != "ciliate" and length > MIN_LENGTH_FOR_SURFACE_HAIRS:
                 model += build_hairs(

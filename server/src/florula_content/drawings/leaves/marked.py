@@ -27,6 +27,7 @@ class MarkedLeaf(SimpleLeaf):
     def matches(cls, traits: Traits) -> bool:
         return False
 
+    @override
     def build_blade(self, plant: DrawingRecord, shape: BladeShape, length: float) -> Model:
         unspotted = plant.model_copy(update={"traits": plant.traits.replace(leaf_color="green")})
         blade = super().build_blade(unspotted, shape, length)

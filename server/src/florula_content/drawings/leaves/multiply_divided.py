@@ -77,12 +77,8 @@ class MultiplyDividedLeaf(BladeLeaf):
             return self._build_segment(plant, length)
         pair_count = self.pair_counts[level]
         if pair_count == 1:
-            positions, scales, part_ratio, end = (
-                np.array([0.3 if level else 0.0]),
-                np.array([0.88]),
-                0.56 if level else 0.8,
-                0.44 if level else 0.2,
-            )
+            positions, scales = np.array([0.3 if level else 0.0]), np.array([0.88])
+            part_ratio, end = (0.56, 0.44) if level else (0.8, 0.2)
         else:
             width = PINNA_WIDTH_RATIO if level else self.outline_width
             widest_at = 0.0 if level else self.outline_widest_at

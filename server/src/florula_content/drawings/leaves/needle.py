@@ -154,20 +154,20 @@ class Needle(Leaf):
                 across = np.tile([-1, 1, 0.25][: self.rank_count], node_count)
             else:
                 across = np.cos(np.radians(np.arange(len(fractions)) * GOLDEN_ANGLE))
-            closing = np.interp((1 - fractions) * node_count, (0, 3), (0.45, 1))
+            apical_taper = np.interp((1 - fractions) * node_count, (0, 3), (0.45, 1))
             positions.append(
                 interpolate_path(path, fractions)
                 + FRONT * (6 - 8 * np.abs(across) - 2 * fractions)[:, None] * scale
             )
             headings.append(
                 get_headings(path, fractions)
-                + np.sign(across) * np.abs(across) ** 0.6 * self.angle * closing
+                + np.sign(across) * np.abs(across) ** 0.6 * self.angle * apical_taper
                 + random.normal(0, 3.5, len(across))
             )
             scales.append(
                 (0.72 + 0.28 * np.abs(across))
                 * random.uniform(0.88, 1.05, len(across))
-                * (0.6 + 0.4 * closing)
+                * (0.6 + 0.4 * apical_taper)
             )
         needles = place(
             self.build(plant, self.length * scale),

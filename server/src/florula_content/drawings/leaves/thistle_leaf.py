@@ -41,6 +41,7 @@ class ThistleLeaf(PinnatelyLobedLeaf):
     def matches(cls, traits: Traits) -> bool:
         return False
 
+    @override
     def build_blade(self, plant: DrawingRecord, shape: BladeShape, length: float) -> Model:
         if self.lobe_tooth_depth:
             shape = replace(
