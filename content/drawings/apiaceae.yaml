@@ -49,7 +49,7 @@ species:
     habit: {shoots: [[-60, 620], [110, 470]], node_count: 2, leaf_size: 130, basal_leaf_count: 5, basal_leaf_size: 210, branch_count: 0}
     leaf: {pair_counts: [4, 2, 1], segment_width: 0.08, lobe_count: 0, color: "#86a080"}
     inflorescence: {radius: 98, ray_count: 10, bracteole_width: 0.28}
-    fruit: {width_ratio: 0.17, color: "#b0b494", has_hairs: true}
+    fruit: {width_ratio: 0.17, color: "#b0b494", surface: bristly}
   Berula erecta:
     habit: {node_count: 4, leaf_size: 210, basal_leaf_size: 300, basal_spread: 38}
     leaf: {pair_count: 7, width_ratio: 0.5, tooth_depth: 0.09, tooth_count: 8}

@@ -55,6 +55,8 @@ genera:
     fruit: {rib_count: 0, pappus_ratio: 3.4, width_ratio: 0.34, color: "#ab9670"}
   Crepis:
     leaf: {width_ratio: 0.3, lobe_count: 6, lobe_skew: 0.65, lobe_angle: 100, lobe_exponent: 1.8, lobe_gap: 0.1, terminal_lobe: 0.22, lobe_depth: 0.65, margin: entire}
+    views: {flower: [involucre, flower, inflorescence], fruit: [seed, fruit, leaf]}
+    fruit: {apex: tapered, width_ratio: 0.2, pappus_color: "#e4e8ea", pappus_ratio: 1.1}
   Doronicum:
     inflorescence: {flower_size: 193}
     flower: {ray_count: 26, ray_width: 0.07, involucre_radius: 0.15, involucre_height: 0.13, disc_color: "#eaae1c"}
@@ -73,16 +75,21 @@ genera:
     views: {insets: [flower, leaf], flower: [inflorescence, flower, head_floret]}
     fruit: {rib_count: 0, pappus_ratio: 2.4}
   Hieracium:
-    flower: {ray_count: 20, involucre_color: "#5f7448", involucre_radius: 0.115}
-    fruit: {pappus_color: "#d6c8a8", head_spread: 80, color: "#3d3029"}
+    flower: {ray_count: 20, involucre_color: "#5f7448", involucre_radius: 0.115, phyllary_count: 18, phyllary_row_count: 3}
+    fruit: {pappus_color: "#dcbc80", head_spread: 80, color: "#3d3029", apex: truncate, width_ratio: 0.22, pappus_ratio: 1.6}
+    views: {flower: [involucre, flower, inflorescence], fruit: [seed, fruit, leaf]}
   Lactuca:
-    fruit: {color: "#857c68", width_ratio: 0.34, head_spread: 90}
+    fruit: {color: "#857c68", width_ratio: 0.34, head_spread: 90, beak_color: "#e8e6d8", pappus_color: "#e4e8ea"}
+    views: {flower: [involucre, flower, inflorescence], fruit: [seed, fruit, leaf]}
   Lapsana:
-    fruit: {width_ratio: 0.24, color: "#c0a874", rib_count: 18}
+    fruit: {width_ratio: 0.24, color: "#c0a874", rib_count: 18, curvature: 18}
+    views: {flower: [involucre, flower, inflorescence], fruit: [seed, fruit, basal_leaf]}
+    flower: {outer_row_ratio: 0.18}
   Leontodon:
     habit: {shoots: [[-45, 760], [115, 590]], node_count: 0, basal_leaf_count: 10, basal_leaf_size: 220}
     inflorescence: {flower_size: 115}
-    fruit: {pappus_color: "#d6c8a8"}
+    fruit: {pappus_color: "#dcc490", apex: tapered, surface: cross_wrinkled, width_ratio: 0.15, pappus_ratio: 1.25}
+    views: {flower: [involucre, flower, leaf], fruit: [seed, fruit, leaf]}
   Leucanthemum:
     flower: {ray_count: 23, ray_width: 0.1, involucre_radius: 0.165, involucre_height: 0.13, disc_height: 0.3}
     fruit: {color: "#4a4038"}
@@ -90,7 +97,9 @@ genera:
     leaf: {pair_counts: [7, 2], outline_width: 0.5, outline_widest_at: 0.5, segment_width: 0.06, lobe_count: 0}
     fruit: {color: "#ab9c7c", rib_count: 5}
   Mycelis:
-    fruit: {color: "#3a302a", beak_ratio: 0.3, head_spread: 50}
+    fruit: {color: "#3a302a", beak_ratio: 0.3, head_spread: 50, pappus_color: "#e4e8ea"}
+    views: {flower: [flower, involucre, inflorescence], fruit: [seed, fruit, leaf]}
+    flower: {outer_row_ratio: 0.2}
   Petasites:
     habit: {shoots: [[0, 600]], node_count: 7, leaf_size: 105, upper_leaf_scale: 0.8, leaf_inclination: 24, basal_leaf_count: 2, basal_leaf_size: 320, basal_spread: 48}
     stem: {radius: 9}
@@ -101,8 +110,10 @@ genera:
   Prenanthes:
     fruit: {head_spread: 40}
   Senecio:
-    flower: {ray_count: 13, ray_width: 0.11, involucre_form: cylinder, involucre_height: 0.26, involucre_radius: 0.14, disc_color: "#e8ac1e", phyllary_count: 16}
+    flower: {ray_count: 13, ray_width: 0.11, involucre_form: cylinder, involucre_height: 0.26, involucre_radius: 0.14, disc_color: "#e8ac1e", phyllary_count: 16, outer_row_ratio: 0.3}
     inflorescence: {type: corymb}
+    views: {flower: [involucre, flower, inflorescence], fruit: [seed, fruit, leaf]}
+    fruit: {apex: truncate, pappus_ratio: 1.9, pappus_color: "#e4e8ea"}
   Solidago:
     habit: {node_count: 17, leaf_size: 150, upper_leaf_scale: 0.7, leaf_divergence: 137.5}
     leaf: {width_ratio: 0.17}
@@ -114,8 +125,8 @@ genera:
     habit: {node_count: 6, leaf_size: 200, upper_leaf_scale: 0.6}
     stem: {radius: 4.6}
     flower: {involucre_form: flask, involucre_radius: 0.17, involucre_height: 0.42, ray_count: 30, ray_width: 0.06}
-    views: {insets: [involucre, stem_leaf]}
-    fruit: {width_ratio: 0.36, pappus_ratio: 2.2}
+    views: {insets: [involucre, stem_leaf], flower: [involucre, flower, inflorescence], fruit: [seed, fruit, leaf]}
+    fruit: {width_ratio: 0.36, pappus_ratio: 2, pappus_color: "#e4e8ea"}
   Tanacetum:
     views: {flower: [inflorescence, flower, head_floret]}
     fruit: {rib_count: 5}
@@ -359,27 +370,32 @@ species:
     habit: {shoots: [[-60, 620], [110, 470]], node_count: 0, basal_leaf_count: 10, basal_leaf_size: 190, basal_spread: 80}
     leaf: {lobe_depth: 0.5, petiole_ratio: 0.1}
     inflorescence: {flower_size: 111}
-    flower: {involucre_color: "#45503a", ray_back_color: "#c8482a"}
+    flower: {involucre_color: "#45503a", ray_back_color: "#c8482a", involucre_hair_color: "#24221e", involucre_hair_scale: 1.6}
     tints: {orange: "#f07f22"}
+    views: {flower: [involucre, flower, head_floret]}
+    fruit: {rib_count: 18, width_ratio: 0.15, color: "#a98a58"}
   Crepis biennis:
     habit: {node_count: 6, leaf_size: 195, basal_leaf_count: 3, basal_leaf_size: 230, branch_count: 2}
     leaf: {lobe_depth: 0.75}
     inflorescence: {flower_count: 8, flower_size: 101, length: 210}
-    flower: {involucre_color: "#5a7044"}
+    flower: {involucre_color: "#5a7044", phyllary_row_count: 1, outer_bract_count: 9, outer_bract_length: 0.25, outer_bract_width: 0.16, outer_bract_inclination: 62, outer_bract_position: 0.02}
+    fruit: {rib_count: 14, color: "#b99654"}
   Crepis capillaris:
     habit: {shoots: [[0, 760], [-135, 620], [140, 520]], node_count: 4, leaf_size: 120, basal_leaf_count: 7, basal_leaf_size: 180}
     leaf: {division: simple, width_ratio: 0.16, base_lobe: 0.14, tooth_depth: 0.03}
     basal_leaf: {division: pinnately_lobed, width_ratio: 0.26, base_lobe: 0}
     stem: {radius: 2.4}
     inflorescence: {type: cyme, flower_count: 10, flower_size: 53, length: 220}
-    flower: {ray_back_color: "#dd8040", involucre_form: flask}
-    views: {insets: [involucre, stem_leaf]}
+    flower: {ray_back_color: "#dd8040", involucre_form: flask, outer_row_ratio: 0.36, involucre_hair_scale: 0.7}
+    views: {insets: [involucre, stem_leaf], leaf: [stem_leaf, basal_leaf, stem_node], fruit: [seed, fruit, stem_leaf]}
+    fruit: {width_ratio: 0.3, pappus_ratio: 1.8, color: "#b39a6c"}
   Crepis paludosa:
     habit: {node_count: 6, leaf_size: 205, basal_leaf_count: 0}
     leaf: {width_ratio: 0.42, base_lobe: 0.2, apex_exponent: 1.5, tooth_count: 9, tooth_depth: 0.07}
     inflorescence: {flower_count: 6, flower_size: 93, length: 220}
-    flower: {involucre_color: "#48583c"}
+    flower: {involucre_color: "#48583c", outer_row_ratio: 0.3, involucre_hair_color: "#1f1f1c", involucre_hair_scale: 1.2}
     views: {insets: [involucre, stem_leaf]}
+    fruit: {apex: truncate, color: "#cbb46c", pappus_color: "#e0c47c", pappus_ratio: 1.3}
   Doronicum clusii:
     habit: {shoots: [[0, 600]], node_count: 4, leaf_size: 160, upper_leaf_scale: 0.65, leaf_inclination: 36, basal_leaf_count: 4, basal_leaf_size: 190}
     leaf: {width_ratio: 0.26, tooth_count: 5}
@@ -443,30 +459,36 @@ species:
     leaf: {width_ratio: 0.32, tooth_count: 5, tooth_depth: 0.09, petiole_ratio: 0.12}
     basal_leaf: {petiole_ratio: 0.26}
     inflorescence: {type: cyme, flower_count: 7, flower_size: 88, length: 220}
+    flower: {involucre_hair_color: "#33322a"}
   Hieracium murorum aggr.:
     habit: {node_count: 1, leaf_size: 110, leaf_range: [0.45, 0.45], basal_leaf_count: 7, basal_leaf_size: 230}
     leaf: {width_ratio: 0.55, tooth_count: 6, tooth_depth: 0.07}
     basal_leaf: {petiole_ratio: 0.38, base_lobe: 0.14}
     inflorescence: {type: cyme, flower_count: 6, flower_size: 85, length: 230, fork_angle: 30}
+    flower: {involucre_hair_color: "#1f1f1c", involucre_hair_scale: 1.15, involucre_radius: 0.1, involucre_color: "#52663f"}
   Hieracium pilosella:
     habit: {shoots: [[-60, 620], [110, 470]], node_count: 0, basal_leaf_count: 9, basal_leaf_size: 150, basal_spread: 84, runner_leaf_size: 70}
     leaf: {width_ratio: 0.34, petiole_ratio: 0.08, color: "#7b9a70"}
     inflorescence: {flower_size: 107}
-    flower: {ray_back_color: "#d0563c"}
+    flower: {ray_back_color: "#d0563c", involucre_color: "#869874", involucre_hair_color: "#45463c", involucre_radius: 0.135, involucre_height: 0.28, phyllary_count: 20}
     tints: {yellow: "#f6e04a"}
-    views: {insets: [involucre, leaf_underside]}
+    views: {insets: [involucre, leaf_underside], flower: [involucre, flower, leaf_underside], fruit: [seed, fruit, leaf_underside]}
+    fruit: {width_ratio: 0.27, pappus_ratio: 2.5, color: "#392c34"}
   Hieracium umbellatum:
     habit: {node_count: 22, leaf_size: 130, upper_leaf_scale: 0.6, leaf_divergence: 137.5}
     leaf: {width_ratio: 0.12, tooth_count: 3}
     inflorescence: {type: umbel, flower_count: 7, flower_size: 94, length: 170, spread: 50, bract_ratio: 0.2}
-    flower: {spine_length: 0.07, involucre_color: "#4f6440"}
+    flower: {spine_length: 0.05, involucre_color: "#4f6440", phyllary_count: 12, phyllary_row_count: 4}
+    fruit: {color: "#46302a"}
   Hieracium villosum:
     habit: {shoots: [[0, 600]], node_count: 5, leaf_size: 140, upper_leaf_scale: 0.55, basal_leaf_count: 6, basal_leaf_size: 190, branch_count: 1, leaf_range: [0.2, 0.7], branch_reach: 160}
     leaf: {width_ratio: 0.36, color: "#88a890", long_hair_ratio: 0.11}
     basal_leaf: {width_ratio: 0.24}
     inflorescence: {flower_size: 141}
-    flower: {involucre_hairs: woolly, involucre_radius: 0.16, involucre_color: "#8fa082"}
+    flower: {involucre_hairs: woolly, involucre_radius: 0.16, involucre_color: "#8fa082", involucre_hair_scale: 1.9, outer_bract_count: 7, outer_bract_length: 0.32, outer_bract_width: 0.36, outer_bract_position: 0.02}
     stem: {hair_scale: 2.6}
+    views: {flower: [involucre, flower, stem_leaf]}
+    fruit: {color: "#58402e"}
   Homogyne alpina:
     habit: {shoots: [[-60, 620], [110, 470]], node_count: 2, leaf_size: 55, leaf_inclination: 14, leaf_range: [0.3, 0.7], basal_leaf_count: 4, basal_leaf_size: 215}
     leaf: {type: scale_leaf, color: "#8a7c66"}
@@ -481,7 +503,9 @@ species:
     leaf: {width_ratio: 0.3, lobe_count: 5, lobe_depth: 0.5, lobe_exponent: 0.5, lobe_gap: 0.1, terminal_lobe: 0.18, lobe_angle: 80, margin: entire}
     stem: {color: "#83a382", radius: 2.8}
     inflorescence: {type: cyme, flower_count: 3, flower_size: 109, length: 330, fork_angle: 14}
-    flower: {ray_back_color: "#98a08a", involucre_height: 0.4}
+    flower: {ray_back_color: "#98a08a", involucre_height: 0.4, peduncle_scale_count: 2, has_receptacle_scales: true, phyllary_row_count: 5, phyllary_tip_color: "#6a6658"}
+    views: {flower: [involucre, flower, head_floret], fruit: [seed, fruit, leaf]}
+    fruit: {apex: tapered, surface: cross_wrinkled, width_ratio: 0.17, beak_ratio: 1.5, pappus_ratio: 1.6, color: "#ad7440"}
   Lactuca serriola:
     habit: {node_count: 7, leaf_size: 200, upper_leaf_scale: 0.6}
     leaf: {type: thistle, width_ratio: 0.5, lobe_count: 3, lobe_depth: 0.7, lobe_gap: 0.3, lobe_skew: 0.6, lobe_angle: 108, terminal_lobe: 0.22, lobe_tooth_depth: 0, spine_ratio: 0.015, base_lobe: 0.2, color: "#78a08c"}
@@ -504,15 +528,19 @@ species:
     leaf: {width_ratio: 0.36, lobe_count: 5, lobe_depth: 0.88, lobe_gap: 0.62, lobe_angle: 75, lobe_exponent: 1.2, terminal_lobe: 0.26, margin: entire, petiole_ratio: 0.1}
     stem: {radius: 2.5}
     inflorescence: {type: cyme, flower_count: 3, flower_size: 86, length: 330, fork_angle: 17}
-    flower: {ray_back_color: "#d0603c", involucre_form: bowl}
+    flower: {ray_back_color: "#d0603c", involucre_form: bowl, peduncle_scale_count: 5, involucre_hair_scale: 0.6, involucre_radius: 0.135}
+    views: {flower: [involucre, flower, inflorescence]}
+    fruit: {color: "#96603c"}
   Leontodon helveticus:
     habit: {shoots: [[-60, 620], [110, 470]], node_count: 4, leaf_size: 24, leaf_inclination: 10, leaf_range: [0.5, 0.98], basal_leaf_size: 190}
     leaf: {type: scale_leaf, color: "#4a5a3c"}
     basal_leaf: {type: simple, width_ratio: 0.24, tooth_count: 5, tooth_depth: 0.06, petiole_ratio: 0.25}
-    flower: {involucre_color: "#3f4a36"}
+    flower: {involucre_color: "#3f4a36", peduncle_scale_count: 3, involucre_hair_color: "#24221e", involucre_hair_scale: 1.2}
     tints: {yellow: "#f6c21e"}
+    fruit: {color: "#a48858", pappus_color: "#e4cc84"}
   Leontodon hispidus:
     leaf: {width_ratio: 0.24, lobe_count: 6, lobe_depth: 0.5, lobe_exponent: 1.5, lobe_gap: 0.1, lobe_angle: 85, margin: entire, petiole_ratio: 0.08, long_hair_ratio: 0.03}
+    flower: {involucre_hair_color: "#b9bca4", involucre_hair_scale: 1.3, involucre_color: "#6f8a50", involucre_height: 0.36}
   Leontopodium alpinum:
     habit: {shoots: [[-60, 620], [110, 470]], node_count: 7, leaf_size: 115, upper_leaf_scale: 0.8, leaf_inclination: 30, basal_leaf_count: 9, basal_leaf_size: 150}
     leaf: {width_ratio: 0.15, color: "#a6b6a0"}
@@ -581,8 +609,9 @@ species:
     leaf: {width_ratio: 0.2, tooth_count: 7, long_hair_ratio: 0.035}
     stem: {hair_scale: 1.3}
     inflorescence: {flower_count: 7, flower_size: 88, length: 210}
-    flower: {involucre_color: "#55704a", spine_length: 0.11, ray_back_color: "#dc8a48"}
-    views: {insets: [involucre, stem_detail]}
+    flower: {involucre_color: "#55704a", spine_length: 0, ray_back_color: "#dc8a48", involucre_hair_scale: 1.2, phyllary_row_count: 3, outer_bract_count: 14, outer_bract_length: 0.22, outer_bract_width: 0.16, outer_bract_inclination: 88, outer_bract_position: 0.06, involucre_hair_color: "#a9ad94"}
+    views: {insets: [involucre, stem_detail], flower: [involucre, flower, inflorescence], fruit: [seed, fruit, leaf]}
+    fruit: {surface: cross_wrinkled, curvature: 34, pappus_ratio: 1.6, color: "#94502e"}
   Prenanthes purpurea:
     habit: {node_count: 7, leaf_size: 190, leaf_inclination: 66}
     leaf: {width_ratio: 0.27, base_lobe: 0.16, widest_at: 0.55, tooth_count: 6, tooth_depth: 0.02, color: "#6f9c7c"}
@@ -596,55 +625,71 @@ species:
     leaf: {width_ratio: 0.8, tooth_count: 15, tooth_depth: 0.05}
     inflorescence: {flower_count: 9, flower_size: 99, length: 180}
     flower: {ray_count: 15, ray_width: 0.1, involucre_form: bowl, involucre_height: 0.18, involucre_radius: 0.17}
+    views: {flower: [flower, involucre, inflorescence]}
   Senecio doronicum:
     habit: {node_count: 4, leaf_size: 135, leaf_inclination: 30, upper_leaf_scale: 0.5, basal_leaf_count: 5, basal_leaf_size: 230, basal_spread: 58, branch_count: 1, leaf_range: [0.25, 0.7], branch_reach: 160}
     leaf: {width_ratio: 0.26, color: "#6f9068", tooth_count: 16, tooth_depth: 0.02}
     basal_leaf: {petiole_ratio: 0.25, width_ratio: 0.38}
     inflorescence: {type: solitary, flower_size: 175}
-    flower: {ray_count: 17, ray_width: 0.085, involucre_radius: 0.16, involucre_hairs: woolly, disc_color: "#e39418"}
+    flower: {ray_count: 17, ray_width: 0.085, involucre_radius: 0.16, involucre_hairs: woolly, disc_color: "#e39418", outer_row_ratio: 0.9}
     tints: {yellow: "#f6b41a"}
+    views: {flower: [flower, involucre, leaf]}
+    fruit: {pappus_ratio: 1.5}
   Senecio inaequidens:
     habit: {shoots: [[35, 720], [-85, 640], [160, 520], [-175, 420]], node_count: 13, leaf_size: 105, upper_leaf_scale: 0.7, leaf_divergence: 137.5}
     leaf: {width_ratio: 0.06}
     stem: {radius: 2.6}
     inflorescence: {type: cyme, flower_count: 5, flower_size: 76, length: 150}
-    flower: {ray_width: 0.14}
+    flower: {ray_width: 0.14, phyllary_count: 21}
+    views: {flower: [flower, involucre, stem_node]}
+    fruit: {surface: hairy}
   Senecio incanus:
     habit: {shoots: [[-60, 620], [110, 470]], node_count: 2, leaf_size: 90, basal_leaf_count: 10, basal_leaf_size: 170}
     leaf: {width_ratio: 0.55, lobe_count: 4, lobe_depth: 0.68, lobe_exponent: 0.5, lobe_gap: 0.2, lobe_angle: 50, terminal_lobe: 0.12, color: "#b7c2b2"}
     stem: {color: "#c3cbb8"}
     inflorescence: {flower_count: 9, flower_size: 35, length: 90}
-    flower: {ray_count: 5, ray_width: 0.22, involucre_height: 0.42, involucre_radius: 0.18, involucre_color: "#b3bca4"}
+    flower: {ray_count: 5, ray_width: 0.22, involucre_height: 0.42, involucre_radius: 0.18, involucre_color: "#b3bca4", phyllary_count: 8}
     tints: {yellow: "#f5bc20"}
+    views: {flower: [flower, involucre, inflorescence]}
+    fruit: {pappus_color: "#e0d0a0"}
   Senecio jacobaea:
     habit: {node_count: 6, leaf_size: 190, upper_leaf_scale: 0.65, basal_leaf_count: 2}
     leaf: {type: multiply_divided, pair_counts: [5], outline_width: 0.6, outline_widest_at: 0.55, segment_width: 0.62, lobe_count: 2, lobe_depth: 0.55, lobe_exponent: 0.6, branch_angle: 72}
     stem: {color: "#8c8258"}
     inflorescence: {flower_count: 30, flower_size: 59, length: 190, dome: 0.15}
+    views: {flower: [flower, involucre, inflorescence]}
+    flower: {phyllary_count: 13}
+    fruit: {surface: hairy, width_ratio: 0.3, color: "#a88c5c"}
   Senecio ovatus:
     habit: {node_count: 10, leaf_size: 205, upper_leaf_scale: 0.6, leaf_inclination: 62}
     leaf: {width_ratio: 0.25, tooth_count: 26, tooth_depth: 0.022, petiole_ratio: 0.06}
     stem: {color: "#8c6a5c"}
     inflorescence: {flower_count: 28, flower_size: 71, length: 190}
     flower: {ray_count: 5, ray_width: 0.12, involucre_height: 0.36, involucre_radius: 0.075, phyllary_count: 8}
+    views: {flower: [flower, involucre, inflorescence]}
+    fruit: {width_ratio: 0.17, color: "#b09c6c"}
   Senecio sylvaticus:
     habit: {node_count: 7, leaf_size: 160, branch_count: 2}
     leaf: {width_ratio: 0.44, lobe_count: 6, lobe_depth: 0.8, lobe_gap: 0.42, lobe_angle: 70, tooth_depth: 0.06}
     inflorescence: {flower_count: 22, flower_size: 38, length: 190}
-    flower: {involucre_form: flask, involucre_height: 0.8, involucre_radius: 0.17, ray_length: 0.15, ray_inclination: 125, ray_width: 0.08, is_seen_from_side: true}
-    views: {insets: [flower, leaf]}
+    flower: {involucre_form: flask, involucre_height: 0.8, involucre_radius: 0.17, ray_length: 0.15, ray_inclination: 125, ray_width: 0.08, is_seen_from_side: true, outer_row_ratio: 0.15, phyllary_count: 13}
+    views: {insets: [flower, leaf], flower: [flower, inflorescence, head_floret]}
+    fruit: {surface: hairy, color: "#5a5240"}
   Senecio viscosus:
     habit: {shoots: [[0, 620], [-140, 500], [145, 420]], node_count: 5, leaf_size: 145}
     leaf: {width_ratio: 0.52, lobe_count: 5, lobe_depth: 0.8, lobe_gap: 0.32, lobe_angle: 68, tooth_depth: 0.06, color: "#7f9a6c"}
     stem: {hair_scale: 1.3}
     inflorescence: {type: cyme, flower_count: 6, flower_size: 51, length: 150}
-    flower: {involucre_form: flask, involucre_height: 0.7, involucre_radius: 0.24, ray_length: 0.22, ray_inclination: 115, ray_width: 0.1, is_seen_from_side: true, involucre_hairs: glandular}
-    views: {insets: [flower, stem_detail]}
+    flower: {involucre_form: flask, involucre_height: 0.7, involucre_radius: 0.24, ray_length: 0.22, ray_inclination: 115, ray_width: 0.1, is_seen_from_side: true, involucre_hairs: glandular, outer_row_ratio: 0.45, involucre_hair_color: "#8c8c54", phyllary_count: 20}
+    views: {insets: [flower, stem_detail], flower: [flower, inflorescence, head_floret]}
+    fruit: {width_ratio: 0.2, color: "#6c4c34"}
   Senecio vulgaris:
     habit: {shoots: [[0, 620], [-140, 500], [145, 420]], node_count: 5, leaf_size: 145, upper_leaf_scale: 0.7}
     leaf: {width_ratio: 0.4, lobe_count: 4, lobe_depth: 0.62, lobe_exponent: 0.6, lobe_gap: 0.4, lobe_angle: 78, tooth_depth: 0.05, terminal_lobe: 0.1}
     inflorescence: {flower_count: 7, flower_size: 42, length: 90}
-    flower: {involucre_form: flask, involucre_height: 0.8, involucre_radius: 0.21, tuft_length: 0.16, tuft_spread: 14, phyllary_tip_color: "#22221c", phyllary_count: 18, ray_count: 0}
+    flower: {involucre_form: flask, involucre_height: 0.8, involucre_radius: 0.21, tuft_length: 0.16, tuft_spread: 14, phyllary_tip_color: "#22221c", phyllary_count: 18, ray_count: 0, outer_row_ratio: 0.26, disc_color: "#f2cf34"}
+    views: {flower: [flower, inflorescence, head_floret]}
+    fruit: {surface: hairy, color: "#9c8058", pappus_ratio: 2.2}
   Solidago canadensis:
     inflorescence: {type: branched_spikes, length: 300, flower_count: 380, flower_size: 18, node_count: 13, node_range: [0, 0.85], branch_length: 200, top_branch_scale: 0.2, branch_angle: 42, branch_turn: 70, bare_share: 0.12, thickness: 11, is_secund: true, nod: 16}
     flower: {ray_length: 0.25}
@@ -663,17 +708,22 @@ species:
     habit: {leaf_range: [0.08, 0.75], leaf_size: 235}
     leaf: {type: thistle, width_ratio: 0.34, lobe_count: 4, lobe_depth: 0.55, lobe_skew: 0.6, lobe_angle: 100, lobe_gap: 0.25, terminal_lobe: 0.28, lobe_tooth_depth: 0, spine_ratio: 0.012, base_lobe: 0.15}
     inflorescence: {flower_count: 4, flower_size: 158, length: 200}
-    flower: {involucre_hairs: glandular, involucre_radius: 0.13, involucre_height: 0.32}
+    flower: {involucre_hairs: glandular, involucre_radius: 0.13, involucre_height: 0.32, involucre_hair_color: "#c8a424", involucre_hair_scale: 1.5, involucre_color: "#688648"}
     tints: {yellow: "#f7c620"}
+    fruit: {surface: cross_wrinkled, color: "#6c4630", pappus_ratio: 2.6}
   Sonchus asper:
     habit: {branch_count: 2}
     leaf: {type: thistle, width_ratio: 0.42, lobe_count: 10, lobe_depth: 0.24, lobe_gap: 0, lobe_exponent: 1.6, lobe_angle: 75, terminal_lobe: 0, lobe_tooth_depth: 0, spine_ratio: 0.04, base_lobe: 0.45, color: "#447548"}
     inflorescence: {flower_count: 7, flower_size: 67, length: 130}
+    flower: {involucre_color: "#66925a"}
+    fruit: {width_ratio: 0.46, rib_count: 6, color: "#b08c54"}
   Sonchus oleraceus:
     habit: {branch_count: 2}
     leaf: {width_ratio: 0.55, lobe_count: 3, lobe_depth: 0.75, lobe_skew: 0.5, lobe_angle: 98, lobe_gap: 0.15, terminal_lobe: 0.36, apex_exponent: 1.1, base_lobe: 0.35, color: "#7ba488"}
     inflorescence: {flower_count: 7, flower_size: 67, length: 140}
     tints: {yellow: "#f6e470"}
+    flower: {involucre_color: "#8aac88"}
+    fruit: {surface: cross_wrinkled, width_ratio: 0.3, color: "#a87848"}
   Tanacetum vulgare:
     habit: {node_count: 7, leaf_size: 195, upper_leaf_scale: 0.65}
     leaf: {pair_count: 9, leaflet_lobe_count: 6, leaflet_ratio: 0.25, width_ratio: 0.28, color: "#4c8044"}
@@ -688,8 +738,8 @@ species:
     stem: {color: "#b9b884", radius: 5}
     inflorescence: {flower_size: 146}
     flower: {ray_count: 36, ray_row_count: 4, ray_width: 0.055, involucre_height: 0.28, spine_length: 0.15}
-    fruit: {head_spread: 170, beak_ratio: 2.6, pappus_spread: 82, pappus_ratio: 1.5, size_ratio: 1.2}
-    views: {insets: [fruit, involucre]}
+    fruit: {head_spread: 170, beak_ratio: 2.6, pappus_spread: 82, pappus_ratio: 1.5, size_ratio: 1.2, surface: spiny_apex, beak_color: "#dcd6bc"}
+    views: {insets: [fruit, involucre], fruit: [fruit, seed, leaf]}
   Tragopogon pratensis:
     habit: {node_count: 6, leaf_size: 250, leaf_inclination: 24, upper_leaf_scale: 0.65, branch_count: 0, basal_leaf_count: 4, basal_leaf_size: 280, basal_spread: 30, leaf_range: [0.15, 0.72], branch_reach: 165, shoots: [[-45, 760], [115, 590]]}
     leaf: {width_ratio: 0.06, widest_at: 0.08, apex_exponent: 1.3, color: "#7ba47c"}

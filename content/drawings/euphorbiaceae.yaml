@@ -9,7 +9,7 @@ genera:
     fruit: {type: schizocarp, width_ratio: 0.72, beak_ratio: 0.2}
   Mercurialis:
     flower: {type: small, lobe_count: 3, is_closed: true}
-    fruit: {part_count: 2, has_hairs: true}
+    fruit: {part_count: 2, surface: bristly}
     inflorescence: {type: branched_spikes, flower_size: 11, branches_per_node: 2, bare_share: 0.42, thickness: 4, cluster_spacing: 16, terminal_share: 0, branch_angle: 26, branch_turn: 14, top_branch_scale: 0.9, top_leaf_scale: 0.75}
 species:
   Euphorbia amygdaloides:

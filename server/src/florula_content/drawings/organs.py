@@ -109,6 +109,7 @@ class Stem(Parameters):
     ridge_count: int = Field(default=0, ge=0, le=16)  # 0 follows the stem_section trait
     hair_scale: float = Field(default=1.0, gt=0, le=4)
     has_single_hair_line: bool = False
+    has_retrorse_prickles: bool = False  # replaces the hairs in the stem_detail figure
     spiny_wing_width: float = Field(default=0.0, ge=0, le=20)
     tuber_form: TuberForm = "round"  # applies if the underground_organ trait is tuber
 

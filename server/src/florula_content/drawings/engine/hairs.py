@@ -10,6 +10,7 @@ from florula_content.drawings.engine.transforms import cross, normalize, place
 
 HAIR_COLOR = "#7d8468"
 HAIR_OPACITY = 0.55
+GLAND_SIZE = 2.0
 
 
 def sample_surface(
@@ -40,6 +41,7 @@ def build_hairs(
     color: Color = HAIR_COLOR,
     opacity: float = HAIR_OPACITY,
     gland_color: Color | None = None,
+    gland_size: float = GLAND_SIZE,
 ) -> Model:
     """Build `count` hairs on the first surface of `model`. `lean` tilts them towards its tip."""
     surface = next((batch for batch in model if isinstance(batch, Surface)), None)
@@ -51,8 +53,8 @@ def build_hairs(
     hairs = Strokes(np.stack([roots, tips], axis=1), parse_color(color), opacity=opacity)
     if gland_color is None:
         return [hairs]
-    glands = np.stack([tips, tips + directions * 2], axis=1)
-    return [hairs, replace(hairs, points=glands, color=parse_color(gland_color), width=2.0)]
+    glands = np.stack([tips, tips + directions * gland_size], axis=1)
+    return [hairs, replace(hairs, points=glands, color=parse_color(gland_color), width=gland_size)]
 
 
 def build_margin_hairs(

@@ -4,7 +4,7 @@ import numpy as np
 from numpy.typing import ArrayLike
 
 from florula_content.drawings.engine.curves import sample_bezier
-from florula_content.drawings.engine.model import Model, as_array, stack_layers, stack_points
+from florula_content.drawings.engine.model import Array, Model, as_array, stack_layers, stack_points
 from florula_content.drawings.engine.solids import build_tube
 from florula_content.drawings.engine.transforms import FRONT, ORIGIN, UP, normalize, place
 from florula_content.drawings.habits.roots import build_roots
@@ -19,10 +19,8 @@ PEDUNCLE_LENGTH = 45
 SESSILE_FLOWER_TILT = 0.3
 
 
-def mount_on_stalk(
-    plant: DrawingRecord, organ: Model, size: float, direction: ArrayLike, facing: ArrayLike = UP
-) -> Model:
-    """Turn `organ` to `direction` and add a stalk that curves to it from below or the side."""
+def trace_stalk(size: float, direction: ArrayLike) -> Array:
+    """Return a path from below or the side that reaches the origin along `direction`."""
     axis = normalize(direction)
     is_hanging = axis[1] < -0.5
     foot = (
@@ -31,11 +29,20 @@ def mount_on_stalk(
     )
     if axis[2] > 0.6:
         foot[1] -= size * 0.1
-    path = sample_bezier(foot, foot + UP * size * 0.24, -axis * size * 0.22, ORIGIN, count=14)
+    return sample_bezier(foot, foot + UP * size * 0.24, -axis * size * 0.22, ORIGIN, count=14)
+
+
+def mount_on_stalk(
+    plant: DrawingRecord, organ: Model, size: float, direction: ArrayLike, facing: ArrayLike = UP
+) -> Model:
+    """Turn `organ` to `direction` and add its stalk."""
+    path = trace_stalk(size, direction)
     stalk = build_stem(
         plant, path, (size / 62, size / 58), plant.create_random("stalk"), size / 260 + 0.4
     )
-    return stack_layers(stalk, -FRONT * size) + place(organ, direction=axis, facing=facing)
+    return stack_layers(stalk, -FRONT * size) + place(
+        organ, direction=normalize(direction), facing=facing
+    )
 
 
 def build_flower_figure(plant: DrawingRecord, size: float) -> Model:

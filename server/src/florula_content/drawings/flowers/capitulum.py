@@ -65,6 +65,7 @@ HEAD_DIRECTIONS = {
     "tufted": (0.12, 1.0, 0.22),
 }
 MIN_SIZE_FOR_HEAD_PARTS = 19
+HALF_CLOSED_INCLINATION = 24
 
 
 class Capitulum(Flower):
@@ -90,8 +91,13 @@ class Capitulum(Flower):
     involucre_radius: float = Field(default=0.18, gt=0, le=0.6)
     involucre_color: HexColor = "#86a05c"
     involucre_hairs: InvolucreHairs = "hairless"
+    involucre_hair_color: HexColor | None = None
+    involucre_hair_scale: float = Field(default=1.0, gt=0, le=4)
     phyllary_row_count: int = Field(default=4, ge=1, le=10)
     phyllary_count: int = Field(default=14, ge=4, le=30)
+    outer_row_ratio: float = Field(
+        default=0.48, ge=0.1, le=1
+    )  # the shorter of two rows, per height
     phyllary_tip: PhyllaryTip = "plain"
     phyllary_tip_color: HexColor | None = None
     phyllary_edge_color: HexColor | None = None
@@ -99,6 +105,10 @@ class Capitulum(Flower):
     outer_bract_count: int = Field(default=0, ge=0, le=24)
     outer_bract_length: float = Field(default=0.6, gt=0, le=1.5)
     outer_bract_width: float = Field(default=0.2, gt=0, le=0.6)
+    outer_bract_inclination: float = Field(default=72, ge=0, le=170)
+    outer_bract_position: float = Field(default=0.4, ge=0, le=1)  # share of the involucre's height
+    peduncle_scale_count: int = Field(default=0, ge=0, le=8)
+    has_receptacle_scales: bool = False
     is_seen_from_side: bool = False
 
     @classmethod
@@ -132,19 +142,26 @@ class Capitulum(Flower):
             return HEAD_DIRECTIONS["discoid"]
         return HEAD_DIRECTIONS["tufted" if self.is_seen_from_side else self.form]
 
+    @property
+    def is_half_closed(self) -> bool:
+        return self.ray_inclination <= HALF_CLOSED_INCLINATION
+
     def get_involucre(self, size: float) -> Involucre:
         return Involucre(
-            self.involucre_height * size,
-            self.involucre_radius * size,
-            self.involucre_form,
-            self.phyllary_row_count,
-            self.phyllary_count,
-            self.phyllary_tip,
-            self.involucre_color,
-            self.phyllary_tip_color or self.involucre_color,
-            self.phyllary_edge_color,
-            self.spine_length * size,
-            self.involucre_hairs,
+            height=self.involucre_height * size,
+            radius=self.involucre_radius * size,
+            form=self.involucre_form,
+            row_count=self.phyllary_row_count,
+            outer_row_ratio=self.outer_row_ratio,
+            phyllary_count=self.phyllary_count,
+            tip=self.phyllary_tip,
+            color=self.involucre_color,
+            tip_color=self.phyllary_tip_color or self.involucre_color,
+            edge_color=self.phyllary_edge_color,
+            spine_length=self.spine_length * size,
+            hair_type=self.involucre_hairs,
+            hair_color=self.involucre_hair_color,
+            hair_scale=self.involucre_hair_scale,
         )
 
     @override
@@ -163,13 +180,12 @@ class Capitulum(Flower):
                 self.outer_bract_count,
                 size * self.outer_bract_length,
                 self.involucre_color,
-                72,
+                self.outer_bract_inclination,
                 self.outer_bract_width,
                 10,
             )
-            model += anchor_whorl(
-                place(bracts, UP * involucre.height * 0.4), -size * 0.02, size * 0.01
-            )
+            bracts = place(bracts, UP * involucre.height * self.outer_bract_position)
+            model += anchor_whorl(bracts, -size * 0.02, size * 0.01)
         return model
 
     def _build_bud(self, plant: DrawingRecord, size: float, random: np.random.Generator) -> Model:
@@ -203,7 +219,8 @@ class Capitulum(Flower):
     ) -> Model:
         if not self.ray_count or self.form == "discoid":
             return []
-        radius = rim_radius * (0.45 if self.form == "ligulate" else 0.85)
+        is_open_ligulate = self.form == "ligulate" and not self.is_half_closed
+        radius = rim_radius * (0.45 if is_open_ligulate else 0.85)
         length = size * self.ray_length if self.ray_length else size / 2 - radius
         ray = warp(self.build_ray(plant, length, size * self.ray_width), length, bend=16)
         model: Model = []
@@ -223,6 +240,8 @@ class Capitulum(Flower):
     def _build_center(
         self, plant: DrawingRecord, size: float, rim_radius: float, random: np.random.Generator
     ) -> Model:
+        if self.form == "ligulate" and self.is_half_closed:
+            return []
         color = parse_color(self.disc_color or plant.flower_color)
         if self.form == "tufted":
             center = build_floret_tuft(

@@ -46,8 +46,10 @@ def build_ligule(
     base_color = deepen_color(mix_colors(color, LIGULE_SHADOW_COLOR, 0.07), 0.25)
     colors = mix_colors(base_color, color, along * 1.5 + 0 * across)
     ink = 1.0 if parse_color(color).min() > 0.85 else min(0.3 + width / 30, 0.8)
+    # The back of a strap is coloured only in a median stripe.
+    stripe = np.clip(1.7 - 2.2 * np.abs(across), 0, 1) if is_strap and has_teeth else 1 + 0 * across
     back_colors = (
-        None if back_color is None else mix_colors(colors, back_color, along + 0.3 + 0 * across)
+        None if back_color is None else mix_colors(colors, back_color, (along + 0.3) * stripe)
     )
     return stack_layers(
         [Surface(grid[None], colors, back_colors, ink=ink, rib_step=2 * (width > 14))],

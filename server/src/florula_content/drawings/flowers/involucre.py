@@ -7,7 +7,7 @@ import numpy as np
 
 from florula_content.drawings.engine.colors import Color, deepen_color, mix_colors
 from florula_content.drawings.engine.curves import count_samples, sample_bezier, sample_spline
-from florula_content.drawings.engine.hairs import build_hairs
+from florula_content.drawings.engine.hairs import GLAND_SIZE, HAIR_COLOR, HAIR_OPACITY, build_hairs
 from florula_content.drawings.engine.model import (
     Array,
     Model,
@@ -27,8 +27,8 @@ PhyllaryTip = Literal["plain", "dark", "spiny", "hooked", "fringed", "papery", "
 # Relative radius at evenly spaced heights.
 INVOLUCRE_PROFILES = {
     "bowl": (0.12, 0.62, 0.86, 0.97, 1.0),
-    "cylinder": (0.25, 0.95, 1.0, 0.95, 1.08),
-    "flask": (0.25, 1.0, 0.95, 0.68, 0.58),
+    "cylinder": (0.1, 0.95, 1.0, 0.95, 1.08),
+    "flask": (0.1, 1.0, 0.95, 0.68, 0.58),
     "globe": (0.15, 0.88, 1.0, 0.88, 0.5),
 }
 MIN_RADIUS_FOR_PHYLLARIES = 5.5
@@ -46,6 +46,7 @@ class Involucre:
     radius: float
     form: InvolucreForm
     row_count: int
+    outer_row_ratio: float
     phyllary_count: int  # per row
     tip: PhyllaryTip
     color: Color
@@ -53,6 +54,8 @@ class Involucre:
     edge_color: Color | None
     spine_length: float
     hair_type: InvolucreHairs
+    hair_color: Color | None
+    hair_scale: float
 
     @property
     def rim_radius(self) -> float:
@@ -85,7 +88,7 @@ class Involucre:
     def _get_row_spans(self) -> Array:
         """Return the start and end of each row in shares of the height, the innermost first."""
         if self.row_count <= 2:
-            return as_array([(0.04, 1.0), (0.02, 0.48)][: self.row_count])
+            return as_array([(0.04, 1.0), (0.02, self.outer_row_ratio)][: self.row_count])
         row_count = min(self.row_count, max(3, int(self.height / 7)))
         ends = np.linspace(1, 1.1 / row_count, row_count)
         return np.column_stack([np.maximum(ends - 2.1 / row_count, 0.01), ends])
@@ -139,7 +142,7 @@ class Involucre:
                 count=6,
             )
             return build_tube(paths, np.array([0.15, 0.13, 0.02]) * self.radius, self.color)
-        lift = heights * 2.4 - 1.3 if self.tip in ("hooked", "recurved") else heights + 0.3
+        lift = heights * 2.4 - 1.3 if self.tip == "hooked" else heights + 0.3
         spines = normalize(outward + UP * lift) * self.spine_length
         ends = tips + spines
         if self.tip == "hooked":
@@ -147,8 +150,13 @@ class Involucre:
                 tips - spines * 0.2, ends, normalize(UP - outward * 0.7) * self.spine_length * 0.2
             )
             return build_lines(paths, deepen_color(self.tip_color, 0.3), width * 1.1)
-        paths = sample_bezier(tips - UP * self.height * 0.08, tips + spines * 0.3, ends, count=4)
-        radius = self.radius * (0.11 if self.tip == "recurved" else 0.05)
+        starts = tips - UP * self.height * 0.08
+        if self.tip == "recurved":
+            ends = tips + (outward - UP * 0.3) * self.spine_length
+            paths = sample_bezier(starts, tips + UP * self.spine_length * 0.7, ends, count=6)
+            return build_tube(paths, np.array([0.09, 0.06, 0.015]) * self.radius, self.color)
+        paths = sample_bezier(starts, tips + spines * 0.3, ends, count=4)
+        radius = self.radius * 0.05
         return build_tube(
             paths,
             (radius, radius * 0.1),
@@ -156,15 +164,25 @@ class Involucre:
         )
 
     def _build_indumentum(self, body: Model, random: np.random.Generator) -> Model:
-        count, length = int(self.radius * 3.2), self.radius**0.6
+        count, length = int(self.radius * 3.2), self.radius**0.6 * self.hair_scale
+        if self.hair_type == "hairless":
+            return []
         if self.hair_type == "woolly":
-            return build_hairs(
+            wool = build_hairs(
                 body, count * 2, length * 1.7, random, lean=0.9, color=WOOL_COLOR, opacity=0.8
-            ) + build_hairs(body, count // 2, length * 1.7, random)
-        if self.hair_type in ("hairy", "glandular"):
-            gland_color = INVOLUCRE_GLAND_COLOR if self.hair_type == "glandular" else None
-            return build_hairs(body, count, length * 1.3, random, gland_color=gland_color)
-        return []
+            )
+            return wool + build_hairs(body, count // 2, length * 1.7, random)
+        gland_color = self.hair_color or INVOLUCRE_GLAND_COLOR
+        return build_hairs(
+            body,
+            count,
+            length * 1.3,
+            random,
+            color=self.hair_color or HAIR_COLOR,
+            opacity=0.9 if self.hair_color else HAIR_OPACITY,
+            gland_color=gland_color if self.hair_type == "glandular" else None,
+            gland_size=max(GLAND_SIZE, self.radius / 22),
+        )
 
 
 def _trace_hooks(starts: Array, ends: Array, hooks: Array) -> Array:

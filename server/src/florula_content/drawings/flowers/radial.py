@@ -10,7 +10,14 @@ from florula_content.drawings.engine.blade import BladePaint, build_blade
 from florula_content.drawings.engine.blade_shape import BladeShape
 from florula_content.drawings.engine.colors import deepen_color, mix_colors
 from florula_content.drawings.engine.hairs import build_spots
-from florula_content.drawings.engine.model import Model, group_by_depth, stack_layers, stack_points
+from florula_content.drawings.engine.model import (
+    Model,
+    group_by_depth,
+    merge_outlines,
+    stack_layers,
+    stack_points,
+)
+from florula_content.drawings.engine.patches import build_lens
 from florula_content.drawings.engine.solids import build_ellipsoid, build_tube
 from florula_content.drawings.engine.transforms import UP, place, place_whorl, warp
 from florula_content.drawings.flowers.floral_parts import (
@@ -49,6 +56,7 @@ class RadialFlower(Flower):
     petal_widest_at: float = Field(default=0.64, gt=0, lt=1)
     petal_inclination: float = Field(default=66, ge=5, le=150)
     petal_bend: float = Field(default=12, ge=-120, le=160)
+    petal_awn_ratio: float = Field(default=0.0, ge=0, le=1)  # awn length per petal length
     petal_gloss: float = Field(default=0.0, ge=0, le=1)
     center_color: HexColor | None = None
     vein_color: HexColor | None = None
@@ -174,7 +182,13 @@ class RadialFlower(Flower):
         )
 
     def build_petal(self, plant: DrawingRecord, length: float, paint: BladePaint) -> Model:
-        return build_blade(self.get_petal_shape(plant), length, paint)
+        petal = build_blade(self.get_petal_shape(plant), length, paint)
+        if not self.petal_awn_ratio:
+            return petal
+        awn = build_lens(
+            length * (self.petal_awn_ratio + 0.1), length * 0.09, paint.color, widest_at=0.1
+        )
+        return merge_outlines(petal + place(awn, UP * length * 0.9))
 
     def build_corolla(self, plant: DrawingRecord, size: float, count: int) -> Model:
         length = size * self.petal_length

@@ -7,11 +7,19 @@ import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
+from florula_content.drawings.engine.arcs import alternate_signs
 from florula_content.drawings.engine.colors import deepen_color, mix_colors
 from florula_content.drawings.engine.curves import sample_bezier
 from florula_content.drawings.engine.hairs import build_hairs
-from florula_content.drawings.engine.model import Model, as_array, group_by_depth, stack_points
-from florula_content.drawings.engine.patches import build_lens
+from florula_content.drawings.engine.model import (
+    Array,
+    Model,
+    as_array,
+    group_by_depth,
+    stack_layers,
+    stack_points,
+)
+from florula_content.drawings.engine.patches import build_disc, build_lens
 from florula_content.drawings.engine.solids import (
     build_body,
     build_lines,
@@ -25,6 +33,7 @@ from florula_content.drawings.engine.transforms import (
     UP,
     compute_directions,
     cross,
+    map_points,
     normalize,
     place,
     place_whorl,
@@ -38,8 +47,19 @@ from florula_content.drawings.traits import Traits
 
 PappusForm = Literal["none", "simple_hairs", "feathery", "scales", "awns"]
 
+AcheneApex = Literal["rounded", "tapered", "truncate"]
+
+# Heights from base to apex, and the relative radii at these heights.
+ACHENE_HEIGHTS = (0, 0.08, 0.4, 0.75, 0.96, 1)
+ACHENE_RADII = {
+    "rounded": (0.1, 0.5, 0.9, 1, 0.62, 0.1),
+    "tapered": (0.1, 0.55, 1, 0.72, 0.36, 0.3),
+    "truncate": (0.1, 0.55, 0.92, 1, 1, 0.95),
+}
+ACHENE_HAIR_COLOR = "#efe9d6"
+WRINKLE_ROW_COUNT = 17
 PAPPUS_SHADOW_COLOR = "#8c897c"
-MIN_LENGTH_FOR_BARBS = 50
+MIN_LENGTH_FOR_RELIEF = 50
 
 
 class Cypsela(Fruit):
@@ -52,6 +72,10 @@ class Cypsela(Fruit):
     color: HexColor = "#94744c"
     width_ratio: float = Field(default=0.26, gt=0, le=1)
     rib_count: int = Field(default=10, ge=0, le=20)
+    apex: AcheneApex = "rounded"
+    surface: Literal["smooth", "cross_wrinkled", "hairy", "spiny_apex"] = "smooth"
+    curvature: float = Field(default=0, ge=0, le=60)  # degrees
+    beak_color: HexColor = STRAW_COLOR
     beak_ratio: float = Field(default=0.0, ge=0, le=4)
     pappus: PappusForm = "simple_hairs"
     pappus_ratio: float = Field(default=1.4, gt=0, le=6)
@@ -104,8 +128,11 @@ class Cypsela(Fruit):
         if self.head_spread > 100:
             bracts = build_sepals(12, size * 0.24, involucre.color, 150, 0.2)
             return place(bracts + achenes, UP * size * 0.05)
-        return involucre.build_bracts(random) + group_by_depth(
-            place(achenes, UP * involucre.height * 0.75), -UP * 0.1
+        receptacle = build_disc(involucre.rim_radius, deepen_color(involucre.color, 0.5))
+        return (
+            stack_layers(place(receptacle, UP * involucre.height, FRONT, UP), -FRONT * size)
+            + involucre.build_bracts(random)
+            + group_by_depth(place(achenes, UP * involucre.height * 0.75), -UP * 0.1)
         )
 
     @override
@@ -121,13 +148,9 @@ class Cypsela(Fruit):
 
     def _build_achene(self, size: float, hair_count: int) -> Model:
         length = size / (1 + self.beak_ratio + self.pappus_ratio * self.has_hairs * 0.8)
-        rib_count = self.rib_count if length > MIN_LENGTH_FOR_BARBS else 0
-        profile = np.column_stack(
-            [
-                (0, 0.08, 0.4, 0.75, 0.96, 1),
-                as_array((0.1, 0.5, 0.9, 1, 0.62, 0.1)) * self.width_ratio / 2,
-            ]
-        )
+        rib_count = self.rib_count if length > MIN_LENGTH_FOR_RELIEF else 0
+        radii = as_array(ACHENE_RADII[self.apex]) * self.width_ratio / 2
+        profile = np.column_stack([ACHENE_HEIGHTS, radii])
         model = build_body(
             profile,
             length,
@@ -136,14 +159,50 @@ class Cypsela(Fruit):
             rib_count=rib_count,
             groove_depth=0.14 * bool(rib_count),
         )
+        if length > MIN_LENGTH_FOR_RELIEF and self.surface != "smooth":
+            model += self._build_surface(model, length, radii)
+        if self.curvature:
+            # The apex stays on the y axis, where the beak and the pappus continue.
+            sag = length * np.radians(self.curvature) / 2
+            model = map_points(
+                model,
+                lambda points: points + stack_points(sag * (1 - points[..., 1] / length) ** 2, 0),
+            )
         top = length * (1 + self.beak_ratio)
         if self.beak_ratio:
             model += build_tube(
                 stack_points(0, np.linspace(length * 0.95, top, 5)),
                 np.array([3, 1, 1, 1, 1.2]) * length / 60,
-                STRAW_COLOR,
+                self.beak_color,
             )
         return model + place(self._build_pappus(length, hair_count), UP * top * 0.98)
+
+    def _build_surface(self, body: Model, length: float, radii: Array) -> Model:
+        """Build the hairs, wrinkles or spines of `body`, whose profile has `radii`."""
+        if self.surface == "hairy":
+            random = np.random.default_rng(0)
+            return build_hairs(
+                body,
+                int(length),
+                length / 11,
+                random,
+                lean=1.6,
+                color=ACHENE_HAIR_COLOR,
+                opacity=0.9,
+            )
+        is_spiny = self.surface == "spiny_apex"
+        heights = (
+            np.linspace(0.68, 0.92, 4) if is_spiny else np.linspace(0.1, 0.92, WRINKLE_ROW_COUNT)
+        )
+        spokes = compute_directions(np.linspace(0, 180, 7 if is_spiny else 13), 90)
+        ring_radii = np.interp(heights, ACHENE_HEIGHTS, radii)[:, None, None]
+        rings = (spokes * ring_radii + UP * heights[:, None, None]) * length
+        if is_spiny:
+            spine = build_lens(length * 0.08, length * 0.025, self.color, widest_at=0.1)
+            directions = np.tile(spokes + UP * 1.2, (len(heights), 1))
+            return place(spine, rings.reshape(-1, 3) + FRONT * length * 0.05, directions)
+        rings += stack_points(0, alternate_signs(len(spokes)) * 0.004, 0.04) * length
+        return build_lines(rings, deepen_color(self.color, 0.7), 1 + length / 260, 0.75)
 
     def _build_pappus(self, length: float, hair_count: int) -> Model:
         radius = length * self.width_ratio * 0.3

@@ -1,19 +1,43 @@
 """Fruits that split into one-seeded parts."""
 
+from typing import Literal
+
 import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
-from florula_content.drawings.engine.colors import mix_colors
+from florula_content.drawings.engine.colors import deepen_color, mix_colors
 from florula_content.drawings.engine.hairs import build_hairs
 from florula_content.drawings.engine.model import Model, group_by_depth, stack_layers, stack_points
-from florula_content.drawings.engine.solids import build_ellipsoid, build_tube
-from florula_content.drawings.engine.transforms import UP, place_whorl
-from florula_content.drawings.flowers.floral_parts import MIN_SIZE_FOR_STAMENS
+from florula_content.drawings.engine.patches import build_disc, build_lens
+from florula_content.drawings.engine.solids import (
+    build_ellipsoid,
+    build_lines,
+    build_tube,
+    distribute_on_ellipsoid,
+)
+from florula_content.drawings.engine.transforms import (
+    FRONT,
+    ORIGIN,
+    UP,
+    compute_directions,
+    cross,
+    normalize,
+    place,
+    place_whorl,
+)
+from florula_content.drawings.flowers.floral_parts import MIN_SIZE_FOR_STAMENS, build_sepals
+from florula_content.drawings.fruits.hooked_bur import build_hooked_bristles
 from florula_content.drawings.fruits.seeds import build_persistent_calyx
 from florula_content.drawings.organs import Defaults, DrawingRecord, Fruit
 from florula_content.drawings.palette import PISTIL_COLOR, SEED_COLOR, HexColor
 from florula_content.drawings.traits import Traits
+
+MericarpSurface = Literal["smooth", "wrinkled", "granular", "warty", "bristly", "hooked"]
+
+RELIEF_COUNTS = {"wrinkled": 130, "granular": 300, "warty": 150, "hooked": 170}
+MIN_SIZE_FOR_RELIEF = 100
+HOOK_COLOR = "#5c553c"
 
 
 class Schizocarp(Fruit):
@@ -24,7 +48,8 @@ class Schizocarp(Fruit):
     rib_count: int = Field(default=8, ge=0, le=16)
     beak_ratio: float = Field(default=0.16, ge=0, le=8)
     groove_depth: float = Field(default=0.14, ge=0, le=0.8)
-    has_hairs: bool = False
+    surface: MericarpSurface = "smooth"
+    has_calyx_crown: bool = False
 
     @classmethod
     @override
@@ -41,6 +66,9 @@ class Schizocarp(Fruit):
         }
         if not traits.is_typically("inflorescence", "compound_umbel"):
             defaults |= {"rib_count": 0, "beak_ratio": 0.0}
+        if traits.has_any("fruit_appendage", "hooks", "spines"):
+            has_hooks = traits.is_typically("fruit_appendage", "hooks")
+            defaults |= {"surface": "hooked" if has_hooks else "bristly"}
         if traits.has_any("fruit_appendage", "beak") and traits.is_typically(
             "ovary_position", "superior"
         ):
@@ -52,10 +80,17 @@ class Schizocarp(Fruit):
         length = size / (1 + self.beak_ratio)
         radius = length * self.width_ratio * max(0.42, self.part_count / 9)
         part = group_by_depth(self.build_detail(plant, length), UP * length / 2)
-        model = place_whorl(part, self.part_count, 0, radius=radius, phase=8)
+        # The parts are not rotated, because only their front has a relief.
+        centres = (
+            compute_directions(8 + np.arange(self.part_count) * 360 / self.part_count, 90) * radius
+        )
+        model = place(part, centres)
         model += stack_layers(
             build_ellipsoid(length * 0.4, radius * 1.1, plant.stem_color, taper=-0.4), -UP * length
         )
+        if self.has_calyx_crown and size > MIN_SIZE_FOR_STAMENS:
+            teeth = build_sepals(3, length * 0.38, plant.stem_color, 32, 0.4, 10)
+            model += place(teeth, centres + UP * length * 0.92)
         if self.beak_ratio > 1:
             beak = build_tube(
                 stack_points(0, np.linspace(length / 2, size, 8)),
@@ -84,14 +119,45 @@ class Schizocarp(Fruit):
             rib_count=rib_count,
             groove_depth=self.groove_depth * bool(rib_count),
         )
-        if self.has_hairs or plant.traits.has_any("fruit_appendage", "hooks", "spines"):
-            part += build_hairs(
-                part,
-                int(size * 0.6),
-                size * 0.13,
-                plant.create_random("bristles"),
-                lean=0,
-                color=SEED_COLOR,
-                opacity=0.8,
+        return part + self._build_surface(plant, part, size)
+
+    def _build_surface(self, plant: DrawingRecord, part: Model, size: float) -> Model:
+        """Build the bristles or the relief of the mericarp `part`, which is `size` long."""
+        random = plant.create_random("bristles")
+        if self.surface == "bristly" or (self.surface == "hooked" and size < MIN_SIZE_FOR_RELIEF):
+            return build_hairs(
+                part, int(size * 0.6), size * 0.13, random, lean=0, color=SEED_COLOR, opacity=0.8
             )
-        return part
+        if self.surface == "smooth" or size < MIN_SIZE_FOR_RELIEF:
+            return []
+        count = RELIEF_COUNTS[self.surface]
+        positions, normals = distribute_on_ellipsoid(count, size * self.width_ratio, size)
+        is_near = normals[:, 2] > -0.3
+        positions, normals = positions[is_near] + UP * size / 2, normals[is_near]
+        if self.surface == "hooked":
+            hook = build_hooked_bristles(ORIGIN, np.zeros(1), size * 0.15, HOOK_COLOR)
+            return place(hook, positions, normals)
+        if self.surface == "wrinkled":
+            tangents = normalize(cross(normals, UP + random.normal(0, 0.5, normals.shape)))
+            steps = np.linspace(-0.05, 0.05, 4)[:, None] * tangents[:, None]
+            paths = (
+                positions[:, None]
+                + (
+                    steps
+                    + random.normal(0, 0.005, steps.shape)
+                    + normals[:, None] * 0.004
+                    + FRONT * 0.02
+                )
+                * size
+            )
+            return build_lines(paths, deepen_color(self.color, 0.6), 1 + size / 300, 0.6)
+        radius = size * 0.5 / count**0.5
+        color = deepen_color(self.color, -0.2)
+        if self.surface == "granular":
+            return place(
+                build_disc(np.full(8, radius * 0.9), color, ink=0.6), positions + FRONT * radius
+            )
+        wart = build_lens(radius * 1.9, radius * 1.8, color, widest_at=0.25)
+        return place(
+            wart, positions + (FRONT - normals * 0.5) * radius, normals * (1, 1, 0.3) + UP * 0.05
+        )

@@ -1,14 +1,19 @@
 """Composites, umbellifers and herbs with radial flowers."""
 
-from florula_content.drawings.figures.herb_figures import (
-    build_fruiting_umbel_figure,
+from functools import partial
+
+from florula_content.drawings.figures.composite_figures import (
     build_head_floret_figure,
     build_involucre_figure,
+)
+from florula_content.drawings.figures.herb_figures import (
+    build_fruiting_umbel_figure,
     build_leaf_whorl_figure,
     build_stem_detail_figure,
     build_tight_rosette_figure,
     build_umbellet_figure,
 )
+from florula_content.drawings.figures.prickle_figures import build_leaf_tip_figure
 from florula_content.drawings.flowers.capitulum import Capitulum
 from florula_content.drawings.flowers.clawed import ClawedFlower
 from florula_content.drawings.flowers.cyathium import Cyathium
@@ -50,6 +55,9 @@ GROUP = OrganGroup(
         "fruiting_umbel": build_fruiting_umbel_figure,
         "stem_detail": build_stem_detail_figure,
         "leaf_whorl": build_leaf_whorl_figure,
+        "leaf_tip": build_leaf_tip_figure,
+        "leaf_tip_antrorse": partial(build_leaf_tip_figure, prickle_direction="antrorse"),
+        "leaf_tip_retrorse": partial(build_leaf_tip_figure, prickle_direction="retrorse"),
         "tight_rosette": build_tight_rosette_figure,
     },
 )
