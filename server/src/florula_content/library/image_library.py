@@ -59,10 +59,18 @@ class ImageLibrary:
         self.record_rejected_url(image.url)
         self.pending.remove_image(image)
 
+    def save_indexes(self) -> None:
+        # In this order, an interruption leaves an accepted image in both stores, not in neither.
+        self.accepted.save_index()
+        self.pending.save_index()
+
 
 @contextmanager
 def edit_library(directory: Path, *, create: bool = False) -> Iterator[ImageLibrary]:
-    """Yields the library under a lock, since two commands would overwrite each other's rows."""
+    """Yields the library and saves it afterwards, also after an error or Ctrl-C.
+
+    It holds a lock, since two commands would overwrite each other's rows.
+    """
     if not create and not (directory / CSV_FILE_NAME).exists():
         raise ContentError(f"{directory} is not an image library: it has no {CSV_FILE_NAME}")
     directory.mkdir(parents=True, exist_ok=True)
@@ -73,4 +81,8 @@ def edit_library(directory: Path, *, create: bool = False) -> Iterator[ImageLibr
             raise ContentError(f"another command is changing the library {directory}") from error
         if not (directory / CSV_FILE_NAME).exists():
             write_library(directory, [])
-        yield ImageLibrary(directory)
+        library = ImageLibrary(directory)
+        try:
+            yield library
+        finally:
+            library.save_indexes()

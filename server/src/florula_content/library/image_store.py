@@ -9,7 +9,7 @@ from PIL import Image, ImageChops, ImageStat
 
 from florula_content.atomic_files import write_file_atomically
 from florula_content.library.library_csv import CSV_FILE_NAME, read_library, write_library
-from florula_content.library.library_image import LibraryImage, resolve_image_path
+from florula_content.library.library_image import LibraryImage, get_image_path
 
 FILE_DIGEST_LENGTH = 8
 SIGNATURE_SIZE = (32, 32)
@@ -28,16 +28,18 @@ def are_signatures_similar(first: Image.Image, second: Image.Image) -> bool:
 
 
 class ImageStore:
-    """Saves its index after every change, so that an interrupted command loses nothing."""
+    """Until save_index, the index on disk and the files that it lists stay as they were."""
 
     def __init__(self, directory: Path) -> None:
         self.directory = directory
         self.images = read_library(directory) if (directory / CSV_FILE_NAME).exists() else []
+        self._has_unsaved_changes = False
+        self._removed_paths: list[Path] = []
         self._digests: dict[str, str] = {}
         self._signatures: dict[str, Image.Image] = {}
 
     def get_path(self, image: LibraryImage) -> Path:
-        return resolve_image_path(self.directory, image.file)
+        return get_image_path(self.directory, image.file)
 
     def find_duplicate(self, species_id: int, data: bytes) -> LibraryImage | None:
         """Returns an image with the same bytes, or one of species_id that looks the same."""
@@ -56,13 +58,20 @@ class ImageStore:
         file = f"files/{slug}-{hashlib.sha256(data).hexdigest()[:FILE_DIGEST_LENGTH]}.webp"
         write_file_atomically(self.directory / file, data)
         self.images.append(image.model_copy(update={"file": file}))
-        write_library(self.directory, self.images)
+        self._has_unsaved_changes = True
 
     def remove_image(self, image: LibraryImage) -> None:
-        path = self.get_path(image)
         self.images.remove(image)
-        write_library(self.directory, self.images)
-        path.unlink()
+        self._removed_paths.append(self.get_path(image))
+        self._has_unsaved_changes = True
+
+    def save_index(self) -> None:
+        """Writes the index, and then deletes the files of removed images."""
+        if self._has_unsaved_changes:
+            write_library(self.directory, self.images)
+            self._has_unsaved_changes = False
+        while self._removed_paths:
+            self._removed_paths.pop().unlink()
 
     def _get_digest(self, image: LibraryImage) -> str:
         if image.file not in self._digests:

@@ -7,7 +7,7 @@ from pathlib import Path
 from florula_content.errors import ContentError
 from florula_content.library.downloader import Downloader, DownloadsSuspendedError
 from florula_content.library.image_library import ImageLibrary
-from florula_content.library.library_csv import read_image_rows
+from florula_content.library.library_csv import ImageRow, read_image_rows
 from florula_content.library.library_image import (
     COLUMNS,
     LibraryImage,
@@ -48,11 +48,8 @@ class ImageImporter:
 
         report = ImportReport()
         for row in track_progress(rows, len(rows), "Importing"):
-            cells = {
-                column: row.cells.get(column) or default_cells.get(column, "") for column in COLUMNS
-            }
             try:
-                image = self._parse_row(cells)
+                image = self._parse_row(row, default_cells)
                 if image.file:
                     self._import_file(image, source_directory, report)
                 else:
@@ -64,7 +61,12 @@ class ImageImporter:
                 break
         return report
 
-    def _parse_row(self, cells: dict[str, str]) -> LibraryImage:
+    def _parse_row(self, row: ImageRow, default_cells: Mapping[str, str]) -> LibraryImage:
+        if row.has_surplus_cells:
+            raise ContentError("more cells than the header; quote a cell that has the delimiter")
+        cells = {
+            column: row.cells.get(column) or default_cells.get(column, "") for column in COLUMNS
+        }
         name = cells["scientific_name"]
         species = self.matcher.match_name(name)
         if species is None:
@@ -100,6 +102,8 @@ class ImageImporter:
             report.duplicate_count += 1
         else:
             self.library.pending.add_image(image, data)
+            # Saved at once, so that even a killed import does not repeat a download.
+            self.library.save_indexes()
             report.downloaded_count += 1
 
 

@@ -15,7 +15,7 @@ from florula_content.library.library_image import (
 from florula_content.tables import read_csv_candidates, write_csv
 
 CSV_FILE_NAME = "images.csv"
-REQUIRED_COLUMNS = {"scientific_name", "license"}
+NAME_COLUMN = "scientific_name"
 
 
 @dataclass(frozen=True)
@@ -24,6 +24,8 @@ class ImageRow:
 
     location: str
     cells: dict[str, str]
+    has_surplus_cells: bool = False
+    """Whether the row is longer than the header, as an unquoted delimiter makes it."""
 
 
 def read_image_rows(path: Path) -> list[ImageRow]:
@@ -31,17 +33,21 @@ def read_image_rows(path: Path) -> list[ImageRow]:
     for table in read_csv_candidates(path):
         for header_index, row in enumerate(table):
             columns = [re.sub(r"[\s-]+", "_", cell.lower()) for cell in row]
-            if not REQUIRED_COLUMNS.issubset(columns):
+            if NAME_COLUMN not in columns:
                 continue
             for column in filter(None, columns):
                 if columns.count(column) > 1:
                     raise ContentError(f"{path}: the header repeats column {column!r}")
             return [
-                ImageRow(f"{path}, row {index + 1}", name_cells(columns, cells))
+                ImageRow(
+                    f"{path}, row {index + 1}",
+                    name_cells(columns, cells),
+                    any(cells[len(columns) :]),
+                )
                 for index, cells in enumerate(table)
                 if index > header_index and any(cells) and cells != row
             ]
-    raise ContentError(f"{path}: no header row with the columns {sorted(REQUIRED_COLUMNS)}")
+    raise ContentError(f"{path}: no header row with the column {NAME_COLUMN!r}")
 
 
 def name_cells(columns: Sequence[str], cells: Sequence[str]) -> dict[str, str]:

@@ -44,6 +44,8 @@ def normalize_image(data: bytes) -> NormalizedImage:
         ):
             if source.width * source.height > MAX_SOURCE_PIXELS:
                 raise Image.DecompressionBombError
+            # Decodes a large JPEG at a fraction of its size, and does nothing for other formats.
+            source.draft(None, (MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
             source.load()
             if is_normalized(source):
                 return NormalizedImage(data, source.copy())

@@ -170,3 +170,16 @@ def test_a_long_retry_after_stops_the_import(import_rows, image_server):
     )
     assert "pause of 7200 s" in report.problems[0]
     assert len(image_server.request_headers) == 1
+
+
+def test_refuses_a_credit_that_an_unquoted_comma_splits(import_source, source_directory):
+    create_image(1).save(source_directory / "a.png")
+    text = "file,scientific_name,license,author\na.png,Bellis perennis,CC-BY,Author, Test\n"
+    (source_directory / "list.csv").write_text(text)
+    assert "more cells than the header" in import_source(source_directory / "list.csv").problems[0]
+
+
+def test_the_default_license_replaces_a_missing_column(import_source, source_directory):
+    create_image(1).save(source_directory / "a.png")
+    (source_directory / "list.csv").write_text("file,scientific_name\na.png,Bellis perennis\n")
+    assert import_source(source_directory / "list.csv", license="CC0").added_count == 1
