@@ -1,6 +1,10 @@
 """The error that content tools raise for invalid input."""
 
-from pydantic import ValidationError
+from typing import TYPE_CHECKING
+
+if TYPE_CHECKING:
+    # Every command imports this module at start-up, and pydantic is slow to import.
+    from pydantic import ValidationError
 
 MAX_QUOTED_VALUE_LENGTH = 80
 
@@ -17,7 +21,7 @@ class ContentError(Exception):
         return "\n".join(self.problems)
 
 
-def describe_validation_error(error: ValidationError) -> list[str]:
+def describe_validation_error(error: "ValidationError") -> list[str]:
     """Returns one line per invalid field, naming the field and its value."""
     descriptions = []
     for detail in error.errors():

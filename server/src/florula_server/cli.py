@@ -4,16 +4,16 @@ import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
-from typing import TYPE_CHECKING, Annotated, NoReturn
+from typing import TYPE_CHECKING, Annotated
 
 import typer
 
 from florula_content.commands import content_app, images_app, pack_app
+from florula_content.commands.reporting import report_problems
+from florula_content.errors import ContentError
 
 if TYPE_CHECKING:
     from sqlalchemy import Connection
-
-    from florula_server.settings import Settings
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -39,8 +39,12 @@ def serve_api(
     """Serve the content pack and the feedback API, and relay feedback by mail."""
     import uvicorn
 
+    from florula_content.directory_settings import load_settings
+    from florula_server.settings import Settings
+
     # Reports invalid settings once, before any worker starts.
-    load_settings()
+    with report_problems():
+        load_settings(Settings)
     log_config = uvicorn.config.LOGGING_CONFIG | {"root": {"handlers": ["default"]}}
     uvicorn.run(
         "florula_server.app:create_app",
@@ -58,11 +62,16 @@ def serve_api(
 def migrate_database() -> None:
     """Upgrade the database at DATABASE_URL to the current schema."""
     from alembic import command
+    from alembic.util import CommandError
 
     from florula_server.database import create_alembic_config
 
-    with open_transaction() as connection:
-        command.upgrade(create_alembic_config(connection), "head")
+    with report_problems(), open_transaction() as connection:
+        try:
+            command.upgrade(create_alembic_config(connection), "head")
+        except CommandError as error:
+            advice = "A newer release of Florula may have migrated this database."
+            raise ContentError(str(error), advice=advice) from error
     typer.echo("The database schema is up to date.")
 
 
@@ -82,11 +91,11 @@ def create_owner(
         password = sys.stdin.readline().rstrip("\r\n")
     else:
         password = typer.prompt("Password", hide_input=True, confirmation_prompt=True)
-    with open_transaction() as connection, Session(connection) as session:
+    with report_problems(), open_transaction() as connection, Session(connection) as session:
         try:
             save_owner_account(session, username, password)
         except ValueError as error:
-            exit_with_error(str(error))
+            raise ContentError(str(error)) from error
         session.commit()
     typer.echo(f"Saved the account {username}.")
 
@@ -100,45 +109,28 @@ def write_openapi(
     """Write the OpenAPI document from which the app's API types are generated."""
     from florula_server.app import render_openapi
 
-    output.write_text(render_openapi(), encoding="utf-8", newline="\n")
+    with report_problems():
+        output.write_text(render_openapi(), encoding="utf-8", newline="\n")
     typer.echo(f"Wrote {output}.")
-
-
-def load_settings() -> "Settings":
-    from pydantic import ValidationError
-
-    from florula_server.settings import Settings
-
-    try:
-        return Settings()
-    except ValidationError as error:
-        problems = [
-            ": ".join([*(str(name).upper() for name in item["loc"]), item["msg"]])
-            for item in error.errors()
-        ]
-        exit_with_error("invalid settings\n  " + "\n  ".join(problems))
 
 
 @contextmanager
 def open_transaction() -> Iterator["Connection"]:
-    """Yield a connection to DATABASE_URL in a transaction, and exit on a database error."""
+    """Yield a connection to DATABASE_URL in a transaction. A database error is a ContentError."""
     from sqlalchemy.exc import SQLAlchemyError
 
+    from florula_content.directory_settings import load_settings
     from florula_server.database import create_database_engine, describe_database_error
+    from florula_server.settings import Settings
 
-    engine = create_database_engine(load_settings().database_url.get_secret_value())
+    engine = create_database_engine(load_settings(Settings).database_url.get_secret_value())
     try:
         with engine.begin() as connection:
             yield connection
     except SQLAlchemyError as error:
-        exit_with_error(
+        raise ContentError(
             f"DATABASE_URL ({engine.url.host}, database {engine.url.database}): "
             f"{describe_database_error(error)}"
-        )
+        ) from error
     finally:
         engine.dispose()
-
-
-def exit_with_error(message: str) -> NoReturn:
-    typer.echo(f"Error: {message}", err=True)
-    raise typer.Exit(1)

@@ -1,6 +1,7 @@
 """The PostgreSQL engine and the schema migrations."""
 
 from alembic.config import Config
+from psycopg.errors import UndefinedTable
 from sqlalchemy import Connection, Engine, create_engine, make_url
 from sqlalchemy.exc import DBAPIError, SQLAlchemyError
 
@@ -32,4 +33,7 @@ def create_alembic_config(connection: Connection) -> Config:
 def describe_database_error(error: SQLAlchemyError) -> str:
     """Return the first line of the driver's message; later lines can quote row values."""
     cause = error.orig if isinstance(error, DBAPIError) else error
-    return str(cause).partition("\n")[0]
+    description = str(cause).partition("\n")[0]
+    if isinstance(cause, UndefinedTable):
+        return f"{description}; run `florula migrate`"
+    return description

@@ -1,6 +1,5 @@
 """Typed settings, read from the environment and from `.env` in the working directory."""
 
-from pathlib import Path
 from typing import Annotated, Literal, Self
 
 from pydantic import (
@@ -12,9 +11,11 @@ from pydantic import (
     field_validator,
     model_validator,
 )
-from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from pydantic_settings import NoDecode
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
+
+from florula_content.directory_settings import DirectorySettings
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 8
@@ -24,18 +25,9 @@ POSTGRESQL_SCHEMES = ("postgresql", "postgres", "postgresql+psycopg")
 MailAddress = Annotated[str, Field(pattern=r"^[A-Za-z0-9._%+'=-]+@[A-Za-z0-9.-]+$")]
 
 
-class Settings(BaseSettings):
-    model_config = SettingsConfigDict(
-        env_file=".env",
-        env_file_encoding="utf-8-sig",
-        env_ignore_empty=True,
-        extra="ignore",
-        hide_input_in_errors=True,
-    )
-
+class Settings(DirectorySettings):
     database_url: SecretStr = SecretStr("postgresql://127.0.0.1:5432/florula")
-    pack_directory: Path = Path("build/pack")
-    cors_origins: Annotated[list[str], NoDecode] = []
+    cors_origins: Annotated[list[str], NoDecode] = Field(default_factory=list)
 
     smtp_host: str | None = None
     smtp_port: int = Field(default=587, ge=1, le=65535)
@@ -78,6 +70,13 @@ class Settings(BaseSettings):
             return origins.replace(",", " ").split()
         return origins
 
+    @field_validator("smtp_host")
+    @classmethod
+    def validate_smtp_host(cls, smtp_host: str | None) -> str | None:
+        if smtp_host is not None and not is_host_name(smtp_host):
+            raise ValueError(f"{smtp_host!r} is not a host name; the port belongs in SMTP_PORT")
+        return smtp_host
+
     @field_validator("token_secret")
     @classmethod
     def validate_token_secret(cls, token_secret: SecretStr | None) -> SecretStr | None:
@@ -100,6 +99,16 @@ class Settings(BaseSettings):
         if not (self.smtp_username + password).isascii():
             raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be ASCII")
         return self
+
+
+def is_host_name(host: str) -> bool:
+    """Return whether `host` is a name or an IP address, without a scheme or a port."""
+    try:
+        host.encode("idna")
+    except UnicodeError:
+        return False
+    # An IPv6 address has several colons.
+    return "/" not in host and host.count(":") != 1
 
 
 def is_placeholder_secret(secret: str) -> bool:

@@ -3,11 +3,13 @@ import sys
 
 import httpx
 import pytest
+from sqlalchemy import text
 from tests.support.server_process import ServerProcess
 from typer.testing import CliRunner
 
 from florula_server.app import render_openapi
 from florula_server.cli import app
+from florula_server.database import create_database_engine
 from florula_server.services.owner_accounts import find_owner_by_password
 
 PASSWORD = "a long passphrase"
@@ -32,6 +34,21 @@ def test_migrate_names_an_unreachable_database(run_command, unreachable_database
     assert result.exit_code == 1
     assert "DATABASE_URL" in result.stderr
     assert "hidden" not in result.stderr
+
+
+def test_migrate_names_a_revision_of_a_newer_release(run_command, empty_database_url):
+    run_command("migrate", DATABASE_URL=empty_database_url)
+    engine = create_database_engine(empty_database_url)
+    with engine.begin() as connection:
+        connection.execute(text("UPDATE alembic_version SET version_num = '9999'"))
+    engine.dispose()
+    assert "'9999'" in run_command("migrate", DATABASE_URL=empty_database_url).stderr
+
+
+def test_create_owner_asks_for_the_migrations(run_command, empty_database_url):
+    arguments = ("create-owner", "owner", "--password-stdin")
+    result = run_command(*arguments, stdin=PASSWORD, DATABASE_URL=empty_database_url)
+    assert "run `florula migrate`" in result.stderr
 
 
 @pytest.mark.parametrize("line_end", ["", "\n", "\r\n"])
@@ -60,6 +77,12 @@ def test_create_owner_refuses_invalid_input(run_command, username, password, exp
 def test_openapi_writes_the_document(run_command, tmp_path):
     run_command("openapi", "--output", str(tmp_path / "openapi.json"))
     assert (tmp_path / "openapi.json").read_text() == render_openapi()
+
+
+def test_openapi_names_a_missing_output_directory(run_command):
+    assert (
+        "missing/openapi.json" in run_command("openapi", "--output", "missing/openapi.json").stderr
+    )
 
 
 def test_serve_refuses_a_placeholder_secret(run_command):

@@ -5,10 +5,15 @@ from typing import Annotated
 
 import typer
 
+from florula_content.commands.garbage_collection import reduce_garbage_collection
 from florula_content.commands.options import DEFAULT_CONTENT_DIRECTORY, ContentDirectoryOption
 from florula_content.commands.reporting import report_problems
 
-content_app = typer.Typer(help="Check and maintain the species content.", no_args_is_help=True)
+content_app = typer.Typer(
+    help="Check and maintain the species content.",
+    no_args_is_help=True,
+    callback=reduce_garbage_collection,
+)
 
 
 @content_app.command("validate")

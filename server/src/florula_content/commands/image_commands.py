@@ -6,6 +6,7 @@ from typing import Annotated
 
 import typer
 
+from florula_content.commands.garbage_collection import reduce_garbage_collection
 from florula_content.commands.options import (
     DEFAULT_CACHE_DIRECTORY,
     DEFAULT_CONTENT_DIRECTORY,
@@ -31,7 +32,11 @@ ReviewCodesArgument = Annotated[
 ]
 AllPendingOption = Annotated[bool, typer.Option("--all", help="Select every pending image.")]
 
-images_app = typer.Typer(help="Grow and review the image library.", no_args_is_help=True)
+images_app = typer.Typer(
+    help="Grow and review the image library.",
+    no_args_is_help=True,
+    callback=reduce_garbage_collection,
+)
 
 
 class SheetSource(StrEnum):
@@ -66,7 +71,6 @@ def import_images(
     from florula_content.species_matcher import SpeciesMatcher
     from florula_content.validation.validated_corpus import load_corpus
 
-    directory = require_library_directory(library_directory)
     default_cells = {
         "author": author.strip(),
         "license": license_name,
@@ -74,7 +78,7 @@ def import_images(
     }
     with (
         report_problems(),
-        edit_library(directory, create=True) as library,
+        edit_library(require_library_directory(library_directory), create=True) as library,
         create_http_client(contact) as client,
     ):
         matcher = SpeciesMatcher(load_corpus(content_directory))

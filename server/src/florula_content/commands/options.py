@@ -4,7 +4,6 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from pydantic_settings import BaseSettings, SettingsConfigDict
 
 DEFAULT_CONTENT_DIRECTORY = Path("content")
 DEFAULT_CACHE_DIRECTORY = Path("build/cache")
@@ -21,17 +20,16 @@ WorkerCountOption = Annotated[
 ]
 
 
-class DirectorySettings(BaseSettings):
-    """Defaults from the environment and from `.env` in the working directory."""
+def get_pack_directory(option_value: Path | None) -> Path:
+    from florula_content.directory_settings import DirectorySettings, load_settings
 
-    model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, extra="ignore")
-
-    pack_directory: Path = Path("build/pack")
-    image_library_directory: Path | None = None
+    return option_value or load_settings(DirectorySettings).pack_directory
 
 
 def get_library_directory(option_value: Path | None) -> Path | None:
-    return option_value or DirectorySettings().image_library_directory
+    from florula_content.directory_settings import DirectorySettings, load_settings
+
+    return option_value or load_settings(DirectorySettings).image_library_directory
 
 
 def require_library_directory(option_value: Path | None) -> Path:

@@ -1,26 +1,28 @@
 """`florula pack`."""
 
-import gc
 from pathlib import Path
 from typing import Annotated
 
 import typer
 
+from florula_content.commands.garbage_collection import reduce_garbage_collection
 from florula_content.commands.options import (
     DEFAULT_CACHE_DIRECTORY,
     DEFAULT_CONTENT_DIRECTORY,
     CacheDirectoryOption,
     ContentDirectoryOption,
-    DirectorySettings,
     LibraryDirectoryOption,
     WorkerCountOption,
     get_library_directory,
+    get_pack_directory,
 )
 from florula_content.commands.reporting import report_problems
 
-GC_ALLOCATION_THRESHOLD = 100_000
-
-pack_app = typer.Typer(help="Build the content pack that phones download.", no_args_is_help=True)
+pack_app = typer.Typer(
+    help="Build the content pack that phones download.",
+    no_args_is_help=True,
+    callback=reduce_garbage_collection,
+)
 
 
 @pack_app.command("build")
@@ -38,17 +40,15 @@ def build_content_pack(
     """Validate the content, render its images and publish the pack, unless it is up to date."""
     from florula_content.pack.builder import BuildOptions, build_pack
 
-    # The build keeps nearly all objects that it allocates, so frequent collections only cost time.
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    options = BuildOptions(
-        content_directory=content_directory,
-        library_directory=get_library_directory(library_directory),
-        pack_directory=pack_directory or DirectorySettings().pack_directory,
-        cache_directory=cache_directory,
-        max_size_mb=max_size_mb,
-        worker_count=worker_count,
-    )
     with report_problems():
+        options = BuildOptions(
+            content_directory=content_directory,
+            library_directory=get_library_directory(library_directory),
+            pack_directory=get_pack_directory(pack_directory),
+            cache_directory=cache_directory,
+            max_size_mb=max_size_mb,
+            worker_count=worker_count,
+        )
         result = build_pack(options)
     manifest = result.manifest
     typer.echo(

@@ -47,8 +47,8 @@ def list_feedback(
         .limit(limit)
         .offset(offset)
     ).all()
-    total_count = session.execute(select(func.count(Feedback.id)).where(condition)).scalar_one()
-    return page, total_count
+    count_query = select(func.count()).select_from(Feedback).where(condition)
+    return page, session.execute(count_query).scalar_one()
 
 
 def requeue_feedback(session: Session, feedback_id: UUID) -> Feedback:
