@@ -1,7 +1,7 @@
 """Parses a content directory into typed records."""
 
 from collections import Counter
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from pathlib import Path
 from typing import TypeVar, get_args
@@ -84,6 +84,9 @@ class RecordReader:
             self.problems.append(f"{path}: {error.strerror}")
         except yaml.YAMLError as error:
             self.problems.append(f"{path}: invalid UTF-8 YAML: {' '.join(str(error).split())}")
+        except ValueError as error:
+            # PyYAML raises it for a scalar that looks like a date and is none, such as 2027-13-01.
+            self.problems.append(f"{path}: invalid date or number: {error}; quote it if it is text")
         return []
 
     def _parse_record(
@@ -129,4 +132,15 @@ def parse_corpus(content_directory: Path) -> ParsedCorpus:
         lookalikes=reader.read_record_lists(Lookalike, find_files("lookalikes")),
         glossary=reader.read_record_lists(GlossaryTerm, find_files("glossary")),
     )
-    return ParsedCorpus(corpus, reader.problems, is_vocabulary_complete)
+    problems = [*reader.problems, *check_file_names(content_directory)]
+    return ParsedCorpus(corpus, problems, is_vocabulary_complete)
+
+
+def check_file_names(content_directory: Path) -> Iterator[str]:
+    """Yields a problem for each file whose records would be left out because of its name."""
+    for path in sorted(content_directory.rglob("[!.]*.yml")):
+        yield f"{path}: the extension must be .yaml"
+    categories = get_args(TraitCategory)
+    for path in sorted(content_directory.glob("traits/[!.]*.yaml")):
+        if path.stem not in categories:
+            yield f"{path}: unknown trait category; expected one of {list(categories)}"

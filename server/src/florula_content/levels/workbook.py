@@ -2,6 +2,7 @@
 
 import io
 import zipfile
+import zlib
 from pathlib import Path
 
 import openpyxl
@@ -10,14 +11,18 @@ from florula_content.errors import ContentError
 from florula_content.tables import Table, clean_cell, read_table_bytes
 
 MAX_WORKBOOK_CELL_COUNT = 1_000_000
+MAX_UNCOMPRESSED_BYTES = 50_000_000
 
 
 def read_workbook_sheets(path: Path) -> dict[str, Table]:
     """Returns the visible sheets of an .xlsx file by name."""
+    file = io.BytesIO(read_table_bytes(path))
     try:
-        workbook = openpyxl.load_workbook(io.BytesIO(read_table_bytes(path)), data_only=True)
-    except (zipfile.BadZipFile, KeyError, OSError, SyntaxError) as error:
-        raise ContentError(f"{path}: not a readable .xlsx workbook: {error}") from error
+        check_uncompressed_size(path, file)
+        workbook = openpyxl.load_workbook(file, data_only=True)
+    except (zipfile.BadZipFile, zlib.error, KeyError, OSError, SyntaxError, ValueError) as error:
+        cause = error.__cause__ or error
+        raise ContentError(f"{path}: not a readable .xlsx workbook: {cause}") from error
     sheets = {}
     for sheet in workbook.worksheets:
         if sheet.sheet_state != "visible":
@@ -39,3 +44,13 @@ def read_workbook_sheets(path: Path) -> dict[str, Table]:
                 )
         sheets[sheet.title] = rows
     return sheets
+
+
+def check_uncompressed_size(path: Path, file: io.BytesIO) -> None:
+    """Refuses a workbook before openpyxl would spend minutes on loading it."""
+    with zipfile.ZipFile(file) as archive:
+        size_bytes = sum(member.file_size for member in archive.infolist())
+    if size_bytes > MAX_UNCOMPRESSED_BYTES:
+        raise ContentError(
+            f"{path}: {size_bytes} bytes uncompressed; the limit is {MAX_UNCOMPRESSED_BYTES}"
+        )

@@ -8,7 +8,8 @@ from florula_content.models.level import ExamFormat, Level
 from florula_content.models.lookalike import Lookalike
 from florula_content.models.species import Species
 from florula_content.models.taxon import Family, Genus
-from florula_content.models.trait import Trait
+from florula_content.models.trait import Trait, TraitValues
+from florula_content.trait_values import get_trait_values
 
 
 @dataclass(frozen=True)
@@ -35,6 +36,17 @@ class Corpus:
     @cached_property
     def genera_by_name(self) -> dict[str, Genus]:
         return {genus.scientific_name: genus for genus in self.genera}
+
+    @cached_property
+    def _trait_values_by_location(self) -> dict[str, TraitValues]:
+        # Keyed by file, because ids and names may repeat until the corpus is validated.
+        return {
+            species.location: get_trait_values(species, self.traits) for species in self.species
+        }
+
+    def get_trait_values(self, species: Species) -> TraitValues:
+        """Returns the written and derived values of the traits that apply to species."""
+        return self._trait_values_by_location[species.location]
 
     def get_family_name(self, species: Species) -> str:
         return self.genera_by_name[species.genus_name].family

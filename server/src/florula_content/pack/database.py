@@ -15,7 +15,7 @@ from florula_content.pack.galleries import Galleries
 from florula_content.pack.illustrations import select_taxon_images, select_trait_examples
 from florula_content.pack.image_properties import ImageProperties
 from florula_content.pack.thumbnail_selection import get_thumbnail_path
-from florula_content.trait_values import get_inapplicable_traits, get_trait_values
+from florula_content.trait_values import get_inapplicable_traits
 
 
 def serialize_database(
@@ -204,7 +204,9 @@ class DatabaseWriter:
 
     def insert_species_traits(self) -> None:
         traits, all_species = self.corpus.traits, self.corpus.species
-        values_by_id = {species.id: get_trait_values(species, traits) for species in all_species}
+        values_by_id = {
+            species.id: self.corpus.get_trait_values(species) for species in all_species
+        }
         for species_id, trait_values in values_by_id.items():
             for code, values in trait_values.items():
                 for value in values:

@@ -19,7 +19,6 @@ from florula_content.drawings.render import render_view
 from florula_content.errors import ContentError
 from florula_content.models.corpus import Corpus
 from florula_content.pack.fingerprints import hash_drawing_renderer
-from florula_content.trait_values import get_trait_values
 
 Record = TypeVar("Record", bound=BaseModel)
 
@@ -47,7 +46,7 @@ def load_drawing_source(corpus: Corpus, content_directory: Path) -> DrawingSourc
                 species.scientific_name,
                 corpus.get_family_name(species),
                 species.height_cm,
-                get_trait_values(species, corpus.traits),
+                corpus.get_trait_values(species),
             )
         except DrawingTemplateError as error:
             problems.append(str(error))

@@ -1,14 +1,15 @@
 """Figures that describe how well the content serves the key and the trainer."""
 
-import heapq
 import re
 from collections import defaultdict
 from dataclasses import dataclass
 
+import numpy as np
+from numpy.typing import NDArray
+
 from florula_content.models.base import LANGUAGES
 from florula_content.models.corpus import Corpus
-from florula_content.models.species import Species
-from florula_content.trait_values import get_trait_values, meets_conditions
+from florula_content.trait_values import meets_conditions
 
 DISTRACTOR_COUNT = 4
 SENTENCE_BOUNDARY = re.compile(r"(?<=\w\w[.!?])\s+(?=[A-ZÄÖÜ])")
@@ -37,16 +38,14 @@ def measure_quality(corpus: Corpus) -> dict[str, Share]:
 
 
 def measure_trait_usage(corpus: Corpus) -> Share:
-    used_codes = {
-        code for species in corpus.species for code in get_trait_values(species, corpus.traits)
-    }
+    used_codes = {code for species in corpus.species for code in corpus.get_trait_values(species)}
     return Share(len(used_codes), len(corpus.traits))
 
 
 def measure_filled_cells(corpus: Corpus) -> Share:
     filled_count = applicable_count = 0
     for species in corpus.species:
-        values = get_trait_values(species, corpus.traits)
+        values = corpus.get_trait_values(species)
         filled_count += len(values)
         applicable_count += sum(
             meets_conditions(values, trait.applies_when) for trait in corpus.traits
@@ -59,36 +58,32 @@ def find_distractors(corpus: Corpus) -> dict[str, list[str]]:
 
     They are the most similar by Jaccard index; ties go to the same genus, family and lower id.
     """
-    bit_indexes: dict[tuple[str, str], int] = {}
-    bit_sets = {
-        species.id: sum(
-            1 << bit_indexes.setdefault((code, value), len(bit_indexes))
-            for code, values in get_trait_values(species, corpus.traits).items()
-            for value in values
+    names = [species.scientific_name for species in corpus.species]
+    genus_names = np.array([species.genus_name for species in corpus.species])
+    family_names = np.array([corpus.get_family_name(species) for species in corpus.species])
+    distractors = {}
+    for index, similarities in enumerate(measure_similarities(corpus)):
+        # lexsort orders by its last key first, and keeps the species' order by id on a tie.
+        ranking = np.lexsort(
+            (family_names != family_names[index], genus_names != genus_names[index], -similarities)
         )
-        for species in corpus.species
-    }
-    genus_names = {species.id: species.genus_name for species in corpus.species}
-    family_names = {species.id: corpus.get_family_name(species) for species in corpus.species}
+        nearest_indexes = ranking[ranking != index][:DISTRACTOR_COUNT]
+        distractors[names[index]] = [names[other_index] for other_index in nearest_indexes]
+    return distractors
 
-    def find_nearest_species(target: Species) -> list[Species]:
-        target_bits = bit_sets[target.id]
-        return heapq.nlargest(
-            DISTRACTOR_COUNT,
-            (species for species in corpus.species if species is not target),
-            key=lambda species: (
-                (target_bits & bit_sets[species.id]).bit_count()
-                / (target_bits | bit_sets[species.id]).bit_count(),
-                genus_names[species.id] == genus_names[target.id],
-                family_names[species.id] == family_names[target.id],
-                -species.id,
-            ),
-        )
 
-    return {
-        target.scientific_name: [other.scientific_name for other in find_nearest_species(target)]
-        for target in corpus.species
-    }
+def measure_similarities(corpus: Corpus) -> NDArray[np.float64]:
+    """Returns the Jaccard index of the trait values of each two species."""
+    value_keys = [(trait.code, value) for trait in corpus.traits for value in trait.values]
+    column_indexes = {key: index for index, key in enumerate(value_keys)}
+    has_value = np.zeros((len(corpus.species), len(value_keys)))
+    for row, species in zip(has_value, corpus.species, strict=True):
+        for code, values in corpus.get_trait_values(species).items():
+            row[[column_indexes[code, value] for value in values]] = 1
+    shared_counts = has_value @ has_value.T
+    value_counts = has_value.sum(axis=1)
+    union_counts: NDArray[np.float64] = np.add.outer(value_counts, value_counts) - shared_counts
+    return shared_counts / union_counts
 
 
 def measure_lookalike_recall(corpus: Corpus) -> tuple[Share, Share]:

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 
 from florula_content.models.corpus import Corpus
 from florula_content.models.species import Species
-from florula_content.trait_values import DERIVED_TRAIT_VALUES, get_trait_values
+from florula_content.trait_values import DERIVED_TRAIT_VALUES
 from florula_content.validation.vocabulary_rules import check_trait_references
 
 
@@ -14,7 +14,7 @@ def check_species_traits(species: Species, corpus: Corpus) -> Iterator[str]:
     if "plant_group" not in species.traits:
         yield "traits.plant_group is missing"
         return
-    applicable_values = get_trait_values(species, corpus.traits)
+    applicable_values = corpus.get_trait_values(species)
     for code, values in species.traits.items():
         trait = corpus.traits_by_code.get(code)
         if trait is None:

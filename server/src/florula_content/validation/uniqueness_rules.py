@@ -4,7 +4,6 @@ from collections.abc import Iterable, Iterator
 
 from florula_content.models.base import LANGUAGES, ContentRecord
 from florula_content.models.corpus import Corpus
-from florula_content.trait_values import get_trait_values
 
 
 def check_uniqueness(corpus: Corpus) -> Iterator[str]:
@@ -54,7 +53,7 @@ def check_species_names(corpus: Corpus) -> Iterator[str]:
 def check_trait_sets(corpus: Corpus) -> Iterator[str]:
     first_locations: dict[frozenset[tuple[str, str]], str] = {}
     for species in corpus.species:
-        values = get_trait_values(species, corpus.traits)
+        values = corpus.get_trait_values(species)
         value_set = frozenset((code, value) for code in values for value in values[code])
         first_location = first_locations.setdefault(value_set, species.location)
         if first_location != species.location:

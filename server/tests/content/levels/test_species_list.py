@@ -1,8 +1,11 @@
+import zipfile
+
 import openpyxl
 import pytest
 
 from florula_content.errors import ContentError
 from florula_content.levels.species_list import read_species_list
+from florula_content.levels.workbook import MAX_UNCOMPRESSED_BYTES
 from florula_content.species_matcher import SpeciesMatcher
 
 
@@ -110,4 +113,22 @@ def test_refuses_a_filtered_sheet(read_workbook):
 def test_refuses_a_broken_workbook(tmp_path, corpus):
     (tmp_path / "list.xlsx").write_text("Bellis perennis")
     with pytest.raises(ContentError, match="not a readable"):
+        read_species_list(tmp_path / "list.xlsx", SpeciesMatcher(corpus), None, None)
+
+
+def test_refuses_a_workbook_with_damaged_compressed_data(read_workbook, tmp_path, corpus):
+    read_workbook({"List": [["Bellis perennis"]]})
+    path = tmp_path / "list.xlsx"
+    data = bytearray(path.read_bytes())
+    data_offset = data.index(b"sheet2.xml") + len(b"sheet2.xml")
+    data[data_offset] = 0xFF
+    path.write_bytes(data)
+    with pytest.raises(ContentError, match="not a readable"):
+        read_species_list(path, SpeciesMatcher(corpus), None, None)
+
+
+def test_refuses_a_workbook_that_expands_past_the_limit(tmp_path, corpus):
+    with zipfile.ZipFile(tmp_path / "list.xlsx", "w", zipfile.ZIP_DEFLATED) as archive:
+        archive.writestr("xl/worksheets/sheet1.xml", bytes(MAX_UNCOMPRESSED_BYTES + 1))
+    with pytest.raises(ContentError, match="bytes uncompressed; the limit is"):
         read_species_list(tmp_path / "list.xlsx", SpeciesMatcher(corpus), None, None)

@@ -147,3 +147,21 @@ def test_rejects_a_condition_on_an_unknown_value(content):
 def test_reports_a_missing_trait_file_without_its_consequences(content):
     (content.directory / "traits/flower.yaml").unlink()
     assert "traits/flower.yaml" in get_only_problem(content)
+
+
+def test_rejects_a_value_that_yaml_reads_as_an_invalid_date(content):
+    path = content.directory / "species/1.yaml"
+    path.write_bytes(path.read_bytes().replace(b"author: L.", b"author: 2027-13-01"))
+    assert "species/1.yaml: invalid date" in get_only_problem(content)
+
+
+@pytest.mark.parametrize(
+    ("file", "expected"),
+    [
+        ("species/8.yml", "species/8.yml: the extension must be .yaml"),
+        ("traits/root.yaml", "traits/root.yaml: unknown trait category"),
+    ],
+)
+def test_rejects_a_file_that_would_not_be_read(content, file, expected):
+    content.write_file(file, [])
+    assert expected in get_only_problem(content)
