@@ -10,12 +10,12 @@ export function completeSteps<Result>(steps: Steps<Result>): Result {
 
 /** Like `Array.prototype.map`, with one step for each item. */
 export function* mapInSteps<Item, Result>(
-  items: readonly Item[],
-  transform: (item: Item) => Result,
+  items: Iterable<Item>,
+  transform: (item: Item, index: number) => Result,
 ): Steps<Result[]> {
   const results: Result[] = [];
   for (const item of items) {
-    results.push(transform(item));
+    results.push(transform(item, results.length));
     yield;
   }
   return results;

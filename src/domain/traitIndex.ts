@@ -1,13 +1,20 @@
-import { cachePerCatalog } from './cachePerCatalog';
+import { cacheStepsPerCatalog } from './cachePerCatalog';
+import type { Catalog } from './catalog';
+import { completeSteps, type Steps } from './steps';
 
-/** By trait value id, the indexes in `catalog.species` of the species that hold the value. */
-export const getSpeciesIndexesByValueId = cachePerCatalog((catalog): number[][] => {
+export const buildTraitIndex = cacheStepsPerCatalog(function* (catalog): Steps<number[][]> {
   const indexesByValueId: number[][] = [];
   for (const trait of catalog.traits) {
     for (const value of trait.values) indexesByValueId[value.id] = [];
   }
-  catalog.species.forEach((species, speciesIndex) => {
-    for (const valueId of species.traitValueIds) indexesByValueId[valueId].push(speciesIndex);
-  });
+  for (const [speciesIndex, { traitValueIds }] of catalog.species.entries()) {
+    traitValueIds.forEach((valueId) => indexesByValueId[valueId].push(speciesIndex));
+    yield;
+  }
   return indexesByValueId;
 });
+
+/** By trait value id, the indexes in `catalog.species` of the species that hold the value. */
+export function getSpeciesIndexesByValueId(catalog: Catalog): number[][] {
+  return completeSteps(buildTraitIndex(catalog));
+}

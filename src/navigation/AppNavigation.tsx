@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ConfirmationHost } from '~/components/ui/ConfirmationHost';
 import { ToastHost } from '~/components/ui/ToastHost';
 import { useAdapters } from '~/hooks/useAdapters';
+import { useIndexPrebuild } from '~/hooks/useIndexPrebuild';
 import { useOutboxDispatcher } from '~/screens/feedback/useOutboxDispatcher';
 import { useReminderSchedule } from '~/screens/more/reminder/useReminderSchedule';
 import { useSettingsPersistence } from '~/screens/startup/useSettingsPersistence';
@@ -20,6 +21,7 @@ export function AppNavigation() {
   useOutboxDispatcher();
   useReminderSchedule();
   useSettingsPersistence();
+  useIndexPrebuild();
   const stack = useMemo(() => <RootStack />, []);
   return (
     <NavigationContainer theme={useNavigationTheme()} onReady={hideSplashScreen}>

@@ -4,7 +4,6 @@ import { readSubjectProgress } from '~/db/user/progress';
 import type { Session } from '~/db/user/sessions';
 import type { UserDatabase } from '~/db/user/userDatabase';
 import { toLocalDate } from '~/domain/localDate';
-import { getNameIndex } from '~/domain/names/nameIndex';
 import { createQuestions, planSessionSpecies, type Question } from '~/domain/trainer/question';
 import { getScopeSpecies } from '~/domain/trainer/scope';
 import type { SessionSetup } from '~/domain/trainer/sessionSetup';
@@ -24,7 +23,7 @@ export async function planSession(
   userDatabase: UserDatabase,
   adapters: Pick<Adapters, 'createUuid' | 'getCurrentTime' | 'getRandomNumber'>,
 ): Promise<SessionPlan> {
-  const { scope, subject, mode, length } = setup;
+  const { scope, subject, length } = setup;
   const startTime = adapters.getCurrentTime();
   const scopeSpecies = getScopeSpecies(scope, catalog, await userDatabase.read(readOwnLists));
   const input = {
@@ -38,8 +37,6 @@ export async function planSession(
   const plannedSpecies = planSessionSpecies(input);
   const picturedIds = subject === 'familyFeatures' ? [] : plannedSpecies.map(({ id }) => id);
   const quizImages = await readQuizImagesBySpeciesId(database, picturedIds);
-  // Built now, so that the first answer does not wait for it.
-  if (mode === 'written') getNameIndex(catalog);
 
   return {
     session: { ...setup, id: adapters.createUuid(), startedAt: new Date(startTime).toISOString() },

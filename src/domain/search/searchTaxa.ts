@@ -1,6 +1,7 @@
-import { cachePerCatalog } from '../cachePerCatalog';
+import { cacheStepsPerCatalog } from '../cachePerCatalog';
 import type { Catalog, Taxon, TaxonRank } from '../catalog';
-import { createSearchIndex, type SearchHit, type SearchName, toSearchNames } from './searchIndex';
+import { completeSteps } from '../steps';
+import { buildSearchIndex, type SearchHit, type SearchName, toSearchNames } from './searchIndex';
 import { searchItems } from './searchItems';
 
 function getTaxonNames({ scientificName, commonName, synonyms }: Taxon): SearchName[] {
@@ -10,11 +11,13 @@ function getTaxonNames({ scientificName, commonName, synonyms }: Taxon): SearchN
   ];
 }
 
-const getTaxonSearchIndexes = cachePerCatalog((catalog) => ({
-  family: createSearchIndex(catalog.families, getTaxonNames),
-  genus: createSearchIndex(catalog.genera, getTaxonNames),
-}));
+export const buildTaxonSearchIndexes = cacheStepsPerCatalog(function* (catalog) {
+  return {
+    family: yield* buildSearchIndex(catalog.families, getTaxonNames),
+    genus: yield* buildSearchIndex(catalog.genera, getTaxonNames),
+  };
+});
 
 export function searchTaxa(catalog: Catalog, rank: TaxonRank, query: string): SearchHit<Taxon>[] {
-  return searchItems(getTaxonSearchIndexes(catalog)[rank], query);
+  return searchItems(completeSteps(buildTaxonSearchIndexes(catalog))[rank], query);
 }

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlphabetIndex } from '~/components/AlphabetIndex';
@@ -14,13 +14,12 @@ import { Screen } from '~/components/ui/Screen';
 import type { LevelCode, Species } from '~/domain/catalog';
 import { getListResults } from '~/domain/search/listResults';
 import type { SearchHit } from '~/domain/search/searchIndex';
-import { buildSpeciesSearchIndex, searchSpecies } from '~/domain/search/searchSpecies';
+import { searchSpecies } from '~/domain/search/searchSpecies';
 import { getSortName, sortSpecies } from '~/domain/search/sortSpecies';
 import { useCatalog } from '~/hooks/useContent';
 import { useListSort } from '~/hooks/useListSort';
 import { useNamePreference } from '~/hooks/useNamePreference';
 import { usePush } from '~/navigation/routes';
-import { runInSlices } from '~/services/runInSlices';
 
 import { SpeciesHitRow } from './SpeciesHitRow';
 
@@ -33,14 +32,6 @@ export function SpeciesListScreen() {
   const [level, setLevel] = useState<LevelCode | null>(null);
   const [query, setQuery] = useState('');
   const [sort, setSort] = useListSort();
-
-  // Built after the first render, so that the first keystroke does not wait for it.
-  useEffect(() => {
-    const controller = new AbortController();
-    // After an abort, the first search runs the remaining steps.
-    runInSlices(buildSpeciesSearchIndex(catalog), controller.signal).catch(() => undefined);
-    return () => controller.abort();
-  }, [catalog]);
 
   const sortedItems = useMemo(
     () => sortSpecies(catalog.species, sort, namePreference),
