@@ -6,7 +6,7 @@ genera:
     views: {fruit: [fruiting_twig, fruit, seed]}
     fruit: {chamber_count: 3}
   Viburnum:
-    views: {fruit: [fruiting_twig, fruit, seed]}
+    views: {fruit: [fruiting_twig, fruit, seed], flower: [inflorescence, flower, leaf]}
 species:
   Adoxa moschatellina:
     habit: {height: 600, node_count: 1, leaf_range: [0.62, 0.62], leaf_scale: 0.9, basal_leaf_count: 3, basal_leaf_scale: 2.2, basal_spread: 42}

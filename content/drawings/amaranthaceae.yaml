@@ -4,6 +4,9 @@ family:
   inflorescence: {type: branched_spikes, length: 330, flower_count: 300, flower_size: 12, leaf_size: 95}
   fruit: {type: enclosed_nutlet, color: "#2f2826", width_ratio: 0.95, tepal_ratio: 1.25}
   views: {insets: [leaf, inflorescence], flower: [inflorescence, flower]}
+genera:
+  Chenopodium:
+    views: {fruit: [fruit, fruiting_branch, leaf]}
 species:
   Amaranthus retroflexus:
     habit: {leaf_size: 210, upper_leaf_scale: 0.75}
@@ -26,6 +29,7 @@ species:
     inflorescence: {node_count: 9, branch_length: 105, branch_angle: 28, cluster_spacing: 20, thickness: 8}
     tints: {green: "#bccbac"}
     flower: {base_color: "#93ad88"}
+    fruit: {tepal_ratio: 1.3}
   Chenopodium bonus-henricus:
     habit: {node_count: 5, leaf_size: 205, upper_leaf_scale: 0.6, basal_leaf_count: 3, basal_leaf_size: 270, basal_spread: 58}
     leaf: {base_lobe: 0.36, width_ratio: 0.85, petiole_ratio: 0.36, color: "#4f8548"}
@@ -38,3 +42,4 @@ species:
     stem: {color: "#b0685a"}
     inflorescence: {length: 360, flower_count: 240, flower_size: 8, node_count: 8, node_range: [0, 0.85], branch_length: 60, branch_angle: 48, thickness: 9, leaf_size: 110, terminal_share: 0.15}
     flower: {base_color: "#8a6a4a"}
+    fruit: {tepal_ratio: 0.6}

@@ -234,3 +234,4 @@ species:
           count: 12
           notch: 0.08
           path: [[0.38, 0.08], [0.55, 0.12], [0.8, 0.14], [0.92, 0.21]]
+    leaf: {width_ratio: 0.075, apex_exponent: 0.3}

@@ -16,6 +16,8 @@ genera:
     inflorescence: {radius: 140, ray_count: 30, length: 160, umbellet_ratio: 0.62, bract_inclination: 145, bract_length: 0.3}
     stem: {color: "#8fae8c", radius: 4.6}
     fruit: {type: schizocarp, width_ratio: 0.42, rib_count: 6, groove_depth: 0.62, color: "#b9b070"}
+  Pimpinella:
+    views: {fruit: [fruit, fruiting_umbel, leaf]}
 species:
   Aegopodium podagraria:
     leaf: {pair_counts: [1, 1], lobe_count: 0, segment_width: 0.5, tooth_count: 14}
@@ -128,13 +130,15 @@ species:
     stem: {radius: 4.4}
     inflorescence: {radius: 98, ray_count: 13}
     views: {insets: [stem_detail, basal_leaf]}
+    fruit: {beak_ratio: 0.5}
   Pimpinella saxifraga:
     habit: {node_count: 2, leaf_size: 105, basal_leaf_count: 5, basal_leaf_size: 270, leaf_range: [0.3, 0.62]}
     leaf: {type: multiply_divided, pair_counts: [3, 1], segment_width: 0.12, lobe_count: 0}
     basal_leaf: {type: pinnate, pair_count: 4, width_ratio: 0.9, tooth_count: 6, tooth_depth: 0.14}
     stem: {radius: 2.5}
     inflorescence: {radius: 84, ray_count: 11}
-    views: {insets: [stem_leaf, basal_leaf]}
+    views: {insets: [stem_leaf, basal_leaf], fruit: [fruit, fruiting_umbel, basal_leaf]}
+    fruit: {beak_ratio: 0.12}
   Sanicula europaea:
     habit: {node_count: 1, leaf_size: 70, leaf_range: [0.6, 0.6], basal_leaf_count: 4, basal_leaf_size: 400, basal_spread: 40, branch_count: 1}
     leaf: {type: palmately_lobed, lobe_count: 5, lobe_depth: 0.72, lobe_exponent: 0.8, spread: 165, tooth_count: 30, tooth_depth: 0.1, color: "#3f7442"}

@@ -69,7 +69,7 @@ genera:
       frontality: 0.5
     flower: {petal_width: 0.5, petal_inclination: 100, stamen_length: 0.42, anther_color: "#f6f2d8"}
   Polygonatum:
-    views: {insets: [flower, stem_node]}
+    views: {insets: [flower, stem_node], flower: [flower, flower_front, stem_node], fruit: [fruit, seed, stem_node]}
     leaf: {petiole_ratio: 0}
     flower: {type: assembled, display_direction: [0.15, -1, 0.2]}
     fruit: {size_ratio: 0.45}
@@ -82,7 +82,7 @@ species:
     inflorescence: {flower_size: 25}
   Polygonatum multiflorum:
     tints: {blue: "#384468"}
-    views: {insets: [flower, leaf], flower: [flower, flower_front], fruit: [fruit, seed]}
+    views: {insets: [flower, leaf]}
     habit:
       type: leafy_shoots
       posture: arching
@@ -109,7 +109,6 @@ species:
           color: "#94bc6c"
   Polygonatum odoratum:
     stem: {radius: 5}
-    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: arching
@@ -136,7 +135,6 @@ species:
           inclination: 24
           color: "#94bc6c"
   Polygonatum verticillatum:
-    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: erect

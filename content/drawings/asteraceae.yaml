@@ -5,7 +5,7 @@ genera:
   Achillea:
     flower: {ray_count: 8, ray_width: 0.3, involucre_form: cylinder, involucre_height: 0.34, involucre_radius: 0.17, disc_color: "#e6dcab", phyllary_edge_color: "#4a3d2c"}
     inflorescence: {type: corymb}
-    views: {insets: [flower, leaf], flower: [inflorescence, flower, involucre]}
+    views: {insets: [flower, leaf], flower: [inflorescence, involucre, leaf]}
     fruit: {color: "#a39c88", rib_count: 2}
   Adenostyles:
     habit: {node_count: 3, leaf_size: 235, upper_leaf_scale: 0.45, leaf_range: [0.25, 0.9], basal_leaf_count: 2, basal_leaf_size: 290, basal_spread: 60}
@@ -13,7 +13,7 @@ genera:
     flower: {involucre_form: cylinder, involucre_height: 0.62, involucre_radius: 0.13, phyllary_count: 5, involucre_color: "#9a6482", tuft_length: 0.4, tuft_spread: 55}
     tints: {pink: "#dd8dbd"}
     stem: {color: "#95807a"}
-    views: {flower: [inflorescence, flower, head_floret]}
+    views: {flower: [inflorescence, flower, leaf]}
   Antennaria:
     views: {flower: [inflorescence, flower, head_floret]}
   Arctium:
@@ -29,8 +29,11 @@ genera:
     views: {insets: [leaf, flower], flower: [inflorescence, flower, head_floret]}
     habit: {node_count: 6, leaf_size: 160}
     fruit: {rib_count: 0}
+  Aster:
+    views: {flower: [flower, involucre, leaf]}
   Bellis:
     fruit: {rib_count: 2, width_ratio: 0.55, color: "#b5a070"}
+    views: {flower: [flower, involucre, leaf]}
   Carduus:
     leaf: {type: thistle, width_ratio: 0.42, lobe_count: 6, lobe_depth: 0.62, lobe_gap: 0.12, lobe_angle: 70, lobe_exponent: 1.2, lobe_tooth_depth: 0.06}
     stem: {spiny_wing_width: 6}
@@ -60,7 +63,7 @@ genera:
   Doronicum:
     inflorescence: {flower_size: 193}
     flower: {ray_count: 26, ray_width: 0.07, involucre_radius: 0.15, involucre_height: 0.13, disc_color: "#eaae1c"}
-    views: {insets: [involucre, basal_leaf]}
+    views: {insets: [involucre, basal_leaf], fruit: [fruit, seed, basal_leaf], flower: [flower, involucre, basal_leaf]}
   Erigeron:
     flower: {ray_count: 60, ray_width: 0.028, ray_row_count: 2, involucre_radius: 0.22, involucre_height: 0.26, phyllary_count: 20}
     fruit: {rib_count: 2, pappus_ratio: 2.2, color: "#b8a47c"}
@@ -93,6 +96,7 @@ genera:
   Leucanthemum:
     flower: {ray_count: 23, ray_width: 0.1, involucre_radius: 0.165, involucre_height: 0.13, disc_height: 0.3}
     fruit: {color: "#4a4038"}
+    views: {flower: [flower, involucre, stem_leaf]}
   Matricaria:
     leaf: {pair_counts: [7, 2], outline_width: 0.5, outline_widest_at: 0.5, segment_width: 0.06, lobe_count: 0}
     fruit: {color: "#ab9c7c", rib_count: 5}
@@ -105,7 +109,7 @@ genera:
     stem: {radius: 9}
     basal_leaf: {type: simple, width_ratio: 1.3, base_lobe: 0.95, petiole_ratio: 0.45}
     flower: {involucre_form: cylinder, involucre_height: 0.5, involucre_radius: 0.2, tuft_length: 0.36, tuft_spread: 48}
-    views: {insets: [flower, basal_leaf], flower: [inflorescence, flower, head_floret]}
+    views: {insets: [flower, basal_leaf], flower: [inflorescence, flower, head_floret], fruit: [fruit, seed, basal_leaf]}
     fruit: {pappus_ratio: 3}
   Prenanthes:
     fruit: {head_spread: 40}
@@ -118,7 +122,7 @@ genera:
     habit: {node_count: 17, leaf_size: 150, upper_leaf_scale: 0.7, leaf_divergence: 137.5}
     leaf: {width_ratio: 0.17}
     flower: {ray_count: 12, ray_width: 0.09, involucre_form: cylinder, involucre_height: 0.5, involucre_radius: 0.16, ray_inclination: 50, involucre_color: "#b3ba5c"}
-    views: {insets: [stem_detail, leaf], flower: [inflorescence, flower, head_floret]}
+    views: {insets: [stem_detail, leaf], flower: [inflorescence, flower, head_floret], fruit: [fruit, stem_detail, leaf], leaf: [leaf, stem_detail, stem_node]}
     inflorescence: {thickness: 11}
     fruit: {pappus_ratio: 2.2}
   Sonchus:
@@ -132,6 +136,7 @@ genera:
     fruit: {rib_count: 5}
   Tripleurospermum:
     fruit: {color: "#4a3c30", rib_count: 3, width_ratio: 0.48}
+    views: {flower: [flower, involucre, leaf]}
   Tussilago:
     fruit: {head_spread: 150, pappus_ratio: 3, width_ratio: 0.14}
 species:
@@ -180,8 +185,8 @@ species:
     habit: {shoots: [[35, 720], [-85, 640], [160, 520], [-175, 420]], node_count: 6, leaf_size: 125, upper_leaf_scale: 0.7}
     leaf: {pair_counts: [5, 2], outline_width: 0.6, outline_widest_at: 0.45, segment_width: 0.26, lobe_count: 0, color: "#7d9c72"}
     inflorescence: {type: solitary, flower_size: 110, length: 130}
-    flower: {ray_count: 14, ray_width: 0.15, involucre_radius: 0.19, disc_height: 0.6}
-    views: {insets: [involucre, leaf]}
+    flower: {ray_count: 14, ray_width: 0.15, involucre_radius: 0.19, disc_height: 0.6, has_receptacle_scales: true}
+    views: {insets: [involucre, leaf], flower: [flower, head_floret, leaf]}
   Arctium lappa:
     inflorescence: {type: corymb, flower_count: 6, flower_size: 108, length: 190}
     flower: {involucre_color: "#86ab58", phyllary_tip_color: "#9ab35a"}
@@ -200,6 +205,7 @@ species:
     inflorescence: {flower_size: 192}
     flower: {ray_count: 15, ray_width: 0.095, involucre_radius: 0.14, involucre_height: 0.2, disc_color: "#e79c1c", ray_inclination: 86}
     tints: {yellow: "#f6b81c"}
+    views: {flower: [flower, involucre, stem_node]}
   Artemisia absinthium:
     leaf: {pair_counts: [3, 2], outline_width: 1, segment_width: 0.3, lobe_count: 0, lobe_exponent: 0.5, color: "#a9b8a4"}
     stem: {color: "#b0baa4"}
@@ -451,21 +457,25 @@ species:
   Gnaphalium sylvaticum:
     habit: {node_count: 12, leaf_size: 150, leaf_inclination: 35, upper_leaf_scale: 0.7, basal_leaf_count: 8, basal_leaf_size: 170, leaf_divergence: 137.5}
     inflorescence: {type: branched_spikes, length: 380, flower_count: 60, flower_size: 24, node_count: 13, node_range: [0, 0.9], branch_length: 26, branch_angle: 25, thickness: 7, terminal_share: 0.15, leaf_size: 105, leaf_inclination: 35}
+    leaf: {color: "#6f9858"}
   Gnaphalium uliginosum:
     habit: {shoots: [[10, 520], [-90, 450], [105, 420], [-185, 290], [190, 250]], node_count: 7, leaf_size: 90, upper_leaf_scale: 0.9, shoot_curve: 2.5}
     inflorescence: {type: bracted_cluster, flower_count: 8, flower_size: 19, bract_count: 6, bract_length: 85, view_tilt: 35}
+    leaf: {widest_at: 0.72, width_ratio: 0.13, base_exponent: 1.3}
   Hieracium lachenalii:
     habit: {node_count: 4, leaf_size: 195, upper_leaf_scale: 0.5, leaf_range: [0.2, 0.9], basal_leaf_count: 3, basal_leaf_size: 240}
     leaf: {width_ratio: 0.32, tooth_count: 5, tooth_depth: 0.09, petiole_ratio: 0.12}
     basal_leaf: {petiole_ratio: 0.26}
     inflorescence: {type: cyme, flower_count: 7, flower_size: 88, length: 220}
     flower: {involucre_hair_color: "#33322a"}
+    views: {flower: [involucre, inflorescence, basal_leaf]}
   Hieracium murorum aggr.:
     habit: {node_count: 1, leaf_size: 110, leaf_range: [0.45, 0.45], basal_leaf_count: 7, basal_leaf_size: 230}
     leaf: {width_ratio: 0.55, tooth_count: 6, tooth_depth: 0.07}
     basal_leaf: {petiole_ratio: 0.38, base_lobe: 0.14}
     inflorescence: {type: cyme, flower_count: 6, flower_size: 85, length: 230, fork_angle: 30}
     flower: {involucre_hair_color: "#1f1f1c", involucre_hair_scale: 1.15, involucre_radius: 0.1, involucre_color: "#52663f"}
+    views: {flower: [involucre, inflorescence, basal_leaf]}
   Hieracium pilosella:
     habit: {shoots: [[-60, 620], [110, 470]], node_count: 0, basal_leaf_count: 9, basal_leaf_size: 150, basal_spread: 84, runner_leaf_size: 70}
     leaf: {width_ratio: 0.34, petiole_ratio: 0.08, color: "#7b9a70"}
@@ -554,6 +564,7 @@ species:
     basal_leaf: {type: pinnately_lobed, width_ratio: 0.62, lobe_count: 3, lobe_depth: 0.85, lobe_gap: 0.45, lobe_exponent: 0.6, lobe_angle: 48, terminal_lobe: 0.1, petiole_ratio: 0.42}
     inflorescence: {flower_size: 99}
     flower: {ray_count: 18, ray_width: 0.12, phyllary_edge_color: "#2f2820"}
+    views: {flower: [flower, involucre, leaf]}
   Leucanthemum adustum:
     habit: {node_count: 8, leaf_size: 135, leaf_range: [0.1, 0.72], leaf_inclination: 36, basal_leaf_count: 4, basal_leaf_size: 170}
     leaf: {width_ratio: 0.17, tooth_count: 13, tooth_depth: 0.05, color: "#4f8248"}
@@ -717,6 +728,7 @@ species:
     inflorescence: {flower_count: 7, flower_size: 67, length: 130}
     flower: {involucre_color: "#66925a"}
     fruit: {width_ratio: 0.46, rib_count: 6, color: "#b08c54"}
+    views: {flower: [involucre, inflorescence, stem_leaf]}
   Sonchus oleraceus:
     habit: {branch_count: 2}
     leaf: {width_ratio: 0.55, lobe_count: 3, lobe_depth: 0.75, lobe_skew: 0.5, lobe_angle: 98, lobe_gap: 0.15, terminal_lobe: 0.36, apex_exponent: 1.1, base_lobe: 0.35, color: "#7ba488"}
@@ -724,6 +736,7 @@ species:
     tints: {yellow: "#f6e470"}
     flower: {involucre_color: "#8aac88"}
     fruit: {surface: cross_wrinkled, width_ratio: 0.3, color: "#a87848"}
+    views: {flower: [involucre, inflorescence, stem_leaf]}
   Tanacetum vulgare:
     habit: {node_count: 7, leaf_size: 195, upper_leaf_scale: 0.65}
     leaf: {pair_count: 9, leaflet_lobe_count: 6, leaflet_ratio: 0.25, width_ratio: 0.28, color: "#4c8044"}
@@ -739,7 +752,7 @@ species:
     inflorescence: {flower_size: 146}
     flower: {ray_count: 36, ray_row_count: 4, ray_width: 0.055, involucre_height: 0.28, spine_length: 0.15}
     fruit: {head_spread: 170, beak_ratio: 2.6, pappus_spread: 82, pappus_ratio: 1.5, size_ratio: 1.2, surface: spiny_apex, beak_color: "#dcd6bc"}
-    views: {insets: [fruit, involucre], fruit: [fruit, seed, leaf]}
+    views: {insets: [fruit, involucre], flower: [flower, involucre, leaf]}
   Tragopogon pratensis:
     habit: {node_count: 6, leaf_size: 250, leaf_inclination: 24, upper_leaf_scale: 0.65, branch_count: 0, basal_leaf_count: 4, basal_leaf_size: 280, basal_spread: 30, leaf_range: [0.15, 0.72], branch_reach: 165, shoots: [[-45, 760], [115, 590]]}
     leaf: {width_ratio: 0.06, widest_at: 0.08, apex_exponent: 1.3, color: "#7ba47c"}

@@ -1,7 +1,7 @@
 genera:
   Impatiens:
     stem: {radius: 6, color: "#a8bc78"}
-    views: {insets: [sessile_flower, leaf]}
+    views: {insets: [sessile_flower, leaf], fruit: [fruit, fruiting_branch, leaf]}
     habit:
       type: leafy_shoots
       posture: erect
@@ -56,7 +56,7 @@ species:
           bend: 40
           mark_color: accent
   Impatiens noli-tangere:
-    views: {flower: [flower, flower_front], fruit: [fruit, seed]}
+    views: {flower: [flower, flower_front], fruit: [fruit, seed, leaf]}
     habit:
       flowers_per_axil: 1
       flower_size: 112

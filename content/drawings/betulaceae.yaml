@@ -5,12 +5,12 @@ genera:
     habit: {crown: oval, leaf_size: 220, fruit_count: 3, fruit_size: 44, fruit_pedicel: 22, fruit_stalk: 35, cluster_count: 2}
     inflorescence: {catkin_count: 3, scale_color: "#7d4a3a", anther_color: "#c2a04c", length: 165}
     fruit: {type: cone, color: "#5f4636", width_ratio: 0.68, row_count: 7, seed_wing: lateral}
-    views: {fruit: [fruiting_twig, sessile_fruit, seed]}
+    views: {fruit: [fruiting_twig, sessile_fruit, seed], flower: [flowering_twig, flower_detail, leaf]}
   Betula:
     habit: {crown: oval, twig_color: "#6a4a3a", fruit_count: 1, fruit_size: 85, fruit_stalk: 30, cluster_count: 1, leaf_size: 165}
     inflorescence: {width: 13, length: 170}
     fruit: {type: cone, color: "#a0a055", width_ratio: 0.26, taper: 0, row_count: 18, scale_form: pointed, seed_wing: lateral, is_pendent: true}
-    views: {insets: [bark, leaf], fruit: [fruiting_twig, seed]}
+    views: {insets: [bark, leaf], fruit: [fruiting_twig, seed], flower: [flowering_twig, flower_detail, leaf]}
 species:
   Alnus glutinosa:
     leaf: {color: "#467c40", width_ratio: 0.72, widest_at: 0.62, base_exponent: 0.85, apex_exponent: 0.4, vein_count: 6, tooth_depth: 0.04, tooth_count: 27}

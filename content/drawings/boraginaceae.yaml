@@ -68,7 +68,7 @@ genera:
     fruit: {size_ratio: 0.55}
   Pulmonaria:
     tints: {purple: "#8464cc"}
-    views: {insets: [flower, basal_leaf]}
+    views: {insets: [flower, basal_leaf], flower: [flower, inflorescence, basal_leaf], fruit: [fruit, fruiting_branch, basal_leaf]}
     habit:
       shoots: [[0, 680], [-130, 520]]
       node_count: 4

@@ -4,6 +4,9 @@ family:
   inflorescence: {type: crucifer_raceme, length: 290, flower_count: 28, flower_size: 36}
   flower: {petal_width: 0.72, petal_widest_at: 0.7, sepal_length: 0.24, claw_length: 0.26, petal_inclination: 76}
   views: {insets: [fruit, leaf], flower: [inflorescence, flower, flower_side]}
+genera:
+  Cardamine:
+    views: {fruit: [fruit, fruiting_branch, leaf]}
 species:
   Alliaria petiolata:
     habit: {node_count: 6, leaf_size: 190, branch_count: 0, upper_leaf_scale: 0.6, basal_leaf_count: 2, basal_leaf_size: 210}
@@ -73,7 +76,7 @@ species:
     basal_leaf: {division: simple, petiole_ratio: 0.55, width_ratio: 0.6, widest_at: 0.55, base_exponent: 0.7}
     stem: {radius: 2.2}
     inflorescence: {length: 120, flower_count: 11, flower_size: 29, fruit_share: 0.35, fruit_angle: 16, fruit_pedicel_length: 16}
-    views: {insets: [fruit, stem_leaf]}
+    views: {insets: [fruit, stem_leaf], fruit: [fruit, fruiting_branch, stem_leaf]}
   Draba aizoides:
     habit: {type: tight_rosettes, shoots: [[0, 500], [-125, 410], [130, 350]], branch_count: 0, node_count: 0, basal_leaf_count: 34, basal_leaf_size: 105, basal_spread: 78, offset_count: 2}
     leaf: {width_ratio: 0.13, long_hair_ratio: 0.09, color: "#4f8444"}

@@ -3,7 +3,7 @@ family:
   habit: {type: clump, shoots: [[0, 680]], branch_count: 0}
 genera:
   Campanula:
-    views: {insets: [flower, leaf]}
+    views: {insets: [flower, leaf], fruit: [fruit, fruiting_branch, leaf]}
     flower: {sepal_inclination: 62, sepal_width: 0.14, sepal_length: 0.34, anther_color: "#f0e8c0"}
     fruit: {opening: basal_pores, is_pendent: true}
   Jasione:
@@ -40,6 +40,7 @@ genera:
       insets: [flower_cluster, basal_leaf]
       flower: [flower_cluster, flower]
       leaf: [basal_leaf, stem_leaf, stem_node]
+      fruit: [fruiting_branch, fruit, leaf]
     habit:
       node_count: 4
       leaf_size: 130
@@ -78,7 +79,7 @@ species:
     stem: {radius: 2}
     views:
       insets: [flower, basal_leaf]
-      fruit: [fruit, seed]
+      fruit: [fruit, seed, basal_leaf]
       leaf: [basal_leaf, stem_leaf, stem_node]
     habit:
       shoots: [[0, 560], [-90, 480], [95, 440], [-150, 320], [150, 290]]
@@ -183,7 +184,7 @@ species:
   Campanula scheuchzeri:
     tints: {purple: "#604cc0"}
     stem: {radius: 2.3}
-    views: {fruit: [fruit, seed]}
+    views: {fruit: [fruit, seed, leaf]}
     habit: {shoots: [[0, 610], [-130, 490]], node_count: 7, leaf_size: 115, leaf_inclination: 36}
     leaf: {width_ratio: 0.11}
     inflorescence: {flower_size: 111}

@@ -32,7 +32,7 @@ genera:
     views:
       insets: [flower_cluster, stem_leaf]
       flower: [flower_cluster, flower, flower_front]
-      fruit: [fruit, fruiting_branch]
+      fruit: [fruit, fruiting_branch, stem_leaf]
     habit:
       type: clump
       shoots: [[0, 670]]
@@ -75,7 +75,7 @@ genera:
           radii: [0.012, 0.004]
           color: "#c4b890"
   Lonicera:
-    views: {insets: [sessile_flower, fruit]}
+    views: {insets: [sessile_flower, fruit], flower: [flower, inflorescence, leaf]}
     habit: {flower_position: lateral, cluster_count: 5, fruit_count: 2, flower_inclination: 50}
     inflorescence:
       type: bracteate_raceme
@@ -198,8 +198,8 @@ genera:
     tints: {pink: "#f2ccd8"}
     views:
       insets: [stem_leaf, basal_leaf]
-      flower: [inflorescence, flower, flower_side]
-      fruit: [fruit, fruiting_branch]
+      flower: [inflorescence, flower, stem_leaf]
+      fruit: [fruit, fruiting_branch, stem_leaf]
     habit:
       type: clump
       shoots: [[0, 670]]

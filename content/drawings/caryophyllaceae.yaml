@@ -8,6 +8,7 @@ genera:
   Cerastium:
     flower: {petal_notch: 0.3, petal_width: 0.72, petal_inclination: 58, vein_color: "#9aa58a"}
     fruit: {width_ratio: 0.3, size_ratio: 0.7}
+    views: {flower: [flower, inflorescence, leaf], fruit: [fruit, fruiting_branch, leaf]}
   Dianthus:
     flower: {type: clawed, tube_length: 0.6, calyx_radius: 0.075, calyx_mouth: 0.85, calyx_vein_count: 14, epicalyx_ratio: 0.35, petal_width: 0.85, petal_widest_at: 0.78, stamen_length: 0.1, anther_color: "#8f7ab0"}
     leaf: {width_ratio: 0.06, color: "#739c84"}
@@ -62,11 +63,13 @@ species:
     leaf: {width_ratio: 0.52, color: "#7fa48c"}
     inflorescence: {flower_size: 73, length: 80}
     flower: {sepal_length: 0.24, petal_notch: 0.2}
+    views: {flower: [flower, flower_side, leaf], fruit: [fruit, seed, leaf]}
   Cerastium uniflorum:
     habit: {shoots: [[5, 380], [-80, 335], [90, 310], [-165, 230], [170, 200], [-205, 110]], node_count: 5, leaf_size: 60, upper_leaf_scale: 0.95, shoot_curve: 4}
     leaf: {width_ratio: 0.36, color: "#6fa04e"}
     inflorescence: {flower_size: 56, length: 70}
     flower: {sepal_length: 0.24, petal_notch: 0.22}
+    views: {flower: [flower, flower_side, leaf], fruit: [fruit, seed, leaf]}
   Dianthus carthusianorum:
     habit: {shoots: [[-45, 760], [115, 590]], leaf_size: 135, basal_leaf_count: 10, basal_leaf_size: 170, basal_spread: 45}
     inflorescence: {type: bracted_cluster, flower_count: 4, flower_size: 90, packing: 0.08, view_tilt: 25, divergence: 0.6, bract_count: 6, bract_length: 48, bract_inclination: 22, bract_color: "#7d5538"}
@@ -91,6 +94,7 @@ species:
     inflorescence: {flower_size: 114}
     flower: {epicalyx_ratio: 0.24, petal_width: 0.95, sepal_color: "#8c9488"}
     tints: {pink: "#f092bc"}
+    views: {fruit: [fruit, seed, leaf]}
   Gypsophila repens:
     habit: {shoots: [[10, 520], [-90, 450], [105, 420], [-185, 290], [190, 250]], node_count: 5, leaf_size: 66, shoot_curve: 6}
     leaf: {color: "#82a898", width_ratio: 0.11}
@@ -110,6 +114,7 @@ species:
     habit: {type: cushion, rosette_count: 75, shoot_count: 1, sessile_flower_count: 26, flower_size: 29}
     flower: {petal_width: 0.42, petal_inclination: 65, stamen_length: 0.3}
     tints: {green: "#d3d868"}
+    views: {fruit: [fruit, seed, stem_node]}
   Minuartia verna:
     habit: {shoots: [[10, 520], [-90, 450], [105, 420], [-185, 290], [190, 250]], node_count: 5, leaf_size: 44, leaf_inclination: 32, basal_leaf_count: 26, basal_leaf_size: 85, shoot_curve: 2.5}
     leaf: {width_ratio: 0.07}
@@ -129,6 +134,7 @@ species:
     stem: {radius: 1.6}
     inflorescence: {flower_size: 22, length: 70}
     flower: {type: small, lobe_count: 4, petal_width: 0.75, petal_inclination: 75, ovary_size: 0.34, stamen_length: 0.22}
+    views: {fruit: [fruit, seed, stem_node]}
   Saponaria ocymoides:
     habit: {shoots: [[5, 380], [-80, 335], [90, 310], [-165, 230], [170, 200], [-205, 110]], node_count: 5, leaf_size: 62, shoot_curve: 6}
     leaf: {width_ratio: 0.42}
@@ -157,7 +163,7 @@ species:
     leaf: {color: "#6fa548"}
     flower: {sepal_color: "#94505c", petal_notch: 0.1, petal_width: 0.62, calyx_radius: 0.11}
     tints: {pink: "#e878b4"}
-    views: {insets: [flower, flower_side]}
+    views: {insets: [flower, flower_side], fruit: [fruit, seed, stem_node]}
   Silene dioica:
     habit: {shoots: [[0, 760]], node_count: 4, leaf_size: 160, branch_count: 2, basal_leaf_count: 4, basal_leaf_size: 190}
     leaf: {width_ratio: 0.48}

@@ -11,7 +11,7 @@ genera:
     inflorescence: {flower_count: 8, flower_size: 80, length: 36, bract_ratio: 0, spread: 70}
     flower: {lobe_depth: 0.36, sepal_length: 0.1, stamen_length: 0.5, profile: [[0, 0.06], [0.25, 0.11], [0.5, 0.15], [0.68, 0.3], [0.78, 0.52]], lobe_exponent: 0.7, anther_color: "#dcb58c"}
     fruit: {valve_count: 5, color: "#96643c"}
-    views: {insets: [flower, leaf_underside]}
+    views: {insets: [flower, leaf_underside], fruit: [fruit, fruiting_branch, leaf_underside]}
   Vaccinium:
     habit: {fruit_count: 1, fruit_size: 40, fruit_stalk: 16}
     leaf: {petiole_ratio: 0.07}

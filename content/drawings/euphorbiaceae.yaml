@@ -7,6 +7,7 @@ genera:
     inflorescence: {type: spurge_umbel}
     flower: {type: cyathium}
     fruit: {type: schizocarp, width_ratio: 0.72, beak_ratio: 0.2}
+    views: {fruit: [fruit, fruiting_branch, leaf]}
   Mercurialis:
     flower: {type: small, lobe_count: 3, is_closed: true}
     fruit: {part_count: 2, surface: bristly}
@@ -25,6 +26,7 @@ species:
     inflorescence: {flower_count: 12, flower_size: 33, length: 130, ray_length: 90, lateral_ray_count: 2, whorl_leaf_size: 55}
     flower: {horn_length: 0.06, gland_color: "#dba428"}
     tints: {yellow: "#dcd840"}
+    fruit: {surface: granular}
   Euphorbia helioscopia:
     habit: {shoots: [[-60, 620], [110, 470]], node_count: 5, leaf_size: 85, upper_leaf_scale: 1.3, leaf_range: [0.4, 0.9]}
     leaf: {width_ratio: 0.6, widest_at: 0.76, apex_exponent: 0.5, tooth_start: 0.55, tooth_depth: 0.02, color: "#86ad54"}

@@ -179,6 +179,7 @@ genera:
       petiole_ratio: 0.22
       stipule_ratio: 0.22
     flower: {standard_width: 1.05, calyx_length: 0.3}
+    views: {fruit: [fruit, fruiting_branch, leaf]}
   Lotus:
     habit:
       type: clump
@@ -206,6 +207,7 @@ genera:
       bract_width: 0.5
     flower: {standard_width: 1, keel_depth: 0.13}
     fruit: {width_ratio: 0.1, color: "#7a5a3a", curvature: 2, size_ratio: 1.6}
+    views: {fruit: [fruit, fruiting_branch, leaf]}
   Lupinus:
     tints: {blue: "#5f62cc"}
     stem: {radius: 5}
@@ -228,7 +230,7 @@ genera:
     flower: {calyx_length: 0.2, standard_bend: 100, standard_length: 0.6}
     fruit: {is_hairy: true, color: "#6d6650", width_ratio: 0.22}
   Medicago:
-    views: {insets: [sessile_flower, fruit]}
+    views: {insets: [sessile_flower, fruit], flower: [inflorescence, flower, leaf]}
     habit:
       type: leafy_shoots
       posture: bushy
@@ -448,6 +450,7 @@ species:
       pedicel_ratio: 0.3
       flower_size: 95
     flower: {standard_width: 1.25, standard_color: flower}
+    fruit: {color: "#a07c4c", width_ratio: 0.19, thickness_ratio: 0.95}
   Lathyrus vernus:
     tints: {purple: "#b04aa8"}
     habit:
@@ -471,6 +474,7 @@ species:
       flower_inclination: 100
       flower_size: 69
     flower: {standard_width: 0.85, wing_color: "#7a78cc", calyx_color: "#8a6070"}
+    fruit: {color: "#845c3c", width_ratio: 0.11}
   Lotus corniculatus:
     inflorescence:
       type: bracteate_raceme

@@ -6,7 +6,7 @@ genera:
     leaf: {lobe_exponent: 0.5, lobe_gap: 0.06, lobe_angle: 52, width_ratio: 0.62}
     inflorescence: {texture: beaded, catkin_count: 3, width: 14, length: 150, anther_color: "#bfc25c"}
     fruit: {husk: cupule, width_ratio: 0.64, color: "#a89a48"}
-    views: {insets: [fruiting_twig, leaf]}
+    views: {insets: [fruiting_twig, leaf], flower: [flowering_twig, flower_detail, leaf]}
 species:
   Castanea sativa:
     habit: {leaf_size: 300, leaf_spacing: 0.26, flower_position: terminal, fruit_count: 1, fruit_size: 88, fruit_stalk: 20}

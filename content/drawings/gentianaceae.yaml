@@ -16,13 +16,15 @@ genera:
       leaf_inclination: 35
     inflorescence: {type: corymb, flower_count: 20, length: 230}
     flower: {tube_length: 0.8, petal_width: 0.55, stamen_length: 0.16}
+  Gentiana:
+    views: {fruit: [fruit, fruiting_branch, leaf]}
 species:
   Centaurium erythraea:
     inflorescence: {flower_size: 49}
   Gentiana acaulis:
     tints: {blue: "#2440c0"}
     stem: {radius: 6}
-    views: {insets: [flower_front, flower_side], fruit: [fruit, seed]}
+    views: {insets: [flower_front, flower_side], fruit: [fruit, seed, leaf]}
     habit:
       shoots: [[0, 230]]
       node_count: 1
@@ -129,7 +131,7 @@ species:
   Gentiana clusii:
     tints: {blue: "#2440c0"}
     stem: {radius: 6}
-    views: {insets: [flower_front, flower_side], fruit: [fruit, seed]}
+    views: {insets: [flower_front, flower_side], fruit: [fruit, seed, leaf]}
     habit:
       shoots: [[0, 230]]
       node_count: 1
@@ -280,7 +282,7 @@ species:
       spot_count: 30
   Gentiana verna:
     tints: {blue: "#1c54e0"}
-    views: {insets: [flower, flower_side], fruit: [fruit, seed]}
+    views: {insets: [flower, flower_side], fruit: [fruit, seed, leaf]}
     habit:
       shoots: [[0, 460], [-110, 370], [110, 310]]
       node_count: 2
@@ -297,3 +299,4 @@ species:
       anther_color: "#ffffff"
       petal_width: 0.62
       petal_widest_at: 0.5
+    leaf: {width_ratio: 0.36}

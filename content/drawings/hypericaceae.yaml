@@ -7,6 +7,7 @@ family:
 genera:
   Hypericum:
     habit: {branch_reach: 150}
+    views: {fruit: [fruit, stem_detail, leaf]}
 species:
   Hypericum maculatum:
     habit: {branch_count: 2, leaf_size: 98}

@@ -42,7 +42,7 @@ genera:
           width: 0.8
           color: "#f4b418"
   Iris:
-    views: {insets: [flower, fruit]}
+    views: {insets: [flower, fruit], fruit: [fruit, seed, leaf]}
     habit:
       type: clump
       shoots: [[-30, 640], [120, 490]]
@@ -73,7 +73,6 @@ species:
     inflorescence: {flower_size: 169}
   Iris pseudacorus:
     stem: {radius: 6}
-    views: {fruit: [fruit, seed]}
     habit: {basal_leaf_size: 560}
     leaf: {width_ratio: 0.075}
     inflorescence: {flower_size: 272}
@@ -101,9 +100,9 @@ species:
           mark_color: "#8c5c1c"
           cup: -0.3
         - {count: 3, origin: [0.28, 0.02], length: 0.28, width: 0.26, inclination: 22}
+    fruit: {color: "#9cac58", opening: closed, beak_ratio: 0.1, seed_color: "#a87444"}
   Iris sibirica:
     tints: {blue: "#5c58c8"}
-    views: {fruit: [fruit, seed]}
     habit: {basal_leaf_size: 470, basal_leaf_count: 9}
     leaf: {width_ratio: 0.045}
     inflorescence: {flower_size: 262}
@@ -131,3 +130,4 @@ species:
           base_color: "#f4ecc0"
           cup: -0.3
         - {count: 3, origin: [0.28, 0.02], length: 0.58, width: 0.36, inclination: 20, bend: -14}
+    fruit: {width_ratio: 0.44, color: "#80583a", beak_ratio: 0}

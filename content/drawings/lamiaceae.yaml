@@ -130,6 +130,7 @@ genera:
       lip_angle: 38
       calyx_teeth: 0.62
       calyx_flare: 1.8
+    views: {fruit: [fruit, fruiting_branch, leaf]}
   Lycopus:
     views: {insets: [flower, leaf]}
     habit: {node_count: 2, leaf_size: 215, leaf_range: [0.25, 0.62]}
@@ -265,6 +266,7 @@ genera:
       lip_notch: 0
       lip_length: 0.44
       side_lobe_scale: 0.55
+    views: {fruit: [fruit, fruiting_branch, leaf]}
   Teucrium:
     flower:
       lip_length: 0.62

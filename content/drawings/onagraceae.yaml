@@ -6,6 +6,7 @@ genera:
     fruit: {type: plumed_capsule}
     flower: {inferior_ovary_length: 0.9, petal_notch: 0.22, petal_width: 0.72, ovary_size: 0.05, style_length: 0.16, anther_color: "#efe6c4", sepal_color: "#a07c70", sepal_width: 0.28, petal_inclination: 56}
     inflorescence: {type: raceme, fruit_share: 0.35, pedicel_ratio: 0.3, bract_ratio: 1, length: 230}
+    views: {fruit: [fruit, fruiting_branch, leaf]}
 species:
   Circaea lutetiana:
     habit: {node_count: 3, leaf_size: 195, leaf_inclination: 68, shoots: [[-45, 760], [115, 590]], side_shoot_scale: 0.6}

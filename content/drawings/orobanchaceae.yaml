@@ -68,6 +68,7 @@ genera:
       bud_share: 0
       flower_inclination: 85
       bract_inclination: 85
+    views: {fruit: [fruit, fruiting_branch, leaf]}
   Odontites:
     tints: {pink: "#d4809c"}
     stem: {radius: 3, color: "#8c6058"}

@@ -5,4 +5,4 @@ species:
     stem: {radius: 1.9, color: "#b8907c"}
     inflorescence: {flower_size: 116}
     flower: {petal_inclination: 52, petal_width: 0.72, vein_color: "#b060a8", center_color: "#f0d860", anther_color: "#f6f0dc"}
-    views: {insets: [flower, leaf]}
+    views: {insets: [flower, leaf], fruit: [fruit, seed, leaf]}

@@ -46,7 +46,7 @@ genera:
       display_direction: [0.8, 0.1, 0.8]
   Digitalis:
     stem: {radius: 5.5}
-    views: {insets: [flower, leaf]}
+    views: {insets: [flower, leaf], fruit: [fruit, fruiting_branch, leaf]}
     habit:
       type: clump
       shoots: [[0, 700]]
@@ -95,9 +95,10 @@ genera:
       hood_length: 0.4
       hood_angle: 62
       lip_length: 0.3
+    views: {leaf: [stem_node, leaf, leaf_underside]}
   Plantago:
     stem: {radius: 3.4}
-    views: {insets: [flower_cluster, leaf], flower: [flower_cluster, flower]}
+    views: {insets: [flower_cluster, leaf], flower: [flower_cluster, flower], fruit: [fruiting_branch, fruit, leaf]}
     habit:
       type: clump
       shoots: [[0, 630], [-140, 500], [140, 440]]
@@ -109,7 +110,7 @@ genera:
     fruit: {opening: lid}
   Veronica:
     stem: {radius: 2.8}
-    views: {insets: [flower, leaf]}
+    views: {insets: [flower, leaf], flower: [flower, inflorescence, leaf]}
     flower: {type: speedwell}
     fruit:
       type: assembled
@@ -542,7 +543,7 @@ species:
   Veronica filiformis:
     tints: {blue: "#98a8ec"}
     stem: {radius: 1.7}
-    views: {flower: [flower, flower_oblique], fruit: [fruit, seed]}
+    views: {flower: [flower, flower_oblique, leaf], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: trailing
@@ -587,7 +588,7 @@ species:
     fruit: {type: capsule, width_ratio: 0.6, valve_count: 2, calyx_ratio: 0.75}
   Veronica hederifolia:
     tints: {purple: "#c4b4e8"}
-    views: {flower: [flower, flower_oblique], fruit: [fruit, seed]}
+    views: {flower: [flower, flower_oblique, leaf], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: trailing
@@ -629,7 +630,7 @@ species:
       flower_size: 25
   Veronica persica:
     tints: {blue: "#6490ec"}
-    views: {insets: [flower, fruit], flower: [flower, flower_oblique], fruit: [fruit, seed]}
+    views: {insets: [flower, fruit], flower: [flower, flower_oblique, leaf], fruit: [fruit, seed]}
     habit:
       type: leafy_shoots
       posture: trailing

@@ -5,6 +5,8 @@ family:
   fruit: {type: enclosed_nutlet, tepal_ratio: 1.05, tepal_width: 0.6}
   views: {insets: [flower, leaf], flower: [inflorescence, flower]}
 genera:
+  Persicaria:
+    views: {fruit: [fruit, fruiting_branch, leaf]}
   Rumex:
     inflorescence: {length: 370, flower_count: 260, flower_size: 15, node_count: 7, branch_length: 140, branch_angle: 24, thickness: 8, cluster_spacing: 22, terminal_share: 0.4, node_range: [0, 0.6], fruit_share: 0.7}
     flower: {lobe_count: 6}

@@ -23,6 +23,9 @@ genera:
       center_color: "#f4cc30"
       petal_width: 0.9
       stamen_length: 0
+    views: {flower: [flower, flower_side, leaf]}
+  Lysimachia:
+    views: {fruit: [fruit, seed, leaf]}
   Primula:
     stem: {radius: 4.4, color: "#a8bc80"}
     views: {insets: [flower_side, flower_front]}
@@ -58,6 +61,7 @@ species:
       runner_leaf_size: 40
     inflorescence: {flower_count: 5, pedicel_ratio: 0.35, flower_size: 48}
     flower: {center_color: "#ec9c38"}
+    views: {flower: [flower, inflorescence, leaf]}
   Androsace helvetica:
     views: {fruit: [fruit, seed]}
     habit: {stalk_length: 0, shoot_count: 12, node_count: 0, rosette_count: 110, leaf_scale: 0.6}
@@ -73,9 +77,10 @@ species:
       basal_leaf_size: 135
     leaf: {shape: obovate, width_ratio: 0.28}
     inflorescence: {flower_count: 5, pedicel_ratio: 0.75, flower_size: 40}
+    views: {flower: [flower, inflorescence, leaf]}
   Lysimachia nemorum:
     stem: {radius: 2.2}
-    views: {flower: [flower, flower_side], fruit: [fruit, seed]}
+    views: {flower: [flower, flower_side]}
     habit:
       type: leafy_shoots
       posture: trailing
@@ -89,7 +94,7 @@ species:
     flower: {sepal_width: 0.12, petal_width: 0.7}
   Lysimachia nummularia:
     stem: {radius: 2.6}
-    views: {insets: [flower_side, leaf], flower: [flower, flower_side], fruit: [fruit, seed]}
+    views: {insets: [flower_side, leaf], flower: [flower, flower_side]}
     habit:
       type: leafy_shoots
       posture: trailing
@@ -115,6 +120,7 @@ species:
       branch_count: 0
     inflorescence: {flower_count: 26, length: 250, flower_size: 75}
     flower: {petal_inclination: 56, petal_width: 0.7, sepal_color: "#a08048"}
+    views: {fruit: [fruit, fruiting_branch, leaf]}
   Primula auricula:
     views: {insets: [flower, leaf]}
     habit: {shoots: [[0, 500]], basal_leaf_size: 215}

@@ -57,7 +57,7 @@ genera:
     fruit: {is_pendent: false, size_ratio: 0.5, chamber_count: 1}
   Anemone:
     stem: {radius: 2.8, color: "#94905c"}
-    views: {leaf: [leaf, leaf_underside, underground_organ], fruit: [fruit, seed]}
+    views: {leaf: [leaf, leaf_underside, underground_organ], fruit: [fruit, seed, leaf]}
     habit:
       shoots: [[-50, 620], [140, 400]]
       node_count: 0
@@ -239,7 +239,7 @@ genera:
     fruit: {color: "#b0a488", achene_count: 44, beak_ratio: 6}
   Ranunculus:
     tints: {yellow: "#f9d21c"}
-    views: {insets: [flower_side, basal_leaf]}
+    views: {insets: [flower_side, basal_leaf], flower: [flower, flower_side, leaf]}
     habit:
       node_count: 2
       leaf_range: [0.4, 0.85]

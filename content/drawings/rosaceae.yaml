@@ -2,7 +2,7 @@ genera:
   Alchemilla:
     tints: {green: "#bfcf5c"}
     flower: {type: petaloid_calyx, petal_inclination: 80, petal_width: 0.8, petal_widest_at: 0.4, stamen_length: 0.16, sepal_length: 0.3}
-    views: {insets: [flower, basal_leaf]}
+    views: {insets: [flower, basal_leaf], fruit: [fruit, fruiting_branch, leaf]}
     basal_leaf: {stipule_ratio: 0}
   Crataegus:
     habit: {leaf_size: 150, thorn_length: 46, fruit_count: 4, fruit_size: 29, fruit_pedicel: 40, fruit_stalk: 20}
@@ -19,6 +19,7 @@ genera:
   Potentilla:
     flower: {petal_width: 1.0, petal_widest_at: 0.7, petal_inclination: 78, sepal_length: 0.36}
     fruit: {beak_ratio: 0.1}
+    views: {fruit: [fruit, fruiting_branch, leaf]}
   Prunus:
     habit: {twig_color: "#6f4a3c"}
     flower: {stamen_length: 0.3, stamen_spread: 55, ovary_size: 0.08, style_length: 0.25, petal_inclination: 76}
@@ -41,13 +42,13 @@ genera:
     leaf: {pair_count: 4, tooth_count: 8, tooth_depth: 0.1, leaflet_angle: 78, stipule_ratio: 0.07}
     inflorescence: {type: burnet_head}
     flower: {type: petaloid_calyx, petal_inclination: 66, petal_width: 0.75, sepal_length: 0}
-    views: {insets: [inflorescence, basal_leaf], fruit: [fruit, seed]}
+    views: {insets: [inflorescence, basal_leaf], fruit: [fruit, seed, leaf]}
     fruit: {rib_count: 4, beak_ratio: 0}
   Sorbus:
     inflorescence: {flower_count: 40, flower_size: 42, length: 140}
     flower: {petal_width: 0.95, stamen_length: 0.36, anther_color: "#e9dca0", petal_inclination: 78}
     fruit: {calyx_ratio: 0.18, chamber_count: 3}
-    views: {fruit: [fruiting_twig, fruit, seed]}
+    views: {fruit: [fruiting_twig, fruit, seed], flower: [inflorescence, flower, leaf]}
 species:
   Agrimonia eupatoria:
     habit: {height: 780, node_count: 4, leaf_range: [0.18, 0.88], leaf_scale: 1.5, branch_count: 0, leaf_inclination: 60, basal_leaf_count: 0}
@@ -152,7 +153,7 @@ species:
     habit: {type: stoloniferous, leaf_size: 330}
     leaf: {pair_count: 7, has_intercalary_leaflets: true, basal_scale: 0.45, tooth_count: 8, tooth_depth: 0.14, petiole_ratio: 0.1, stipule_ratio: 0}
     stem: {color: "#b5604a"}
-    views: {insets: [flower, leaf_underside], fruit: [fruit, seed]}
+    views: {insets: [flower, leaf_underside], fruit: [fruit, seed, leaf]}
   Potentilla argentea:
     stem: {color: "#b5bda5"}
     leaf: {width_ratio: 0.36, tooth_count: 5, tooth_depth: 0.2, widest_at: 0.75, color: "#4f7d4a"}
@@ -174,12 +175,13 @@ species:
     habit: {basal_leaf_count: 0, node_count: 5, leaf_scale: 1.35, upper_leaf_scale: 0.7}
     leaf: {petiole_ratio: 0, stipule_ratio: 0.5, width_ratio: 0.3, spread: 52, tooth_count: 7, tooth_depth: 0.12, tooth_start: 0.45}
     inflorescence: {type: cyme, flower_count: 3, flower_size: 54, length: 150}
+    fruit: {achene_count: 10}
   Potentilla reptans:
     habit: {type: stoloniferous, leaf_size: 290}
     leaf: {tooth_count: 10, tooth_depth: 0.06, stipule_ratio: 0}
     basal_leaf: {petiole_ratio: 0.62}
     stem: {color: "#a57a54"}
-    views: {fruit: [fruit, seed]}
+    views: {fruit: [fruit, seed, leaf]}
   Potentilla sterilis:
     habit: {height: 400, basal_leaf_count: 6, shoot_count: 2, basal_leaf_scale: 1.4}
     leaf: {width_ratio: 0.72, tooth_count: 7, tooth_depth: 0.08, tooth_start: 0.35}
@@ -257,11 +259,13 @@ species:
     basal_leaf: {pair_count: 7, petiole_ratio: 0.12}
     leaf: {tooth_count: 6, tooth_depth: 0.15}
     inflorescence: {length: 52, width: 48, color: "#93ab58", tip_color: "#b5505c", has_long_stamens: true}
+    fruit: {width_ratio: 0.7, color: "#a8935c"}
   Sanguisorba officinalis:
     tints: {red: "#74202f"}
     basal_leaf: {pair_count: 5}
     leaf: {width_ratio: 0.5, base_lobe: 0.2, tooth_count: 12}
     inflorescence: {length: 74, width: 40, color: "#6a1c2c", tip_color: "#8a2c40"}
+    fruit: {color: "#7c5440"}
   Sibbaldia procumbens:
     habit: {height: 300, leaf_scale: 1.7}
     leaf: {width_ratio: 0.55, widest_at: 0.8, apex_exponent: 0.35, tooth_count: 7, tooth_depth: 0.13, tooth_start: 0.7}

@@ -7,12 +7,13 @@ genera:
     habit: {leaf_size: 235, cluster_count: 3, bud_elongation: 2.4, crown: oval}
     inflorescence: {texture: silky, catkin_count: 1, length: 165, width: 32, anther_color: "#a5384a", scale_color: "#8a7068"}
     fruit: {is_pendent: true}
-    views: {insets: [leaf, leaf_underside]}
+    views: {insets: [leaf, leaf_underside], flower: [flowering_twig, flower_detail, leaf]}
   Salix:
     habit: {flower_inclination: 34, leaf_inclination: 44, leaf_spacing: 0.24, cluster_count: 5, zigzag: 2}
     leaf: {petiole_ratio: 0.08, vein_count: 11, vein_angle: 52}
     inflorescence: {texture: silky, is_pendent: false, catkin_count: 1, length: 78, width: 42, anther_color: "#efcf3a", scale_color: "#6a5a44"}
     flower: {stamen_length: 0.95}
+    views: {flower: [flowering_twig, flower_detail, leaf]}
 species:
   Populus alba:
     habit: {twig_color: "#c9c9b8", crown: round}

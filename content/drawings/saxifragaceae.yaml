@@ -8,7 +8,8 @@ genera:
     fruit: {has_two_beaks: true, beak_ratio: 0.2, is_unilocular: true}
     views: {flower: [inflorescence, flower]}
   Saxifraga:
-    fruit: {has_two_beaks: true, beak_ratio: 0.32}
+    fruit: {has_two_beaks: true, beak_ratio: 0.42, calyx_ratio: 0.4}
+    views: {fruit: [fruit, fruiting_branch, leaf]}
 species:
   Chrysosplenium alternifolium:
     habit: {shoots: [[0, 500], [-125, 410], [130, 350]], node_count: 1, leaf_size: 95, leaf_range: [0.55, 0.55], basal_leaf_count: 5, basal_leaf_size: 170}
@@ -35,7 +36,7 @@ species:
     stem: {color: "#a07860"}
     inflorescence: {flower_size: 74}
     flower: {spot_color: "#e8922a", center_color: "#f2dc70"}
-    views: {insets: [flower, tight_rosette]}
+    views: {insets: [flower, tight_rosette], fruit: [fruit, seed, tight_rosette]}
   Saxifraga caesia:
     habit: {type: cushion, shoot_count: 5, stalk_length: 420, leaf_scale: 0.85, rosette_count: 70}
     leaf: {color: "#94b0a8"}
@@ -54,7 +55,7 @@ species:
     leaf: {color: "#557a5c"}
     flower: {petal_inclination: 52, petal_width: 0.66, anther_color: "#5a4468", ovary_color: "#a84a78"}
     tints: {pink: "#cf58ac"}
-    views: {insets: [flower, stem_node]}
+    views: {insets: [flower, stem_node], fruit: [fruit, seed, stem_node]}
   Saxifraga paniculata:
     habit: {type: tight_rosettes, shoots: [[0, 760]], node_count: 5, leaf_size: 48, leaf_inclination: 25, basal_leaf_count: 30, basal_leaf_size: 118, basal_spread: 80, branch_count: 0}
     leaf: {width_ratio: 0.3, color: "#86a898", margin_color: "#f0f2ea", tooth_count: 14}

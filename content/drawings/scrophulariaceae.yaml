@@ -42,7 +42,7 @@ genera:
       calyx_radius: 0.2
   Verbascum:
     stem: {radius: 6}
-    views: {insets: [flower, leaf], flower: [flower, flower_oblique, inflorescence]}
+    views: {insets: [flower, leaf], flower: [flower, flower_oblique, inflorescence], fruit: [fruit, fruiting_branch, leaf]}
     habit:
       type: clump
       shoots: [[0, 700]]

@@ -8,6 +8,7 @@ family:
 genera:
   Ulmus:
     tints: {red: "#964a50"}
+    views: {fruit: [fruit, fruiting_twig, leaf]}
 species:
   Ulmus glabra:
     habit: {leaf_size: 250}

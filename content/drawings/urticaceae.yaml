@@ -5,6 +5,9 @@ family:
   inflorescence: {type: branched_spikes, branches_per_node: 4, terminal_share: 0, bare_share: 0.08, thickness: 4, flower_size: 9, node_range: [0, 0.95]}
   views: {insets: [stem_detail, leaf], flower: [inflorescence, flower]}
   fruit: {type: enclosed_nutlet, color: "#b09a62", tepal_count: 2, tepal_ratio: 1.15, tepal_width: 0.8}
+genera:
+  Urtica:
+    views: {fruit: [fruit, fruiting_branch, leaf]}
 species:
   Urtica dioica:
     habit: {shoots: [[0, 760]], node_count: 2, leaf_size: 200, leaf_inclination: 76, leaf_range: [0.35, 0.78]}

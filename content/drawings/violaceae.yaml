@@ -1,7 +1,7 @@
 genera:
   Viola:
     stem: {radius: 2.6}
-    views: {insets: [flower, leaf], fruit: [fruit, seed]}
+    views: {insets: [flower, leaf], fruit: [fruit, seed, leaf], flower: [flower, flower_oblique, leaf]}
     inflorescence: {type: solitary, flower_count: 1, length: 130}
     flower: {type: violet}
     fruit:

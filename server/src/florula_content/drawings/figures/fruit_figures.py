@@ -38,9 +38,9 @@ def build_seed_figure(plant: DrawingRecord, size: float) -> Model:
 
 
 def build_fruiting_branch_figure(plant: DrawingRecord, size: float) -> Model:
-    """Show the inflorescence in fruit; a small cyme stands in for one without several pedicels."""
+    """Show the inflorescence in fruit; a small cyme replaces a type that has no pedicels."""
     inflorescence = plant.inflorescence
-    if not isinstance(inflorescence, StalkedInflorescence) or inflorescence.flower_count == 1:
+    if not isinstance(inflorescence, StalkedInflorescence):
         inflorescence = Cyme(flower_count=3, flower_size=110 / plant.magnification, length=190)
     scale = get_inflorescence_scale(plant, size)
     return add_peduncle(

@@ -58,7 +58,6 @@ class Capsule(Fruit):
     seed_color: HexColor = SEED_COLOR
     width_ratio: float = Field(default=0.62, gt=0, le=1.6)
     valve_count: int = Field(default=3, ge=2, le=16)
-    seeds_per_chamber: int = Field(default=4, ge=1, le=8)
     opening: Literal["valves", "teeth", "pores", "basal_pores", "lid", "closed"] = "valves"
     beak_ratio: float = Field(default=0.12, ge=0, le=4)
     calyx_ratio: float = Field(default=0.55, ge=0, le=2)
@@ -155,7 +154,7 @@ class Capsule(Fruit):
             self.color,
             SECTION_COLOR,
             self.seed_color,
-            self.seeds_per_chamber,
+            4,
         )
         return section + place(
             build_seed(size * 0.3, self.seed_color), (size * 0.42, -size * 0.62, 0)

@@ -65,7 +65,7 @@ MIN_LENGTH_FOR_RELIEF = 50
 class Cypsela(Fruit):
     """`beak_ratio` and `pappus_ratio` are multiples of the achene's length."""
 
-    figures: ClassVar[tuple[str, ...]] = ("fruit", "seed")
+    figures: ClassVar[tuple[str, ...]] = ("fruit", "seed", "leaf")
 
     type: str = "cypsela"
     size_ratio: float = Field(default=0.9, gt=0, le=8)
