@@ -35,7 +35,8 @@ textarea,
   font-size: min(1.25rem, 20px * 1.6);
 }
 
-/* Yoga lets a text shrink below the width of its longest word; CSS flexbox by default does not. */
+/* As in Yoga, a text shrinks only if a class says so, and then below the width of its longest word. */
 :where([dir='auto']) {
+  flex-shrink: 0;
   min-width: 0;
 }

@@ -41,7 +41,6 @@ export class AppDriver {
     // Keeps a development server's hot reload from restarting the page.
     await page.routeWebSocket(/.*/, () => undefined);
     await page.goto(`/?${query}`);
-    await page.addStyleTag({ content: `html { font-size: ${16 * display.fontScale}px }` });
     await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
   }
 
@@ -67,12 +66,13 @@ export class AppDriver {
   }
 
   private async emulateDisplay() {
-    const { width, height, topInset, bottomInset } = this.display;
+    const { width, height, topInset, bottomInset, fontScale } = this.display;
     await this.page.setViewportSize({ width, height });
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: { top: topInset, bottom: bottomInset },
     });
+    await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * fontScale } });
   }
 
   private async storeUserData(settings: Partial<Settings>, databaseBytes?: Uint8Array) {

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
 import { DISPLAYS } from './displays';
-import { findClippedTexts, findSmallTargets } from './layoutChecks';
+import { findBrokenWords, findClippedTexts, findSmallTargets } from './layoutChecks';
 import { ALL_SCENES } from './scenes';
 
 // These rules concern a web page or its keyboard focus, neither of which a phone has.
@@ -30,6 +30,7 @@ for (const displayName of ['dark-de', 'small-light-de'] as const) {
       expect.soft(await findSeriousViolations(page, scene.name), 'axe violations').toEqual([]);
       expect.soft(await page.evaluate(findSmallTargets), 'targets under 44 pt').toEqual([]);
       expect.soft(await page.evaluate(findClippedTexts), 'clipped texts').toEqual([]);
+      expect.soft(await page.evaluate(findBrokenWords), 'broken words').toEqual([]);
     });
   }
 }

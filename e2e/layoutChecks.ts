@@ -31,3 +31,24 @@ export function findClippedTexts(): string[] {
     .filter((element) => !isInHorizontalScrollView(element))
     .map((element) => element.innerText);
 }
+
+/** Returns the words that continue on the next line without a hyphen. */
+export function findBrokenWords(): string[] {
+  const brokenWords: string[] = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    if (!node.parentElement!.checkVisibility({ visibilityProperty: true })) continue;
+    for (const { 0: letters, index } of node.textContent!.matchAll(/\p{L}{2,}/gu)) {
+      const getTop = (offset: number) => {
+        const range = new Range();
+        range.setStart(node, offset);
+        range.setEnd(node, offset + 1);
+        // After a soft hyphen, the first rectangle is the hyphen on the previous line.
+        return [...range.getClientRects()].at(-1)?.top;
+      };
+      if (getTop(index) !== getTop(index + letters.length - 1)) brokenWords.push(letters);
+    }
+  }
+  return brokenWords;
+}

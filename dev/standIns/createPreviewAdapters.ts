@@ -59,6 +59,7 @@ export function createPreviewAdapters(query: URLSearchParams): Adapters {
       const { language, region } = new Intl.Locale(navigator.language);
       return { languageCode: language, regionCode: region ?? null };
     },
+    getFontScale: () => parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
     setColorScheme: doNothing,
     keepScreenAwake: () => doNothing,
     hideSplashScreen: doNothing,

@@ -3,6 +3,7 @@ import { Text as NativeText } from 'react-native';
 
 import { type GlossaryEntry, splitByGlossary } from '~/domain/glossary';
 import { useGlossary } from '~/hooks/useGlossary';
+import { useHyphenator } from '~/i18n/hyphenatorContext';
 
 import { Sheet } from './ui/Sheet';
 import { Text } from './ui/Text';
@@ -16,6 +17,7 @@ interface GlossaryTextProps {
 /** A paragraph whose technical terms open their definition. */
 export function GlossaryText({ text, precedingText }: GlossaryTextProps) {
   const { data: glossary } = useGlossary();
+  const hyphenate = useHyphenator();
   const [openEntry, setOpenEntry] = useState<GlossaryEntry | null>(null);
   const segments = useMemo(
     () => (glossary ? splitByGlossary(glossary, text, precedingText) : [{ text, entry: null }]),
@@ -32,7 +34,7 @@ export function GlossaryText({ text, precedingText }: GlossaryTextProps) {
               onPress={() => setOpenEntry(entry)}
               className="text-primary underline decoration-dotted"
             >
-              {segmentText}
+              {hyphenate(segmentText)}
             </NativeText>
           ) : (
             segmentText

@@ -1,6 +1,7 @@
 import { Text as NativeText } from 'react-native';
 
 import { splitScientificName } from '~/domain/scientificName';
+import { useHyphenator } from '~/i18n/hyphenatorContext';
 
 import { Text, type TextProps } from './ui/Text';
 
@@ -12,6 +13,7 @@ interface ScientificNameProps extends Omit<TextProps, 'children'> {
 }
 
 export function ScientificName({ name, author, isUpright, ...textProps }: ScientificNameProps) {
+  const hyphenate = useHyphenator();
   return (
     <Text variant="scientific" color="textSecondary" {...textProps}>
       {splitScientificName(name).map(({ text, isItalic }, index) => (
@@ -19,7 +21,7 @@ export function ScientificName({ name, author, isUpright, ...textProps }: Scient
           key={index}
           className={isItalic && !isUpright ? 'font-serifItalic' : 'font-serifRegular'}
         >
-          {text}
+          {hyphenate(text)}
         </NativeText>
       ))}
       {author && (

@@ -38,7 +38,7 @@ export function SearchHitRow(props: SearchHitRowProps) {
   return (
     <ListRow leading={<Thumbnail species={thumbnailSpecies} />} trailing={null} onPress={onPress}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="shrink grow basis-40">
+        <View className="max-w-full grow basis-40">
           {sort === 'common' && <Text variant="bodyLarge">{commonName}</Text>}
           <ScientificName
             name={item.scientificName}

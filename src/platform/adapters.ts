@@ -36,6 +36,8 @@ export interface Adapters extends NativeViews {
   /** Returns a number in [0, 1). */
   getRandomNumber(): number;
   getLocale(): DeviceLocale;
+  /** Returns the system's text size as a multiple of the default. */
+  getFontScale(): number;
   /** Tells the system which scheme to use for keyboards, pickers and dialogs. */
   setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
   /** Keeps the screen on. Returns the function that releases it. */

@@ -86,6 +86,7 @@ export async function createFakeDevice({ settings = {}, ...overrides } = {}) {
     getCurrentTime: () => device.time,
     getRandomNumber: createSeededRandom(813),
     getLocale: () => ({ languageCode: 'en', regionCode: 'DE' }),
+    getFontScale: () => 1,
     setColorScheme: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),
     hideSplashScreen: jest.fn(),

@@ -30,7 +30,7 @@ export function NavigationBar({ title, trailing }: BarProps) {
 export function LargeTitleBar({ title, trailing }: BarProps) {
   return (
     <View className="min-h-13 flex-row flex-wrap content-center items-center justify-end pl-4 pr-1.5">
-      <Text role="heading" variant="titleLarge" className="shrink grow">
+      <Text role="heading" variant="titleLarge" className="max-w-full grow">
         {title}
       </Text>
       {trailing}

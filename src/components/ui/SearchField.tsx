@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { MAX_FONT_SCALE } from '~/theme/largeTextContext';
 import { useColors } from '~/theme/themeContext';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { MAX_FONT_SCALE } from './Text';
 
 const MAX_QUERY_LENGTH = 80;
 

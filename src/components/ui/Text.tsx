@@ -1,8 +1,10 @@
 import { clsx } from 'clsx';
-import { useMemo } from 'react';
+import { Children, useMemo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { useHyphenator } from '~/i18n/hyphenatorContext';
 import type { ColorToken } from '~/theme/colors';
+import { MAX_FONT_SCALE, useIsLargeText } from '~/theme/largeTextContext';
 import { useColors } from '~/theme/themeContext';
 
 const VARIANT_CLASSES = {
@@ -31,9 +33,6 @@ const VARIANT_CLASSES = {
 
 type TextVariant = keyof typeof VARIANT_CLASSES;
 
-// iOS offers scales above 3, at which a single botanical name no longer fits on a line.
-export const MAX_FONT_SCALE = 2;
-
 /** Headings grow less than body text, as the system's do. dev/preview.css applies the same limits. */
 const HEADING_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   wordmark: 1.2,
@@ -48,7 +47,10 @@ export interface TextProps extends NativeTextProps {
   color?: ColorToken;
 }
 
-export function Text({ variant = 'body', color = 'text', className, style, ...props }: TextProps) {
+export function Text(props: TextProps) {
+  const { variant = 'body', color = 'text', className, style, children, ...nativeProps } = props;
+  const isLargeText = useIsLargeText();
+  const hyphenate = useHyphenator();
   const colorValue = useColors()[color];
   // On phones NativeWind renders an element twice whenever its `style` is a new object.
   const textStyle = useMemo(() => [{ color: colorValue }, style], [colorValue, style]);
@@ -57,7 +59,13 @@ export function Text({ variant = 'body', color = 'text', className, style, ...pr
       maxFontSizeMultiplier={HEADING_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       className={clsx(VARIANT_CLASSES[variant], className)}
       style={textStyle}
-      {...props}
-    />
+      // With `none`, Android ignores soft hyphens.
+      android_hyphenationFrequency={isLargeText ? 'normal' : 'none'}
+      {...nativeProps}
+    >
+      {isLargeText
+        ? Children.map(children, (child) => (typeof child === 'string' ? hyphenate(child) : child))
+        : children}
+    </NativeText>
   );
 }

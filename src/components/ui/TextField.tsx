@@ -3,9 +3,10 @@ import { type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { MAX_FONT_SCALE } from '~/theme/largeTextContext';
 import { useColors } from '~/theme/themeContext';
 
-import { MAX_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

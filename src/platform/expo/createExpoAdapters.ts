@@ -3,7 +3,7 @@ import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Appearance } from 'react-native';
+import { Appearance, Dimensions } from 'react-native';
 
 import { version } from '../../../package.json';
 import type { Adapters } from '../adapters';
@@ -36,6 +36,7 @@ export function createExpoAdapters(apiUrl: string): Adapters {
     getCurrentTime: () => new Date(),
     getRandomNumber: Math.random,
     getLocale: () => getLocales()[0],
+    getFontScale: () => Dimensions.get('window').fontScale,
     setColorScheme: (scheme) =>
       Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
     keepScreenAwake: () => {

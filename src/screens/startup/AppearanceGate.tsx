@@ -13,6 +13,8 @@ import { FONTS } from '~/theme/fonts';
 import { IsDarkThemeContext } from '~/theme/themeContext';
 import { ThemeScope } from '~/theme/ThemeScope';
 
+import { TextSizeProvider } from './TextSizeProvider';
+
 /** Waits for fonts and settings, then provides language and theme. Either may fail to load. */
 export function AppearanceGate({ children }: PropsWithChildren) {
   const { settingsStorage, getLocale } = useAdapters();
@@ -24,7 +26,9 @@ export function AppearanceGate({ children }: PropsWithChildren) {
   if (settingsQuery.isPending || !(areFontsLoaded || fontError)) return null;
   return (
     <LanguageProvider>
-      <ThemeProvider>{children}</ThemeProvider>
+      <TextSizeProvider>
+        <ThemeProvider>{children}</ThemeProvider>
+      </TextSizeProvider>
     </LanguageProvider>
   );
 }
