@@ -65,9 +65,9 @@ class SpeciesMatcher:
 
     def match_scientific_name(self, name: str) -> Species | None:
         """Returns the one species that name denotes. An accepted name wins over a synonym."""
-        if HYBRID_FORMULA.match(name) or MISAPPLIED_NAME.search(name):
-            return None
         entries, later_words = self._look_up_binomial(name)
+        if not entries or HYBRID_FORMULA.match(name) or MISAPPLIED_NAME.search(name):
+            return None
         matches = [entry for entry in entries if entry.infraspecific_epithet in later_words]
         if not matches:
             # An unlisted subspecies belongs to a whole species, but not to another subspecies.
@@ -84,18 +84,19 @@ class SpeciesMatcher:
             return None
         match = preferred_matches[0]
         # An autonym, as in "Pinus mugo subsp. mugo", repeats the epithet and names nothing new.
-        own_epithets = (split_words(name)[1], match.infraspecific_epithet)
+        genus, epithet, *_ = split_words(name)
+        own_epithets = (epithet, match.infraspecific_epithet)
         other_words = [word for word in later_words if word not in own_epithets]
-        other_species = self._find_later_species(split_words(name)[0], other_words)
+        other_species = self._find_later_species(genus, other_words)
         return match.species if other_species <= {match.species.scientific_name} else None
 
     def match_common_name(self, name: str) -> Species | None:
         matches = self._look_up_common_name(name)
         return self.corpus.species_by_name[matches.pop()] if len(matches) == 1 else None
 
-    def describe_mismatch(self, name: str) -> str:
+    def describe_mismatch(self, name: str, *, has_suggestions: bool = True) -> str:
         """Returns the message for an unmatched name, with the species that it may denote."""
-        suggestions = sorted(self._suggest_species(name))
+        suggestions = sorted(self._suggest_species(name)) if has_suggestions else []
         hint = f"; did you mean {' or '.join(suggestions)}?" if suggestions else ""
         return f"{name!r} matches no single species{hint}"
 

@@ -83,7 +83,7 @@ def read_yaml_text(path: Path) -> str:
 
 def replace_value(text: str, key: str, value: str, entry_index: int | None = None) -> str:
     """Replaces the value of key in the top-level mapping, or in entry_index of a top-level list."""
-    root = yaml.compose(text, yaml.SafeLoader)
+    root = yaml.compose(text, yaml.CSafeLoader)
     mapping = root if entry_index is None else root.value[entry_index]
     key_node, value_node = next(pair for pair in mapping.value if pair[0].value == key)
     # A block sequence's own end mark lies beyond the line break and comments that follow it.

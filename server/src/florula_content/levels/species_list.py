@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import cache
 from pathlib import Path
 
 from florula_content.errors import ContentError
@@ -12,6 +13,8 @@ from florula_content.tables import Table, read_csv_candidates
 WORKBOOK_SUFFIXES = (".xlsx", ".xlsm")
 UNSUPPORTED_SUFFIXES = (".xls", ".xlsb", ".ods", ".numbers", ".pdf")
 MAX_ROW_COUNT = 20_000
+# A search for similar names takes milliseconds, and a national checklist has thousands of rows.
+MAX_SUGGESTED_ROW_COUNT = 100
 HEADING = re.compile(
     r"(name|namen|liste|list)\b|\b(art|arten|gattung|genus|taxon|taxa|species|sippe|nom|espèce)\b"
     r"|\b(latein|latin|wissenschaftlich|botanisch|scientific)",
@@ -83,7 +86,8 @@ def find_name_column(
         for index in sorted({index for row in table for index, cell in enumerate(row) if cell})
         if column_number in (None, index + 1)
     ]
-    for match_name in (matcher.match_scientific_name, matcher.match_common_name):
+    # Cached, because the tables of the other delimiters mostly hold the same cells.
+    for match_name in (cache(matcher.match_scientific_name), cache(matcher.match_common_name)):
         match_counts = [
             sum(match_name(column.get_name(row)) is not None for row in column.table)
             for column in columns
@@ -111,7 +115,9 @@ def match_rows(path: Path, column: NameColumn, matcher: SpeciesMatcher) -> Speci
             problems.clear()
             header = row
         elif row != header and any(cell.lower() not in family_names for cell in cells):
-            problems.append(f"{path}, row {row_number}: {matcher.describe_mismatch(description)}")
+            has_suggestions = len(problems) < MAX_SUGGESTED_ROW_COUNT
+            mismatch = matcher.describe_mismatch(description, has_suggestions=has_suggestions)
+            problems.append(f"{path}, row {row_number}: {mismatch}")
     return SpeciesList(species_ids, problems)
 
 

@@ -4,7 +4,7 @@ import openpyxl
 import pytest
 
 from florula_content.errors import ContentError
-from florula_content.levels.species_list import read_species_list
+from florula_content.levels.species_list import MAX_SUGGESTED_ROW_COUNT, read_species_list
 from florula_content.levels.workbook import MAX_UNCOMPRESSED_BYTES
 from florula_content.species_matcher import SpeciesMatcher
 
@@ -65,6 +65,12 @@ def test_reads_a_german_spreadsheet_export(read_csv, encoding):
 def test_an_unknown_species_in_the_first_row_is_not_a_header(read_csv):
     (problem,) = read_csv("Artemisia vulgaris\nBellis perennis\n").problems
     assert "row 1: 'Artemisia vulgaris'" in problem
+
+
+def test_suggests_species_for_the_first_unmatched_rows_only(read_csv):
+    text = "Allium ursinum\n" + "Belis perennis\n" * (MAX_SUGGESTED_ROW_COUNT + 1)
+    has_suggestion = ["did you mean" in problem for problem in read_csv(text).problems]
+    assert has_suggestion == [True] * MAX_SUGGESTED_ROW_COUNT + [False]
 
 
 def test_a_common_name_does_not_override_an_unknown_scientific_name(read_csv):
