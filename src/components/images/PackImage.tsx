@@ -25,9 +25,13 @@ export function PackImage(props: PackImageProps) {
 
   if (failedFile === file) {
     return (
-      <View className="absolute inset-0 items-center justify-center gap-2 bg-fieldFill">
+      <View className="absolute inset-0 items-center justify-center gap-2 bg-fieldFill px-4">
         <Icon name="leaf-outline" size={failureMessage ? 40 : 22} color="textMuted" />
-        {failureMessage && <Text color="textMuted">{failureMessage}</Text>}
+        {failureMessage && (
+          <Text color="textMuted" className="max-w-full text-center">
+            {failureMessage}
+          </Text>
+        )}
       </View>
     );
   }

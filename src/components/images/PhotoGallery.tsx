@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { SpeciesImage } from '~/domain/portraits';
-import { useLanguage } from '~/hooks/useLanguage';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
-import { formatCredit } from './formatCredit';
+import { ImageCaption } from './ImageCaption';
 import { Photo } from './Photo';
 import { ZoomViewer } from './ZoomViewer';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
 
 // Keeps the base of a plate or drawing clear of the caption.
 const CAPTION_INSET = 36;
@@ -27,11 +26,14 @@ interface PhotoGalleryProps {
   onPageChange?: (pageIndex: number) => void;
 }
 
-/** A full-width, swipeable gallery with caption, credit and zoom. */
+/**
+ * A full-width, swipeable gallery with caption, credit and zoom. Under large text the caption and
+ * credit would cover the image, so only the zoom shows them.
+ */
 export function PhotoGallery(props: PhotoGalleryProps) {
   const { images, height, topInset = 0, isAnonymous = false, onImageError, onPageChange } = props;
   const { t } = useTranslation();
-  const language = useLanguage();
+  const hasCaption = !useIsLargeText();
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -62,7 +64,8 @@ export function PhotoGallery(props: PhotoGalleryProps) {
               width,
               height,
               paddingTop: image.kind === 'photo' ? 0 : topInset,
-              paddingBottom: image.kind === 'photo' || isAnonymous ? 0 : CAPTION_INSET,
+              paddingBottom:
+                image.kind !== 'photo' && hasCaption && !isAnonymous ? CAPTION_INSET : 0,
               backgroundColor: image.placeholderColor,
             }}
           >
@@ -84,18 +87,11 @@ export function PhotoGallery(props: PhotoGalleryProps) {
       >
         <View className="pointer-events-none flex-1 items-start gap-1.5">
           {images.length > 1 && <PageDots count={images.length} currentIndex={currentIndex} />}
-          <View className="max-w-full rounded-photo bg-overlayFill px-2.5 py-1">
-            {!isAnonymous && (
-              <Text variant="captionStrong" color="onOverlay" numberOfLines={2}>
-                {currentImage.caption[language]}
-              </Text>
-            )}
-            {(isAnonymous || currentImage.kind !== 'drawing') && (
-              <Text variant="micro" color="onOverlay" numberOfLines={1}>
-                {formatCredit(currentImage, t)}
-              </Text>
-            )}
-          </View>
+          {hasCaption && (
+            <View className="max-w-full rounded-photo bg-overlayFill px-2.5 py-1">
+              <ImageCaption isOverlay image={currentImage} isAnonymous={isAnonymous} />
+            </View>
+          )}
         </View>
         <IconButton
           isOverlay

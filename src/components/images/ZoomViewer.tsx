@@ -1,17 +1,22 @@
+import { clsx } from 'clsx';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Linking, Pressable, View } from 'react-native';
+import { Keyboard, Linking, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SpeciesImage } from '~/domain/portraits';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useInstalledPack } from '~/hooks/useContent';
 import { useLanguage } from '~/hooks/useLanguage';
+import { useIsLargeText } from '~/theme/largeTextContext';
 import { ThemeScope } from '~/theme/ThemeScope';
 
 import { formatCredit } from './formatCredit';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+
+// A longer credit scrolls, so that it never covers the image.
+const MAX_FOOTER_HEIGHT_FRACTION = 0.3;
 
 interface ZoomViewerProps {
   images: SpeciesImage[];
@@ -53,35 +58,42 @@ function ViewerFooter({ image, isAnonymous }: { image: SpeciesImage; isAnonymous
   const { t } = useTranslation();
   const language = useLanguage();
   const { bottom } = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAX_FOOTER_HEIGHT_FRACTION;
+  const isLargeText = useIsLargeText();
   const { sourceUrl } = image;
   return (
     <ThemeScope>
-      <View
-        className="flex-row items-center gap-3 bg-overlayFill px-4 pt-3"
-        style={{ paddingBottom: bottom + 12 }}
-      >
-        <View className="flex-1">
-          {!isAnonymous && (
-            <Text variant="labelStrong" color="onOverlay">
-              {image.caption[language]}
-            </Text>
+      <View className="bg-overlayFill" style={{ paddingBottom: bottom }}>
+        <ScrollView
+          style={{ maxHeight }}
+          contentContainerClassName={clsx(
+            'px-4 py-3',
+            !isLargeText && 'flex-row items-center gap-3',
           )}
-          <Text variant="caption" color="onOverlay">
-            {formatCredit(image, t)}
-            {image.kind !== 'drawing' && ` · ${t('common.images.edited')}`}
-          </Text>
-        </View>
-        {!isAnonymous && sourceUrl && (
-          <Pressable
-            role="link"
-            onPress={() => void Linking.openURL(sourceUrl)}
-            className="min-h-11 justify-center active:opacity-60"
-          >
-            <Text variant="labelStrong" color="toastAction">
-              {t('common.images.openSource')}
+        >
+          <View className={clsx(!isLargeText && 'flex-1')}>
+            {!isAnonymous && (
+              <Text variant="labelStrong" color="onOverlay">
+                {image.caption[language]}
+              </Text>
+            )}
+            <Text variant="caption" color="onOverlay">
+              {formatCredit(image, t)}
+              {image.kind !== 'drawing' && ` · ${t('common.images.edited')}`}
             </Text>
-          </Pressable>
-        )}
+          </View>
+          {!isAnonymous && sourceUrl && (
+            <Pressable
+              role="link"
+              onPress={() => void Linking.openURL(sourceUrl)}
+              className="min-h-11 justify-center active:opacity-60"
+            >
+              <Text variant="labelStrong" color="toastAction">
+                {t('common.images.openSource')}
+              </Text>
+            </Pressable>
+          )}
+        </ScrollView>
       </View>
     </ThemeScope>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
-import { MAX_FONT_SCALE } from '~/theme/largeTextContext';
+import { MAX_FONT_SCALE, useIsLargeText } from '~/theme/largeTextContext';
 import { useColors } from '~/theme/themeContext';
 
 import { Icon } from './Icon';
@@ -18,15 +18,17 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View className="min-h-11 flex-row items-center gap-2 rounded-full bg-fieldFill pl-4">
       <Icon name="search" color="textMuted" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? t('species.searchShort') : label}
         placeholderTextColor={colors.textMuted}
-        cursorColor={colors.primary}
+        // Android takes the colour from the native theme's accent.
+        selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
@@ -34,7 +36,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 py-2 font-regular text-headlineInline text-text"
+        className="min-h-11 min-w-0 flex-1 py-1 font-regular text-headlineInline text-text"
       />
       {value !== '' && (
         <IconButton

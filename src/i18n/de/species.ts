@@ -5,6 +5,7 @@ export const species: typeof english = {
   levelFilter: 'Nach Stufe filtern',
   ownLists: 'Eigene Listen',
   search: 'Namen und Synonyme suchen',
+  searchShort: 'Suchen',
   noMatch: 'Keine Art passt.',
   noMatchMessage: 'Prüfe die Schreibweise oder tippe nur die Wortanfänge, etwa „pla lan“.',
   otherLevelsMessage: 'Außerhalb dieser Stufe gibt es Treffer.',

@@ -3,6 +3,7 @@ export const species = {
   levelFilter: 'Filter by level',
   ownLists: 'Own lists',
   search: 'Search names and synonyms',
+  searchShort: 'Search',
   noMatch: 'No species match.',
   noMatchMessage: 'Check the spelling, or type the first letters of each word, as in “pla lan”.',
   otherLevelsMessage: 'There are matches outside this level.',
