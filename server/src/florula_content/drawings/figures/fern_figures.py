@@ -1,18 +1,29 @@
-"""Details of ferns and horsetails."""
+"""Fronds, pinnae, sori and stalks of ferns."""
 
 import numpy as np
 
+from florula_content.drawings.engine.colors import mix_colors
 from florula_content.drawings.engine.model import Model, stack_layers, stack_points
 from florula_content.drawings.engine.patches import build_disc, build_lens
 from florula_content.drawings.engine.solids import build_tube
-from florula_content.drawings.engine.transforms import compute_directions, place, warp
-from florula_content.drawings.figures.graminoid_figures import LIGULE_COLOR, PITH_COLOR
+from florula_content.drawings.engine.transforms import (
+    GOLDEN_ANGLE,
+    UP,
+    compute_directions,
+    place,
+    warp,
+)
+from florula_content.drawings.figures.graminoid_leaf_figures import PITH_COLOR
+from florula_content.drawings.flowers.sori import Sori
 from florula_content.drawings.habits.fern import build_crozier
-from florula_content.drawings.habits.horsetail import HorsetailHabit
-from florula_content.drawings.leaves.frond import get_frond
-from florula_content.drawings.leaves.horsetail_sheath import HorsetailSheath
+from florula_content.drawings.leaves.blade_leaf import PALE_UNDERSIDE_COLOR
+from florula_content.drawings.leaves.frond import Frond, get_frond
 from florula_content.drawings.leaves.pinnate import place_pairs
 from florula_content.drawings.organs import DrawingRecord
+
+BUNDLE_COLOR = "#8a7040"
+MAX_BUNDLES_IN_ARC = 8
+MAX_FERTILE_PAIR_COUNT = 4
 
 
 def build_frond_figure(plant: DrawingRecord, size: float) -> Model:
@@ -30,10 +41,9 @@ def build_pinna_figure(plant: DrawingRecord, size: float) -> Model:
     pinnae = place_pairs(
         frond.build_segment(length, 1), heights, frond.pinna_angle, np.ones(len(heights))
     )
-    return stack_layers(
-        pinnae
-        + build_tube(stack_points(0, [0, heights[-1] + spacing / 2]), size / 55, frond.rachis_color)
-    )
+    top = heights[-1] + spacing / 2
+    rachis = build_tube(stack_points(0, [0, top]), size / 55, frond.rachis_color)
+    return stack_layers(frond.build_wing(top, length, frond.color) + pinnae + rachis)
 
 
 def build_sori_figure(plant: DrawingRecord, size: float) -> Model:
@@ -44,49 +54,56 @@ def build_crozier_figure(plant: DrawingRecord, size: float) -> Model:
     return build_crozier(plant, size)
 
 
-def build_horsetail_node_figure(plant: DrawingRecord, size: float) -> Model:
-    """Show a stem sheath beside the first internodes of the branches."""
-    habit = plant.habit if isinstance(plant.habit, HorsetailHabit) else HorsetailHabit()
-    sheath = plant.leaf if isinstance(plant.leaf, HorsetailSheath) else HorsetailSheath()
-    length = size * 0.45
-    stem = build_tube(
-        stack_points(0, np.linspace(-size * 0.55, size, 5)),
-        length / 3.1,
-        plant.stem_color,
-        rib_count=sheath.ridge_count or sheath.tooth_count,
+def build_stipe_figure(plant: DrawingRecord, size: float) -> Model:
+    """Show the base of the stalk with its scales, below a section with its vascular bundles."""
+    frond, random = get_frond(plant), plant.create_random("stipe")
+    length, radius, count = size * 1.05, size / 15, frond.scale_count // 2
+    colors = mix_colors(frond.stalk_color, frond.rachis_color, np.linspace(-0.4, 0.7, 6))
+    stalk = build_tube(stack_points(0, np.linspace(0, length, 6)), radius, colors, gloss=0.3)
+    across = np.cos(np.radians(np.arange(count) * GOLDEN_ANGLE))
+    scales = place(
+        frond.build_stalk_scale(size * 0.3),
+        stack_points(across * radius * 0.8, np.linspace(0.78, 0.02, count) * length),
+        compute_directions(0, across * 42),
+        scale=random.uniform(0.7, 1.1, count),
     )
-    model = stem + sheath.build(plant, length)
-    if habit.branch_count:
-        first = length * habit.first_internode_ratio
-        heights = np.array([0, first, first + length * 0.8])
-        joint = build_lens(
-            length * 0.2, length * 0.16, sheath.color, sheath.tooth_color, widest_at=0.8
-        )
-        branch = stack_layers(
-            build_tube(stack_points(0, heights), length / 17, habit.branch_color, rib_count=4)
-            + place(joint, stack_points(0, heights[1:] - length * 0.12))
-        )
-        model += place(
-            branch,
-            stack_points(np.array([-1, 1]) * length / 3, 0),
-            compute_directions(0, [-22, 22]),
-        )
-    return stack_layers(model)
+    section = place(_build_stipe_section(frond, size * 0.2), UP * size * 1.36)
+    return stack_layers(stalk + scales + section)
 
 
-def build_horsetail_section_figure(plant: DrawingRecord, size: float) -> Model:
-    """Show a cut through the stem with its ridges and canals."""
-    sheath = plant.leaf if isinstance(plant.leaf, HorsetailSheath) else HorsetailSheath()
-    count, radius = sheath.ridge_count or sheath.tooth_count, size / 2
-    wall = build_disc(
-        radius * (1 + np.tile([1, 0.3, -1, 0.3], count) * 0.7 / count), plant.stem_color, PITH_COLOR
-    )
-    canal = build_disc(radius * min(1.35 / count, (1 - sheath.cavity_ratio) * 0.22), LIGULE_COLOR)
-    centres = (
-        compute_directions(0, (np.arange(count) + 0.5) * 360 / count)
-        * radius
-        * (0.48 + sheath.cavity_ratio * 0.5)
-    )
+def _build_stipe_section(frond: Frond, radius: float) -> Model:
+    count = frond.bundle_count
+    wall = build_disc(radius, frond.stalk_color) + build_disc(radius * 0.88, PITH_COLOR, ink=0.3)
+    if count == 2:
+        strap = build_lens(radius * 1.05, radius * 0.24, BUNDLE_COLOR, bluntness=1)
+        starts = stack_points([-0.2, 0.2], -0.52) * radius
+        return wall + place(strap, starts, compute_directions(0, [-14, 14]))
+    if count > MAX_BUNDLES_IN_ARC:
+        index = np.arange(count)
+        distances = np.sqrt((index + 0.5) / count)[:, None] * 0.7
+        centres = compute_directions(0, index * GOLDEN_ANGLE) * distances
+    else:
+        centres = compute_directions(0, np.linspace(50, 310, count)) * 0.52 * (count > 1)
+    return wall + place(build_disc(radius * 0.3 / count**0.4, BUNDLE_COLOR), centres * radius)
+
+
+def build_fertile_pinna_figure(plant: DrawingRecord, size: float) -> Model:
+    """Show the underside of an axis whose ultimate segments bear ripe sori."""
+    frond = get_frond(plant)
+    sori = plant.flower if isinstance(plant.flower, Sori) else Sori()
+    if not frond.segment_counts:
+        return sori.build_segment(plant, size * 1.5, is_ripe=True)
+    length = size * 0.4
+    segment = sori.build_segment(plant, length, is_ripe=True)
+    spacing = length * frond.get_segment_shape().width_ratio * 1.12
+    scales = np.linspace(1, 0.7, min(frond.segment_counts[-1], MAX_FERTILE_PAIR_COUNT))
+    heights = np.cumsum(scales * spacing) - scales * spacing / 2
+    top = heights[-1] + spacing * 0.3
+    underside = mix_colors(frond.color, PALE_UNDERSIDE_COLOR, 0.35)
+    axis = build_tube(stack_points(0, [0, top]), (size / 90, size / 200), frond.rachis_color)
     return stack_layers(
-        wall + build_disc(radius * sheath.cavity_ratio, LIGULE_COLOR) + place(canal, centres)
+        ([] if sori.segment_width else frond.build_wing(top, length, underside))
+        + place_pairs(segment, heights, frond.pinna_angle, scales)
+        + axis
+        + place(segment, UP * top, scale=scales[-1])
     )

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from florula_content.drawings.engine.arcs import trace_arcs
+from florula_content.drawings.engine.arcs import alternate_signs, trace_arcs
 from florula_content.drawings.engine.colors import deepen_color, mix_colors
 from florula_content.drawings.engine.curves import sample_bezier
 from florula_content.drawings.engine.hairs import HAIR_COLOR, build_hairs
@@ -61,7 +61,9 @@ def build_leaf_sheath_figure(plant: DrawingRecord, size: float) -> Model:
     stub = build_tube(
         stack_points(0, [-radius * 4, -radius * 0.5]), radius * 0.74, plant.stem_color
     )
-    cut_face = stretch(build_disc(radius * 0.74, BLADE_BASE_COLOR, LIGULE_COLOR), y=0.35)
+    corner_count = 3 if plant.traits.is_typically("stem_section", "triangular") else 20
+    rim = np.full(corner_count, radius * (0.85 if corner_count == 3 else 0.74))
+    cut_face = stretch(build_disc(rim, BLADE_BASE_COLOR, LIGULE_COLOR), y=0.45)
     return stack_layers(
         build_grass_strip(plant, blade, heights, half_widths, size)
         + build_tube(stack_points(0, [-radius * 4, radius * 0.12]), radius, BLADE_BASE_COLOR)
@@ -129,7 +131,7 @@ def _build_node(plant: DrawingRecord, radius: float, size: float) -> Model:
         habit.get_node_color(plant),
     )
     if habit.has_hairy_nodes:
-        node += _build_pubescence(plant, node, 260, size * 0.05)
+        node += _build_pubescence(plant, node, int(size / 2), size * 0.05)
     return culm + node
 
 
@@ -144,7 +146,8 @@ def _build_sheath(plant: DrawingRecord, radius: float, size: float) -> Model:
         if blade.is_sheath_closed
         else 3.2 * (1 - np.abs(np.sin(angles))) ** 1.3
     )
-    radii = radius * (1 + 0.45 * habit.has_inflated_sheaths * np.sin(levels**1.4 * np.pi))
+    is_inflated = habit.has_inflated_sheaths and blade.sheath_base == "node"
+    radii = radius * (1 + 0.45 * is_inflated * np.sin(levels**1.4 * np.pi))
     grid = stack_points(
         radii * np.sin(angles), -length + (length + mouth) * levels, radii * np.cos(angles)
     )
@@ -159,7 +162,7 @@ def _build_sheath(plant: DrawingRecord, radius: float, size: float) -> Model:
         model += build_lines(seam, deepen_color(blade.color, 0.8), size / 130)
         model += build_lines(seam - (size / 150, 0, 0), MEMBRANE_COLOR, size / 150, 0.85)
     if plant.traits.is_typically("sheath_hairs", "hairy") or blade.has_hairy_sheath:
-        model += _build_pubescence(plant, model, 520, size * 0.04)
+        model += _build_pubescence(plant, model, int(size), size * 0.04)
     return model
 
 
@@ -173,7 +176,8 @@ def _build_sheath_pattern(plant: DrawingRecord, grid: Array, size: float) -> Mod
     if sheath_base == "netted":
         spine = np.linspace(grid[0, 5], grid[5, 5], 14)
         radius = grid[0, -1, 0]
-        fibers = spine[:, None] + stack_points([-0.6, 0, 0.6], [0.55, 0, 0.55]) * radius
+        reach = radius * 0.6 * np.sin(np.linspace(0.3, 2.7, len(spine)))[:, None, None]
+        fibers = spine[:, None] + stack_points([-1, 0, 1], [0.8, 0, 0.8]) * reach
         split = build_lens(float(np.ptp(spine[:, 1])) + radius, radius * 1.3, MEMBRANE_COLOR)
         return place(split, spine[0]) + build_lines(
             [*fibers[1:], spine[[0, 7, -1]]], deepen_color(color, 0.5), size / 230
@@ -210,9 +214,9 @@ def _build_collar_appendages(plant: DrawingRecord, radius: float, size: float) -
         )
         model += auricles
         if blade.has_fringed_auricles:
-            model += build_hairs(auricles, 46, size * 0.05, random, opacity=1)
+            model += build_hairs(auricles, int(size / 11), size * 0.05, random, opacity=1)
     if blade.has_bearded_collar:
-        sides = np.resize([-1, 1], 30)
+        sides = alternate_signs(int(size / 18))
         hairs = trace_arcs(
             stack_points(sides * radius, random.normal(0, radius * 0.12, len(sides))),
             sides * random.uniform(20, 115, len(sides)),

@@ -48,7 +48,7 @@ def build_needle_shoot_figure(plant: DrawingRecord, size: float) -> Model:
 def build_strobilus_shoot_figure(plant: DrawingRecord, size: float) -> Model:
     """Show a shoot with its spore or pollen cones."""
     if isinstance(plant.habit, HorsetailHabit):
-        return plant.habit.build_fertile_shoot(plant, size * 1.5)
+        return plant.habit.build_fertile_shoot(plant, size * 0.36)
     needle = get_needle(plant)
     path = trace_arcs(ORIGIN, -6, size, 12)[0]
     shoot = needle.build_shoots(plant, [path], size * 0.036 / needle.length**0.55)

@@ -3,6 +3,7 @@
 from typing import ClassVar
 
 import numpy as np
+from pydantic import Field
 from typing_extensions import override
 
 from florula_content.drawings.engine.arcs import trace_arcs
@@ -27,16 +28,23 @@ def get_glume_color(plant: DrawingRecord) -> Array:
 
 def build_glume(plant: DrawingRecord, length: float) -> Model:
     """Build a glume with a green keel."""
+    flower = plant.flower if isinstance(plant.flower, SedgeFlower) else SedgeFlower()
     glume = build_lens(
         length,
         length * 0.42,
         get_glume_color(plant),
-        edge_color=mix_colors(get_glume_color(plant), MEMBRANE_COLOR, 0.3) if length > 40 else None,
+        edge_color=mix_colors(get_glume_color(plant), MEMBRANE_COLOR, flower.margin_pallor)
+        if length > 40
+        else None,
+        bluntness=flower.bluntness,
     )
     if length < 40:
         return glume
     return stack_layers(
-        glume + build_lines(stack_points(0, [0, length]), SPIKELET_GREEN, length / 22)
+        glume
+        + build_lines(
+            stack_points(0, [0, length * (1 + flower.awn_length)]), SPIKELET_GREEN, length / 22
+        )
     )
 
 
@@ -44,6 +52,9 @@ class SedgeFlower(Flower):
     figures: ClassVar[tuple[str, ...]] = ("inflorescence", "flower_detail")
 
     type: str = "sedge_flower"
+    margin_pallor: float = Field(default=0.2, ge=0, le=1)  # 1 is a white, papery glume margin
+    bluntness: float = Field(default=0, ge=0, le=1)
+    awn_length: float = Field(default=0, ge=0, le=1)  # of the glume's length
 
     @classmethod
     @override
@@ -60,9 +71,12 @@ class SedgeFlower(Flower):
         stigmas += build_hairs(
             stigmas, 70, size / 40, plant.create_random("stigmas"), color=STIGMA_COLOR
         )
+        style: Model = []
         if isinstance(plant.fruit, Utricle):
             stigmas = warp(stigmas, size, sway=plant.fruit.beak_curve)
+        else:
+            style = build_tube(stack_points(0, [size * 0.1, size]), size / 110, STIGMA_COLOR)
         glume = place(
             build_glume(plant, size * 0.72), (-size * 0.12, 0, 0), compute_directions(0, -20)
         )
-        return stack_layers(stigmas + plant.fruit.build(plant, size) + glume)
+        return stack_layers(style + stigmas + plant.fruit.build(plant, size) + glume)

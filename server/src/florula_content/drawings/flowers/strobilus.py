@@ -8,9 +8,9 @@ from typing_extensions import override
 
 from florula_content.drawings.engine.colors import deepen_color
 from florula_content.drawings.engine.model import Model, stack_layers, stack_points
-from florula_content.drawings.engine.patches import build_disc
+from florula_content.drawings.engine.patches import build_disc, build_lens
 from florula_content.drawings.engine.solids import build_ellipsoid
-from florula_content.drawings.engine.transforms import place
+from florula_content.drawings.engine.transforms import UP, place
 from florula_content.drawings.fruits.cone import Cone
 from florula_content.drawings.organs import DrawingRecord, Flower, FlowerStage
 from florula_content.drawings.palette import HexColor
@@ -23,6 +23,7 @@ class Strobilus(Flower):
     type: str = "strobilus"
     color: HexColor = "#cdb565"
     width_ratio: float = Field(default=0.34, gt=0, le=1)
+    has_apical_point: bool = False
 
     @classmethod
     @override
@@ -45,8 +46,10 @@ class Strobilus(Flower):
         radii = np.sqrt(1 - (2 * heights - 1) ** 2)
         across = np.sin((columns + rows % 2 * 0.5 - 1.75) * 0.62)
         shield = build_disc(np.full(6, width * 0.14), self.color, deepen_color(self.color, 0.9))
+        point = build_lens(size * 0.26, width * 0.3, deepen_color(self.color, 0.7), widest_at=0.3)
         return stack_layers(
-            build_ellipsoid(size, width, deepen_color(self.color, 0.7))
+            (place(point, UP * size * 0.87) if self.has_apical_point else [])
+            + build_ellipsoid(size, width, deepen_color(self.color, 0.7))
             + place(
                 shield,
                 stack_points(across * radii * width * 0.46, heights * size),

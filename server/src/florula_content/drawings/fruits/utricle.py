@@ -18,6 +18,7 @@ from florula_content.drawings.engine.solids import (
     build_tube,
 )
 from florula_content.drawings.engine.transforms import ORIGIN, UP, compute_directions, place, warp
+from florula_content.drawings.flowers.spikelet import MEMBRANE_COLOR
 from florula_content.drawings.organs import Defaults, DrawingRecord, Fruit
 from florula_content.drawings.palette import SEED_COLOR, HexColor
 from florula_content.drawings.traits import Traits
@@ -29,7 +30,7 @@ COTTON_SHADOW_COLOR = "#b5b4a8"
 
 
 class Utricle(Fruit):
-    figures: ClassVar[tuple[str, ...]] = ("sessile_fruit", "seed", "inflorescence")
+    figures: ClassVar[tuple[str, ...]] = ("female_spike", "sessile_fruit", "inflorescence")
 
     type: str = "utricle"
     color: HexColor = "#a9bb66"
@@ -37,6 +38,7 @@ class Utricle(Fruit):
     beak_ratio: float = Field(default=0.1, ge=0, le=0.6)
     beak_curve: float = Field(default=0, ge=0, le=60)
     vein_count: int = Field(default=0, ge=0, le=16)
+    wing_width: float = Field(default=0, ge=0, le=0.2)  # of the length
 
     @classmethod
     @override
@@ -98,6 +100,10 @@ class Utricle(Fruit):
                 UP * size * 0.96,
                 compute_directions(0, [-16, 16]),
             )
+        if self.wing_width:
+            width = size * (self.width_ratio + 2 * self.wing_width)
+            wing = build_lens(size * 0.85, width, mix_colors(self.color, MEMBRANE_COLOR, 0.6))
+            model = stack_layers(place(wing, UP * size * 0.04) + model)
         return warp(model, size, sway=self.beak_curve)
 
     @override
@@ -110,11 +116,12 @@ class Utricle(Fruit):
 
 
 class BristledNutlet(Fruit):
-    figures: ClassVar[tuple[str, ...]] = ("sessile_fruit", "seed", "inflorescence")
+    figures: ClassVar[tuple[str, ...]] = ("inflorescence", "sessile_fruit")
 
     type: str = "bristled_nutlet"
     color: HexColor = "#a98450"
     bristle_count: int = Field(default=6, ge=0, le=90)
+    style_radius: float = Field(default=0.015, gt=0, le=0.2)  # at its base, per nutlet size
     nutlet_ratio: float = Field(default=0.7, gt=0, le=1)
 
     @classmethod
@@ -146,5 +153,7 @@ class BristledNutlet(Fruit):
     @override
     def build_detail(self, plant: DrawingRecord, size: float) -> Model:
         return build_tube(
-            stack_points(0, [size * 0.6, size]), (size / 22, size / 90), SEED_COLOR
+            stack_points(0, [size * 0.64, size * 0.9]),
+            (size * self.style_radius, size / 120),
+            SEED_COLOR,
         ) + build_ellipsoid(size * 0.7, size * 0.46, self.color, taper=-0.25, gloss=0.3)

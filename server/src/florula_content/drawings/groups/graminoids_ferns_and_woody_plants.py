@@ -2,23 +2,31 @@
 
 from florula_content.drawings.figures.fern_figures import (
     build_crozier_figure,
+    build_fertile_pinna_figure,
     build_frond_figure,
-    build_horsetail_node_figure,
-    build_horsetail_section_figure,
     build_pinna_figure,
     build_sori_figure,
+    build_stipe_figure,
 )
 from florula_content.drawings.figures.graminoid_figures import (
-    build_blade_section_figure,
     build_female_spike_figure,
     build_floret_figure,
     build_flower_detail_figure,
-    build_leaf_sheath_figure,
-    build_pith_figure,
     build_ripe_inflorescence_figure,
-    build_shoot_base_figure,
     build_spike_detail_figure,
 )
+from florula_content.drawings.figures.graminoid_leaf_figures import (
+    build_blade_section_figure,
+    build_graminoid_leaf_figure,
+    build_pith_figure,
+    build_shoot_base_figure,
+)
+from florula_content.drawings.figures.horsetail_figures import (
+    build_horsetail_cone_figure,
+    build_horsetail_node_figure,
+    build_horsetail_section_figure,
+)
+from florula_content.drawings.figures.leaf_sheath_figures import build_leaf_sheath_figure
 from florula_content.drawings.figures.needle_figures import (
     build_berry_shoot_figure,
     build_needle_figure,
@@ -47,6 +55,7 @@ from florula_content.drawings.fruits.grain import Grain
 from florula_content.drawings.fruits.hooked_bur import HookedBur
 from florula_content.drawings.fruits.nut import Nut
 from florula_content.drawings.fruits.plumed_head import PlumedHead
+from florula_content.drawings.fruits.rush_capsule import RushCapsule
 from florula_content.drawings.fruits.samara import Samara
 from florula_content.drawings.fruits.seed_catkin import SeedCatkin
 from florula_content.drawings.fruits.sporangium import Sporangium
@@ -105,6 +114,7 @@ GROUP = OrganGroup(
         Utricle,
         BristledNutlet,
         Grain,
+        RushCapsule,
         Frond,
         HorsetailSheath,
         Needle,
@@ -137,6 +147,7 @@ GROUP = OrganGroup(
         "grass_floret": build_floret_figure,
         "ripe_inflorescence": build_ripe_inflorescence_figure,
         "female_spike": build_female_spike_figure,
+        "graminoid_leaf": build_graminoid_leaf_figure,
         "leaf_sheath": build_leaf_sheath_figure,
         "blade_section": build_blade_section_figure,
         "shoot_base": build_shoot_base_figure,
@@ -145,7 +156,10 @@ GROUP = OrganGroup(
         "frond": build_frond_figure,
         "pinna": build_pinna_figure,
         "sori": build_sori_figure,
+        "fertile_pinna": build_fertile_pinna_figure,
+        "stipe": build_stipe_figure,
         "crozier": build_crozier_figure,
+        "horsetail_cone": build_horsetail_cone_figure,
         "horsetail_node": build_horsetail_node_figure,
         "horsetail_section": build_horsetail_section_figure,
         "needle": build_needle_figure,

@@ -53,7 +53,7 @@ def build_crozier(plant: DrawingRecord, size: float) -> Model:
     )
     return coil + build_hairs(
         coil,
-        int(size * (2 if plant.traits.is_typically("stalk_scales", "dense") else 0.3)),
+        int(size * frond.scale_count / 35),
         size / 20,
         plant.create_random("crozier"),
         lean=1,
@@ -125,6 +125,7 @@ class FernHabit(Habit):
                         "width_ratio": 0.15,
                         "stalk_ratio": 0.3,
                         "segment_counts": (24,),
+                        "wing_width": 0,
                     }
                 )
             factor = 0.3 if is_fertile else 1 if is_tufted else 0.55

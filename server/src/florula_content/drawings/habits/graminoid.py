@@ -7,7 +7,7 @@ from pydantic import Field
 from typing_extensions import override
 
 from florula_content.drawings.engine.arcs import alternate_signs, get_headings, trace_arcs
-from florula_content.drawings.engine.colors import deepen_color, mix_colors
+from florula_content.drawings.engine.colors import Color, deepen_color, mix_colors
 from florula_content.drawings.engine.curves import compute_tangents, interpolate_path, sample_spline
 from florula_content.drawings.engine.hairs import HAIR_COLOR, build_hairs
 from florula_content.drawings.engine.model import Array, Model, as_array, stack_points
@@ -62,6 +62,9 @@ class GraminoidHabit(Habit):
     has_hairy_nodes: bool = False
     has_inflated_sheaths: bool = False
     has_chambered_pith: bool = False
+    has_hollow_culm: bool = False  # of a sedge or rush
+    culm_angularity: float = Field(default=0.6, ge=0, le=1)  # 1 is sharply triangular
+    node_color: HexColor | None = None
 
     @classmethod
     @override
@@ -108,6 +111,9 @@ class GraminoidHabit(Habit):
         for index in range(self.culm_count):
             model += self._build_culm(plant, index)
         return model
+
+    def get_node_color(self, plant: DrawingRecord) -> Color:
+        return self.node_color or deepen_color(plant.stem_color * (1, 0.92, 0.85), 0.3)
 
     def build_base(self, plant: DrawingRecord) -> Model:
         """Build the basal leaves, sheaths, roots and runners."""
@@ -201,7 +207,7 @@ class GraminoidHabit(Habit):
             )
         radius = plant.stem.radius * 0.62
         model = build_tube(path, (radius * 1.2, radius * 0.7), plant.stem_color)
-        if self.has_inflated_sheaths:
+        if self.has_inflated_sheaths and not self.culm_leaf_count:
             sheath = build_lens(75, radius * 5, plant.stem_color, STRAW_COLOR, widest_at=0.75)
             model += place(sheath, path[9] + FRONT * 5, path[11] - path[9])
         head = place(
@@ -237,9 +243,7 @@ class GraminoidHabit(Habit):
             + FRONT * 3
         )
         sheaths = build_tube(spans, radius * 1.45, get_grass_blade(plant).color)
-        node = build_lens(
-            7, radius * 3.2, deepen_color(plant.stem_color * (1, 0.85, 0.8), 0.5), bluntness=1
-        )
+        node = build_lens(7, radius * 3.2, self.get_node_color(plant), bluntness=1)
         if self.has_hairy_nodes:
             node += build_lines(
                 trace_arcs(UP * 3, np.arange(0, 360, 18), 12, 0, 2), HAIR_COLOR, opacity=0.7
@@ -247,6 +251,10 @@ class GraminoidHabit(Habit):
         if plant.traits.is_typically("sheath_hairs", "hairy"):
             sheaths += build_hairs(sheaths, 70 * count, 5, random)
         return model + sheaths + place(node, spans[:, 0] + FRONT * 5)
+
+
+def get_graminoid_habit(plant: DrawingRecord) -> GraminoidHabit:
+    return plant.habit if isinstance(plant.habit, GraminoidHabit) else GraminoidHabit()
 
 
 def get_grass_blade(plant: DrawingRecord) -> GrassBlade:

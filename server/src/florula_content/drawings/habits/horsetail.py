@@ -60,7 +60,7 @@ class HorsetailHabit(Habit):
             if not has_pale_shoot and index % 2 == 0:
                 model += place(plant.flower.build(plant, 56), path[-1] + FRONT * 9)
         if has_pale_shoot:
-            model += place(self.build_fertile_shoot(plant, 400), (-160, -10, 90), (-0.06, 1, 0))
+            model += place(self.build_fertile_shoot(plant, 96), (-160, -10, 90), (-0.06, 1, 0))
         return model
 
     def _build_jointed_stem(
@@ -74,18 +74,22 @@ class HorsetailHabit(Habit):
         )
         return build_tube(path, (radius, radius * taper), color, rib_count=8) + sheaths
 
-    def build_fertile_shoot(self, plant: DrawingRecord, length: float) -> Model:
+    def build_fertile_shoot(
+        self, plant: DrawingRecord, cone_length: float, internode_count: int = 5
+    ) -> Model:
         is_pale = plant.traits.is_typically("horsetail_cone", "pale_shoot")
-        path = trace_arcs(ORIGIN, 0, length * 0.76, 4, 6)[0]
+        path = trace_arcs(ORIGIN, 0, cone_length * 0.63 * internode_count, 4, internode_count + 1)[
+            0
+        ]
         if is_pale:
             plant = plant.model_copy(
                 update={"leaf": plant.leaf.model_copy(update={"color": PALE_SHEATH_COLOR})}
             )
         stem = self._build_jointed_stem(
-            plant, path, length / 44, PALE_SHOOT_COLOR if is_pale else plant.stem_color, 0.8
+            plant, path, cone_length / 10.5, PALE_SHOOT_COLOR if is_pale else plant.stem_color, 0.8
         )
         return stem + place(
-            plant.flower.build(plant, length * 0.24), path[-1] + stack_points(0, -3, 14)
+            plant.flower.build(plant, cone_length), path[-1] + stack_points(0, -3, 14)
         )
 
     def _build_branches(

@@ -113,7 +113,7 @@ class GrassCylinder(Inflorescence):
         directions = compute_directions(0, across * self.spikelet_angle * (0.4 + 0.6 * radii))
         model = build_tube(
             stack_points(0, np.linspace(0, length - size * 0.5, 8)),
-            profile * width * 0.22,
+            profile * width * (0.08 if self.is_secund else 0.22),
             deepen_color(spikelet.base_color, 0.4),
         )
         model += place(spikelet.build(plant, size), positions, directions)

@@ -31,6 +31,8 @@ FEMALE_SPIKE_FORMS = {
     "long_cylindrical": (125, 20, 80),
     "loose": (88, 19, 16),
 }
+# Limits the triangles of a spike: larger utricles are built at a smaller size and scaled up.
+MAX_MESH_AREA = 130_000
 
 
 def _build_sedge_spike(
@@ -70,15 +72,15 @@ def _build_sedge_spike(
             ink=0.5,
         )
     else:
-        flower = plant.fruit.build(plant, size)
+        mesh_size = min(size, (MAX_MESH_AREA / count) ** 0.5)
+        flower = plant.fruit.build(plant, mesh_size)
         if glume_ratio:
-            flower = stack_layers(
-                flower
-                + place(build_glume(plant, size * glume_ratio), (0, -size * 0.12, 0), (0.12, 1, 0))
-            )
+            glume = build_glume(plant, mesh_size * glume_ratio)
+            flower = stack_layers(flower + place(glume, (0, -mesh_size * 0.12, 0), (0.12, 1, 0)))
+        flower = place(flower, scale=size / mesh_size)
     axis = build_tube(
         stack_points(0, np.linspace(0, length - size * 0.7, 6), -width * 0.3),
-        1 if count <= 20 else width * 0.17,
+        1 if count <= 20 else np.array([0.04, 0.17, 0.17, 0.17, 0.17, 0.17]) * width,
         deepen_color(plant.stem_color, 0.4),
     )
     return axis + place(flower, positions, compute_directions(0, headings))

@@ -10,13 +10,14 @@ from typing_extensions import override
 from florula_content.drawings.engine.arcs import alternate_signs
 from florula_content.drawings.engine.blade import BladePaint, build_blade
 from florula_content.drawings.engine.blade_shape import BladeShape, Margin
-from florula_content.drawings.engine.colors import deepen_color, mix_colors
+from florula_content.drawings.engine.colors import Color, deepen_color, mix_colors
 from florula_content.drawings.engine.model import Model, stack_layers, stack_points
 from florula_content.drawings.engine.patches import build_lens
 from florula_content.drawings.engine.solids import build_lines, build_tube
 from florula_content.drawings.engine.transforms import UP, compute_directions, place, warp
 from florula_content.drawings.leaves.blade_leaf import SUNLIT_COLOR
 from florula_content.drawings.leaves.pinnate import place_pairs
+from florula_content.drawings.leaves.thistle_leaf import build_margin_spines
 from florula_content.drawings.organs import Defaults, DrawingRecord, Leaf
 from florula_content.drawings.palette import HexColor
 from florula_content.drawings.traits import Traits
@@ -30,29 +31,31 @@ SEGMENT_COUNTS = {
 }
 # Shorter segments are drawn as lobes of their parent.
 MIN_SEGMENT_LENGTH = 17
+MIN_LENGTH_FOR_BRISTLES = 40
 STALK_SCALE_COLOR = "#b5854a"
 SEGMENT_SHAPES = {
-    "oblong": BladeShape(0.42, 0.35, 0.5, 0.5, base_width=0.75),
-    "pointed": BladeShape(0.42, 0.25, 0.6, 0.85, base_width=0.3),
+    "oblong": BladeShape(0.42, 0.35, 0.5, 0.5, base_width=0.75, vein_angle=36),
+    "pointed": BladeShape(0.42, 0.25, 0.5, 0.7, base_width=0.3, vein_angle=36),
     "strap": BladeShape(0.2, 0.25, 0.5, 0.55, base_width=1),
     "round": BladeShape(0.75, 0.45, 0.7, 0.5),
     "fan": BladeShape(1.0, 0.72, 1.3, 0.45, venation="fan", vein_angle=22),
-    "tongue": BladeShape(
-        0.19, 0.45, 0.3, 0.7, base_lobe=0.07, base_width=0.6, vein_count=24, vein_angle=72
-    ),
+    "tongue": BladeShape(0.2, 0.45, 0.16, 0.7, base_lobe=0.07, vein_count=24, vein_angle=72),
 }
 
 
 class Frond(Leaf):
     """`segment_counts` lists the pairs of segments at each level of division."""
 
-    figures: ClassVar[tuple[str, ...]] = ("frond", "pinna", "crozier")
+    figures: ClassVar[tuple[str, ...]] = ("frond", "pinna", "stipe")
 
     type: str = "frond"
     color: HexColor = "#5f9448"
     stalk_color: HexColor = "#a3ab62"
     rachis_color: HexColor = "#8aa555"
     scale_color: HexColor = STALK_SCALE_COLOR
+    scale_stripe_color: HexColor | None = None
+    scale_count: int = Field(default=7, ge=0, le=120)
+    bundle_count: int = Field(default=2, ge=1, le=16)  # vascular bundles at the base of the stalk
     stalk_ratio: float = Field(default=0.22, ge=0.02, le=0.7)
     segment_counts: tuple[int, ...] = Field(default=(18, 12), max_length=3)
     width_ratio: float = Field(default=0.36, gt=0, le=1.6)
@@ -64,7 +67,12 @@ class Frond(Leaf):
     segment_shape: Literal["oblong", "pointed", "strap", "round", "fan", "tongue"] = "oblong"
     segment_width: float | None = Field(default=None, gt=0, le=1.5)
     edge: Margin = "entire"
+    tooth_count: int = Field(default=8, ge=3, le=40)
     tooth_depth: float = Field(default=0.07, ge=0, le=0.3)
+    has_bristle_tips: bool = False
+    lobe_count: int = Field(default=0, ge=0, le=12)  # on each side of an ultimate segment
+    lobe_depth: float = Field(default=0.5, ge=0, le=0.9)
+    wing_width: float = Field(default=0, ge=0, le=0.5)  # joins undivided pinnae; of their length
     is_alternate: bool = False
     basal_pinna_gap: float = Field(default=0, ge=0, le=0.4)  # makes the frond ternate
     tone: float = Field(default=0, ge=-1, le=1)  # pigment density; distant fronds are paler
@@ -78,7 +86,8 @@ class Frond(Leaf):
     @override
     def derive_defaults(cls, traits: Traits) -> Defaults:
         defaults: Defaults = {
-            "segment_counts": traits.look_up("frond_division", SEGMENT_COUNTS, (18, 12))
+            "segment_counts": traits.look_up("frond_division", SEGMENT_COUNTS, (18, 12)),
+            "scale_count": 70 if traits.is_typically("stalk_scales", "dense") else 7,
         }
         if traits.is_typically("frond_outline", "triangular"):
             defaults |= {
@@ -99,10 +108,9 @@ class Frond(Leaf):
             (radius * 1.3, radius),
             mix_colors(self.stalk_color, self.rachis_color, np.linspace(-0.5, 1, 9)),
         )
-        count = int(stalk_length / 2.2) if plant.traits.is_typically("stalk_scales", "dense") else 7
-        random = plant.create_random("stalk scales")
+        count, random = self.scale_count, plant.create_random("stalk scales")
         scales = place(
-            build_lens(radius * 4.2, radius * 1.5, self.scale_color, STALK_SCALE_COLOR, ink=0.4),
+            self.build_stalk_scale(radius * 4.2),
             stack_points(0, random.random(count) ** 1.6 * stalk_length * min(1, count / 20)),
             compute_directions(0, random.uniform(-55, 55, count)),
         )
@@ -112,13 +120,22 @@ class Frond(Leaf):
             + place(self._build_lamina(size - stalk_length, radius), UP * stalk_length)
         )
 
+    def build_stalk_scale(self, length: float) -> Model:
+        color = self.scale_stripe_color or self.scale_color
+        return build_lens(
+            length, length * 0.38, color, widest_at=0.28, edge_color=self.scale_color, ink=0.5
+        )
+
     def get_segment_shape(self) -> BladeShape:
         shape = SEGMENT_SHAPES[self.segment_shape]
         return replace(
             shape,
             width_ratio=self.segment_width or shape.width_ratio,
             margin=self.edge,
-            tooth_count=8,
+            tooth_count=self.tooth_count,
+            lobe_count=self.lobe_count,
+            lobe_depth=self.lobe_depth,
+            lobe_exponent=0.8,
             tooth_depth=self.tooth_depth,
             tooth_start=0.5 if self.segment_shape == "fan" else 0.1,
         )
@@ -129,12 +146,24 @@ class Frond(Leaf):
             color, tip_color=mix_colors(color, SUNLIT_COLOR, 0.25), vein_opacity=0.45, ink=0.7
         )
 
+    def build_ultimate_segment(self, shape: BladeShape, length: float, paint: BladePaint) -> Model:
+        segment = build_blade(shape, length, paint, 0.07 * (not self.segment_counts))
+        if self.has_bristle_tips and length > MIN_LENGTH_FOR_BRISTLES:
+            bristles = build_margin_spines(segment, length / 30, deepen_color(self.color, 0.6))
+            return stack_layers(segment + bristles)
+        return segment
+
+    def build_wing(self, length: float, pinna_length: float, color: Color) -> Model:
+        """Build the strip of lamina along an axis of `length` that joins its pinnae."""
+        if not self.wing_width:
+            return []
+        width = pinna_length * self.wing_width * 2
+        return build_lens(length, width, color, widest_at=0.3, bluntness=1, ink=0.5)
+
     def build_segment(self, length: float, level: int) -> Model:
         """Build a segment of division `level`, where 1 is a pinna."""
         if level >= len(self.segment_counts):
-            return build_blade(
-                self.get_segment_shape(), length, self.get_paint(), 0.07 * (level == 0)
-            )
+            return self.build_ultimate_segment(self.get_segment_shape(), length, self.get_paint())
         count = self.segment_counts[level]
         width_ratio = self.pinna_width if level == 1 else 0.4
         child_length = length * width_ratio * 0.54
@@ -198,7 +227,7 @@ class Frond(Leaf):
         directions = compute_directions(
             0, sides * self.pinna_angle * np.interp(levels, (0, 0.8, 1), (1.08, 0.92, 0.5))
         )
-        model: Model = []
+        model = self.build_wing(length, longest, self.get_paint().color)
         for low, high in ((0.7, 1.0), (0.4, 0.7), (0.0, 0.4)):
             pinna = self.build_segment(longest * high, 1)
             for side in (1, -1):
@@ -209,6 +238,7 @@ class Frond(Leaf):
                     directions[selected],
                     scale=scales[selected] / high,
                 )
+        model += place(self.build_segment(longest * scales[-1], 1), UP * length * 0.96)
         return model + build_tube(
             stack_points(0, np.linspace(0, length * 0.97, 16)), (radius, 0.4), self.rachis_color
         )

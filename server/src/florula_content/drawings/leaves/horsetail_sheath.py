@@ -15,6 +15,8 @@ from florula_content.drawings.organs import DrawingRecord, Leaf
 from florula_content.drawings.palette import HexColor
 from florula_content.drawings.traits import Traits
 
+MIN_DETAILED_SIZE = 40
+
 
 class HorsetailSheath(Leaf):
     figures: ClassVar[tuple[str, ...]] = ("horsetail_node", "horsetail_section")
@@ -22,6 +24,7 @@ class HorsetailSheath(Leaf):
     type: str = "horsetail_sheath"
     color: HexColor = "#93ad68"
     tooth_color: HexColor = "#453428"
+    tooth_margin_color: HexColor | None = None
     tooth_count: int = Field(default=10, ge=3, le=40)
     tooth_ratio: float = Field(default=0.45, gt=0, le=1)  # of the sheath's length
     ridge_count: int | None = Field(default=None, ge=3, le=40)  # default: one per tooth
@@ -44,7 +47,7 @@ class HorsetailSheath(Leaf):
             stack_points(0, np.linspace(0, rim, 5)),
             (radius * 0.92, radius * 1.08),
             colors,
-            rib_count=self.tooth_count if size > 40 else 0,
+            rib_count=self.tooth_count if size > MIN_DETAILED_SIZE else 0,
         )
         count = min((self.tooth_count + 1) // 2, max(2, int(size / 3.5)))
         across = np.sin((np.arange(count) + 0.5) / count * np.pi - np.pi / 2) * 0.9
@@ -53,6 +56,7 @@ class HorsetailSheath(Leaf):
             radius * 2.3 / count,
             self.tooth_color,
             widest_at=0.2,
+            edge_color=self.tooth_margin_color if size > MIN_DETAILED_SIZE else None,
             ink=0.5,
         )
         return stack_layers(

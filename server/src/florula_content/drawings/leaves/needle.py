@@ -122,7 +122,7 @@ class Needle(Leaf):
                 notch=0.05 * plant.traits.has_any("leaf_tip", "notched"),
                 margin=self.edge,
                 tooth_count=7,
-                tooth_depth=width / length * 0.25,
+                tooth_depth=width / length * (0.25 if self.edge == "spiny" else 0.08),
                 venation="midrib_only",
             )
             needle = build_blade(shape, length, BladePaint(color, gloss=0.2))
