@@ -5,6 +5,7 @@ import { AppDriver } from './AppDriver';
 import { DISPLAYS } from './displays';
 import { findBrokenWords, findClippedTexts, findSmallTargets } from './layoutChecks';
 import { ALL_SCENES } from './scenes';
+import { findYogaDifferences } from './yoga/findYogaDifferences';
 
 // These rules concern a web page or its keyboard focus, neither of which a phone has.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus', 'document-title'];
@@ -22,7 +23,9 @@ async function findSeriousViolations(page, sceneName: string) {
 
 for (const displayName of ['dark-de', 'small-light-de'] as const) {
   for (const scene of ALL_SCENES) {
-    test(`@${displayName} ${scene.name} is accessible`, async ({ page }) => {
+    test(`@${displayName} ${scene.name} is accessible and laid out as on a phone`, async ({
+      page,
+    }) => {
       const app = new AppDriver(page, DISPLAYS[displayName]);
       await scene.open(app);
       await app.waitUntilSettled();
@@ -31,6 +34,7 @@ for (const displayName of ['dark-de', 'small-light-de'] as const) {
       expect.soft(await page.evaluate(findSmallTargets), 'targets under 44 pt').toEqual([]);
       expect.soft(await page.evaluate(findClippedTexts), 'clipped texts').toEqual([]);
       expect.soft(await page.evaluate(findBrokenWords), 'broken words').toEqual([]);
+      expect.soft(await findYogaDifferences(page), 'differences in Yoga').toEqual([]);
     });
   }
 }
