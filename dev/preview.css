@@ -40,3 +40,8 @@ textarea,
   flex-shrink: 0;
   min-width: 0;
 }
+
+/* The browser's `Switch` applies `thumbColor` only while it is off. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -3,7 +3,7 @@ import createPatternHyphenator, { type HyphenationFunctionSync } from 'hyphen';
 import type { Language } from '~/domain/catalog';
 
 /** Shorter words fit on a line at the largest text size. */
-const MIN_WORD_LENGTH = 11;
+const MIN_WORD_LENGTH = 10;
 
 export type Hyphenator = (text: string) => string;
 

@@ -2,15 +2,16 @@ import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
 
 import type { ColorToken } from '~/theme/colors';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const VARIANTS = {
-  filled: { className: 'min-h-13 bg-primary px-5', color: 'onPrimary' },
-  tonal: { className: 'min-h-13 bg-primarySubtle px-5', color: 'primary' },
-  neutral: { className: 'min-h-13 bg-fieldFill px-5', color: 'text' },
-  destructive: { className: 'min-h-13 bg-dangerSubtle px-5', color: 'danger' },
+  filled: { className: 'min-h-13 bg-primary px-4', color: 'onPrimary' },
+  tonal: { className: 'min-h-13 bg-primarySubtle px-4', color: 'primary' },
+  neutral: { className: 'min-h-13 bg-fieldFill px-4', color: 'text' },
+  destructive: { className: 'min-h-13 bg-dangerSubtle px-4', color: 'danger' },
   text: { className: 'min-h-11 min-w-11', color: 'primary' },
 } satisfies Record<string, { className: string; color: ColorToken }>;
 
@@ -29,6 +30,8 @@ export function Button(props: ButtonProps) {
   const { className, color } = VARIANTS[variant];
   const isText = variant === 'text';
   const iconSize = isText ? 16 : 18;
+  // Under large text the label needs the whole width of the pill.
+  const hasIcons = !useIsLargeText() || isText;
   return (
     <Pressable
       role="button"
@@ -36,14 +39,14 @@ export function Button(props: ButtonProps) {
       disabled={isDisabled}
       onPress={onPress}
       className={clsx(
-        'max-w-full flex-row items-center justify-center rounded-full py-2 active:opacity-70',
+        'max-w-full flex-row items-center justify-center rounded-[30px] py-2 active:opacity-70',
         isText ? 'gap-1' : 'gap-2',
         isDisabled && 'opacity-40',
         className,
         props.className,
       )}
     >
-      {icon && <Icon name={icon} size={iconSize} color={color} />}
+      {hasIcons && icon && <Icon name={icon} size={iconSize} color={color} />}
       <Text
         variant={isText ? 'labelStrong' : 'headline'}
         color={color}
@@ -51,7 +54,7 @@ export function Button(props: ButtonProps) {
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={color} />}
+      {hasIcons && trailingIcon && <Icon name={trailingIcon} size={iconSize} color={color} />}
     </Pressable>
   );
 }

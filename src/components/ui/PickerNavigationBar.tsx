@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BackButton } from './NavigationBar';
+import { useIsLargeText } from '~/theme/largeTextContext';
+
+import { BackButton, NavigationBar } from './NavigationBar';
 import { Text } from './Text';
 
 interface PickerNavigationBarProps {
@@ -10,8 +12,16 @@ interface PickerNavigationBarProps {
   children: ReactNode;
 }
 
-/** The header of a pushed screen with a picker, which gets its own line if its text is long. */
+/** The header of a pushed screen with a picker, which gets its own line under large text. */
 export function PickerNavigationBar({ title, children }: PickerNavigationBarProps) {
+  if (useIsLargeText()) {
+    return (
+      <>
+        <NavigationBar title={title} />
+        <View className="flex-row justify-center px-4">{children}</View>
+      </>
+    );
+  }
   return (
     <View className="flex-row flex-wrap items-center px-1">
       <BackButton />

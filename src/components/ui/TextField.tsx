@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { MAX_FONT_SCALE } from '~/theme/largeTextContext';
@@ -35,7 +35,7 @@ export function TextField({ label, error, hint, isScientific, ...inputProps }: T
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
-        cursorColor={colors.primary}
+        selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         {...inputProps}
         onFocus={(event) => {

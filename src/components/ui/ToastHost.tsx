@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -5,6 +6,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissToast, useToastStore } from '~/stores/toastStore';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { Text } from './Text';
 
@@ -17,6 +19,7 @@ const swipeUp = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(d
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const { top } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
 
   useEffect(() => {
     if (!toast) return;
@@ -33,8 +36,18 @@ export function ToastHost() {
         entering={FadeInUp.duration(160)}
         style={[styles.toast, { top: top + TOP_OFFSET }]}
       >
-        <View role="alert" className="flex-row items-center rounded-field bg-toastFill pl-4">
-          <Text variant="label" color="onOverlay" className="flex-1 py-3.5 pr-4">
+        <View
+          role="alert"
+          className={clsx(
+            'rounded-field bg-toastFill pl-4',
+            !isLargeText && 'flex-row items-center',
+          )}
+        >
+          <Text
+            variant="label"
+            color="onOverlay"
+            className={clsx('py-3.5 pr-4', !isLargeText && 'flex-1')}
+          >
             {message}
           </Text>
           {action && (
