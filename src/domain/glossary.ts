@@ -1,5 +1,6 @@
-import { createSearchIndex, type SearchIndex, toSearchNames } from './search/searchIndex';
+import { buildSearchIndex, type SearchIndex, toSearchNames } from './search/searchIndex';
 import { sortByName } from './search/sortByName';
+import type { Steps } from './steps';
 
 export interface GlossaryEntry {
   code: string;
@@ -38,8 +39,8 @@ export function createGlossary(entries: GlossaryEntry[]): Glossary {
   };
 }
 
-export function createGlossarySearchIndex({ entries }: Glossary): SearchIndex<GlossaryEntry> {
-  return createSearchIndex(entries, ({ term, forms }) => [
+export function buildGlossarySearchIndex({ entries }: Glossary): Steps<SearchIndex<GlossaryEntry>> {
+  return buildSearchIndex(entries, ({ term, forms }) => [
     ...toSearchNames('accepted', [term]),
     ...toSearchNames('synonym', forms),
   ]);

@@ -11,17 +11,16 @@ import { NavigationBar } from '~/components/ui/NavigationBar';
 import { QueryView } from '~/components/ui/QueryView';
 import { Screen } from '~/components/ui/Screen';
 import { Text } from '~/components/ui/Text';
-import { createGlossarySearchIndex, type GlossaryEntry } from '~/domain/glossary';
+import type { GlossaryEntry } from '~/domain/glossary';
 import { searchItems } from '~/domain/search/searchItems';
-import { useGlossary } from '~/hooks/useGlossary';
+import { useGlossarySearchIndex } from '~/hooks/useGlossary';
 
 export function GlossaryScreen() {
   const { t } = useTranslation();
-  const glossaryQuery = useGlossary();
-  const glossary = glossaryQuery.data;
+  const glossaryQuery = useGlossarySearchIndex();
+  const searchIndex = glossaryQuery.data;
   const listRef = useRef<FlashListRef<GlossaryEntry>>(null);
   const [query, setQuery] = useState('');
-  const searchIndex = useMemo(() => glossary && createGlossarySearchIndex(glossary), [glossary]);
   const entries = useMemo(
     () => (searchIndex ? searchItems(searchIndex, query).map(({ item }) => item) : []),
     [searchIndex, query],
