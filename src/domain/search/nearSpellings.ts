@@ -10,7 +10,7 @@ import {
 } from './searchIndex';
 import { isOneTypoApart } from '../names/isOneTypoApart';
 
-type TermIndex = Omit<SearchIndex<unknown>, 'entries'>;
+type TermIndex = Pick<SearchIndex<unknown>, 'terms' | 'letterMasks' | 'headMasks'>;
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;

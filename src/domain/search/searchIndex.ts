@@ -1,5 +1,5 @@
 import { foldNameToWords } from '../foldName';
-import { completeSteps, mapInSteps, type Steps } from '../steps';
+import { mapInSteps, type Steps } from '../steps';
 
 /** Among equally good matches, a name of an earlier kind ranks higher. */
 export const NAME_KINDS = ['accepted', 'synonym', 'family'] as const;
@@ -20,15 +20,8 @@ export interface IndexedName extends SearchName, FoldedText {
   kindRank: number;
   /** Each word after a space, so that a word prefix is a substring. */
   spaced: string;
-  /** The indexes of the entries that have this name. */
-  entryIndexes: number[];
-}
-
-export interface SearchEntry<Item> {
-  item: Item;
-  names: IndexedName[];
-  /** The folded forms of all names. One substring test on it rejects most entries. */
-  allText: string;
+  /** The indexes of the items that have this name. */
+  itemIndexes: number[];
 }
 
 export const HEAD_LENGTH = 7;
@@ -40,7 +33,13 @@ export interface SearchTerm {
 }
 
 export interface SearchIndex<Item> {
-  entries: SearchEntry<Item>[];
+  items: readonly Item[];
+  /** Distinct, because items share names such as their family's. */
+  names: IndexedName[];
+  /** The folded forms of all names, so that one native scan finds the candidates of a query. */
+  allText: string;
+  /** By name, the offset in `allText` at which its forms end. */
+  endOffsets: Int32Array;
   terms: SearchTerm[];
   /** By term. Each near-spelling search reads all of them, so they lie together in memory. */
   letterMasks: Int32Array;
@@ -76,37 +75,24 @@ export function getLetterMask(text: string): number {
   return mask;
 }
 
-export function createSearchIndex<Item>(
-  items: readonly Item[],
-  getNames: (item: Item) => SearchName[],
-): SearchIndex<Item> {
-  return completeSteps(buildSearchIndex(items, getNames));
-}
-
 export function* buildSearchIndex<Item>(
   items: readonly Item[],
   getNames: (item: Item) => SearchName[],
 ): Steps<SearchIndex<Item>> {
-  // Items share names, such as their family's, and each is folded once.
-  const namesByKey = new Map<string, IndexedName>();
-  const getIndexedName = (name: SearchName) => {
-    const key = `${name.kind}:${name.text}`;
-    if (!namesByKey.has(key)) namesByKey.set(key, indexName(name));
-    return namesByKey.get(key)!;
-  };
-  const entries = yield* mapInSteps(items, (item) => {
-    const names = Array.from(new Set(getNames(item).map(getIndexedName)));
-    const allText = names.map(({ spaced, compact }) => `${spaced} ${compact}`).join('');
-    return { item, names, allText };
-  });
-  entries.forEach(({ names }, index) => names.forEach((name) => name.entryIndexes.push(index)));
-  const terms = yield* collectTerms(Array.from(namesByKey.values()));
+  const names = yield* collectNames(items, getNames);
+  const nameTexts = yield* mapInSteps(names, ({ spaced, compact }) => `${spaced} ${compact}`);
+  let offset = 0;
+  const endOffsets = yield* mapInSteps(nameTexts, (text) => (offset += text.length));
+  const terms = yield* collectTerms(names);
   const letterMasks = yield* mapInSteps(terms, ({ text }) => getLetterMask(text));
   const headMasks = yield* mapInSteps(terms, ({ text }) =>
     getLetterMask(text.slice(0, HEAD_LENGTH)),
   );
   return {
-    entries,
+    items,
+    names,
+    allText: nameTexts.join(''),
+    endOffsets: new Int32Array(endOffsets),
     terms,
     letterMasks: new Int32Array(letterMasks),
     headMasks: new Int32Array(headMasks),
@@ -116,7 +102,23 @@ export function* buildSearchIndex<Item>(
 function indexName({ kind, text }: SearchName): IndexedName {
   const { words, compact } = foldText(text);
   const kindRank = NAME_KINDS.indexOf(kind);
-  return { kind, text, words, compact, kindRank, spaced: ` ${words.join(' ')}`, entryIndexes: [] };
+  return { kind, text, words, compact, kindRank, spaced: ` ${words.join(' ')}`, itemIndexes: [] };
+}
+
+function* collectNames<Item>(
+  items: readonly Item[],
+  getNames: (item: Item) => SearchName[],
+): Steps<IndexedName[]> {
+  const namesByKey = new Map<string, IndexedName>();
+  for (const [itemIndex, item] of items.entries()) {
+    for (const name of getNames(item)) {
+      const key = `${name.kind}:${name.text}`;
+      if (!namesByKey.has(key)) namesByKey.set(key, indexName(name));
+      namesByKey.get(key)!.itemIndexes.push(itemIndex);
+    }
+    yield;
+  }
+  return Array.from(namesByKey.values());
 }
 
 function* collectTerms(names: IndexedName[]): Steps<SearchTerm[]> {

@@ -4,7 +4,6 @@ import {
   foldText,
   type IndexedName,
   NAME_KINDS,
-  type SearchEntry,
   type SearchHit,
   type SearchIndex,
   toUnrankedHit,
@@ -20,23 +19,35 @@ const MIN_SUBSTRING_LENGTH = 3;
  * count only if nothing matches as typed. A blank query returns every item.
  */
 export function searchItems<Item>(index: SearchIndex<Item>, query: string): SearchHit<Item>[] {
-  if (query.trim() === '') return index.entries.map(({ item }) => toUnrankedHit(item));
+  if (query.trim() === '') return index.items.map(toUnrankedHit);
   const foldedQuery = foldText(query);
   if (foldedQuery.words.length === 0) return [];
 
   const [firstWord] = foldedQuery.words;
   const isPrefixOnly = foldedQuery.compact.length < MIN_SUBSTRING_LENGTH;
   const requiredText = isPrefixOnly ? ` ${firstWord}` : firstWord;
-  const candidates = index.entries.filter(({ allText }) => allText.includes(requiredText));
-  const hits = rankEntries(candidates, createNameRanker(foldedQuery), false);
+  const candidates = findNamesContaining(index, requiredText);
+  const hits = rankItems(index.items, candidates, createNameRanker(foldedQuery), false);
   if (hits.length > 0) return hits;
 
   const editCounts = findNearNames(index, foldedQuery);
-  const nearIndexes = new Set(Array.from(editCounts.keys()).flatMap((name) => name.entryIndexes));
-  const nearEntries = Array.from(nearIndexes)
-    .sort((a, b) => a - b)
-    .map((entryIndex) => index.entries[entryIndex]);
-  return rankEntries(nearEntries, (name) => editCounts.get(name) ?? NO_MATCH, true);
+  const nearNames = Array.from(editCounts.keys());
+  return rankItems(index.items, nearNames, (name) => editCounts.get(name)!, true);
+}
+
+function findNamesContaining(
+  { names, allText, endOffsets }: SearchIndex<unknown>,
+  text: string,
+): IndexedName[] {
+  const foundNames: IndexedName[] = [];
+  let nameIndex = 0;
+  let offset = allText.indexOf(text);
+  while (offset >= 0) {
+    while (endOffsets[nameIndex] <= offset) nameIndex++;
+    foundNames.push(names[nameIndex]);
+    offset = allText.indexOf(text, endOffsets[nameIndex]);
+  }
+  return foundNames;
 }
 
 function createNameRanker({ words, compact }: FoldedText): (name: IndexedName) => number {
@@ -61,25 +72,27 @@ function hasWordPrefixes(name: IndexedName, wordPrefixes: string[]): boolean {
   return true;
 }
 
-/** Ranks are small integers, so a bucket sort orders the hits in linear time. */
-function rankEntries<Item>(
-  entries: SearchEntry<Item>[],
+/** Ranks each item by its best name. Ranks are small integers, so a bucket sort suffices. */
+function rankItems<Item>(
+  items: readonly Item[],
+  names: IndexedName[],
   getMatchRank: (name: IndexedName) => number,
   isApproximate: boolean,
 ): SearchHit<Item>[] {
-  const hitsByRank: SearchHit<Item>[][] = [];
-  for (const { item, names } of entries) {
-    let bestRank = NO_MATCH;
-    let bestName = null;
-    for (let index = 0; index < names.length; index++) {
-      const name = names[index];
-      const rank = getMatchRank(name) * NAME_KINDS.length + name.kindRank;
-      if (rank < bestRank) {
-        bestRank = rank;
-        bestName = name;
-      }
+  const bestRanks = new Float32Array(items.length).fill(NO_MATCH);
+  const bestNames = new Array<IndexedName>(items.length);
+  for (const name of names) {
+    const rank = getMatchRank(name) * NAME_KINDS.length + name.kindRank;
+    for (const itemIndex of name.itemIndexes) {
+      if (rank >= bestRanks[itemIndex]) continue;
+      bestRanks[itemIndex] = rank;
+      bestNames[itemIndex] = name;
     }
-    if (bestName) (hitsByRank[bestRank] ??= []).push({ item, name: bestName, isApproximate });
   }
+  const hitsByRank: SearchHit<Item>[][] = [];
+  // `forEach` skips the holes, which are the items without a match.
+  bestNames.forEach((name, itemIndex) => {
+    (hitsByRank[bestRanks[itemIndex]] ??= []).push({ item: items[itemIndex], name, isApproximate });
+  });
   return hitsByRank.flat();
 }
