@@ -29,11 +29,19 @@ function checkHttpAddressIsRefused(): void {
 function checkBundle(platform: string): void {
   const directory = `${OUTPUT_DIRECTORY}/_expo/static/js/${platform}`;
   const mapName = readdirSync(directory).find((name) => name.endsWith('.map'))!;
-  const { sources } = JSON.parse(readFileSync(`${directory}/${mapName}`, 'utf8'));
-  assert.ok(sources.some((source: string) => source.endsWith('src/App.tsx')));
+  const { sources, sourcesContent }: Record<'sources' | 'sourcesContent', string[]> = JSON.parse(
+    readFileSync(`${directory}/${mapName}`, 'utf8'),
+  );
+  assert.ok(sources.some((source) => source.endsWith('src/App.tsx')));
   assert.deepEqual(
-    sources.filter((source: string) => NON_RELEASE_SOURCE.test(source)),
+    sources.filter((source) => NON_RELEASE_SOURCE.test(source)),
     [],
+  );
+  // Each start of Metro empties NativeWind's style files, and an export succeeds without them.
+  const stylesIndex = sources.findIndex((source) => source.endsWith(`/.cache/${platform}.js`));
+  assert.ok(
+    sourcesContent[stylesIndex]?.includes('flexDirection'),
+    `The ${platform} bundle has no NativeWind styles; start no other Metro during the export`,
   );
   console.log(`${platform}: ${sources.length} modules, none from dev/, test/, e2e/ or bench/`);
 }
