@@ -15,7 +15,9 @@ export function dropHeadings(rows: MatchedRow[]): MatchedRow[] {
   const firstIndex = rows.findIndex((row) => row.status === 'matched' || isHeader(row));
   if (firstIndex < 0 || !isHeader(rows[firstIndex])) return rows;
   const headerText = rows[firstIndex].cells.join();
-  return rows.slice(firstIndex + 1).filter(({ cells }) => cells.join() !== headerText);
+  return rows
+    .slice(firstIndex + 1)
+    .filter(({ status, cells }) => status !== 'unmatched' || cells.join() !== headerText);
 }
 
 /** Returns the distinct species that an import would save. */

@@ -5,8 +5,8 @@ import type { Steps } from '~/domain/steps';
 
 import { concatenateBytes } from '../concatenateBytes';
 
-// Deflate expands at most 1,032-fold, so one chunk inflates to at most about 4 MB.
-const CHUNK_BYTES = 4096;
+// Deflate expands at most 1,032-fold, so one chunk inflates to at most about 1 MB.
+const CHUNK_BYTES = 1024;
 const NEEDED_PART = /^xl\/(workbook|_rels\/workbook\.xml|sharedStrings|worksheets\/[^/]+)\.\w+$/i;
 
 /** Returns the workbook's sheets, their index and the shared strings, by lower-case path. */

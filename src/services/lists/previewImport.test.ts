@@ -120,6 +120,7 @@ describe('refusals', () => {
     ['tooLarge', 'more than 2 MB', new Uint8Array(MAX_IMPORT_BYTES + 1)],
     ['tooManyRows', '10,001 lines', 'Daisy\n'.repeat(10_001)],
     ['tooManyRows', '10,001 names on one line', 'Daisy,'.repeat(10_001)],
+    ['tooManyRows', 'a line of 400,000 characters', '"1",'.repeat(100_000)],
     [
       'tooManyRows',
       '10,001 workbook rows',

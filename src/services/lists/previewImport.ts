@@ -5,8 +5,9 @@ import { dropHeadings, type MatchedRow } from '~/domain/lists/importPreview';
 import { type ImportRow, splitEnumerations } from '~/domain/lists/importRow';
 import { matchCells } from '~/domain/lists/matchCells';
 import { buildSpeciesLookup } from '~/domain/lists/speciesLookup';
-import type { Steps } from '~/domain/steps';
+import { mapInSteps, type Steps } from '~/domain/steps';
 
+import { decodeChunks } from './decodeChunks';
 import { readTextRows } from './readTextRows';
 import { readWorkbookRows } from './readWorkbookRows';
 
@@ -19,7 +20,7 @@ const DOCUMENT_START = /^\s*(%PDF|\{\\rtf|<\?xml|<!doctype|<html)/i;
 export function* previewImport(input: string | Uint8Array, catalog: Catalog): Steps<MatchedRow[]> {
   assertImportSize(input.length);
   const rows = splitEnumerations(
-    typeof input === 'string' ? readTextRows(input) : yield* readFileRows(input),
+    yield* typeof input === 'string' ? readTextRows(input) : readFileRows(input),
   );
   const lookup = yield* buildSpeciesLookup(catalog);
   const matchedRows: MatchedRow[] = [];
@@ -28,7 +29,8 @@ export function* previewImport(input: string | Uint8Array, catalog: Catalog): St
     matchedRows.push({ ...row, ...matchCells(row.cells, lookup) });
   }
   const rowsBySheet = groupBy(matchedRows, ({ sheetName }) => sheetName);
-  const bodyRows = Array.from(rowsBySheet.values()).flatMap(dropHeadings);
+  yield;
+  const bodyRows = (yield* mapInSteps(rowsBySheet.values(), dropHeadings)).flat();
   if (bodyRows.length === 0) throw new ImportError('empty', 'Input has only headings');
   return bodyRows;
 }
@@ -41,10 +43,9 @@ function* readFileRows(bytes: Uint8Array): Steps<ImportRow[]> {
   if (hasSignature(COMPOUND_FILE_SIGNATURE)) {
     throw new ImportError('oldWorkbook', 'File is an OLE compound file; expected .xlsx or text');
   }
-  const text = new TextDecoder().decode(bytes);
+  const text = (yield* mapInSteps(decodeChunks(bytes), (chunk) => chunk)).join('');
   if (text.includes('\0') || DOCUMENT_START.test(text)) {
     throw new ImportError('notText', 'File has NUL bytes or document markup; expected plain text');
   }
-  yield;
-  return readTextRows(text);
+  return yield* readTextRows(text);
 }

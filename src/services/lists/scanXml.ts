@@ -2,7 +2,7 @@ import { Parser } from 'saxen';
 
 import type { Steps } from '~/domain/steps';
 
-const CHUNK_LENGTH = 16_384;
+import { decodeChunks } from './decodeChunks';
 
 /** Element names are passed without their namespace prefix, and all text is decoded. */
 export interface XmlListeners {
@@ -17,7 +17,6 @@ function dropPrefix(name: string): string {
 
 /** Throws on malformed XML. Entities that the document declares are not expanded. */
 export function* scanXml(bytes: Uint8Array, { onOpen, onClose }: XmlListeners): Steps<void> {
-  const xml = new TextDecoder().decode(bytes);
   const parser = new Parser();
   let text = '';
   parser.on('openTag', (name, getAttributes, decodeEntities) => {
@@ -34,9 +33,9 @@ export function* scanXml(bytes: Uint8Array, { onOpen, onClose }: XmlListeners): 
     onClose?.(dropPrefix(name), text);
     text = '';
   });
-  for (let offset = 0; offset < xml.length; offset += CHUNK_LENGTH) {
+  for (const xml of decodeChunks(bytes)) {
+    parser.write(xml);
     yield;
-    parser.write(xml.slice(offset, offset + CHUNK_LENGTH));
   }
   parser.end();
 }
