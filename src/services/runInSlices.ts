@@ -14,10 +14,10 @@ export function runSlice<Result>(steps: Steps<Result>): IteratorResult<number | 
 /** Runs `steps` to its end and returns to the event loop between slices. Rejects once aborted. */
 export async function runInSlices<Result>(
   steps: Steps<Result>,
-  signal: AbortSignal,
+  signal?: AbortSignal,
   onProgress?: (fraction: number) => void,
 ): Promise<Result> {
-  while (!signal.aborted) {
+  while (!signal?.aborted) {
     const step = runSlice(steps);
     if (step.done) return step.value;
     if (step.value !== undefined) onProgress?.(step.value);

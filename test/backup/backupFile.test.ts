@@ -10,13 +10,13 @@ import { createPickedFile } from './createPickedFile';
 import { createUserDatabase } from '../../dev/databases';
 import { createSampleDatabase, dumpTables, SAMPLE_SETTINGS } from '../fixtures/sampleRecords';
 
-const TIME = new Date('2027-05-10T08:00:00Z');
+const TIMESTAMP = '2027-05-10T08:00:00.000Z';
 
 let sampleText;
 let sampleTables;
 
 const exportText = async (database) =>
-  (await createBackupFile(database, SAMPLE_SETTINGS, TIME)).text;
+  (await createBackupFile(database, SAMPLE_SETTINGS, new Date(TIMESTAMP))).text;
 const readText = (text) => readBackupFile(createPickedFile(text));
 
 function editSample(edit) {
@@ -52,7 +52,7 @@ describe('a round trip', () => {
     await fc.assert(
       fc.asyncProperty(noteText, async (text) => {
         await database.write((connection) =>
-          connection.run("INSERT OR REPLACE INTO note VALUES (1, ?, '')", [text]),
+          connection.run('INSERT OR REPLACE INTO note VALUES (1, ?, ?)', [text, TIMESTAMP]),
         );
 
         await restoreRecords(database, await readText(await exportText(database)));
@@ -64,7 +64,7 @@ describe('a round trip', () => {
   });
 
   it('restores more rows than one insert batch holds', async () => {
-    const rows = Array.from({ length: 12_345 }, (_, index) => [index, 'text', '']);
+    const rows = Array.from({ length: 12_345 }, (_, index) => [index, 'text', TIMESTAMP]);
     const backup = await readText(editSample(({ tables }) => (tables.note.rows = rows)));
 
     expect(await previewRestore(await createUserDatabase(), backup)).toMatchObject({
@@ -104,6 +104,8 @@ describe('an invalid file', () => {
     ['a short row', 'damaged', ({ tables }) => tables.attempt.rows[0].pop()],
     ['a nested value', 'damaged', ({ tables }) => (tables.note.rows[0][1] = {})],
     ['text in an integer column', 'damaged', ({ tables }) => (tables.progress.rows[0][3] = 'x')],
+    ['a German date', 'damaged', ({ tables }) => (tables.progress.rows[0][2] = '13.05.2027')],
+    ['a local time', 'damaged', ({ tables }) => (tables.attempt.rows[0][5] = '2027-05-09 10:00')],
     ['box 6', 'damaged', ({ tables }) => (tables.progress.rows[0][1] = 6)],
     ['a duplicate id', 'damaged', ({ tables }) => tables.attempt.rows.push(tables.attempt.rows[0])],
     ['attempts without a session', 'damaged', ({ tables }) => (tables.session.rows = [])],
@@ -139,7 +141,7 @@ describe('a restore', () => {
   it('keeps the previous records if the disk fills up midway', async () => {
     const database = await createSampleDatabase();
     const backup = await readText(
-      editSample(({ tables }) => tables.note.rows.push([3, 'x'.repeat(1_000_000), ''])),
+      editSample(({ tables }) => tables.note.rows.push([3, 'x'.repeat(1_000_000), TIMESTAMP])),
     );
     await database.read((connection) => connection.execute('PRAGMA max_page_count = 100'));
 
@@ -150,7 +152,7 @@ describe('a restore', () => {
   it('keeps feedback that is still queued', async () => {
     const database = await createUserDatabase();
     const message = { id: 'unsent', message: 'Written offline', replyTo: null };
-    await database.write((connection) => enqueueFeedback(connection, message, TIME.toISOString()));
+    await database.write((connection) => enqueueFeedback(connection, message, TIMESTAMP));
 
     await restoreRecords(database, await readEmptyBackup());
 

@@ -2,7 +2,7 @@ import type { SqlConnection, SqlValue } from '~/platform/sqlConnection';
 
 import { MIGRATIONS } from './migrations';
 
-export interface TableSnapshot {
+interface TableSnapshot {
   columns: string[];
   rows: SqlValue[][];
 }
@@ -21,7 +21,12 @@ interface SchemaObject {
 
 export class InvalidSnapshotError extends Error {}
 
-const INSERT_BATCH_SIZE = 5000;
+// Serialising one batch blocks the JavaScript thread.
+const INSERT_BATCH_SIZE = 2000;
+
+// Dates are compared as text, so another spelling would make a species due forever, or never.
+const DATE_COLUMN = /^(due_at|local_date)$/;
+const TIMESTAMP_COLUMN = /(^|_)at$/;
 
 /** Returns the objects that the migrations created, in the order of their creation. */
 function readSchemaObjects(connection: SqlConnection): Promise<SchemaObject[]> {
@@ -51,20 +56,25 @@ function formatColumnList(columns: string[]): string {
 }
 
 /**
- * Returns `Snapshot.tables` as JSON text. SQLite serialises the rows off the JavaScript thread, so
- * no row crosses the bridge on its own.
+ * Returns `Snapshot.tables` as JSON text, in fragments, because each concatenation copies the rows.
+ * SQLite serialises them off the JavaScript thread, so no row crosses the bridge on its own.
  */
-export async function readTablesAsJson(connection: SqlConnection): Promise<string> {
-  const members: string[] = [];
+export async function readTablesAsJson(connection: SqlConnection): Promise<string[]> {
+  const fragments: string[] = [];
   for (const [table, columns] of await readColumnsByTable(connection)) {
     // NOT INDEXED keeps the insertion order, which breaks ties in some queries.
     const [{ rows }] = await connection.getRows<{ rows: string }>(
       `SELECT json_group_array(json_array(${formatColumnList(columns)})) AS rows
        FROM "${table}" NOT INDEXED`,
     );
-    members.push(`"${table}":{"columns":${JSON.stringify(columns)},"rows":${rows}}`);
+    const separator = fragments.length > 0 ? ',\n' : '';
+    fragments.push(
+      `${separator}"${table}":{"columns":${JSON.stringify(columns)},"rows":`,
+      rows,
+      '}',
+    );
   }
-  return `{\n${members.join(',\n')}\n}`;
+  return ['{\n', ...fragments, '\n}'];
 }
 
 /**
@@ -109,6 +119,7 @@ async function fillTables(connection: SqlConnection, tables: Snapshot['tables'])
   for (const [table, columns] of columnsByTable) {
     assertSameNames(`columns of ${table}`, tables[table].columns, columns);
     await replaceRows(connection, table, columns, tables[table].rows);
+    for (const column of columns) await assertDateFormat(connection, table, column);
   }
   for (const { sql } of deferredObjects) await connection.execute(sql);
 }
@@ -116,6 +127,24 @@ async function fillTables(connection: SqlConnection, tables: Snapshot['tables'])
 function assertSameNames(subject: string, actual: string[], expected: string[]): void {
   if (JSON.stringify(actual) === JSON.stringify(expected)) return;
   throw new InvalidSnapshotError(`Snapshot has ${subject} [${actual}]; expected [${expected}]`);
+}
+
+async function assertDateFormat(
+  connection: SqlConnection,
+  table: string,
+  column: string,
+): Promise<void> {
+  const isDate = DATE_COLUMN.test(column);
+  if (!isDate && !TIMESTAMP_COLUMN.test(column)) return;
+  const format = isDate ? '%Y-%m-%d' : '%Y-%m-%dT%H:%M:%fZ';
+  const [invalidRow] = await connection.getRows<{ value: string }>(
+    `SELECT "${column}" AS value FROM "${table}"
+     WHERE "${column}" IS NOT strftime(?, "${column}") LIMIT 1`,
+    [format],
+  );
+  if (invalidRow) {
+    throw new InvalidSnapshotError(`${table}.${column} is ${invalidRow.value}; expected ${format}`);
+  }
 }
 
 /** `table` and `columns` come from the schema, so a snapshot's text reaches SQL only as values. */

@@ -1,12 +1,14 @@
 import { array, type InferType, mixed, number, object, string } from 'yup';
 
 import { MIGRATIONS } from '~/db/user/migrations';
-import { readTablesAsJson, type Snapshot, type TableSnapshot } from '~/db/user/snapshot';
+import { readTablesAsJson, type Snapshot } from '~/db/user/snapshot';
 import type { UserDatabase } from '~/db/user/userDatabase';
 import { toLocalDate } from '~/domain/localDate';
+import type { Steps } from '~/domain/steps';
 import type { PickedFile, SharedFile } from '~/platform/fileExchange';
 
 import { BackupError } from './BackupError';
+import { runInSlices } from '../runInSlices';
 
 const FORMAT_NAME = 'florula-backup';
 const FORMAT_VERSION = 1;
@@ -22,7 +24,7 @@ const headerSchema = object({
 const tableSchema = object({
   columns: array(string().required()).required(),
   rows: mixed<unknown[]>(Array.isArray).required(),
-});
+}).required();
 const backupSchema = headerSchema.shape({
   createdAt: string()
     .required()
@@ -31,17 +33,22 @@ const backupSchema = headerSchema.shape({
   tables: mixed<Snapshot['tables']>()
     .required()
     .test('tables', 'tables has a malformed table', (tables) =>
-      Object.values(tables).every(isTable),
+      Object.values(tables).every((table) => tableSchema.isValidSync(table, { strict: true })),
     ),
 });
 
 export type Backup = InferType<typeof backupSchema>;
 
 // The rows are checked by hand, because yup is too slow for a million values.
-function isTable(table: TableSnapshot): boolean {
-  const isRow = (row: unknown) =>
-    Array.isArray(row) && row.length === table.columns.length && row.every(isSqlValue);
-  return tableSchema.required().isValidSync(table, { strict: true }) && table.rows.every(isRow);
+export function* validateRows(tables: Snapshot['tables']): Steps<void> {
+  for (const [table, { columns, rows }] of Object.entries(tables)) {
+    for (const row of rows) {
+      if (!Array.isArray(row) || row.length !== columns.length || !row.every(isSqlValue)) {
+        throw new Error(`Table ${table} has a row that is not ${columns.length} SQL values`);
+      }
+      yield;
+    }
+  }
 }
 
 function isSqlValue(value: unknown): boolean {
@@ -59,12 +66,12 @@ export async function createBackupFile(
     `"schemaVersion":${MIGRATIONS.length}`,
     `"createdAt":"${time.toISOString()}"`,
     `"settings":${JSON.stringify(settings)}`,
-    `"tables":${await userDatabase.read(readTablesAsJson)}`,
   ];
+  const tableFragments = await userDatabase.read(readTablesAsJson);
   return {
     name: `florula-backup-${toLocalDate(time)}.json`,
     mimeType: 'application/json',
-    text: `{\n${members.join(',\n')}\n}\n`,
+    text: [`{\n${members.join(',\n')},\n"tables":`, ...tableFragments, '\n}\n'].join(''),
   };
 }
 
@@ -85,12 +92,15 @@ export async function readBackupFile(file: PickedFile): Promise<Backup> {
     throw new BackupError('notBackup', `${name} lacks the format ${FORMAT_NAME}`);
   }
   try {
-    return parseBackup(text);
+    const backup = parseBackup(text);
+    await runInSlices(validateRows(backup.tables));
+    return backup;
   } catch (error) {
     throw error instanceof BackupError ? error : new BackupError('damaged', `${name}: ${error}`);
   }
 }
 
+/** Checks everything but the rows. */
 export function parseBackup(text: string): Backup {
   const value: unknown = JSON.parse(text);
   // The versions are checked first, because a newer backup may have another structure.
