@@ -34,7 +34,7 @@ function isIdentical(comparison: TraitComparison): boolean {
   return countSharedValues(comparison) === Math.max(ownValues.length, otherValues.length);
 }
 
-/** Sorts the traits for which both species have data. Each group has the flower's traits first. */
+/** Groups the traits for which both species have data. Each group has the flower's traits first. */
 export function groupTraitComparisons(own: Species, other: Species, catalog: Catalog) {
   const comparisons = compareTraits(own, other, catalog);
   return {

@@ -1,6 +1,7 @@
 import { findDailyTarget, MAX_DAILY_TARGET } from '~/domain/exam/dailyTarget';
 import { addDays, toLocalNoon } from '~/domain/localDate';
 import { createSeededRandom } from '~/domain/random';
+import { completeSteps } from '~/domain/steps';
 import { applyReview } from '~/domain/trainer/leitner';
 import { orderQuestions } from '~/domain/trainer/questionOrder';
 
@@ -14,15 +15,8 @@ function createIds(speciesCount) {
 }
 
 function computeTarget(input) {
-  const steps = findDailyTarget({
-    progressById: new Map(),
-    today: FIRST_DATE,
-    answeredTodayCount: 0,
-    ...input,
-  });
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  const defaults = { progressById: new Map(), today: FIRST_DATE, answeredTodayCount: 0 };
+  return completeSteps(findDailyTarget({ ...defaults, ...input }));
 }
 
 /** A learner with random errors, who shares only the trainer's rules with the plan's simulation. */
@@ -46,15 +40,15 @@ function runLearner(speciesCount, seed, getDailyCount) {
       }
     }
   }
-  const secureCount = [...progressById.values()].filter(({ box }) => box >= 3).length;
-  return { seenCount: progressById.size, secureShare: secureCount / speciesCount, dailyCounts };
+  const atGoalCount = [...progressById.values()].filter(({ box }) => box >= 3).length;
+  return { seenCount: progressById.size, atGoalFraction: atGoalCount / speciesCount, dailyCounts };
 }
 
 function findSmallestConstantCount(speciesCount, seed) {
   // Each species needs at least one question, and 80% of them three.
   for (let dailyCount = Math.floor((speciesCount * 2.6) / DAY_COUNT); ; dailyCount++) {
-    const { seenCount, secureShare } = runLearner(speciesCount, seed, () => dailyCount);
-    if (seenCount === speciesCount && secureShare >= 0.8) return dailyCount;
+    const { seenCount, atGoalFraction } = runLearner(speciesCount, seed, () => dailyCount);
+    if (seenCount === speciesCount && atGoalFraction >= 0.8) return dailyCount;
   }
 }
 
@@ -76,7 +70,7 @@ describe.each([
   });
 
   it('has 80% of the species in box 3 or higher', () => {
-    expect(result.secureShare).toBeGreaterThanOrEqual(0.8);
+    expect(result.atGoalFraction).toBeGreaterThanOrEqual(0.8);
   });
 
   it('starts with a target within 25% of the smallest that reaches the goal', () => {
@@ -107,7 +101,7 @@ describe('a learner who misses two weeks', () => {
 
   it('still reaches the goal', () => {
     expect(result.seenCount).toBe(200);
-    expect(result.secureShare).toBeGreaterThanOrEqual(0.8);
+    expect(result.atGoalFraction).toBeGreaterThanOrEqual(0.8);
   });
 });
 

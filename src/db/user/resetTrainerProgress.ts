@@ -12,7 +12,7 @@ const TRAINER_TABLES = [
   'daily_target_cache',
 ];
 
-/** Deletes boxes, answers and mock exams. Lists, notes, the exam date and the outbox stay. */
+/** Deletes boxes, answers and mock exams. Lists, notes, exam dates and the outbox stay. */
 export async function resetTrainerProgress(connection: SqlConnection): Promise<void> {
   for (const table of TRAINER_TABLES) await connection.execute(`DELETE FROM ${table}`);
 }

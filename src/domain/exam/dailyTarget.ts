@@ -1,3 +1,4 @@
+import type { Steps } from '../steps';
 import {
   GOAL_PERCENT,
   isGoalReached,
@@ -24,9 +25,9 @@ export interface DailyTarget {
 
 /**
  * Bisects for the smallest daily number of questions that reaches the goal with at most one day of
- * reviews overdue. Yields often, so that the caller can spread the work over frames.
+ * reviews overdue.
  */
-export function* findDailyTarget(plan: SimulationInput): Generator<void, DailyTarget> {
+export function* findDailyTarget(plan: SimulationInput): Steps<DailyTarget> {
   const input = { ...plan, dayCount: Math.min(plan.dayCount, MAX_SIMULATED_DAY_COUNT) };
   const speciesCount = input.speciesIds.length;
   let lowIndex = 0;

@@ -17,6 +17,10 @@ it.each([
   expect(scoreMockExam(format, { points, gradedCount: 20 }).verdict).toBe(expectedVerdict);
 });
 
+it('does not pass an exam without a graded question', () => {
+  expect(scoreMockExam(format, { points: 0, gradedCount: 0 }).verdict).toBe('failed');
+});
+
 it.each([
   ['within the limit', '10:10:30', 1170],
   ['past the limit', '12:00:00', 0],

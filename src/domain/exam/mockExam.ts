@@ -61,6 +61,8 @@ export function scoreMockExam(
   let verdict: Verdict = 'failed';
   if (points >= thresholds.passPoints) verdict = 'passed';
   if (points >= thresholds.distinctionPoints) verdict = 'distinction';
+  // Without a graded question both thresholds are 0.
+  if (gradedCount === 0) verdict = 'failed';
   return { ...thresholds, points, verdict };
 }
 

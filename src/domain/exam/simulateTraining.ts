@@ -1,5 +1,6 @@
 import { addDays, type LocalDate } from '../localDate';
 import { createSeededRandom } from '../random';
+import type { Steps } from '../steps';
 import {
   getNextBox,
   isDue,
@@ -52,7 +53,7 @@ export function isGoalReached(
 export function* simulateTraining(
   input: SimulationInput,
   dailyCount: number,
-): Generator<void, SimulationOutcome> {
+): Steps<SimulationOutcome> {
   const { speciesIds, dayCount } = input;
   const random = createSeededRandom(1);
   const dates = Array.from({ length: dayCount + REVIEW_INTERVAL_DAYS[MAX_BOX] }, (_, dayIndex) =>

@@ -2,6 +2,8 @@ import type { Catalog, Species } from '../catalog';
 import { getSpeciesIndexesByValueId } from '../traitIndex';
 
 export const DISTRACTOR_COUNT = 4;
+// A similarity is at most 1, so this bonus ranks the scope above everything else.
+const SCOPE_BONUS = 2;
 
 export interface DistractorInput {
   target: Species;
@@ -18,8 +20,6 @@ export interface DistractorInput {
  */
 export function chooseDistractors(input: DistractorInput): Species[] {
   const { target, catalog, scopeSpeciesIds, getOptionName } = input;
-  // A similarity is at most 1, so this bonus ranks the scope above everything else.
-  const SCOPE_BONUS = 2;
   const scores = computeSimilarities(target, catalog).map(
     (similarity, index) =>
       similarity + (scopeSpeciesIds.has(catalog.species[index].id) ? SCOPE_BONUS : 0),

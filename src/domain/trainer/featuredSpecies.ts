@@ -1,4 +1,5 @@
 import type { Species } from '../catalog';
+import { compareStrings } from '../compareStrings';
 import { countDaysBetween, type LocalDate } from '../localDate';
 import type { SpeciesImage } from '../portraits';
 import { FIRST_LEARNED_BOX, isDue, type Progress } from './leitner';
@@ -23,10 +24,10 @@ export function getFeaturedCandidates(
   today: LocalDate,
 ): FeaturedCandidates {
   const notDue = allSpecies.filter(({ id }) => !isDue(progressById.get(id), today));
-  const getAskedTime = ({ id }: Species) => Date.parse(progressById.get(id)!.lastAskedAt);
+  const getAskedAt = ({ id }: Species) => progressById.get(id)!.lastAskedAt;
   const learned = notDue
     .filter(({ id }) => (progressById.get(id)?.box ?? 0) >= FIRST_LEARNED_BOX)
-    .sort((a, b) => getAskedTime(b) - getAskedTime(a));
+    .sort((a, b) => compareStrings(getAskedAt(b), getAskedAt(a)));
   if (learned.length > 0) return { species: learned.slice(0, CANDIDATE_COUNT), isLearned: true };
 
   const startIndex = (countDaysBetween('1970-01-01', today) * DAILY_STRIDE) % notDue.length;
