@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Species } from '~/domain/catalog';
 import { usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { Thumbnail } from './images/Thumbnail';
 import { SpeciesNames } from './SpeciesNames';
@@ -21,9 +22,10 @@ interface SpeciesRowProps {
 
 export function SpeciesRow({ species, detail, onPress, ...rowProps }: SpeciesRowProps) {
   const push = usePush();
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
-      leading={<Thumbnail species={species} />}
+      leading={!isLargeText && <Thumbnail species={species} />}
       onPress={onPress ?? (() => push('SpeciesPortrait', { speciesId: species.id }))}
       {...rowProps}
     >
