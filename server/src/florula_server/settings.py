@@ -16,6 +16,7 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
 from florula_content.directory_settings import DirectorySettings
+from florula_server.database import create_database_engine
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 8
@@ -57,6 +58,8 @@ class Settings(DirectorySettings):
     def validate_database_url(cls, database_url: SecretStr) -> SecretStr:
         try:
             is_valid = make_url(database_url.get_secret_value()).drivername in POSTGRESQL_SCHEMES
+            # Only the engine checks the URL's query parameters. It opens no connection.
+            create_database_engine(database_url.get_secret_value())
         except (ArgumentError, ValueError):
             is_valid = False
         if not is_valid:

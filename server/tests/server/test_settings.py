@@ -45,6 +45,7 @@ def test_reads_an_env_file_with_windows_line_ends(tmp_path, encoding):
     [
         ({"database_url": "sqlite:///florula.db"}, "DATABASE_URL"),
         ({"database_url": "postgresql://127.0.0.1:port/florula"}, "DATABASE_URL"),
+        ({"database_url": "postgresql://127.0.0.1/florula?port=x"}, "DATABASE_URL"),
         ({"smtp_host": "127.0.0.1"}, "FEEDBACK_RECIPIENT"),
         ({"smtp_host": "smtp.example.org:587"}, "not a host name"),
         ({"smtp_host": "smtp..example.org"}, "not a host name"),

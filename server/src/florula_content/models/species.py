@@ -13,6 +13,7 @@ from florula_content.models.base import (
 )
 from florula_content.models.trait import TraitValues
 
+SpeciesId = Annotated[int, Field(ge=1, lt=2**31)]
 Month = Annotated[int, Field(ge=1, le=12)]
 ScientificName = Annotated[Text, Field(pattern=r"^[A-Z][a-z]+ \S")]
 
@@ -29,7 +30,7 @@ class CountryStatus(ContentModel):
 
 
 class Species(ContentRecord):
-    id: PositiveInt
+    id: SpeciesId
     scientific_name: ScientificName
     author: Text | None
     german_checklist_name: Text | None = None

@@ -18,7 +18,7 @@ class PackPublisher:
 
     def __init__(self, pack_directory: Path) -> None:
         self.link_path = pack_directory.absolute()
-        self.versions_directory = self.link_path.with_name(f".{self.link_path.name}-versions")
+        self.versions_directory = self.link_path.parent / f".{self.link_path.name}-versions"
 
     @contextmanager
     def hold_lock(self) -> Iterator[None]:

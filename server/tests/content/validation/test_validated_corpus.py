@@ -52,6 +52,7 @@ def test_lists_the_problems_of_all_files_at_once(content):
         ({"is_toxic": True}, "warning is missing"),
         ({"levels": ["GOLD"]}, "levels has unknown value 'GOLD'"),
         ({"levels": ["L2"]}, "species_count is 3, but 4 species have level L2"),
+        ({"id": 2**63}, "id has invalid value"),
         ({"id": 1}, "id has value '1'"),
         ({"common_names": {"de": "massliebchen", "de_ch": "Anders"}}, "has value 'massliebchen'"),
         ({"scientific_name": "Carex flacca"}, "genus 'Carex', which has no file"),
