@@ -15,12 +15,18 @@ const VARIANTS = {
   text: { className: 'min-h-11 min-w-11', color: 'primary' },
 } satisfies Record<string, { className: string; color: ColorToken }>;
 
+const COLLAPSED_ICON_SIZE = 28;
+
 interface ButtonProps {
   label: string;
+  /** Displayed in place of `label` under large text. Screen readers still get `label`. */
+  shortLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Under large text, displays only `icon`, so that the button fits beside the primary one. */
+  isCollapsible?: boolean;
   isDisabled?: boolean;
   className?: string;
 }
@@ -30,8 +36,10 @@ export function Button(props: ButtonProps) {
   const { className, color } = VARIANTS[variant];
   const isText = variant === 'text';
   const iconSize = isText ? 16 : 18;
+  const isLargeText = useIsLargeText();
   // Under large text the label needs the whole width of the pill.
-  const hasIcons = !useIsLargeText() || isText;
+  const hasIcons = !isLargeText || isText;
+  const isCollapsed = isLargeText && props.isCollapsible;
   return (
     <Pressable
       role="button"
@@ -43,18 +51,23 @@ export function Button(props: ButtonProps) {
         isText ? 'gap-1' : 'gap-2',
         isDisabled && 'opacity-40',
         className,
-        props.className,
+        isCollapsed ? 'self-stretch' : props.className,
       )}
     >
-      {hasIcons && icon && <Icon name={icon} size={iconSize} color={color} />}
-      <Text
-        variant={isText ? 'labelStrong' : 'headline'}
-        color={color}
-        className="shrink text-center"
-      >
-        {label}
-      </Text>
-      {hasIcons && trailingIcon && <Icon name={trailingIcon} size={iconSize} color={color} />}
+      {isCollapsed && icon && <Icon name={icon} size={COLLAPSED_ICON_SIZE} color={color} />}
+      {!isCollapsed && (
+        <>
+          {hasIcons && icon && <Icon name={icon} size={iconSize} color={color} />}
+          <Text
+            variant={isText ? 'labelStrong' : 'headline'}
+            color={color}
+            className="shrink text-center"
+          >
+            {(isLargeText && props.shortLabel) || label}
+          </Text>
+          {hasIcons && trailingIcon && <Icon name={trailingIcon} size={iconSize} color={color} />}
+        </>
+      )}
     </Pressable>
   );
 }

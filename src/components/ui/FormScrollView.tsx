@@ -1,6 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomInset } from './Screen';
@@ -12,10 +16,11 @@ interface FormScrollViewProps {
   /** An `ActionBar`, which rides on top of the keyboard. */
   footer?: ReactNode;
   onScroll?: ScrollViewProps['onScroll'];
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** The scrolling body of a pushed screen. It keeps the focused field above keyboard and footer. */
-export function FormScrollView({ children, footer, onScroll }: FormScrollViewProps) {
+export function FormScrollView({ children, footer, onScroll, ref }: FormScrollViewProps) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   // The keyboard covers the bottom inset, so the footer sinks by the part that is padding for it.
@@ -23,6 +28,7 @@ export function FormScrollView({ children, footer, onScroll }: FormScrollViewPro
   return (
     <>
       <KeyboardAwareScrollView
+        ref={ref}
         bottomOffset={(footer ? footerHeight - footerSink : 0) + FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll}
