@@ -2,16 +2,17 @@
   de:
     term: Halbschmarotzer
     definition: >-
-      Grüne Pflanze, die anderen Wasser und Mineralstoffe entzieht, aber selbst Fotosynthese betreibt.
+      Grüne Pflanze, die anderen Pflanzen Wasser und Mineralstoffe entzieht, aber selbst Fotosynthese
+      betreibt.
   en:
     term: hemiparasite
     forms: [hemiparasitic, hemiparasites]
     definition: A green plant that takes water and minerals from others but does its own photosynthesis.
 - code: parasite
   de:
-    term: Vollschmarotzer
-    forms: [Schmarotzer]
-    definition: Pflanze ohne Blattgrün, die ganz von einer Wirtspflanze lebt.
+    term: Schmarotzer
+    forms: [Vollschmarotzer, Parasit]
+    definition: Pflanze, die auf Kosten eines Wirts lebt. Ein Vollschmarotzer hat kein Blattgrün.
   en:
     term: parasite
     forms: [parasitic, parasites]
@@ -61,10 +62,12 @@
   de:
     term: eingebürgert
     forms: [verwildert, verwilderte, verwilderten]
-    definition: Ursprünglich fremd oder angepflanzt, wächst nun aber ohne Pflege in der Natur.
+    definition: >-
+      Ursprünglich fremd oder angepflanzt, nun aber dauerhaft wild wachsend. Verwildert heißt
+      nur: aus der Kultur entwichen.
   en:
     term: naturalised
-    definition: Foreign or planted at first, but now growing wild without help.
+    definition: Foreign or planted at first, but now permanently established in the wild.
 - code: invasive
   de:
     term: invasiv
@@ -83,8 +86,8 @@
     definition: Native only to one limited area.
 - code: relict
   de:
-    term: Eiszeitrelikt
-    forms: [Relikt, Eiszeitrelikte, Relikte]
+    term: Relikt
+    forms: [Relikte, Eiszeitrelikt, Eiszeitrelikte]
     definition: Art, die sich aus einer früheren Klimazeit an wenigen geeigneten Orten halten
       konnte.
   en:
@@ -163,7 +166,8 @@
   en:
     term: alpine
     forms: [alpines]
-    definition: Of the belt of grassland and scree above the treeline.
+    definition: >-
+      Of the belt of grassland and scree above the treeline. With a capital letter: of the Alps.
 - code: treeline
   de:
     term: Waldgrenze
@@ -258,10 +262,14 @@
   de:
     term: Trockenrasen
     forms: [Halbtrockenrasen]
-    definition: Lückiges, mageres Grasland auf trockenen, sonnigen Böden.
+    definition: >-
+      Lückiges, mageres Grasland auf trockenen, sonnigen Böden. Halbtrockenrasen sind dichter
+      und weniger trocken.
   en:
     term: dry grassland
-    definition: Open, nutrient-poor grassland on dry, sunny ground.
+    definition: >-
+      Open, nutrient-poor grassland on dry, sunny ground. Semi-dry grassland is denser and less
+      arid.
 - code: rich_meadow
   de:
     term: Fettwiese
@@ -269,7 +277,7 @@
     definition: Gedüngtes, hochwüchsiges und mehrmals im Jahr genutztes Grasland.
   en:
     term: rich meadow
-    definition: Fertilised, tall grassland that is cut several times a year.
+    definition: Fertilised, tall grassland that is cut or grazed several times a year.
 - code: litter_meadow
   de:
     term: Streuwiese
@@ -413,8 +421,8 @@
   de:
     term: Brache
     forms: [Brachen]
-    definition: Acker, der eine Zeit lang nicht bestellt wird.
+    definition: Acker oder anderes Land, das eine Zeit lang nicht genutzt wird.
   en:
     term: fallow
     forms: [fallows]
-    definition: Arable land left unsown for a time.
+    definition: Arable or other land left unused for a time.

@@ -89,7 +89,9 @@
   de:
     term: Narbe
     forms: [Narben]
-    definition: Das oft klebrige oder federige Ende des Griffels, das den Pollen auffängt.
+    definition: >-
+      Das oft klebrige oder federige Ende des Griffels, das den Pollen auffängt. Am Spross: die
+      Spur eines abgefallenen Blatts oder Triebs.
   en:
     term: stigma
     forms: [stigmas]
@@ -163,7 +165,9 @@
   de:
     term: Krone
     forms: [Kronen]
-    definition: 'Der innere, meist bunte Kreis der Blütenhülle: alle Kronblätter zusammen.'
+    definition: >-
+      Der innere, meist bunte Kreis der Blütenhülle: alle Kronblätter zusammen. Bei Bäumen: das
+      Astwerk mit dem Laub.
   en:
     term: corolla
     forms: [corollas]
@@ -199,10 +203,13 @@
   de:
     term: Saum
     forms: [Kronsaum]
-    definition: Der ausgebreitete Rand einer verwachsenen Krone oberhalb der Röhre.
+    definition: >-
+      Der ausgebreitete Teil einer verwachsenen Krone oberhalb der Röhre; allgemein auch ein schmaler
+      Rand.
   en:
     term: limb
-    definition: The spreading rim of a joined corolla, above its tube.
+    definition: >-
+      The spreading part of a joined corolla above its tube, or of a free petal above its claw.
 - code: throat
   de:
     term: Schlund
@@ -227,7 +234,6 @@
     definition: Der stielartig verschmälerte Grund eines Kronblatts.
   en:
     term: claw
-    forms: [claws]
     definition: The narrow, stalk-like base of a petal.
 - code: corona
   de:
@@ -246,8 +252,9 @@
       einem Perigon.
   en:
     term: perianth
-    definition: 'All the leaves that surround the stamens and carpels: calyx and corolla, or the
-      tepals.'
+    definition: >-
+      All the leaves that surround the stamens and carpels. If they all look alike, they are called
+      tepals.
 - code: tepal
   de:
     term: Perigonblatt
@@ -272,11 +279,15 @@
   de:
     term: Blütenbecher
     forms: [Achsenbecher, Blütenbechers]
-    definition: Becherförmiger Blütenboden, auf dessen Rand Kelch, Krone und Staubblätter sitzen.
+    definition: >-
+      Becherförmiger Blütenboden, auf dessen Rand Kelch, Krone und Staubblätter sitzen. Ein frei
+      darin stehender Fruchtknoten heißt mittelständig.
   en:
     term: hypanthium
     forms: [floral cup]
-    definition: A cup-shaped receptacle with the sepals, petals and stamens on its rim.
+    definition: >-
+      A cup-shaped receptacle with the sepals, petals and stamens on its rim. If the ovary stands
+      free inside it, the flower is perigynous.
 - code: nectary
   de:
     term: Nektardrüse
@@ -331,7 +342,6 @@
     definition: Krone oder Kelch ist in einen oberen und einen unteren Teil gespalten.
   en:
     term: two-lipped
-    forms: [labiate, labiates]
     definition: With the corolla or calyx split into an upper and a lower part.
 - code: palate
   de:
@@ -380,22 +390,24 @@
 - code: radial
   de:
     term: radiär
-    forms: [radiärsymmetrisch, radiäre, radiären]
+    forms: [radiärsymmetrisch, radiäre, radiären, aktinomorph]
     definition: 'Wie ein Stern gebaut: Die Blüte lässt sich auf mehrere Arten in gleiche Hälften
       teilen.'
   en:
     term: radial
-    forms: [radially symmetrical]
+    forms: [radially symmetrical, actinomorphic]
     definition: 'Built like a star: the flower can be cut into matching halves in several ways.'
 - code: bilateral
   de:
     term: zweiseitig
-    forms: [zygomorph, zweiseitige]
-    definition: 'Wie ein Gesicht gebaut: Nur ein Schnitt teilt die Blüte in spiegelgleiche Hälften.'
+    forms: [zygomorph, zweiseitige, monosymmetrisch, dorsiventral]
+    definition: >-
+      Wie ein Gesicht gebaut (zygomorph): Nur ein Schnitt teilt die Blüte in spiegelgleiche Hälften.
   en:
     term: bilateral
     forms: [zygomorphic, bilaterally symmetrical]
-    definition: 'Built like a face: only one cut divides the flower into mirror halves.'
+    definition: 'Built like a face (zygomorphic): only one cut divides the flower into mirror
+      halves.'
 - code: wheel_shaped
   de:
     term: radförmig
@@ -424,12 +436,15 @@
   de:
     term: fünfzählig
     forms: [vierzählig, fünfzählige, fünfzähligen, fünfzähliger, vierzählige, vierzähligen]
-    definition: Die Teile der Blüte stehen in Kreisen zu je fünf, bei vierzähligen Blüten zu je
-      vier.
+    definition: >-
+      Die Teile der Blüte stehen in Kreisen zu je fünf, bei vierzähligen Blüten zu je vier. Bei
+      Blättern: aus fünf Teilblättern.
   en:
     term: five-parted
-    forms: [four-parted, three-parted]
-    definition: With the parts of the flower in rings of five; likewise four-parted and three-parted.
+    forms: [four-parted]
+    definition: >-
+      With the parts of the flower in rings of five, or of four if four-parted. Of a leaf: divided
+      into five.
 - code: bisexual
   de:
     term: zwittrig

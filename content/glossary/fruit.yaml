@@ -2,11 +2,13 @@
   de:
     term: Achäne
     definition: >-
-      Kleine, trockene, einsamige Frucht, die sich nicht öffnet, besonders die der Korbblütler.
+      Kleine, einsamige Nussfrucht aus einem unterständigen Fruchtknoten, wie bei den Korbblütlern.
   en:
     term: achene
     forms: [achenes]
-    definition: A small, dry, one-seeded fruit that does not open, as in composites and buttercups.
+    definition: >-
+      A small, dry, one-seeded fruit that does not open, as in composites and buttercups. German
+      floras keep the word for fruits from an inferior ovary.
 - code: nut
   de:
     term: Nuss
@@ -74,7 +76,7 @@
 - code: valve
   de:
     term: Klappe
-    forms: [Fruchtklappe, Klappen, Fruchtklappen]
+    forms: [Fruchtklappe, Fruchtklappen]
     definition: >-
       Teil der Wand einer aufspringenden Frucht. Beim Ampfer eines der drei Blütenblätter, die
       die Frucht umhüllen.
@@ -193,12 +195,14 @@
 - code: cupule
   de:
     term: Fruchtbecher
-    forms: [Fruchthülle, Cupula, Fruchthüllen]
-    definition: Becher oder Hülle um die Nüsse von Eiche, Buche, Kastanie oder Hasel.
+    forms: [Cupula]
+    definition: >-
+      Verholzender Becher um die Nüsse von Eiche, Buche und Edelkastanie; Kennzeichen der Buchengewächse.
   en:
     term: cupule
-    forms: [husk, husks]
-    definition: The cup or case around the nuts of oak, beech, chestnut or hazel.
+    definition: >-
+      The woody cup or case around the nuts of oak, beech and sweet chestnut, the mark of the
+      beech family.
 - code: indehiscent
   de:
     term: Schließfrucht
@@ -220,11 +224,11 @@
   de:
     term: federig
     forms: [federige, federigen, federiger, federigem]
-    definition: Haar oder Borste mit feinen Seitenhaaren, gut sichtbar, wenn man es biegt.
+    definition: Mit feinen Seitenhaaren besetzt, etwa ein Pappushaar, eine Granne oder ein Griffel.
   en:
     term: feathery
     forms: [plumose]
-    definition: 'Of a hair or bristle: with fine side hairs, easily seen when you bend it.'
+    definition: 'Of a pappus hair, awn or style: with fine side hairs.'
 - code: beak
   de:
     term: Schnabel

@@ -1,7 +1,7 @@
 - code: culm
   de:
     term: Halm
-    forms: [Halmblätter, Halme, Halmen, Halms]
+    forms: [Halme, Halmen, Halms]
     definition: Der Stängel von Gräsern, Seggen und Binsen.
   en:
     term: culm
@@ -23,7 +23,9 @@
   de:
     term: Hüllspelze
     forms: [Spelze, Hüllspelzen, Spelzen]
-    definition: Trockene Schuppe im Ährchen. Die Hüllspelzen sind die zwei untersten, blütenlosen.
+    definition: >-
+      Eine der beiden untersten, blütenlosen Schuppen (Spelzen) eines Grasährchens. Bei Sauergräsern
+      heißt das Tragblatt jeder Blüte Spelze.
   en:
     term: glume
     forms: [glumes]
@@ -121,7 +123,9 @@
   en:
     term: tussock
     forms: [tufted, tuft, tussocks, tufts]
-    definition: A dense clump of many shoots, without long runners.
+    definition: >-
+      A dense clump of many shoots, without long runners. A tuft can also be any small bunch of
+      hairs, leaves or flowers.
 - code: fibrous_tuft
   de:
     term: Faserschopf
@@ -187,11 +191,12 @@
   de:
     term: Schleier
     forms: [Indusium, Schleiern]
-    definition: Häutchen, das den jungen Sorus bedeckt. Seine Form kennzeichnet die Gattung.
+    definition: >-
+      Bei Farnen das Häutchen, das den jungen Sorus bedeckt. Seine Form kennzeichnet oft die Gattung.
   en:
     term: indusium
     forms: [indusia]
-    definition: The thin flap over a young sorus. Its shape marks the genus.
+    definition: In ferns, the thin flap over a young sorus. Its shape often marks the genus.
 - code: stalk_scale
   de:
     term: Spreuschuppe
@@ -204,7 +209,7 @@
   de:
     term: Sporenähre
     forms: [Sporenähren]
-    definition: Zapfenartiger Sporenstand an der Spitze von Schachtelhalmen und Bärlappen.
+    definition: Zapfenartiger Sporangienstand an der Spitze von Schachtelhalmen und Bärlappen.
   en:
     term: spore cone
     forms: [strobilus]

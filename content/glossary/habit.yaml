@@ -21,11 +21,14 @@
     term: Staude
     forms: [ausdauernd, mehrjährig, Rhizomstauden, Waldstaude, Stauden, ausdauernde, ausdauernden,
       ausdauernder, mehrjährige, Waldstauden]
-    definition: Krautige Pflanze, die mehrere Jahre lebt und immer wieder austreibt.
+    definition: >-
+      Krautige Pflanze, die mehrere Jahre lebt und immer wieder austreibt. Ausdauernd sind Stauden
+      und Gehölze.
   en:
     term: perennial
     forms: [perennials]
-    definition: Living for several years and sprouting again each season.
+    definition: 'Living for several years. As a noun: a non-woody plant that sprouts again each
+      season.'
 - code: herb
   de:
     term: Kraut
@@ -170,10 +173,10 @@
 - code: bast
   de:
     term: Bast
-    definition: Faserige Schicht unter der Rinde.
+    definition: Der innere, lebende und oft faserige Teil der Rinde, der Zucker leitet.
   en:
     term: bast
-    definition: The fibrous layer beneath the bark.
+    definition: The inner, living and often fibrous part of the bark, which carries sugars.
 - code: bark
   de:
     term: Borke
@@ -188,7 +191,7 @@
     definition: Strang, der Wasser und Nährstoffe leitet; im Querschnitt als Punkt oder Band sichtbar.
   en:
     term: vascular bundle
-    forms: [vascular, vascular bundles]
+    forms: [vascular bundles]
     definition: A strand that carries water and nutrients, seen in cross-section as a dot or band.
 - code: runner
   de:
@@ -216,7 +219,9 @@
   en:
     term: sucker
     forms: [suckers]
-    definition: A shoot that grows from a root, away from the main stem.
+    definition: >-
+      A shoot that grows from a root, away from the main stem. In parasites: the organ that taps
+      the host.
 - code: rhizome
   de:
     term: Rhizom
@@ -262,11 +267,14 @@
   de:
     term: Sprossknolle
     definition: >-
-      Aufrechte Knolle am Stängelgrund, die wie eine Zwiebel aussieht, aber keine Schichten hat.
+      Verdickter Sprossteil, der Nährstoffe speichert. Bei Krokus und Herbstzeitlose gleicht er
+      einer Zwiebel, ist aber innen massiv.
   en:
     term: corm
     forms: [corms]
-    definition: An upright tuber at the stem base that looks like a bulb but has no layers.
+    definition: >-
+      A swollen stem base that stores food, as in crocuses and meadow saffron. It looks like a
+      bulb but is solid inside.
 - code: bulbil
   de:
     term: Brutzwiebel

@@ -49,11 +49,13 @@
     forms: [Doldenrispe, Schirmtraube, Doldentraube, Ebenstrauß, Schirmrispen, Doldenrispen, Doldentrauben]
     definition: >-
       Flacher Blütenstand, dessen Äste in verschiedener Höhe entspringen, aber gleich hoch enden.
+      Bei der Schirmtraube sind sie unverzweigt, bei der Schirmrispe verzweigt.
   en:
     term: corymb
     forms: [corymbs]
-    definition: A flat-topped inflorescence whose branches start at different heights but end
-      level.
+    definition: >-
+      A flat-topped inflorescence whose branches, simple or branched again, start at different
+      heights but end level.
 - code: umbel
   de:
     term: Dolde
@@ -142,12 +144,15 @@
   de:
     term: Köpfchen
     forms: [Körbchen, Blütenkopf, Blütenköpfe, Körbchens, Blütenköpfen]
-    definition: Viele kleine, ungestielte Blüten dicht beisammen, die oft wie eine einzige Blüte
-      wirken.
+    definition: >-
+      Viele kleine, ungestielte Blüten dicht beisammen. Ein Körbchen hat dazu einen verbreiterten
+      Boden und eine Hülle und wirkt wie eine einzige Blüte.
   en:
     term: flower head
     forms: [capitulum, flowerhead]
-    definition: Many small, stalkless flowers packed together, often looking like a single flower.
+    definition: >-
+      Many small, stalkless flowers packed together. With a widened base and an involucre, as
+      in composites, it looks like a single flower.
 - code: cluster
   de:
     term: Knäuel
@@ -156,7 +161,8 @@
   en:
     term: cluster
     forms: [clusters]
-    definition: A dense, irregular group of small flowers or spikelets.
+    definition: >-
+      A group of flowers or spikelets close together; in the strict sense a dense, irregular one.
 - code: catkin
   de:
     term: Kätzchen
@@ -179,7 +185,6 @@
 - code: spathe
   de:
     term: Spatha
-    forms: [Hochblatthülle]
     definition: Großes Hochblatt, das einen Blütenstand einhüllt, etwa beim Aronstab.
   en:
     term: spathe
@@ -188,7 +193,7 @@
 - code: cyathium
   de:
     term: Cyathium
-    forms: [Cyathien, Scheinblüte, Scheinblüten]
+    forms: [Cyathien]
     definition: Becherförmiger Blütenstand der Wolfsmilch, der wie eine einzelne Blüte aussieht.
   en:
     term: cyathium
@@ -237,12 +242,11 @@
     definition: Schüppchen zwischen den Blüten eines Köpfchens; sichtbar, wenn man es aufbricht.
   en:
     term: receptacle scale
-    forms: [chaff, chaffy, receptacle scales]
+    forms: [chaff, receptacle scales]
     definition: A small scale between the florets of a head, seen when you break it open.
 - code: involucre
   de:
     term: Hülle
-    forms: [Hüllen]
     definition: Kranz von Hochblättern unter einem Köpfchen oder einer Dolde.
   en:
     term: involucre
@@ -252,7 +256,9 @@
   de:
     term: Hüllblatt
     forms: [Hüllblätter, Hüllblättern]
-    definition: Einzelnes Blatt der Hülle unter einem Köpfchen oder einer Dolde.
+    definition: >-
+      Einzelnes Blatt der Hülle unter einem Köpfchen oder einer Dolde. Bei Seggen, Binsen und
+      Aronstab: das Hochblatt am Grund einer Ähre oder des Blütenstands.
   en:
     term: involucral bract
     forms: [phyllary, phyllaries, involucral bracts]

@@ -177,7 +177,8 @@
   en:
     term: simple
     forms: [undivided]
-    definition: 'Of a leaf: all in one piece, without deep cuts.'
+    definition: >-
+      Of a leaf: all in one piece, without deep cuts. Of a stem, hair or umbel: not branched again.
 - code: compound
   de:
     term: zusammengesetzt
@@ -185,14 +186,14 @@
     definition: Aus mehreren getrennten Teilblättern oder Teilblütenständen bestehend.
   en:
     term: compound
-    forms: [compounds]
     definition: Made up of several separate leaflets or smaller inflorescences.
 - code: leaflet
   de:
     term: Teilblatt
     forms: [Teilblätter, Teilblättern, Blättchen, Endblättchen, Teilblatts]
-    definition: Einzelner Teil eines zusammengesetzten Blatts. In seiner Achsel sitzt nie eine
-      Knospe.
+    definition: >-
+      Einzelner Teil eines zusammengesetzten Blatts; in seiner Achsel sitzt nie eine Knospe. Blättchen
+      kann auch einfach ein kleines Blatt meinen.
   en:
     term: leaflet
     forms: [leaflets]
@@ -289,10 +290,10 @@
   de:
     term: gefingert
     forms: [gefingerte, gefingerten]
-    definition: Mit fünf oder mehr getrennten Teilblättern, die an einem Punkt entspringen.
+    definition: Mit getrennten Teilblättern, meist fünf oder mehr, die an einem Punkt entspringen.
   en:
     term: digitate
-    definition: With five or more separate leaflets arising from one point.
+    definition: With separate leaflets, usually five or more, arising from one point.
 - code: pedate
   de:
     term: fußförmig
@@ -365,7 +366,9 @@
   de:
     term: eiförmig
     forms: [eiförmige, eiförmigen, eiförmiger, eiförmigem]
-    definition: Im Umriss wie ein Ei, unterhalb der Mitte am breitesten.
+    definition: >-
+      Im Umriss wie ein Ei, unterhalb der Mitte am breitesten. Bei Früchten und Knospen: als Körper
+      wie ein Ei geformt.
   en:
     term: ovate
     definition: Egg-shaped in outline, widest below the middle.
@@ -379,9 +382,8 @@
     definition: Egg-shaped in outline, but widest above the middle.
 - code: ovoid
   de:
-    term: eiförmig-kugelig
-    forms: [eirund]
-    definition: Als Körper wie ein Ei geformt.
+    term: ovoid
+    definition: Als Körper wie ein Ei geformt. Deutschsprachige Floren schreiben dafür meist eiförmig.
   en:
     term: ovoid
     definition: Shaped like an egg in three dimensions.
@@ -565,7 +567,7 @@
   en:
     term: crenate
     forms: [scalloped]
-    definition: With rounded teeth.
+    definition: With rounded teeth and sharp notches between them.
 - code: sinuate
   de:
     term: buchtig
@@ -578,11 +580,14 @@
   de:
     term: umgerollt
     forms: [eingerollt, umgerollte, umgerollten, eingerollte, eingerollten, eingerolltem]
-    definition: Der Rand ist nach unten oder innen gebogen.
+    definition: >-
+      Der Rand ist zur Unterseite hin umgebogen. Eingerollt heißt dagegen: nach innen oder spiralig
+      gerollt.
   en:
     term: inrolled
     forms: [revolute]
-    definition: With the edge curled under or inwards.
+    definition: With the edge curled inwards. An edge that is curled towards the underside is
+      revolute.
 - code: crisped
   de:
     term: kraus
@@ -616,7 +621,6 @@
     definition: Die feinen Nerven bilden ein sichtbares Maschenwerk.
   en:
     term: net-veined
-    forms: [netted]
     definition: With the fine veins forming a visible mesh.
 - code: stoma
   de:
@@ -651,7 +655,6 @@
     definition: Die Blätter überdauern den Winter und werden im Frühjahr ersetzt.
   en:
     term: wintergreen
-    forms: [wintergreens]
     definition: With leaves that last through the winter and are replaced in spring.
 - code: deciduous
   de:

@@ -12,13 +12,16 @@
       name.
 - code: epithet
   de:
-    term: Beiname
-    forms: [Artname, Epitheton, Beinamen, Artnamen]
+    term: Epitheton
+    forms: [Beiname, Beinamen, Artname, Artnamen]
     definition: >-
-      Das zweite Wort des wissenschaftlichen Namens, das die Art innerhalb ihrer Gattung bezeichnet.
+      Das zweite Wort des wissenschaftlichen Namens, auch Beiname genannt. Der vollständige Artname
+      besteht aus Gattungsname und Epitheton.
   en:
     term: epithet
-    definition: The second word of a scientific name, which marks the species within its genus.
+    definition: >-
+      The second word of a scientific name. The full name of a species consists of the genus name
+      and the epithet.
 - code: subspecies
   de:
     term: Unterart
@@ -92,13 +95,14 @@
     term: Chromosomensatz
     forms: [Chromosomen]
     definition: >-
-      Das gesamte Erbgut in einfacher Ausführung. Viele Pflanzen besitzen mehr als die üblichen
-      zwei Sätze.
+      Alle Chromosomen, die Träger des Erbguts, in einfacher Ausführung. Viele Pflanzen besitzen
+      mehr als die üblichen zwei Sätze.
   en:
     term: chromosome set
     forms: [chromosome, chromosomes]
-    definition: One full copy of the genetic material. Many plants have more than the usual two
-      sets.
+    definition: >-
+      One copy of each of the chromosomes, which carry the genes. Many plants have more than the
+      usual two sets.
 - code: monocot
   de:
     term: Einkeimblättrige

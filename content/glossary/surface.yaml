@@ -2,11 +2,12 @@
   de:
     term: kahl
     forms: [verkahlend, kahle, kahlen, kahler, kahlem, kahles, verkahlende, verkahlenden]
-    definition: 'Ohne Haare. Verkahlend heißt: anfangs behaart, später kahl.'
+    definition: >-
+      Ohne Haare; bei Gehölzen auch: ohne Laub. Verkahlend heißt: anfangs behaart, später kahl.
   en:
     term: hairless
     forms: [glabrous]
-    definition: Smooth and without any hairs.
+    definition: Without any hairs.
 - code: ciliate
   de:
     term: gewimpert
@@ -99,12 +100,14 @@
     forms: [Drüse, Drüsenhaar, drüsige, drüsigen, drüsiger, drüsigem, drüsiges, Drüsen, Drüsenhaare,
       Drüsenhaaren]
     definition: >-
-      Mit Drüsen besetzt, meist Haaren mit einem klebrigen Köpfchen, das unter der Lupe wie eine
-      Stecknadel aussieht.
+      Mit Drüsen besetzt, die Öl, Nektar oder Klebstoff absondern. Drüsenhaare sehen unter der
+      Lupe wie Stecknadeln aus.
   en:
     term: glandular
     forms: [gland, glandular hairs, glands]
-    definition: Bearing glands, usually hairs with a sticky head that look like pins under a lens.
+    definition: >-
+      Bearing glands, which give off oil, nectar or a sticky fluid. Glandular hairs look like
+      pins under a lens.
 - code: stellate_hair
   de:
     term: Sternhaar
@@ -127,7 +130,7 @@
 - code: glaucous
   de:
     term: bereift
-    forms: [blaugrün, bereifte, bereiften, bereiftes, blaugrüne, blaugrünen, blaugrüner, blaugrünes]
+    forms: [bereifte, bereiften, bereiftes]
     definition: Von einer dünnen, oft abwischbaren Wachsschicht bläulich gefärbt.
   en:
     term: glaucous
@@ -135,7 +138,7 @@
 - code: mealy
   de:
     term: mehlig
-    forms: [bemehlt, mehlige, mehligen, bemehltes]
+    forms: [bemehlt, mehligen, bemehltes]
     definition: Wie mit Mehl bestäubt, durch Wachs oder winzige Blasenhaare.
   en:
     term: mealy
@@ -194,7 +197,7 @@
 - code: globose
   de:
     term: kugelig
-    forms: [kopfig, kugelige, kugeligen, kugeliger, kugeliges, kopfige, kopfigen, kopfiger]
+    forms: [kugelige, kugeligen, kugeliger, kugeliges]
     definition: Annähernd wie eine Kugel geformt.
   en:
     term: globose
@@ -204,12 +207,15 @@
   de:
     term: Dorn
     forms: [dornig, Dornen, dornige, dornigen]
-    definition: Stechend umgewandelter Spross oder Blattteil, der sich nicht leicht abbrechen
+    definition: >-
+      Zu einer stechenden Spitze umgewandelter Spross oder Blattteil, der sich nicht leicht abbrechen
       lässt.
   en:
     term: thorn
     forms: [thorns]
-    definition: A shoot turned into a sharp, woody point that does not break off easily.
+    definition: >-
+      A shoot turned into a sharp, woody point that does not break off easily. One formed from
+      a leaf or stipule is called a spine.
 - code: prickle
   de:
     term: Stachel
