@@ -41,6 +41,7 @@
     prefer:
       plant_group: [herb]
       flower_size: [20_to_40_mm, over_40_mm]
+      spur: [none]
   label:
     de: Blütenform
     en: Flower shape
@@ -64,7 +65,7 @@
     two_lipped: {de: Lippenblüte, en: Two-lipped}
     pea: {de: Schmetterlingsblüte, en: Pea flower}
     orchid: {de: Orchideenblüte, en: Orchid}
-    irregular: {de: Anders zweiseitig, en: Other irregular}
+    irregular: {de: Andere Form, en: Other shape}
     composite_head: {de: Körbchen, en: Composite head}
     inconspicuous: {de: Unscheinbar, en: Inconspicuous}
     spathe: {de: Kolben mit Hüllblatt, en: Spathe}
@@ -82,7 +83,7 @@
       flower_color: [purple]
       flower_size: [20_to_40_mm, over_40_mm]
   label:
-    de: Farbton der Blüte
+    de: Helligkeit der Farbe
     en: Flower shade
   help:
     de: >-
@@ -141,6 +142,7 @@
     prefer:
       plant_group: [herb]
       flower_size: [20_to_40_mm, over_40_mm]
+      flower_symmetry: [radial]
   label:
     de: Zahl der Kronblätter
     en: Number of petals
@@ -213,7 +215,7 @@
     compound_umbel: {de: Doppeldolde, en: Compound umbel}
     cyme: {de: Trugdolde, en: Cyme}
     coiled_cyme: {de: Wickel, en: Coiled cyme}
-    whorls: {de: Quirle, en: Whorls}
+    whorls: {de: (Schein-)Quirle, en: (False) whorls}
     head: {de: Köpfchen, en: Head}
     axillary: {de: In Blattachseln, en: In leaf axils}
     catkin: {de: Kätzchen, en: Catkin}
@@ -233,13 +235,13 @@
     en: Outline of the flowers
   help:
     de: >-
-      Tritt einen Schritt zurück: Welche Form bilden die Blüten zusammen, gleich wie sie verzweigt
-      sind? Ein Körbchen zählt als eine Blüte, eine Grasähre als Kerze. Wähle im Zweifel zwei
-      Formen.
+      Tritt einen Schritt zurück: Welche Form bilden die Blüten zusammen, unabhängig von der
+      Verzweigung? Ein Körbchen zählt als eine Blüte, eine Grasähre oder ein aufrechtes Kätzchen als
+      Kerze. Wähle im Zweifel zwei Formen.
     en: >-
       Take a step back: what shape do the flowers make together, however they are branched? A
-      daisy-like head counts as one flower, and a grass spike as a candle. If in doubt, choose
-      two shapes.
+      daisy-like head counts as one flower, and a grass spike or an upright catkin as a candle. If
+      in doubt, choose two shapes.
   values:
     single: {de: Einzelne Blüten, en: Single flowers}
     bunch: {de: Kleines Büschel, en: Small bunch}
@@ -288,11 +290,11 @@
     en: Symmetry
   help:
     de: >-
-      Schau von vorn in die Blüte. Eine strahlige Blüte sieht wie ein Rad rundum gleich aus. Eine
-      zweiseitige hat wie ein Gesicht ein Oben und ein Unten.
+      Schau von vorn in die Blüte. Eine strahlige (radiäre) Blüte sieht wie ein Rad rundum gleich
+      aus. Eine zweiseitige (zygomorphe) hat wie ein Gesicht ein Oben und ein Unten.
     en: >-
-      Look into the flower from the front. A radial flower looks the same all round, like a wheel.
-      A bilateral one has a top and a bottom, like a face.
+      Look into the flower from the front. A radial flower looks the same all round, like a wheel. A
+      bilateral (zygomorphic) one has a top and a bottom, like a face.
   values:
     radial: {de: Strahlig, en: Radial}
     bilateral: {de: Zweiseitig, en: Bilateral}
@@ -555,10 +557,12 @@
   help:
     de: >-
       Aus dem Fruchtknoten wird die Frucht. Ein oberständiger sitzt in der Blüte, über dem Ansatz
-      der Kronblätter. Einen unterständigen siehst du von außen als Verdickung unter der Blüte.
+      der Kronblätter; ein mittelständiger, der wie bei der Kirsche frei in einem Becher steht,
+      zählt hier dazu. Einen unterständigen siehst du von außen als Verdickung unter der Blüte.
     en: >-
-      The ovary becomes the fruit. A superior ovary sits inside the flower, above the base of
-      the petals. An inferior one shows from outside as a swelling below the flower.
+      The ovary becomes the fruit. A superior ovary sits inside the flower, above the base of the
+      petals; one that stands free in a cup, as in cherries, counts as superior. An inferior one
+      shows from outside as a swelling below the flower.
   values:
     superior: {de: Oberständig, en: Superior}
     inferior: {de: Unterständig, en: Inferior}
@@ -660,6 +664,7 @@
     prefer:
       plant_group: [herb]
       flower_size: [20_to_40_mm, over_40_mm]
+      involucre_tips: [plain, spiny, hooked]
   label:
     de: Blüten im Körbchen
     en: Florets in the head
@@ -720,7 +725,12 @@
   is_multi: true
   applies_when:
     flower_shape: [composite_head]
-  example: {organ: flower, kind: drawing}
+  example:
+    organ: flower
+    kind: drawing
+    prefer:
+      flower_size: [20_to_40_mm, over_40_mm]
+      flower_color: [purple, blue]
   label:
     de: Spitzen der Hüllblätter
     en: Bract tips
@@ -840,7 +850,7 @@
   values:
     none: {de: Fehlend, en: None}
     few: {de: Wenige, en: Few}
-    several: {de: Zahlreich, en: Several}
+    several: {de: Zahlreich, en: Numerous}
 
 - code: graminoid_inflorescence_posture
   is_multi: false

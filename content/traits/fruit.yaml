@@ -12,11 +12,11 @@
       sind trocken und öffnen sich, Nüsse und Nüsschen bleiben geschlossen, Spaltfrüchte und Klausen
       zerfallen in Teile. Beeren sind saftig mit Kernen, Steinfrüchte haben einen harten Stein.
     en: >-
-      Find the ripest fruits, low in the flower cluster. Capsules, follicles, pods and siliques
-      are dry and open, nuts and achenes stay closed, and split fruits fall into parts. Berries
+      Find the ripest fruits, low in the flower cluster. Capsules, follicles, pods and siliques are
+      dry and split open, nuts and achenes stay closed, and split fruits fall into parts. Berries
       are juicy with pips, and stone fruits have one hard stone.
   values:
-    achene: {de: Nüsschen, en: Achene}
+    achene: {de: 'Nüsschen, Achäne', en: Achene}
     achene_cluster: {de: Viele Nüsschen, en: Cluster of achenes}
     four_nutlets: {de: Vier Klausen, en: Four nutlets}
     split_fruit: {de: Spaltfrucht, en: Split fruit}
@@ -35,7 +35,7 @@
     grain: {de: Grasfrucht, en: Grain}
     utricle: {de: Schlauch, en: Utricle}
     cone: {de: Zapfen, en: Cone}
-    berry_cone: {de: Beerenartig (Nadelholz), en: Berry-like cone}
+    berry_cone: {de: Beerenartig (Nadelholz), en: Berry-like (conifer)}
 
 - code: fruit_shape
   is_multi: true

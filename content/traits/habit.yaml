@@ -26,7 +26,11 @@
 
 - code: growth_form
   is_multi: true
-  example: {organ: habit, kind: photo}
+  example:
+    organ: habit
+    kind: photo
+    prefer:
+      underground_organ: [taproot, fibrous, rhizome]
   label:
     de: Wuchsform
     en: Growth form
@@ -86,7 +90,7 @@
     prefer:
       plant_group: [herb]
   label:
-    de: Größe
+    de: Wuchshöhe
     en: Height
   help:
     de: >-
@@ -208,11 +212,11 @@
     en: Milky sap
   help:
     de: >-
-      Reiße ein Blatt an und warte kurz, ob ein undurchsichtiger Tropfen austritt. Klarer Saft
-      zählt nicht. Milchsaft kann Haut und Augen stark reizen, berühre ihn also nicht.
+      Reiße ein Blatt an und warte kurz, ob ein undurchsichtiger Tropfen austritt. Klarer Saft zählt
+      nicht. Milchsaft kann Haut und Augen stark reizen, trage also Handschuhe.
     en: >-
       Tear a leaf and wait a moment for an opaque drop to appear. Clear sap does not count. Milky
-      sap can badly irritate skin and eyes, so do not touch it.
+      sap can badly irritate skin and eyes, so wear gloves.
   values:
     none: {de: Keiner, en: None}
     white: {de: Weiß, en: White}

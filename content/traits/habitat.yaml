@@ -75,7 +75,7 @@
   is_multi: true
   example: {organ: habit, kind: photo}
   label:
-    de: Kalkgehalt
+    de: Bodenreaktion
     en: Soil acidity
   help:
     de: >-

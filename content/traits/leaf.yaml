@@ -32,7 +32,7 @@
     kind: drawing
     prefer:
       leaf_division: [simple]
-      leaf_margin: [entire, serrate]
+      leaf_margin: [entire, serrate, double_serrate]
   label:
     de: Blattform
     en: Leaf shape
@@ -142,7 +142,7 @@
     de: >-
       Gesägte Ränder haben spitze, nach vorn gerichtete Zähne, gezähnte nach außen gerichtete,
       gekerbte abgerundete. Doppelt gesägt heißt, dass große Zähne kleinere tragen. Ein ganzrandiges
-      Blatt ist glatt.
+      Blatt hat weder Zähne noch Einschnitte.
     en: >-
       Serrate margins have sharp teeth that point forwards, toothed ones teeth that point outwards,
       and scalloped ones rounded teeth. Doubly serrate means that large teeth carry smaller ones.
@@ -204,7 +204,7 @@
   values:
     pointed: {de: Spitz, en: Pointed}
     long_pointed: {de: Lang zugespitzt, en: Long-pointed}
-    rounded: {de: Stumpf, en: Rounded}
+    rounded: {de: Stumpf, en: Blunt}
     notched: {de: Ausgerandet, en: Notched}
 
 - code: leaf_base
@@ -301,6 +301,8 @@
     kind: drawing
     prefer:
       plant_group: [herb]
+      leaf_division: [simple]
+      leaf_length: [5_to_15_cm, over_15_cm]
   label:
     de: Blattbehaarung
     en: Leaf hairs
@@ -370,7 +372,11 @@
   is_multi: false
   applies_when:
     plant_group: [herb, woody]
-  example: {organ: leaf, kind: photo}
+  example:
+    organ: leaf
+    kind: photo
+    prefer:
+      foliage_type: [succulent, oval]
   label:
     de: Blattbeschaffenheit
     en: Leaf texture
@@ -410,7 +416,11 @@
   is_multi: false
   applies_when:
     plant_group: [herb, woody]
-  example: {organ: leaf, kind: drawing}
+  example:
+    organ: leaf
+    kind: drawing
+    prefer:
+      flower_shape: [inconspicuous, pea]
   label:
     de: Nebenblätter
     en: Stipules
@@ -420,7 +430,7 @@
       sie oft früh abfallen. Bei Knöterichgewächsen bilden sie eine häutige Röhre um den Stängel.
     en: >-
       Stipules are paired appendages at the base of the leaf stalk. Search young shoots, as they
-      often fall early. In the dock family they form a papery tube around the stem.
+      often fall early. In the knotweed family they form a papery tube around the stem.
   values:
     none: {de: Keine, en: None}
     small: {de: Klein, en: Small}
@@ -639,18 +649,22 @@
   is_multi: true
   applies_when:
     plant_group: [fern]
-  example: {organ: leaf, kind: drawing}
+  example:
+    organ: leaf
+    kind: drawing
+    prefer:
+      stalk_scales: [sparse]
   label:
     de: Teilung des Wedels
     en: Frond division
   help:
     de: >-
-      Betrachte den unteren Teil eines großen Wedels. Einfach gefiedert trägt die Mittelachse
-      ungeteilte Fiedern; sind diese nochmals geteilt, ist er doppelt gefiedert. Bei fiederteiligen
-      Wedeln hängen die Abschnitte am Grund zusammen.
+      Betrachte den unteren Teil eines großen Wedels. Ist er einfach gefiedert, trägt die
+      Mittelachse zwei Reihen von Fiedern; sind diese selbst gefiedert, ist er doppelt gefiedert.
+      Bei fiederteiligen Wedeln hängen die Abschnitte am Grund zusammen.
     en: >-
-      Look at the lower part of a large frond. If it is once pinnate, the axis bears undivided
-      leaflets; if these are divided again, it is twice pinnate. In a lobed frond the segments
+      Look at the lower part of a large frond. If it is once pinnate, the axis bears two rows of
+      leaflets; if these are pinnate themselves, it is twice pinnate. In a lobed frond the segments
       are joined at the base.
   values:
     undivided: {de: Ungeteilt, en: Undivided}
