@@ -60,7 +60,7 @@ traits:
   petal_count: [five]
   flower_size: [under_5_mm]
   inflorescence: [panicle]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [ball, candle]
   inflorescence_size: [3_to_10_cm]
   flower_symmetry: [radial]
   flower_count: [over_20]

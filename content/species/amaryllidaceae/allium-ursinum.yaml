@@ -65,7 +65,7 @@ traits:
   petal_count: [six]
   flower_size: [10_to_20_mm]
   inflorescence: [umbel]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [plate, ball]
   inflorescence_size: [3_to_10_cm]
   flower_symmetry: [radial]
   flower_count: [6_to_20]

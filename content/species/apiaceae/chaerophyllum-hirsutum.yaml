@@ -79,7 +79,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [triangular]
   leaf_division: [multiply_divided]
-  foliage_type: [feathery]
+  foliage_type: [feathery, celery_like]
   leaf_margin: [toothed]
   leaf_length: [over_15_cm]
   leaf_tip: [pointed]

@@ -80,7 +80,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [ovate]
   leaf_division: [pinnate]
-  foliage_type: [ladder_like]
+  foliage_type: [ladder_like, celery_like]
   leaf_margin: [serrate, crenate]
   leaf_length: [over_15_cm, 5_to_15_cm]
   leaf_tip: [pointed, rounded]

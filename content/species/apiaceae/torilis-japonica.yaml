@@ -60,7 +60,7 @@ traits:
   flower_size: [under_5_mm]
   inflorescence: [compound_umbel]
   inflorescence_outline: [plate]
-  inflorescence_size: [3_to_10_cm]
+  inflorescence_size: [under_3_cm, 3_to_10_cm]
   flower_symmetry: [radial]
   flower_count: [over_20]
   flower_orientation: [upright]

@@ -78,7 +78,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [elliptic, ovate]
   leaf_division: [simple]
-  foliage_type: [thistle_like]
+  foliage_type: [thistle_like, oval]
   leaf_margin: [spiny, wavy]
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]

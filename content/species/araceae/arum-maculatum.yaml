@@ -62,7 +62,7 @@ traits:
   flower_size: [over_40_mm]
   inflorescence: [spadix]
   inflorescence_outline: [candle]
-  inflorescence_size: [over_10_cm]
+  inflorescence_size: [3_to_10_cm, over_10_cm]
   flower_count: [one]
   flower_sex: [monoecious]
   leaf_arrangement: [basal]

@@ -79,7 +79,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [triangular, ovate]
   leaf_division: [palmately_lobed, simple]
-  foliage_type: [hand_like]
+  foliage_type: [hand_like, oval]
   leaf_margin: [entire]
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]

@@ -72,7 +72,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [kidney, heart]
   leaf_division: [simple]
-  foliage_type: [rhubarb_like]
+  foliage_type: [rounded, rhubarb_like]
   leaf_margin: [toothed]
   leaf_length: [5_to_15_cm, over_15_cm]
   leaf_tip: [rounded]

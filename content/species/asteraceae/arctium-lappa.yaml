@@ -68,7 +68,7 @@ traits:
   flower_shade: [bright]
   flower_size: [20_to_40_mm]
   inflorescence: [corymb]
-  inflorescence_outline: [spray]
+  inflorescence_outline: [spray, plate]
   inflorescence_size: [over_10_cm]
   flower_count: [6_to_20, over_20]
   flower_orientation: [upright]

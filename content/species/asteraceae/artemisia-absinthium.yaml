@@ -73,7 +73,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [ovate, triangular]
   leaf_division: [multiply_divided]
-  foliage_type: [feathery]
+  foliage_type: [feathery, celery_like]
   leaf_margin: [entire]
   leaf_length: [5_to_15_cm]
   leaf_tip: [rounded]

@@ -60,7 +60,7 @@ traits:
   flower_shade: [bright]
   flower_size: [10_to_20_mm, 20_to_40_mm]
   inflorescence: [head]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [bunch, ball]
   inflorescence_size: [3_to_10_cm]
   flower_count: [6_to_20, over_20]
   flower_orientation: [upright]

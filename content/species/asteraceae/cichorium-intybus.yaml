@@ -57,7 +57,7 @@ traits:
   flower_shade: [pale]
   flower_size: [20_to_40_mm]
   inflorescence: [axillary, spike]
-  inflorescence_outline: [along_stem]
+  inflorescence_outline: [along_stem, spray]
   inflorescence_size: [over_10_cm]
   flower_count: [6_to_20, over_20]
   flower_orientation: [sideways]

@@ -56,7 +56,7 @@ traits:
   flower_shade: [pale]
   flower_size: [20_to_40_mm]
   inflorescence: [head]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [bunch, ball]
   inflorescence_size: [3_to_10_cm]
   flower_count: [2_to_5]
   flower_orientation: [upright]

@@ -56,7 +56,7 @@ traits:
   flower_shade: [bright]
   flower_size: [20_to_40_mm]
   inflorescence: [solitary, corymb]
-  inflorescence_outline: [single]
+  inflorescence_outline: [single, spray]
   inflorescence_size: [over_10_cm]
   flower_count: [2_to_5, 6_to_20]
   flower_orientation: [upright]

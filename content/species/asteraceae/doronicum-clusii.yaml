@@ -73,7 +73,7 @@ traits:
   leaf_arrangement: [alternate, basal]
   leaf_shape: [lanceolate, elliptic]
   leaf_division: [simple]
-  foliage_type: [oval]
+  foliage_type: [oval, willow_like]
   leaf_margin: [toothed, entire]
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]

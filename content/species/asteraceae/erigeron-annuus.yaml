@@ -58,7 +58,7 @@ traits:
   flower_shape: [composite_head]
   flower_size: [10_to_20_mm]
   inflorescence: [corymb]
-  inflorescence_outline: [spray]
+  inflorescence_outline: [spray, plate]
   inflorescence_size: [over_10_cm]
   flower_count: [6_to_20, over_20]
   flower_orientation: [upright]

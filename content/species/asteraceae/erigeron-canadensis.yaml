@@ -56,7 +56,7 @@ traits:
   flower_shape: [composite_head]
   flower_size: [under_5_mm]
   inflorescence: [panicle]
-  inflorescence_outline: [spray]
+  inflorescence_outline: [spray, candle]
   inflorescence_size: [over_10_cm]
   flower_count: [over_20]
   flower_orientation: [upright]

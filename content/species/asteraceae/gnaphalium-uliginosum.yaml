@@ -56,7 +56,7 @@ traits:
   flower_shape: [composite_head]
   flower_size: [under_5_mm]
   inflorescence: [head]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [bunch, ball]
   inflorescence_size: [under_3_cm]
   flower_count: [6_to_20, over_20]
   flower_orientation: [upright]

@@ -73,7 +73,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [ovate]
   leaf_division: [simple, pinnately_lobed]
-  foliage_type: [dandelion_like]
+  foliage_type: [oval, dandelion_like]
   leaf_margin: [toothed]
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]

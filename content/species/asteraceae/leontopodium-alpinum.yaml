@@ -56,7 +56,7 @@ traits:
   flower_shape: [composite_head]
   flower_size: [5_to_10_mm]
   inflorescence: [head]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [plate, single]
   inflorescence_size: [3_to_10_cm]
   flower_count: [2_to_5, 6_to_20]
   flower_orientation: [upright]

@@ -72,7 +72,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [heart, ovate]
   leaf_division: [simple]
-  foliage_type: [rounded]
+  foliage_type: [rounded, nettle_like]
   leaf_margin: [toothed, serrate]
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]

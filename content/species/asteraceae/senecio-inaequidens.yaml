@@ -72,7 +72,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [linear]
   leaf_division: [simple]
-  foliage_type: [willow_like]
+  foliage_type: [grass_like, willow_like]
   leaf_margin: [toothed, entire]
   leaf_length: [2_to_5_cm, 5_to_15_cm]
   leaf_tip: [pointed]

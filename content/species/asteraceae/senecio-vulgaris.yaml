@@ -62,7 +62,7 @@ traits:
   flower_shade: [bright]
   flower_size: [5_to_10_mm]
   inflorescence: [corymb]
-  inflorescence_outline: [spray]
+  inflorescence_outline: [bunch, spray]
   inflorescence_size: [3_to_10_cm]
   flower_count: [6_to_20]
   flower_orientation: [upright, nodding]

@@ -73,7 +73,7 @@ traits:
   leaf_arrangement: [basal]
   leaf_shape: [heart, round]
   leaf_division: [simple]
-  foliage_type: [rhubarb_like]
+  foliage_type: [rhubarb_like, rounded]
   leaf_margin: [toothed]
   leaf_length: [5_to_15_cm, over_15_cm]
   leaf_tip: [rounded, pointed]

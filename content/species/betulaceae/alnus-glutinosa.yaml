@@ -62,7 +62,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [obovate, round]
   leaf_division: [simple]
-  foliage_type: [oval]
+  foliage_type: [rounded, oval]
   leaf_margin: [double_serrate]
   leaf_length: [5_to_15_cm]
   leaf_tip: [notched, rounded]

@@ -62,7 +62,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [triangular, diamond]
   leaf_division: [simple]
-  foliage_type: [oval]
+  foliage_type: [nettle_like, oval]
   leaf_margin: [double_serrate]
   leaf_length: [2_to_5_cm, 5_to_15_cm]
   leaf_tip: [long_pointed]

@@ -61,7 +61,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [ovate, diamond]
   leaf_division: [simple]
-  foliage_type: [oval]
+  foliage_type: [oval, nettle_like]
   leaf_margin: [serrate]
   leaf_length: [2_to_5_cm]
   leaf_tip: [pointed]

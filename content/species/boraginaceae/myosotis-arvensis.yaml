@@ -60,7 +60,7 @@ traits:
   petal_count: [five]
   flower_size: [under_5_mm]
   inflorescence: [coiled_cyme]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [bunch, spray]
   inflorescence_size: [3_to_10_cm, over_10_cm]
   flower_symmetry: [radial]
   flower_count: [over_20]

@@ -80,7 +80,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [lanceolate, ovate]
   leaf_division: [simple]
-  foliage_type: [oval]
+  foliage_type: [oval, willow_like]
   leaf_margin: [entire]
   leaf_length: [over_15_cm]
   leaf_tip: [long_pointed]

@@ -74,7 +74,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [heart, triangular]
   leaf_division: [simple]
-  foliage_type: [nettle_like]
+  foliage_type: [nettle_like, rounded]
   leaf_margin: [toothed, crenate]
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]

@@ -57,7 +57,7 @@ traits:
   petal_count: [four]
   flower_size: [5_to_10_mm]
   inflorescence: [raceme]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [bunch, candle]
   inflorescence_size: [3_to_10_cm]
   flower_symmetry: [radial]
   flower_count: [over_20]

@@ -60,7 +60,7 @@ traits:
   petal_count: [four]
   flower_size: [20_to_40_mm]
   inflorescence: [raceme]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [spray, bunch]
   inflorescence_size: [over_10_cm]
   flower_symmetry: [radial]
   flower_count: [6_to_20, over_20]

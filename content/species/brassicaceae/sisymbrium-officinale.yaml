@@ -59,7 +59,7 @@ traits:
   petal_count: [four]
   flower_size: [under_5_mm]
   inflorescence: [raceme]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [spray, bunch]
   inflorescence_size: [over_10_cm]
   flower_symmetry: [radial]
   flower_count: [over_20]

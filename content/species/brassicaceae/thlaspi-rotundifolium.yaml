@@ -78,7 +78,7 @@ traits:
   leaf_arrangement: [basal, alternate]
   leaf_shape: [round, ovate]
   leaf_division: [simple]
-  foliage_type: [tiny]
+  foliage_type: [tiny, rounded]
   leaf_margin: [entire]
   leaf_length: [under_2_cm]
   leaf_tip: [rounded]

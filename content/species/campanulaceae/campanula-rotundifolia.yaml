@@ -78,7 +78,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [linear, lanceolate, round]
   leaf_division: [simple]
-  foliage_type: [grass_like]
+  foliage_type: [grass_like, rounded]
   leaf_margin: [entire]
   leaf_length: [2_to_5_cm]
   leaf_tip: [pointed]

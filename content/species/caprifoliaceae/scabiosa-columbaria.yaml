@@ -61,7 +61,7 @@ traits:
   petal_count: [five]
   flower_size: [10_to_20_mm]
   inflorescence: [head]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [plate, ball]
   inflorescence_size: [under_3_cm, 3_to_10_cm]
   flower_symmetry: [bilateral]
   flower_count: [over_20]

@@ -77,7 +77,7 @@ traits:
   leaf_arrangement: [opposite]
   leaf_shape: [ovate, elliptic]
   leaf_division: [pinnately_lobed, simple]
-  foliage_type: [ladder_like]
+  foliage_type: [ladder_like, oval]
   leaf_margin: [entire]
   leaf_length: [2_to_5_cm]
   leaf_tip: [rounded]

@@ -78,7 +78,7 @@ traits:
   leaf_arrangement: [opposite]
   leaf_shape: [lanceolate, heart]
   leaf_division: [trifoliate, simple]
-  foliage_type: [oval]
+  foliage_type: [oval, clover_like]
   leaf_margin: [toothed]
   leaf_length: [2_to_5_cm, 5_to_15_cm]
   leaf_tip: [pointed]

@@ -61,7 +61,7 @@ traits:
   petal_count: [five]
   flower_size: [under_5_mm]
   inflorescence: [cyme, head]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [bunch, ball]
   inflorescence_size: [under_3_cm]
   flower_symmetry: [radial]
   flower_count: [over_20]

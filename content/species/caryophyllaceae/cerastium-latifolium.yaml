@@ -75,7 +75,7 @@ traits:
   leaf_arrangement: [opposite]
   leaf_shape: [ovate, elliptic]
   leaf_division: [simple]
-  foliage_type: [tiny]
+  foliage_type: [oval, tiny]
   leaf_margin: [entire]
   leaf_length: [under_2_cm, 2_to_5_cm]
   leaf_tip: [pointed]

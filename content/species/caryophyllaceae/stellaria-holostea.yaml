@@ -72,7 +72,7 @@ traits:
   leaf_arrangement: [opposite]
   leaf_shape: [lanceolate, linear]
   leaf_division: [simple]
-  foliage_type: [grass_like]
+  foliage_type: [grass_like, willow_like]
   leaf_margin: [entire]
   leaf_length: [2_to_5_cm, 5_to_15_cm]
   leaf_tip: [long_pointed]

@@ -55,7 +55,7 @@ traits:
   petal_count: [five]
   flower_size: [10_to_20_mm]
   inflorescence: [raceme, coiled_cyme]
-  inflorescence_outline: [single]
+  inflorescence_outline: [single, bunch]
   inflorescence_size: [under_3_cm]
   flower_symmetry: [radial]
   flower_count: [2_to_5]

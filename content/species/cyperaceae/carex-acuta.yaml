@@ -51,7 +51,7 @@ traits:
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [brown, green]
-  inflorescence_outline: [candle]
+  inflorescence_outline: [candle, tassel]
   graminoid_inflorescence_posture: [nodding]
   sedge_spikes: [distinct_sexes]
   stigma_count: [two]

@@ -49,7 +49,7 @@ traits:
   life_span: [perennial]
   runners: [none]
   flower_color: [brown]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [ball, candle]
   graminoid_inflorescence_posture: [upright]
   sedge_spikes: [uniform]
   stigma_count: [three]

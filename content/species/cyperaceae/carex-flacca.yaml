@@ -49,7 +49,7 @@ traits:
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [brown, green]
-  inflorescence_outline: [tassel]
+  inflorescence_outline: [tassel, candle]
   graminoid_inflorescence_posture: [nodding]
   sedge_spikes: [distinct_sexes]
   stigma_count: [three]

@@ -49,7 +49,7 @@ traits:
   life_span: [perennial]
   runners: [none]
   flower_color: [green, brown]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [candle, bunch]
   graminoid_inflorescence_posture: [upright]
   sedge_spikes: [uniform]
   stigma_count: [two]

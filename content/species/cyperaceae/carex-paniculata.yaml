@@ -49,7 +49,7 @@ traits:
   life_span: [perennial]
   runners: [none]
   flower_color: [brown]
-  inflorescence_outline: [candle]
+  inflorescence_outline: [candle, spray]
   graminoid_inflorescence_posture: [upright]
   sedge_spikes: [branched]
   stigma_count: [two]

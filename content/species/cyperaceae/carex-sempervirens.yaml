@@ -46,7 +46,7 @@ facts:
 traits:
   plant_group: [sedge]
   growth_form: [tuft]
-  graminoid_habit: [wiry_tuft]
+  graminoid_habit: [meadow_grass]
   life_span: [perennial]
   runners: [none]
   flower_color: [brown]

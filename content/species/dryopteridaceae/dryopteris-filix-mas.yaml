@@ -55,7 +55,7 @@ traits:
   growth_form: [tuft]
   leaf_arrangement: [basal]
   leaf_persistence: [deciduous]
-  frond_division: [twice_pinnate]
+  frond_division: [twice_pinnate, once_pinnate]
   frond_outline: [lanceolate]
   stalk_scales: [dense]
   sori: [kidney]

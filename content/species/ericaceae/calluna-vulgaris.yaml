@@ -56,7 +56,7 @@ traits:
   flower_size: [under_5_mm]
   inflorescence: [raceme]
   inflorescence_outline: [candle]
-  inflorescence_size: [3_to_10_cm]
+  inflorescence_size: [3_to_10_cm, over_10_cm]
   flower_symmetry: [radial]
   flower_count: [6_to_20, over_20]
   flower_orientation: [nodding, sideways]

@@ -76,7 +76,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [obovate, elliptic]
   leaf_division: [simple]
-  foliage_type: [tiny]
+  foliage_type: [oval, tiny]
   leaf_margin: [entire, rolled]
   leaf_length: [under_2_cm, 2_to_5_cm]
   leaf_tip: [rounded, notched]

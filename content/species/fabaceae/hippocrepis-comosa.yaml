@@ -61,7 +61,7 @@ traits:
   petal_count: [five]
   flower_size: [5_to_10_mm, 10_to_20_mm]
   inflorescence: [umbel]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [ball, bunch]
   inflorescence_size: [under_3_cm]
   flower_symmetry: [bilateral]
   flower_count: [6_to_20]

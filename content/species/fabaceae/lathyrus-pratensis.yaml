@@ -72,7 +72,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [lanceolate]
   leaf_division: [pinnate]
-  foliage_type: [ladder_like]
+  foliage_type: [willow_like]
   leaf_margin: [entire]
   leaf_length: [2_to_5_cm]
   leaf_tip: [pointed]

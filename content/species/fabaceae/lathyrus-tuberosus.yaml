@@ -77,7 +77,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [elliptic]
   leaf_division: [pinnate]
-  foliage_type: [ladder_like]
+  foliage_type: [oval]
   leaf_margin: [entire]
   leaf_length: [2_to_5_cm]
   leaf_tip: [rounded]

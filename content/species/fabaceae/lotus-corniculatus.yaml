@@ -60,7 +60,7 @@ traits:
   petal_count: [five]
   flower_size: [10_to_20_mm]
   inflorescence: [umbel]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [bunch, ball]
   inflorescence_size: [under_3_cm]
   flower_symmetry: [bilateral]
   flower_count: [2_to_5, 6_to_20]

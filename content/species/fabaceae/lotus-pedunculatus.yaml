@@ -58,7 +58,7 @@ traits:
   petal_count: [five]
   flower_size: [10_to_20_mm]
   inflorescence: [umbel]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [ball, bunch]
   inflorescence_size: [under_3_cm]
   flower_symmetry: [bilateral]
   flower_count: [6_to_20]

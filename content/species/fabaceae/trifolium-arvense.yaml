@@ -58,7 +58,7 @@ traits:
   petal_count: [five]
   flower_size: [under_5_mm]
   inflorescence: [head]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [ball, candle]
   inflorescence_size: [under_3_cm]
   flower_symmetry: [bilateral]
   flower_count: [over_20]

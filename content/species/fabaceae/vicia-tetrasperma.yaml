@@ -59,7 +59,7 @@ traits:
   petal_count: [five]
   flower_size: [5_to_10_mm]
   inflorescence: [raceme]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [single, bunch]
   inflorescence_size: [under_3_cm]
   flower_symmetry: [bilateral]
   flower_count: [2_to_5, 6_to_20]

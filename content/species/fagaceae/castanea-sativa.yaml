@@ -60,7 +60,7 @@ traits:
   flower_shape: [inconspicuous]
   flower_size: [under_5_mm]
   inflorescence: [catkin]
-  inflorescence_outline: [tassel]
+  inflorescence_outline: [candle, tassel]
   inflorescence_size: [over_10_cm]
   flower_count: [over_20]
   stamen_count: [seven_to_twelve]

@@ -65,7 +65,7 @@ traits:
   petal_count: [five, six]
   flower_size: [20_to_40_mm, over_40_mm]
   inflorescence: [whorls]
-  inflorescence_outline: [along_stem]
+  inflorescence_outline: [along_stem, candle]
   inflorescence_size: [over_10_cm]
   flower_symmetry: [radial]
   flower_count: [over_20]

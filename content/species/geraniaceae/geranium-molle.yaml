@@ -75,7 +75,7 @@ traits:
   leaf_arrangement: [alternate, basal]
   leaf_shape: [round, kidney]
   leaf_division: [palmately_divided, palmately_lobed]
-  foliage_type: [hand_like]
+  foliage_type: [hand_like, rounded]
   leaf_margin: [crenate]
   leaf_length: [2_to_5_cm]
   leaf_tip: [rounded]

@@ -75,7 +75,7 @@ traits:
   leaf_arrangement: [opposite, basal]
   leaf_shape: [round, kidney]
   leaf_division: [palmately_divided]
-  foliage_type: [hand_like]
+  foliage_type: [hand_like, rounded]
   leaf_margin: [crenate]
   leaf_length: [2_to_5_cm]
   leaf_tip: [rounded]

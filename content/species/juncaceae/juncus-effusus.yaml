@@ -48,7 +48,7 @@ traits:
   life_span: [perennial]
   runners: [none]
   flower_color: [brown, green]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [bunch, spray]
   graminoid_inflorescence_posture: [upright]
   glume_color: [pale, brown]
   rush_inflorescence: [lateral]

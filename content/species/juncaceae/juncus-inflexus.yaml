@@ -49,7 +49,7 @@ traits:
   life_span: [perennial]
   runners: [none]
   flower_color: [brown]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [spray, bunch]
   graminoid_inflorescence_posture: [upright]
   glume_color: [brown]
   rush_inflorescence: [lateral]

@@ -59,7 +59,7 @@ traits:
   petal_count: [four]
   flower_size: [5_to_10_mm]
   inflorescence: [head, whorls]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [ball, along_stem]
   inflorescence_size: [3_to_10_cm]
   flower_symmetry: [radial]
   flower_count: [over_20]

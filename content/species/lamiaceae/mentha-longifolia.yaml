@@ -77,7 +77,7 @@ traits:
   leaf_arrangement: [opposite]
   leaf_shape: [lanceolate]
   leaf_division: [simple]
-  foliage_type: [nettle_like]
+  foliage_type: [willow_like, nettle_like]
   leaf_margin: [serrate]
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]

@@ -57,7 +57,7 @@ traits:
   petal_count: [five]
   flower_size: [10_to_20_mm]
   inflorescence: [head, spike]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [ball, candle]
   inflorescence_size: [under_3_cm, 3_to_10_cm]
   flower_symmetry: [bilateral]
   flower_count: [6_to_20, over_20]

@@ -56,7 +56,7 @@ traits:
   petal_count: [five]
   flower_size: [10_to_20_mm]
   inflorescence: [spike, whorls]
-  inflorescence_outline: [candle]
+  inflorescence_outline: [candle, along_stem]
   inflorescence_size: [over_10_cm]
   flower_symmetry: [bilateral]
   flower_count: [over_20]

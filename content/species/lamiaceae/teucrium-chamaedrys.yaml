@@ -76,7 +76,7 @@ traits:
   leaf_arrangement: [opposite]
   leaf_shape: [elliptic, ovate]
   leaf_division: [simple]
-  foliage_type: [tiny]
+  foliage_type: [oak_like, tiny]
   leaf_margin: [crenate]
   leaf_length: [under_2_cm, 2_to_5_cm]
   leaf_tip: [rounded]

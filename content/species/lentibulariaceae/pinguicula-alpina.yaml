@@ -70,7 +70,7 @@ traits:
   leaf_arrangement: [basal]
   leaf_shape: [elliptic, lanceolate]
   leaf_division: [simple]
-  foliage_type: [succulent]
+  foliage_type: [succulent, oval]
   leaf_margin: [entire, rolled]
   leaf_length: [2_to_5_cm]
   leaf_tip: [rounded, pointed]

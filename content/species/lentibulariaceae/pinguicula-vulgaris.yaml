@@ -74,7 +74,7 @@ traits:
   leaf_arrangement: [basal]
   leaf_shape: [elliptic, ovate]
   leaf_division: [simple]
-  foliage_type: [succulent]
+  foliage_type: [succulent, oval]
   leaf_margin: [entire, rolled]
   leaf_length: [2_to_5_cm]
   leaf_tip: [rounded]

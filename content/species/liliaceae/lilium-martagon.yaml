@@ -60,7 +60,7 @@ traits:
   petal_count: [six]
   flower_size: [20_to_40_mm, over_40_mm]
   inflorescence: [raceme]
-  inflorescence_outline: [spray]
+  inflorescence_outline: [spray, candle]
   inflorescence_size: [over_10_cm]
   flower_symmetry: [radial]
   flower_count: [2_to_5, 6_to_20]

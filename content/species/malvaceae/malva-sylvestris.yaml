@@ -73,7 +73,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [round, kidney]
   leaf_division: [palmately_lobed]
-  foliage_type: [hand_like]
+  foliage_type: [hand_like, rounded]
   leaf_margin: [crenate]
   leaf_length: [5_to_15_cm]
   leaf_tip: [rounded]

@@ -79,7 +79,7 @@ traits:
   leaf_arrangement: [whorled]
   leaf_shape: [elliptic, obovate]
   leaf_division: [simple]
-  foliage_type: [lily_like]
+  foliage_type: [oval, lily_like]
   leaf_margin: [entire]
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]

@@ -64,7 +64,7 @@ traits:
   petal_count: [six]
   flower_size: [10_to_20_mm]
   inflorescence: [panicle]
-  inflorescence_outline: [spray]
+  inflorescence_outline: [spray, candle]
   inflorescence_size: [over_10_cm]
   flower_symmetry: [radial]
   flower_count: [over_20]

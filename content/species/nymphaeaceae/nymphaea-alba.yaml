@@ -75,7 +75,7 @@ traits:
   leaf_arrangement: [basal]
   leaf_shape: [round, heart]
   leaf_division: [simple]
-  foliage_type: [rhubarb_like]
+  foliage_type: [rounded, rhubarb_like]
   leaf_margin: [entire]
   leaf_length: [over_15_cm]
   leaf_tip: [rounded]

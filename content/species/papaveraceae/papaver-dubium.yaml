@@ -55,7 +55,7 @@ traits:
   armature: [none]
   flower_color: [red, orange]
   flower_shape: [star]
-  flower_shade: [pale]
+  flower_shade: [bright]
   petal_count: [four]
   flower_size: [over_40_mm, 20_to_40_mm]
   inflorescence: [solitary]

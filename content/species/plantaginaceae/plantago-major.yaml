@@ -64,7 +64,7 @@ traits:
   leaf_arrangement: [basal]
   leaf_shape: [ovate, elliptic]
   leaf_division: [simple]
-  foliage_type: [lily_like]
+  foliage_type: [lily_like, oval]
   leaf_margin: [entire]
   leaf_length: [5_to_15_cm, over_15_cm]
   leaf_tip: [rounded]

@@ -56,7 +56,7 @@ traits:
   petal_count: [four]
   flower_size: [5_to_10_mm]
   inflorescence: [raceme]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [candle, bunch]
   inflorescence_size: [3_to_10_cm]
   flower_symmetry: [bilateral]
   flower_count: [over_20]

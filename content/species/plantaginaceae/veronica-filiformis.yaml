@@ -76,7 +76,7 @@ traits:
   leaf_arrangement: [alternate, opposite]
   leaf_shape: [round, kidney]
   leaf_division: [simple]
-  foliage_type: [tiny]
+  foliage_type: [tiny, rounded]
   leaf_margin: [crenate]
   leaf_length: [under_2_cm]
   leaf_tip: [rounded]

@@ -74,7 +74,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [kidney, round]
   leaf_division: [palmately_lobed]
-  foliage_type: [rounded]
+  foliage_type: [rounded, hand_like]
   leaf_margin: [entire]
   leaf_length: [under_2_cm]
   leaf_tip: [rounded]

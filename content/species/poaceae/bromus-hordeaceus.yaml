@@ -47,7 +47,7 @@ traits:
   life_span: [annual]
   runners: [none]
   flower_color: [green]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [bunch, spray]
   graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [narrow_panicle]
   spikelet_florets: [four_or_more]

@@ -48,7 +48,7 @@ traits:
   life_span: [annual]
   runners: [none]
   flower_color: [green, purple]
-  inflorescence_outline: [tassel]
+  inflorescence_outline: [spray, tassel]
   graminoid_inflorescence_posture: [nodding]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [four_or_more]

@@ -47,7 +47,7 @@ traits:
   life_span: [annual]
   runners: [none]
   flower_color: [green, purple]
-  inflorescence_outline: [tassel]
+  inflorescence_outline: [tassel, spray]
   graminoid_inflorescence_posture: [nodding]
   grass_inflorescence: [open_panicle]
   spikelet_florets: [four_or_more]

@@ -49,7 +49,7 @@ traits:
   life_span: [perennial]
   runners: [below_ground]
   flower_color: [purple, brown]
-  inflorescence_outline: [candle]
+  inflorescence_outline: [candle, spray]
   graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [clustered, narrow_panicle]
   spikelet_florets: [one]

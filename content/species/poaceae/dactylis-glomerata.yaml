@@ -49,7 +49,7 @@ traits:
   life_span: [perennial]
   runners: [none]
   flower_color: [green, purple]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [bunch, spray]
   graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [clustered]
   spikelet_florets: [two_or_three, four_or_more]

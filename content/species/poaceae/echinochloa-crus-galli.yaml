@@ -49,7 +49,7 @@ traits:
   life_span: [annual]
   runners: [none]
   flower_color: [green, purple]
-  inflorescence_outline: [bunch]
+  inflorescence_outline: [spray, candle]
   graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [clustered]
   spikelet_florets: [one]

@@ -50,7 +50,7 @@ traits:
   life_span: [perennial]
   runners: [none]
   flower_color: [blue, purple]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [candle, ball]
   graminoid_inflorescence_posture: [upright]
   grass_inflorescence: [cylindrical]
   spikelet_florets: [two_or_three]

@@ -54,7 +54,7 @@ traits:
   flower_shape: [inconspicuous]
   flower_size: [under_5_mm]
   inflorescence: [spike]
-  inflorescence_outline: [candle]
+  inflorescence_outline: [candle, tassel]
   inflorescence_size: [3_to_10_cm]
   flower_count: [over_20]
   stamen_count: [six]

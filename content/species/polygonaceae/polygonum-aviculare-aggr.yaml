@@ -61,7 +61,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [elliptic, lanceolate]
   leaf_division: [simple]
-  foliage_type: [tiny]
+  foliage_type: [tiny, willow_like]
   leaf_margin: [entire]
   leaf_length: [under_2_cm, 2_to_5_cm]
   leaf_tip: [pointed]

@@ -57,7 +57,7 @@ traits:
   flower_shape: [inconspicuous]
   flower_size: [under_5_mm]
   inflorescence: [panicle, whorls]
-  inflorescence_outline: [spray]
+  inflorescence_outline: [spray, candle]
   inflorescence_size: [over_10_cm]
   flower_count: [over_20]
   stamen_count: [six]

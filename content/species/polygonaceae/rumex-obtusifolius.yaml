@@ -66,7 +66,7 @@ traits:
   leaf_arrangement: [basal, alternate]
   leaf_shape: [ovate, elliptic]
   leaf_division: [simple]
-  foliage_type: [rhubarb_like]
+  foliage_type: [rhubarb_like, oval]
   leaf_margin: [entire]
   leaf_length: [over_15_cm]
   leaf_tip: [rounded]

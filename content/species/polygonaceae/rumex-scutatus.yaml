@@ -64,7 +64,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [arrow, triangular]
   leaf_division: [simple]
-  foliage_type: [arrow_like]
+  foliage_type: [arrow_like, rounded]
   leaf_margin: [entire]
   leaf_length: [2_to_5_cm]
   leaf_tip: [rounded, pointed]

@@ -74,7 +74,7 @@ traits:
   leaf_arrangement: [basal]
   leaf_shape: [round]
   leaf_division: [palmately_lobed, palmately_divided]
-  foliage_type: [hand_like]
+  foliage_type: [hand_like, rounded]
   leaf_margin: [crenate]
   leaf_length: [under_2_cm, 2_to_5_cm]
   leaf_tip: [rounded]

@@ -78,7 +78,7 @@ traits:
   leaf_arrangement: [basal, alternate]
   leaf_shape: [kidney, round]
   leaf_division: [palmately_lobed, palmately_divided]
-  foliage_type: [hand_like]
+  foliage_type: [hand_like, rounded]
   leaf_margin: [crenate, toothed]
   leaf_length: [2_to_5_cm]
   leaf_tip: [rounded]

@@ -58,7 +58,7 @@ traits:
   flower_shape: [inconspicuous]
   flower_size: [10_to_20_mm]
   inflorescence: [panicle, corymb]
-  inflorescence_outline: [spray]
+  inflorescence_outline: [spray, plate]
   inflorescence_size: [over_10_cm]
   flower_count: [over_20]
   stamen_count: [many]

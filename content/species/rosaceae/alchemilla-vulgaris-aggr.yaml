@@ -64,7 +64,7 @@ traits:
   leaf_arrangement: [basal, alternate]
   leaf_shape: [kidney, round]
   leaf_division: [palmately_lobed]
-  foliage_type: [hand_like]
+  foliage_type: [hand_like, rounded]
   leaf_margin: [serrate]
   leaf_length: [5_to_15_cm]
   leaf_tip: [rounded]

@@ -63,7 +63,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [diamond]
   leaf_division: [palmately_divided]
-  foliage_type: [hand_like]
+  foliage_type: [hand_like, tiny]
   leaf_margin: [toothed]
   leaf_length: [under_2_cm]
   leaf_tip: [rounded]

@@ -71,7 +71,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [elliptic]
   leaf_division: [simple]
-  foliage_type: [tiny]
+  foliage_type: [oak_like, tiny]
   leaf_margin: [crenate, rolled]
   leaf_length: [under_2_cm, 2_to_5_cm]
   leaf_tip: [rounded]

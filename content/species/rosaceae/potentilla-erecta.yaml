@@ -58,7 +58,7 @@ traits:
   petal_count: [four]
   flower_size: [5_to_10_mm, 10_to_20_mm]
   inflorescence: [solitary, cyme]
-  inflorescence_outline: [single]
+  inflorescence_outline: [single, spray]
   inflorescence_size: [3_to_10_cm]
   flower_symmetry: [radial]
   flower_count: [2_to_5, 6_to_20]

@@ -62,7 +62,7 @@ traits:
   flower_size: [10_to_20_mm]
   inflorescence: [raceme]
   inflorescence_outline: [tassel]
-  inflorescence_size: [over_10_cm]
+  inflorescence_size: [3_to_10_cm, over_10_cm]
   flower_symmetry: [radial]
   flower_count: [over_20, 6_to_20]
   flower_orientation: [sideways, nodding]

@@ -72,7 +72,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [ovate]
   leaf_division: [pinnately_lobed]
-  foliage_type: [oak_like]
+  foliage_type: [oak_like, hand_like]
   leaf_margin: [serrate]
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]

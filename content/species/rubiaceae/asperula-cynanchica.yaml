@@ -75,7 +75,7 @@ traits:
   leaf_arrangement: [whorled]
   leaf_shape: [linear]
   leaf_division: [simple]
-  foliage_type: [tiny]
+  foliage_type: [tiny, grass_like]
   leaf_margin: [entire]
   leaf_length: [2_to_5_cm, under_2_cm]
   leaf_tip: [pointed]

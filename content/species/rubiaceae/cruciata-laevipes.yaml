@@ -74,7 +74,7 @@ traits:
   leaf_arrangement: [whorled]
   leaf_shape: [elliptic, ovate]
   leaf_division: [simple]
-  foliage_type: [tiny]
+  foliage_type: [tiny, oval]
   leaf_margin: [entire]
   leaf_length: [under_2_cm]
   leaf_tip: [rounded, pointed]

@@ -77,7 +77,7 @@ traits:
   leaf_arrangement: [whorled]
   leaf_shape: [lanceolate, obovate]
   leaf_division: [simple]
-  foliage_type: [tiny]
+  foliage_type: [tiny, willow_like]
   leaf_margin: [entire]
   leaf_length: [under_2_cm, 2_to_5_cm]
   leaf_tip: [pointed]

@@ -63,7 +63,7 @@ traits:
   petal_count: [four]
   flower_size: [under_5_mm, 5_to_10_mm]
   inflorescence: [cyme, corymb]
-  inflorescence_outline: [spray]
+  inflorescence_outline: [spray, plate]
   inflorescence_size: [3_to_10_cm]
   flower_symmetry: [radial]
   flower_count: [6_to_20, over_20]

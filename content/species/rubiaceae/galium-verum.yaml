@@ -58,7 +58,7 @@ traits:
   petal_count: [four]
   flower_size: [under_5_mm]
   inflorescence: [panicle]
-  inflorescence_outline: [spray]
+  inflorescence_outline: [spray, candle]
   inflorescence_size: [over_10_cm]
   flower_symmetry: [radial]
   flower_count: [over_20]

@@ -62,7 +62,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [diamond, triangular]
   leaf_division: [simple]
-  foliage_type: [rounded]
+  foliage_type: [nettle_like, oval]
   leaf_margin: [crenate, serrate]
   leaf_length: [5_to_15_cm]
   leaf_tip: [long_pointed]

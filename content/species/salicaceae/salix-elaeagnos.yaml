@@ -54,7 +54,7 @@ traits:
   flower_shape: [inconspicuous]
   flower_size: [under_5_mm]
   inflorescence: [catkin]
-  inflorescence_outline: [tassel]
+  inflorescence_outline: [candle]
   inflorescence_size: [3_to_10_cm]
   flower_count: [over_20]
   stamen_count: [one_to_three]

@@ -52,7 +52,7 @@ traits:
   flower_shape: [inconspicuous]
   flower_size: [under_5_mm]
   inflorescence: [catkin]
-  inflorescence_outline: [tassel]
+  inflorescence_outline: [candle]
   inflorescence_size: [under_3_cm]
   flower_count: [6_to_20]
   stamen_count: [one_to_three]

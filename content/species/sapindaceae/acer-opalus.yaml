@@ -55,7 +55,7 @@ traits:
   petal_count: [five]
   flower_size: [5_to_10_mm]
   inflorescence: [corymb]
-  inflorescence_outline: [plate]
+  inflorescence_outline: [tassel, bunch]
   inflorescence_size: [3_to_10_cm]
   flower_symmetry: [radial]
   flower_count: [6_to_20, over_20]

@@ -65,7 +65,7 @@ traits:
   flower_size: [5_to_10_mm]
   inflorescence: [panicle, raceme]
   inflorescence_outline: [tassel]
-  inflorescence_size: [over_10_cm]
+  inflorescence_size: [3_to_10_cm, over_10_cm]
   flower_symmetry: [radial]
   flower_count: [over_20]
   flower_orientation: [nodding, sideways]

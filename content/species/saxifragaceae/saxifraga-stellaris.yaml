@@ -73,7 +73,7 @@ traits:
   leaf_arrangement: [basal]
   leaf_shape: [obovate]
   leaf_division: [simple]
-  foliage_type: [succulent]
+  foliage_type: [oval, succulent]
   leaf_margin: [toothed]
   leaf_length: [2_to_5_cm, under_2_cm]
   leaf_tip: [pointed]

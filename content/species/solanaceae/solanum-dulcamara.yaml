@@ -81,7 +81,7 @@ traits:
   leaf_arrangement: [alternate]
   leaf_shape: [ovate, arrow]
   leaf_division: [simple, pinnately_lobed]
-  foliage_type: [oval]
+  foliage_type: [oval, arrow_like]
   leaf_margin: [entire]
   leaf_length: [5_to_15_cm]
   leaf_tip: [pointed]

@@ -56,7 +56,7 @@ traits:
   flower_shape: [inconspicuous]
   flower_size: [under_5_mm]
   inflorescence: [head, panicle]
-  inflorescence_outline: [ball]
+  inflorescence_outline: [ball, spray]
   inflorescence_size: [over_10_cm]
   flower_count: [over_20]
   stamen_count: [one_to_three]

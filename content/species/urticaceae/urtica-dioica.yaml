@@ -62,7 +62,7 @@ traits:
   flower_shape: [inconspicuous]
   flower_size: [under_5_mm]
   inflorescence: [panicle, axillary]
-  inflorescence_outline: [along_stem]
+  inflorescence_outline: [along_stem, tassel]
   inflorescence_size: [3_to_10_cm]
   flower_count: [over_20]
   stamen_count: [four]

@@ -61,7 +61,7 @@ traits:
   petal_count: [five]
   flower_size: [under_5_mm]
   inflorescence: [spike, panicle]
-  inflorescence_outline: [candle]
+  inflorescence_outline: [candle, spray]
   inflorescence_size: [over_10_cm]
   flower_symmetry: [bilateral]
   flower_count: [over_20]
