@@ -23,6 +23,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: BRAND_COLOR,
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },

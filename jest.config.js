@@ -14,6 +14,15 @@ const TRANSPILED_PACKAGES = [
   'saxen',
 ];
 
+// As in the bundles, the app's own source goes through the React Compiler.
+const APP_SOURCE_PATTERN = '^(?!.*/node_modules/).*/src/.+\\.tsx?$';
+const APP_BABEL_CALLER = {
+  name: 'metro',
+  bundler: 'jest',
+  platform: 'ios',
+  supportsReactCompiler: true,
+};
+
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/test'],
@@ -24,6 +33,7 @@ module.exports = {
     '^~/.*\\.css$': '<rootDir>/test/fakes/stylesheet.ts',
     '^~/(.*)$': '<rootDir>/src/$1',
   },
+  transform: { [APP_SOURCE_PATTERN]: ['babel-jest', { caller: APP_BABEL_CALLER }] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
