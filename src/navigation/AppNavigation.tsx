@@ -1,6 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { PortalHost } from '@rn-primitives/portal';
-import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmationHost } from '~/components/ui/ConfirmationHost';
@@ -22,12 +21,11 @@ export function AppNavigation() {
   useReminderSchedule();
   useSettingsPersistence();
   useIndexPrebuild();
-  const stack = useMemo(() => <RootStack />, []);
   return (
     <NavigationContainer theme={useNavigationTheme()} onReady={hideSplashScreen}>
       {/* If it were collapsable, each change of `aria-hidden` would re-parent the native stack. */}
       <View collapsable={false} aria-hidden={isSheetOpen} className="flex-1">
-        {stack}
+        <RootStack />
       </View>
       <ConfirmationHost />
       <PortalHost />
@@ -39,18 +37,6 @@ export function AppNavigation() {
 function useNavigationTheme() {
   const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
   const { primary, surface, text, divider } = useColors();
-  return useMemo(
-    () => ({
-      ...baseTheme,
-      colors: {
-        ...baseTheme.colors,
-        primary,
-        text,
-        background: surface,
-        card: surface,
-        border: divider,
-      },
-    }),
-    [baseTheme, primary, surface, text, divider],
-  );
+  const colors = { primary, text, background: surface, card: surface, border: divider };
+  return { ...baseTheme, colors: { ...baseTheme.colors, ...colors } };
 }

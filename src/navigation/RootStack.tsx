@@ -24,6 +24,7 @@ import { TaxonPortraitScreen } from '~/screens/taxa/TaxonPortraitScreen';
 import { CompareScreen } from '~/screens/trainer/CompareScreen';
 import { TrainerSessionScreen } from '~/screens/trainer/TrainerSessionScreen';
 
+import { deferScreenMount } from './deferScreenMount';
 import type { RootStackParamList } from './routes';
 import { Tabs } from './Tabs';
 
@@ -31,7 +32,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={deferScreenMount}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen
         name="TrainerSession"

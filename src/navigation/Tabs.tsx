@@ -14,6 +14,7 @@ import { TaxonListScreen } from '~/screens/taxa/TaxonListScreen';
 import { TrainerScreen } from '~/screens/trainer/TrainerScreen';
 import { useColors } from '~/theme/themeContext';
 
+import { deferScreenMount } from './deferScreenMount';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -58,6 +59,7 @@ export function Tabs() {
       initialRouteName="Trainer"
       backBehavior="initialRoute"
       screenOptions={screenOptions}
+      screenLayout={deferScreenMount}
       screenListeners={{ tabPress: haptics.playSelection }}
     >
       {TABS.map(({ name, labelKey, icon, component }) => (

@@ -1,11 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useColors } from '~/theme/themeContext';
 
 import { StatusMessage } from './StatusMessage';
+
+// Most local reads finish sooner, and a spinner would only flicker.
+const SPINNER_DELAY_MS = 200;
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;
@@ -15,7 +18,9 @@ interface QueryViewProps<Data> {
 /** Renders the data of `query`, or its loading or error state. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
   const { t } = useTranslation();
-  if (query.isPending) return <LoadingIndicator />;
+  // The data then mounts in an interruptible background render.
+  const wasPending = useDeferredValue(query.isPending);
+  if (query.isPending || wasPending) return <LoadingIndicator />;
   if (query.isLoadingError) {
     return (
       <StatusMessage
@@ -32,9 +37,15 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
 
 export function LoadingIndicator() {
   const { t } = useTranslation();
+  const { primary } = useColors();
+  const [isSpinnerShown, setIsSpinnerShown] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsSpinnerShown(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
   return (
-    <View className="grow items-center justify-center p-8">
-      <ActivityIndicator aria-label={t('common.loading')} color={useColors().primary} />
+    <View className="min-h-21 grow items-center justify-center">
+      {isSpinnerShown && <ActivityIndicator aria-label={t('common.loading')} color={primary} />}
     </View>
   );
 }
