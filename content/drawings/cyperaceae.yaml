@@ -169,7 +169,7 @@ species:
   Carex vesicaria:
     leaf: {color: "#7ba64c", section: pleated, sheath_base: netted}
     habit: {basal_leaf_length: 520, basal_leaf_count: 9, leaf_arch: 50, basal_spread: 16, culm_count: 1, sheath_color: "#a5524a", culm_angularity: 1}
-    inflorescence: {length: 350, male_count: 3, male_width: 8, spike_length: 104, spike_width: 36, flower_count: 46, flower_angle: 36, spike_range: [0, 0.56], peduncle_length: 30, droop: 25, bract_length: 350, glume_ratio: 0.4}
+    inflorescence: {length: 350, male_count: 3, male_width: 8, spike_length: 104, spike_width: 36, flower_count: 36, flower_angle: 36, spike_range: [0, 0.56], peduncle_length: 30, droop: 25, bract_length: 350, glume_ratio: 0.4}
     fruit: {color: "#c5c868", width_ratio: 0.42, vein_count: 12, beak_ratio: 0.28}
   Eleocharis palustris:
     leaf: {width: 4.5}

@@ -11,8 +11,8 @@ from florula_content.drawings.engine.model import (
     stack_layers,
     stack_points,
 )
-from florula_content.drawings.engine.patches import build_disc, build_lens
-from florula_content.drawings.engine.solids import build_lines, build_tube
+from florula_content.drawings.engine.patches import build_disc, build_lens, build_ribbons
+from florula_content.drawings.engine.solids import build_lines
 from florula_content.drawings.engine.transforms import (
     FRONT,
     UP,
@@ -60,7 +60,7 @@ def build_graminoid_leaf_figure(plant: DrawingRecord, size: float) -> Model:
 def _build_blade_tip(
     plant: DrawingRecord, blade: GrassBlade, half_width: float, size: float
 ) -> Model:
-    levels = np.sin(np.linspace(0, np.pi / 2, 20))
+    levels = np.sin(np.linspace(0, np.pi / 2, 8 if blade.tip == "tapering" else 18))
     exponent = 1.5 if blade.tip == "tapering" else size * 0.6 / half_width
     half_widths = half_width * (1 - levels**exponent) ** (1 if blade.tip == "tapering" else 0.6)
     uncrimped = blade.model_copy(update={"crimp": "none"})
@@ -89,8 +89,17 @@ def build_blade_section_figure(plant: DrawingRecord, size: float) -> Model:
 def _build_blade_section(blade: GrassBlade, size: float) -> Model:
     is_bristle = blade.section == "bristle"
     knots = SECTION_HEADINGS[blade.section]
-    headings = np.interp(np.linspace(0, 1, 42), np.linspace(0, 1, len(knots)), knots)
-    half = compute_directions(0, headings).cumsum(axis=0) * size / (110 if is_bristle else 84)
+    headings = np.interp(
+        np.linspace(0, 1, 42 if blade.rib_count or blade.has_double_groove else 20),
+        np.linspace(0, 1, len(knots)),
+        knots,
+    )
+    half = (
+        compute_directions(0, headings).cumsum(axis=0)
+        * size
+        * (0.38 if is_bristle else 0.5)
+        / len(headings)
+    )
     path = np.concatenate([half[::-1] * (-1, 1, 1), half])
     across = np.linspace(-1, 1, len(path))[:, None]
     normals = cross(FRONT, compute_tangents(path)) * size * (1 - across**8) ** 0.5
@@ -105,7 +114,7 @@ def _build_blade_section(blade: GrassBlade, size: float) -> Model:
 
 def _build_shoot_section(blade: GrassBlade, size: float) -> Model:
     """Build a sheath around the youngest leaf, which is folded or rolled."""
-    t = np.linspace(0, 1, 48)
+    t = np.linspace(0, 1, 36)
     if blade.is_folded_in_bud:
         across = 2 * t - 1
         path = stack_points(np.tanh(across * 9) * (0.06 - 0.025 * across**2), np.abs(across) * 0.34)
@@ -115,7 +124,7 @@ def _build_shoot_section(blade: GrassBlade, size: float) -> Model:
     return stack_layers(
         build_disc(size * 0.26, blade.color)
         + build_disc(size * 0.225, LIGULE_COLOR, ink=0.4)
-        + build_tube(path * size, size / 55, deepen_color(blade.color, -0.3))
+        + build_ribbons(path[None] * size, size / 30, deepen_color(blade.color, -0.3))
     )
 
 

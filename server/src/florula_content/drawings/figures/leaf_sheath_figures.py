@@ -55,7 +55,7 @@ def build_leaf_sheath_figure(plant: DrawingRecord, size: float) -> Model:
     blade, radius = get_grass_blade(plant), compute_sheath_radius(plant, size)
     if plant.traits.is_typically("blade_form", "reduced"):
         return stack_layers(_build_bladeless_sheath(plant, radius, size))
-    heights = np.linspace(0, size * BLADE_LENGTH, 13)
+    heights = np.linspace(0, size * BLADE_LENGTH, 10)
     transition = np.sin(np.minimum(heights / (size * 0.3), 1) * np.pi / 2)
     half_widths = radius + (compute_blade_half_width(blade, size) - radius) * transition
     stub = build_tube(

@@ -6,7 +6,7 @@ import numpy as np
 
 from florula_content.drawings.engine.arcs import alternate_signs, get_headings, trace_arcs
 from florula_content.drawings.engine.colors import Color, deepen_color
-from florula_content.drawings.engine.curves import resample_path
+from florula_content.drawings.engine.curves import count_samples, resample_path
 from florula_content.drawings.engine.hairs import HAIR_COLOR, build_hairs
 from florula_content.drawings.engine.model import Array, Model, stack_points
 from florula_content.drawings.engine.solids import build_lines
@@ -40,10 +40,15 @@ def build_keel_cilia(bract: Model, side: float, length: float) -> Model:
 
 
 def build_callus_hairs(length: float, color: Color) -> Model:
-    count = int(length / 10) + 3
+    count = int(length / 10) + 2
     offsets = np.linspace(-1, 1, count)
     lengths = length * np.resize([1, 0.75, 0.9], count)
-    return build_lines(trace_arcs((0, 0, 0), offsets * 42, lengths, -offsets * 34, 4), color)
+    return build_lines(
+        trace_arcs(
+            (0, 0, 0), offsets * 42, lengths, -offsets * 34, count_samples(length, 20, 2, 5)
+        ),
+        color,
+    )
 
 
 def trace_bent_awns(starts: Array, headings: Array, length: float) -> Array:

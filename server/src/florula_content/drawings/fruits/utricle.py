@@ -69,7 +69,7 @@ class Utricle(Fruit):
             return stack_layers(
                 lens
                 + build_lines(
-                    stack_points(0, [size * body * 0.9, size * 1.05]),
+                    stack_points(0, [size * body * 0.9, size]),
                     deepen_color(self.color, 0.7),
                     1.2,
                 )

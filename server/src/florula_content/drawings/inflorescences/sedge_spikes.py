@@ -32,7 +32,7 @@ FEMALE_SPIKE_FORMS = {
     "loose": (88, 19, 16),
 }
 # Limits the triangles of a spike: larger utricles are built at a smaller size and scaled up.
-MAX_MESH_AREA = 130_000
+MAX_MESH_AREA = 100_000
 
 
 def _build_sedge_spike(

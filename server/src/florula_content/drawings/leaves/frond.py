@@ -31,7 +31,7 @@ SEGMENT_COUNTS = {
 }
 # Shorter segments are drawn as lobes of their parent.
 MIN_SEGMENT_LENGTH = 17
-MIN_LENGTH_FOR_BRISTLES = 40
+MIN_LENGTH_FOR_BRISTLES = 60
 STALK_SCALE_COLOR = "#b5854a"
 SEGMENT_SHAPES = {
     "oblong": BladeShape(0.42, 0.35, 0.5, 0.5, base_width=0.75, vein_angle=36),
