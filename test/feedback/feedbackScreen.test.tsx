@@ -106,6 +106,15 @@ describe('an error report', () => {
     expect(await screen.findByDisplayValue(/^Error in Abies alba/)).toBeOnTheScreen();
   });
 
+  it('starts the next report with the name of the species again', async () => {
+    await screen.findByDisplayValue(/^Error in Abies alba/);
+    await submitFeedback();
+
+    await screen.findByText('Sent');
+
+    expect(screen.getByDisplayValue(/^Error in Abies alba/)).toBeOnTheScreen();
+  });
+
   it('is refused without a description', async () => {
     await press('Send');
 

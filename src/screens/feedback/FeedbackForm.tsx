@@ -43,9 +43,13 @@ export function FeedbackForm({ draftKey, draft, initialMessage }: FeedbackFormPr
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => void writeDraft(settingsStorage, draftKey, values),
+        callback: ({ values }) => {
+          // `initialMessage` names the content version, so it is no draft worth keeping.
+          const message = values.message === initialMessage ? '' : values.message;
+          void writeDraft(settingsStorage, draftKey, { ...values, message });
+        },
       }),
-    [subscribe, settingsStorage, draftKey],
+    [subscribe, settingsStorage, draftKey, initialMessage],
   );
 
   async function submitFeedback({ message, replyTo }: FeedbackFormValues) {
@@ -56,7 +60,7 @@ export function FeedbackForm({ draftKey, draft, initialMessage }: FeedbackFormPr
     if (!isCommitted) return;
     Keyboard.dismiss();
     setId(createUuid());
-    reset({ message: '', replyTo });
+    reset({ message: initialMessage, replyTo });
     showToast({ message: t('feedback.thanks') });
   }
 
