@@ -80,6 +80,16 @@ async function previewCourse(app: AppDriver, status: 'matched' | 'ambiguous' | '
 export const listsScenes: Scenes = {
   empty: (app) => openLists(app),
   overview: (app) => openLists(app, seedLists),
+  'overview-end': async (app) => {
+    await openLists(app, seedLists);
+    await app.page.getByText(app.t('lists.importListDetail')).scrollIntoViewIfNeeded();
+  },
+  error: async (app) => {
+    await app.launch({ seed: (connection) => connection.execute('DROP TABLE own_list_species') });
+    await app.openTab('more');
+    await pressLabel(app, app.t('more.ownLists'));
+    await app.waitForText(app.t('common.loadFailedTitle'));
+  },
   'name-error': async (app) => {
     await openLists(app, seedLists);
     await app.press(app.t('lists.newList'));
@@ -96,7 +106,7 @@ export const listsScenes: Scenes = {
   'list-selection': selectListSpecies,
   'list-undo': async (app) => {
     await selectListSpecies(app);
-    await app.press(app.t('lists.remove', { count: 2 }));
+    await pressLabel(app, `(${app.t('lists.removeShort')}|${app.t('lists.remove', { count: 2 })})`);
     await app.waitForText(app.t('common.undo'));
   },
   'list-options': async (app) => {
@@ -120,6 +130,10 @@ export const listsScenes: Scenes = {
     await app.press(app.t('species.addToList'));
   },
   import: openImport,
+  'import-text': async (app) => {
+    await openImport(app);
+    await app.page.getByLabel(app.t('lists.import.text')).fill(WETLAND_NAMES.join('\n'));
+  },
   'import-refused': async (app) => {
     await chooseFile(app, 'Kurs.xls', Buffer.from([0xd0, 0xcf, 0x11, 0xe0]));
     await app.waitForText(app.t('lists.import.errors.oldWorkbook'));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '~/components/ui/Icon';
 import { ListRow } from '~/components/ui/ListRow';
 import { Text } from '~/components/ui/Text';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 interface ActionRowProps {
   icon: IconName;
@@ -14,6 +15,7 @@ interface ActionRowProps {
 }
 
 export function ActionRow({ icon, label, detail, isDestructive, onPress }: ActionRowProps) {
+  const isLargeText = useIsLargeText();
   const leading = (
     <View
       className={clsx(
@@ -25,7 +27,7 @@ export function ActionRow({ icon, label, detail, isDestructive, onPress }: Actio
     </View>
   );
   return (
-    <ListRow leading={leading} trailing={null} onPress={onPress}>
+    <ListRow leading={!isLargeText && leading} trailing={null} onPress={onPress}>
       <Text variant="bodyLarge" color={isDestructive ? 'danger' : 'text'}>
         {label}
       </Text>

@@ -1,22 +1,26 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { LevelFilter } from '~/components/LevelFilter';
+import { NoMatchMessage } from '~/components/NoMatchMessage';
 import { SearchDock } from '~/components/SearchDock';
+import { SearchResultList } from '~/components/SearchResultList';
 import { SpeciesRow } from '~/components/SpeciesRow';
 import { ActionBar } from '~/components/ui/ActionBar';
 import { Button } from '~/components/ui/Button';
+import { IconButton } from '~/components/ui/IconButton';
 import { NavigationBar } from '~/components/ui/NavigationBar';
-import { StatusMessage } from '~/components/ui/StatusMessage';
 import type { LevelCode, Species } from '~/domain/catalog';
 import type { OwnList } from '~/domain/ownList';
 import { getListResults } from '~/domain/search/listResults';
 import { searchSpecies } from '~/domain/search/searchSpecies';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useCatalog } from '~/hooks/useContent';
 import type { ScreenProps } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { CountBar, SelectAllButton } from './CountBar';
 import { OwnListLoader } from './OwnListLoader';
@@ -34,63 +38,71 @@ export function AddSpeciesScreen({ route }: ScreenProps<'AddSpecies'>) {
   );
 }
 
-function useFilteredSpecies(query: string, level: LevelCode | null): Species[] {
+function useFilteredSpecies(query: string, level: LevelCode | null) {
   const catalog = useCatalog();
-  const sortedSpecies = useSortedSpecies(catalog.species);
+  const sortedItems = useSortedSpecies(catalog.species);
   return useMemo(() => {
     const search = (text: string) => searchSpecies(catalog, text);
-    const { hits } = getListResults({ sortedItems: sortedSpecies, search, query, level });
-    return hits.map(({ item }) => item);
-  }, [catalog, sortedSpecies, query, level]);
+    const { hits, hasHiddenHits } = getListResults({ sortedItems, search, query, level });
+    return { species: hits.map(({ item }) => item), hasHiddenHits };
+  }, [catalog, sortedItems, query, level]);
 }
 
+/** Under large text the filter scrolls and the action is in the header, which leaves room for rows. */
 function SpeciesPicker({ list }: { list: OwnList }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { addSpecies } = useListEditing(list.id);
+  const listRef = useRef<FlashListRef<Species>>(null);
   const [query, setQuery] = useState('');
   const [level, setLevel] = useState<LevelCode | null>(null);
-  const species = useFilteredSpecies(query, level);
+  const { species, hasHiddenHits } = useFilteredSpecies(query, level);
   const listedIds = new Set(list.speciesIds);
   const addableIds = species.map(({ id }) => id).filter((id) => !listedIds.has(id));
   const selection = useSelection();
   // A listed species that is counted as added would be removed by the undo.
   const newIds = Array.from(selection.selectedIds).filter((id) => !listedIds.has(id));
-  useBackInterception(newIds.length > 0, useConfirmDiscard());
-
-  const listRef = useRef<FlashListRef<Species>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, level]);
+  const canAdd = newIds.length > 0;
+  useBackInterception(canAdd, useConfirmDiscard());
+  useAnnouncement(t('common.speciesCount', { count: species.length }), { isChangeOnly: true });
 
   const addSelected = async () => {
     Keyboard.dismiss();
     if (!(await addSpecies(newIds)) || !navigation.isFocused()) return;
     navigation.dispatch(StackActions.popTo('OwnList', { listId: list.id }));
   };
+  const addAction = { label: t('lists.add', { count: newIds.length }), onPress: addSelected };
+  const levelFilter = <LevelFilter level={level} onChange={setLevel} />;
 
   return (
     <>
-      <NavigationBar title={t('lists.addSpecies')} />
-      <LevelFilter level={level} onChange={setLevel} />
+      <NavigationBar
+        title={t(isLargeText ? 'lists.addSpeciesShort' : 'lists.addSpecies')}
+        trailing={
+          canAdd && isLargeText && <IconButton icon="checkmark" color="primary" {...addAction} />
+        }
+      />
+      {!isLargeText && levelFilter}
       {species.length === 0 ? (
-        <StatusMessage
-          icon="search"
-          title={t('lists.noMatch')}
-          message={t('lists.noMatchMessage')}
+        <NoMatchMessage
+          title={t('species.noMatch')}
+          message={t('species.noMatchMessage')}
+          onClearSearch={() => setQuery('')}
+          onClearLevel={hasHiddenHits ? () => setLevel(null) : undefined}
         />
       ) : (
-        <FlashList
-          ref={listRef}
+        <SearchResultList
+          listRef={listRef}
           data={species}
           keyExtractor={({ id }) => String(id)}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
-            <CountBar count={species.length}>
-              <SelectAllButton ids={addableIds} selection={selection} />
-            </CountBar>
+            <>
+              {isLargeText && levelFilter}
+              <CountBar count={species.length}>
+                <SelectAllButton ids={addableIds} selection={selection} />
+              </CountBar>
+            </>
           }
           renderItem={({ item }) =>
             listedIds.has(item.id) ? (
@@ -105,16 +117,12 @@ function SpeciesPicker({ list }: { list: OwnList }) {
           }
         />
       )}
-      {newIds.length > 0 && (
+      {canAdd && !isLargeText && (
         <ActionBar hasDivider isAboveTabBar>
-          <Button
-            className="grow"
-            label={t('lists.add', { count: newIds.length })}
-            onPress={addSelected}
-          />
+          <Button className="grow" {...addAction} />
         </ActionBar>
       )}
-      <SearchDock label={t('lists.search')} value={query} onChangeText={setQuery} />
+      <SearchDock label={t('species.search')} value={query} onChangeText={setQuery} />
     </>
   );
 }

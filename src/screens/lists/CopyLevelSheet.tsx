@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ListRow } from '~/components/ui/ListRow';
 import { Sheet } from '~/components/ui/Sheet';
@@ -26,10 +27,13 @@ export function CopyLevelSheet({ onChoose, onClose }: CopyLevelSheetProps) {
         const name = t('lists.copyName', { levelName });
         return (
           <ListRow key={level} onPress={() => onChoose({ name, speciesIds })}>
-            <Text variant="bodyLarge">{levelName}</Text>
-            <Text color="textMuted">
-              {getLevelTitle(level)} · {t('common.speciesCount', { count: speciesIds.length })}
-            </Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+              <Text variant="bodyLarge">{levelName}</Text>
+              <Text color="textMuted">
+                {t('common.speciesCount', { count: speciesIds.length })}
+              </Text>
+            </View>
+            <Text color="textMuted">{getLevelTitle(level)}</Text>
           </ListRow>
         );
       })}

@@ -9,6 +9,7 @@ import { Screen } from '~/components/ui/Screen';
 import { Text } from '~/components/ui/Text';
 import type { Picks } from '~/domain/lists/importPreview';
 import type { ScreenProps } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { ImportPreview } from './import/ImportPreview';
 import { ImportSourceForm } from './import/ImportSourceForm';
@@ -18,6 +19,7 @@ import { useBackInterception, useConfirmDiscard } from './useBackInterception';
 
 export function ImportListScreen({ navigation }: ScreenProps<'ImportList'>) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const confirmDiscard = useConfirmDiscard();
   const { state, importText, importFile, resetImport } = useListImport();
   const [text, setText] = useState('');
@@ -34,11 +36,10 @@ export function ImportListScreen({ navigation }: ScreenProps<'ImportList'>) {
     return false;
   });
 
+  const title = t(state.stage === 'preview' ? 'lists.import.previewTitle' : 'lists.importList');
   return (
     <Screen>
-      <NavigationBar
-        title={t(state.stage === 'preview' ? 'lists.import.previewTitle' : 'lists.importList')}
-      />
+      <NavigationBar title={isLargeText ? t('lists.importListShort') : title} />
       {state.stage === 'source' && (
         <ImportSourceForm
           text={text}

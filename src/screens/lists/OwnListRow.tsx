@@ -8,6 +8,7 @@ import { Text } from '~/components/ui/Text';
 import { getSpeciesByIds } from '~/domain/catalog';
 import type { OwnList } from '~/domain/ownList';
 import { useCatalog } from '~/hooks/useContent';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { CheckMark } from './CheckMark';
 
@@ -21,9 +22,11 @@ interface OwnListRowProps {
 export function OwnListRow({ list, onPress, isChecked }: OwnListRowProps) {
   const { t } = useTranslation();
   const species = getSpeciesByIds(useCatalog(), list.speciesIds);
+  const isLargeText = useIsLargeText();
+  const cover = species.length > 0 ? <Thumbnail species={species[0]} /> : <EmptyCover />;
   return (
     <ListRow
-      leading={species.length > 0 ? <Thumbnail species={species[0]} /> : <EmptyCover />}
+      leading={!isLargeText && cover}
       trailing={isChecked === undefined ? undefined : <CheckMark isChecked={isChecked} />}
       isChecked={isChecked}
       onPress={onPress}
@@ -36,7 +39,7 @@ export function OwnListRow({ list, onPress, isChecked }: OwnListRowProps) {
 
 function EmptyCover() {
   return (
-    <View className="h-[56px] w-[56px] items-center justify-center rounded-[8px] bg-fieldFill">
+    <View className="h-14 w-14 items-center justify-center rounded-thumbnail bg-fieldFill">
       <Icon name="bookmark-outline" size={24} color="textMuted" />
     </View>
   );

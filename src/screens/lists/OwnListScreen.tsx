@@ -3,19 +3,21 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpeciesRow } from '~/components/SpeciesRow';
-import { ActionBar } from '~/components/ui/ActionBar';
 import { Button } from '~/components/ui/Button';
 import { IconButton } from '~/components/ui/IconButton';
 import { NavigationBar } from '~/components/ui/NavigationBar';
 import { StatusMessage } from '~/components/ui/StatusMessage';
+import { Text } from '~/components/ui/Text';
 import { getSpeciesByIds, type Species } from '~/domain/catalog';
 import type { OwnList } from '~/domain/ownList';
 import { useAndroidBack } from '~/hooks/useAndroidBack';
 import { useCatalog } from '~/hooks/useContent';
 import { useStartSession } from '~/hooks/useStartSession';
 import { type ScreenProps, usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { CountBar, SelectAllButton } from './CountBar';
+import { ListActionBar } from './ListActionBar';
 import { ListOptionsSheet } from './ListOptionsSheet';
 import { OwnListLoader } from './OwnListLoader';
 import { SelectableSpeciesRow } from './SelectableSpeciesRow';
@@ -33,6 +35,7 @@ export function OwnListScreen({ route }: ScreenProps<'OwnList'>) {
 
 function OwnListView({ list, otherLists }: { list: OwnList; otherLists: OwnList[] }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const push = usePush();
   const catalog = useCatalog();
   const species = useSortedSpecies(
@@ -44,7 +47,7 @@ function OwnListView({ list, otherLists }: { list: OwnList; otherLists: OwnList[
   return (
     <>
       <NavigationBar
-        title={list.name}
+        title={isLargeText && species.length > 0 ? t('lists.listShort') : list.name}
         trailing={
           <IconButton
             icon="ellipsis-horizontal"
@@ -54,7 +57,7 @@ function OwnListView({ list, otherLists }: { list: OwnList; otherLists: OwnList[
         }
       />
       {species.length > 0 ? (
-        <ListSpecies listId={list.id} species={species} onAdd={openAddSpecies} />
+        <ListSpecies list={list} species={species} onAdd={openAddSpecies} />
       ) : (
         <StatusMessage
           icon="leaf-outline"
@@ -76,15 +79,17 @@ function OwnListView({ list, otherLists }: { list: OwnList; otherLists: OwnList[
 }
 
 interface ListSpeciesProps {
-  listId: string;
+  list: OwnList;
   species: Species[];
   onAdd: () => void;
 }
 
-function ListSpecies({ listId, species, onAdd }: ListSpeciesProps) {
+/** Under large text the name and the count scroll with the rows. */
+function ListSpecies({ list, species, onAdd }: ListSpeciesProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const startSession = useStartSession();
-  const { removeSpecies } = useListEditing(listId);
+  const { removeSpecies } = useListEditing(list.id);
   const selection = useSelection();
   const { selectedIds, toggleIds, clearSelection } = selection;
   const [isSelecting, setIsSelecting] = useState(false);
@@ -99,20 +104,34 @@ function ListSpecies({ listId, species, onAdd }: ListSpeciesProps) {
     if (await removeSpecies(Array.from(selectedIds))) stopSelecting();
   };
 
+  const countBar = (
+    <CountBar count={species.length}>
+      {isSelecting ? (
+        <SelectAllButton ids={species.map(({ id }) => id)} selection={selection} />
+      ) : (
+        <Button variant="text" label={t('lists.select')} onPress={() => setIsSelecting(true)} />
+      )}
+    </CountBar>
+  );
+
   return (
     <>
-      <CountBar count={species.length}>
-        {isSelecting ? (
-          <SelectAllButton ids={species.map(({ id }) => id)} selection={selection} />
-        ) : (
-          <Button variant="text" label={t('lists.select')} onPress={() => setIsSelecting(true)} />
-        )}
-      </CountBar>
+      {!isLargeText && countBar}
       <FlashList
         data={species}
         keyExtractor={({ id }) => String(id)}
         // Otherwise a species that is added above the first row stays out of view.
         maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          isLargeText ? (
+            <>
+              <Text role="heading" variant="title" className="px-4 pb-2">
+                {list.name}
+              </Text>
+              {countBar}
+            </>
+          ) : null
+        }
         renderItem={({ item }) =>
           isSelecting ? (
             <SelectableSpeciesRow
@@ -126,37 +145,32 @@ function ListSpecies({ listId, species, onAdd }: ListSpeciesProps) {
         }
       />
       {isSelecting ? (
-        <ActionBar hasDivider>
-          <Button
-            variant="neutral"
-            className="grow"
-            label={t('common.cancel')}
-            onPress={stopSelecting}
-          />
+        <ListActionBar
+          secondaryAction={{ icon: 'close', label: t('common.cancel'), onPress: stopSelecting }}
+        >
           <Button
             variant="destructive"
             className="grow"
-            label={t('lists.remove', { count: selectedIds.size })}
+            label={
+              isLargeText || selectedIds.size === 0
+                ? t('lists.removeShort')
+                : t('lists.remove', { count: selectedIds.size })
+            }
             isDisabled={selectedIds.size === 0}
             onPress={removeSelected}
           />
-        </ActionBar>
+        </ListActionBar>
       ) : (
-        <ActionBar hasDivider>
-          <Button
-            variant="tonal"
-            icon="add"
-            className="grow"
-            label={t('lists.addSpecies')}
-            onPress={onAdd}
-          />
+        <ListActionBar
+          secondaryAction={{ icon: 'add', label: t('lists.addSpecies'), onPress: onAdd }}
+        >
           <Button
             icon="play"
             className="grow"
             label={t('lists.train')}
-            onPress={() => startSession({ scope: { kind: 'list', listId } })}
+            onPress={() => startSession({ scope: { kind: 'list', listId: list.id } })}
           />
-        </ActionBar>
+        </ListActionBar>
       )}
     </>
   );

@@ -49,7 +49,7 @@ export function OwnListsScreen() {
                 onPress={() => push('ImportList', undefined)}
               />
             </ScrollView>
-            <ActionBar>
+            <ActionBar hasDivider>
               <Button
                 icon="add"
                 className="grow"

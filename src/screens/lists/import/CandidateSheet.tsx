@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Thumbnail } from '~/components/images/Thumbnail';
-import { SpeciesNames } from '~/components/SpeciesNames';
 import { Button } from '~/components/ui/Button';
-import { ListRow } from '~/components/ui/ListRow';
 import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
 import type { MatchedRow } from '~/domain/lists/importPreview';
 
-import { CheckMark } from '../CheckMark';
+import { SelectableSpeciesRow } from '../SelectableSpeciesRow';
 import { formatRowText } from './PreviewRow';
 
 interface CandidateSheetProps {
@@ -35,15 +32,12 @@ export function CandidateSheet({ row, pickedIds, onChange, onClose }: CandidateS
         const isChecked = pickedIds.includes(species.id);
         const otherIds = pickedIds.filter((id) => id !== species.id);
         return (
-          <ListRow
+          <SelectableSpeciesRow
             key={species.id}
-            leading={<Thumbnail species={species} />}
-            trailing={<CheckMark isChecked={isChecked} />}
+            species={species}
             isChecked={isChecked}
             onPress={() => onChange(isChecked ? otherIds : [...otherIds, species.id])}
-          >
-            <SpeciesNames species={species} />
-          </ListRow>
+          />
         );
       })}
       <View className="px-4 pt-4">

@@ -15,6 +15,8 @@ import {
   type Picks,
 } from '~/domain/lists/importPreview';
 import type { MatchStatus } from '~/domain/lists/matchCells';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { CandidateSheet } from './CandidateSheet';
 import { AmbiguousRow, MatchedSpeciesRow, UnmatchedRow } from './PreviewRow';
@@ -33,6 +35,7 @@ interface ImportPreviewProps {
 
 export function ImportPreview({ rows, picks, onChangePicks, onImport }: ImportPreviewProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const rowsByStatus = useMemo(() => groupBy(rows, ({ status }) => status), [rows]);
   const speciesIds = useMemo(() => getImportedSpeciesIds(rows, picks), [rows, picks]);
   const suggestionRows = useMemo(() => getSoleSuggestionRows(rows, picks), [rows, picks]);
@@ -40,6 +43,11 @@ export function ImportPreview({ rows, picks, onChangePicks, onImport }: ImportPr
     STATUSES_BY_URGENCY.find((status) => rowsByStatus.has(status))!,
   );
   const [openRow, setOpenRow] = useState<MatchedRow | null>(null);
+  const statusOptions = STATUSES.map((status) => ({
+    value: status,
+    label: `${t(`lists.import.sections.${status}`)} ${rowsByStatus.get(status)?.length ?? 0}`,
+  }));
+  useAnnouncement(statusOptions.map(({ label }) => label).join(', '));
 
   const acceptSuggestions = () => {
     const nextPicks = new Map(picks);
@@ -53,35 +61,34 @@ export function ImportPreview({ rows, picks, onChangePicks, onImport }: ImportPr
     return <AmbiguousRow row={row} pickedIds={picks.get(row)} onPress={() => setOpenRow(row)} />;
   };
 
+  const hint = (
+    <Text color="textSecondary" className="bg-pageBackground px-4 py-3">
+      {rowsByStatus.has(shownStatus)
+        ? t(`lists.import.sectionHints.${shownStatus}`)
+        : t('lists.import.noRows')}
+    </Text>
+  );
   const header = (
     <View>
       <View className="px-4 pb-3 pt-1">
         <SegmentedControl
           label={t('lists.import.previewTitle')}
-          options={STATUSES.map((status) => ({
-            value: status,
-            label: `${t(`lists.import.sections.${status}`)} ${rowsByStatus.get(status)?.length ?? 0}`,
-          }))}
+          options={statusOptions}
           value={shownStatus}
           onChange={setShownStatus}
         />
       </View>
-      <View className="items-start bg-pageBackground px-4">
-        <Text color="textSecondary" className="py-3">
-          {rowsByStatus.has(shownStatus)
-            ? t(`lists.import.sectionHints.${shownStatus}`)
-            : t('lists.import.noRows')}
-        </Text>
-        {shownStatus === 'ambiguous' && suggestionRows.length > 0 && (
+      {!isLargeText && hint}
+      {shownStatus === 'ambiguous' && suggestionRows.length > 0 && (
+        <View className="items-start border-b border-divider px-4">
           <Button
             variant="text"
-            icon="checkmark-done"
-            className="-mt-2"
+            icon={isLargeText ? undefined : 'checkmark-done'}
             label={t('lists.import.acceptSuggestions', { count: suggestionRows.length })}
             onPress={acceptSuggestions}
           />
-        )}
-      </View>
+        </View>
+      )}
     </View>
   );
 
@@ -92,12 +99,17 @@ export function ImportPreview({ rows, picks, onChangePicks, onImport }: ImportPr
         getItemType={({ status }) => status}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
+        ListFooterComponent={isLargeText ? hint : null}
         renderItem={({ item }) => renderRow(item)}
       />
       <ActionBar hasDivider>
         <Button
           className="grow"
-          label={t('lists.import.save', { count: speciesIds.length })}
+          label={
+            isLargeText
+              ? t('lists.import.saveShort')
+              : t('lists.import.save', { count: speciesIds.length })
+          }
           isDisabled={speciesIds.length === 0}
           onPress={() => onImport(speciesIds)}
         />

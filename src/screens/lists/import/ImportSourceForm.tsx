@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Notice } from '~/components/settings/Notice';
 import { ActionBar } from '~/components/ui/ActionBar';
 import { Button } from '~/components/ui/Button';
 import { FormScrollView } from '~/components/ui/FormScrollView';
-import { Icon } from '~/components/ui/Icon';
 import { SectionGap } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import { TextField } from '~/components/ui/TextField';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '~/domain/lists/importLimits';
-import { useAnnouncement } from '~/hooks/useAnnouncement';
 
 import { ActionRow } from '../ActionRow';
 import type { ImportFailure } from './useListImport';
@@ -30,10 +29,8 @@ export function ImportSourceForm(props: ImportSourceFormProps) {
   const { text, failure, onChangeText, onSubmitText, onChooseFile } = props;
   const { t } = useTranslation();
   const errorMessage = failure && t(`lists.import.errors.${failure.code}`, LIMITS);
-  // The text field announces its own error.
-  useAnnouncement(failure?.source === 'file' ? errorMessage : undefined);
   const footer = (
-    <ActionBar>
+    <ActionBar hasDivider>
       <Button
         className="grow"
         label={t('lists.import.check')}
@@ -44,13 +41,8 @@ export function ImportSourceForm(props: ImportSourceFormProps) {
   );
   return (
     <FormScrollView footer={footer}>
-      {failure?.source === 'file' ? (
-        <View role="alert" className="mx-4 my-2 flex-row gap-2 rounded-field bg-dangerSubtle p-3">
-          <Icon name="alert-circle" color="danger" />
-          <Text color="danger" className="flex-1">
-            {errorMessage}
-          </Text>
-        </View>
+      {errorMessage && failure.source === 'file' ? (
+        <Notice tone="danger" title={t('lists.import.fileRefused')} message={errorMessage} />
       ) : (
         <Text color="textSecondary" className="px-4 py-3">
           {t('lists.import.introduction')}

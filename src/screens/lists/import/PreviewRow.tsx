@@ -8,6 +8,7 @@ import { Icon } from '~/components/ui/Icon';
 import { ListRow } from '~/components/ui/ListRow';
 import { Text } from '~/components/ui/Text';
 import type { MatchedRow } from '~/domain/lists/importPreview';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 const MAX_SHOWN_CELL_COUNT = 4;
 
@@ -25,9 +26,10 @@ function useRowLocation({ sheetName, rowNumber }: MatchedRow): string {
 
 export function MatchedSpeciesRow({ row }: { row: MatchedRow }) {
   const [species] = row.candidates;
+  const isLargeText = useIsLargeText();
   return (
     <View accessible className="flex-row items-center gap-3 pl-4">
-      <Thumbnail species={species} />
+      {!isLargeText && <Thumbnail species={species} />}
       <View className="min-h-18 flex-1 justify-center border-b border-divider py-2 pr-4">
         <SpeciesNames species={species} />
         <Text variant="caption" color="textMuted">
