@@ -95,6 +95,10 @@ export const installScenes: Scenes = {
     await app.waitForText(app.t('install.status.repair.message'));
   },
   storage: (app) => openStorageScreen(app, { hasBuiltMembers: true }),
+  'storage-end': async (app) => {
+    await openStorageScreen(app, { hasBuiltMembers: true });
+    await app.page.getByText(app.t('install.storage.version')).scrollIntoViewIfNeeded();
+  },
   'storage-checking': async (app) => {
     await openStorageScreen(app, { hasBuiltMembers: true });
     await app.press(app.t('install.storage.check'));

@@ -103,7 +103,7 @@ describe('an update', () => {
 
     await openStorageScreen();
     await press(/^Download \d/);
-    await press('Use new content now');
+    await press('Use it now');
     await screen.findByRole('button', { name: /^Start \d+ questions/ });
     await openTab('Key');
 
@@ -147,7 +147,7 @@ describe('edge case 14: a pack that moves, inserts and drops a species', () => {
     await launchApp(device);
     await screen.findByText('2 learned');
     await startUpdate();
-    await press('Use new content now');
+    await press('Use it now');
     await screen.findByRole('button', { name: /^Start \d+ questions/ });
     return { device, server, files, recordsBefore };
   }

@@ -9,9 +9,9 @@ export const install: typeof english = {
   pause: 'Pausieren',
   resume: 'Fortsetzen',
   byteProgress: '{{done}} von {{total}}',
-  fileProgress: '{{done}} von {{total}} Dateien',
+  fileProgress: '{{done, number}} von {{total, number}} Dateien',
   timeLeft: {
-    seconds: 'Noch unter einer Minute',
+    seconds: 'Gleich fertig',
     minutes: 'Noch etwa {{value}} Min.',
     hours: 'Noch etwa {{value}} Std.',
   },
@@ -33,13 +33,13 @@ export const install: typeof english = {
       message: 'Geladen wird nur, was sich geändert hat. Du kannst währenddessen weiterlernen.',
     },
     repair: {
-      title: 'Die Inhalte brauchen eine Reparatur',
+      title: 'Die Inhalte müssen repariert werden',
       message:
         'Einige Dateien fehlen oder sind beschädigt. Fortschritt, Listen und Notizen sind sicher.',
     },
     idle: {
       title: 'Bereit fürs Feld',
-      message: 'Alle Bilder und Porträts sind auf diesem Gerät und funktionieren offline.',
+      message: 'Alle Bilder und Porträts sind auf diesem Telefon und funktionieren offline.',
     },
     verified: { title: 'Alle Dateien sind intakt', message: 'Es musste nichts repariert werden.' },
     repaired: {
@@ -94,7 +94,8 @@ export const install: typeof english = {
   row: { update: 'Update verfügbar', repair: 'Reparatur nötig', staged: 'Update bereit' },
   storage: {
     title: 'Inhalte und Speicher',
-    section: 'Auf diesem Gerät',
+    titleShort: 'Inhalte',
+    section: 'Auf diesem Telefon',
     used: 'Belegter Speicher',
     free: 'Freier Speicher',
     species: 'Arten',
@@ -103,6 +104,6 @@ export const install: typeof english = {
     check: 'Inhalte prüfen',
     checkNote:
       '„Inhalte prüfen“ liest jede Datei und lädt beschädigte neu. Updates und Reparaturen ändern nie etwas an Fortschritt, Listen oder Notizen.',
-    applyUpdate: 'Neue Inhalte jetzt nutzen',
+    applyUpdate: 'Jetzt nutzen',
   },
 };

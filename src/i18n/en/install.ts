@@ -7,7 +7,7 @@ export const install = {
   pause: 'Pause',
   resume: 'Resume',
   byteProgress: '{{done}} of {{total}}',
-  fileProgress: '{{done}} of {{total}} files',
+  fileProgress: '{{done, number}} of {{total, number}} files',
   timeLeft: {
     seconds: 'Less than a minute left',
     minutes: 'About {{value}} min left',
@@ -91,6 +91,7 @@ export const install = {
   row: { update: 'Update available', repair: 'Needs repair', staged: 'Update ready' },
   storage: {
     title: 'Content and storage',
+    titleShort: 'Content',
     section: 'On this phone',
     used: 'Storage used',
     free: 'Free storage',
@@ -100,6 +101,6 @@ export const install = {
     check: 'Check content',
     checkNote:
       '“Check content” reads every file and downloads damaged ones again. Updates and repairs never change your progress, lists or notes.',
-    applyUpdate: 'Use new content now',
+    applyUpdate: 'Use it now',
   },
 };

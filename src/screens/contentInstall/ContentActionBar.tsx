@@ -10,7 +10,7 @@ import { getRemainingBytes } from '~/stores/contentState';
 import { formatByteSize } from './formatByteSize';
 
 /** The one button that takes the installer to its next phase. */
-export function ContentActionBar() {
+export function ContentActionBar({ hasDivider }: { hasDivider: boolean }) {
   const { t } = useTranslation();
   const store = useContentStore();
   const phase = useContentState((state) => state.phase);
@@ -45,7 +45,7 @@ export function ContentActionBar() {
   }
 
   return (
-    <ActionBar>
+    <ActionBar hasDivider={hasDivider}>
       <Button className="grow" {...getButtonProps()} />
     </ActionBar>
   );

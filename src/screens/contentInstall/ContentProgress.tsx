@@ -45,8 +45,8 @@ export function ContentProgress({ phase }: ContentProgressProps) {
 
   return (
     <View className="gap-2">
-      <View className="flex-row items-end justify-between gap-3">
-        <Text variant="headline" className="shrink">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="headline" className="max-w-full">
           {title}
         </Text>
         {progress && (
@@ -57,9 +57,15 @@ export function ContentProgress({ phase }: ContentProgressProps) {
       </View>
       <ProgressBar label={title} fraction={percent / 100} />
       <View className="min-h-5 flex-row flex-wrap justify-between gap-x-3">
-        {progress && <Text color="textMuted">{formatAmounts(progress)}</Text>}
+        {progress && (
+          <Text color="textMuted" className="max-w-full">
+            {formatAmounts(progress)}
+          </Text>
+        )}
         {typeof secondsLeft === 'number' && (
-          <Text color="textMuted">{formatTimeLeft(secondsLeft, t)}</Text>
+          <Text color="textMuted" className="max-w-full">
+            {formatTimeLeft(secondsLeft, t)}
+          </Text>
         )}
       </View>
     </View>

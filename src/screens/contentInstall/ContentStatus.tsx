@@ -1,14 +1,15 @@
 import { clsx } from 'clsx';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useContentState } from '~/hooks/useContentStore';
 import { useLanguage } from '~/hooks/useLanguage';
 import { STORAGE_RESERVE_BYTES } from '~/services/content/planDownload';
 import { type ContentState, getDownloadKind, getRemainingBytes } from '~/stores/contentState';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { ContentProgress } from './ContentProgress';
 import { formatByteSize } from './formatByteSize';
@@ -67,13 +68,11 @@ function FailureSummary({ failure }: Pick<ContentState, 'failure'>) {
     size: formatByteSize(useContentState(getRemainingBytes), language),
     reserve: formatByteSize(STORAGE_RESERVE_BYTES, language),
   };
-  const title = t(`install.failures.${failure}.title`, sizes);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <StatusSummary
       isError
       icon={failure === 'unreachable' ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={title}
+      title={t(`install.failures.${failure}.title`, sizes)}
       message={t(`install.failures.${failure}.message`, sizes)}
     />
   );
@@ -87,18 +86,24 @@ interface StatusSummaryProps {
 }
 
 function StatusSummary({ icon, title, message, isError = false }: StatusSummaryProps) {
+  const isLargeText = useIsLargeText();
+  useAnnouncement(title);
   return (
     <View role={isError ? 'alert' : undefined} className="flex-row gap-3">
-      <View
-        className={clsx(
-          'h-11 w-11 items-center justify-center rounded-full',
-          isError ? 'bg-dangerSubtle' : 'bg-primarySubtle',
-        )}
-      >
-        <Icon name={icon} size={22} color={isError ? 'danger' : 'primary'} />
-      </View>
+      {!isLargeText && (
+        <View
+          className={clsx(
+            'h-11 w-11 items-center justify-center rounded-full',
+            isError ? 'bg-dangerSubtle' : 'bg-primarySubtle',
+          )}
+        >
+          <Icon name={icon} size={22} color={isError ? 'danger' : 'primary'} />
+        </View>
+      )}
       <View className="flex-1 gap-0.5">
-        <Text variant="headline">{title}</Text>
+        <Text variant="headline" color={isError && isLargeText ? 'danger' : 'text'}>
+          {title}
+        </Text>
         <Text color="textMuted">{message}</Text>
       </View>
     </View>

@@ -11,6 +11,7 @@ import { useAdapters } from '~/hooks/useAdapters';
 import { useInstalledPack } from '~/hooks/useContent';
 import { useContentState, useContentStore } from '~/hooks/useContentStore';
 import { useLanguage } from '~/hooks/useLanguage';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { ContentActionBar } from './ContentActionBar';
 import { ContentStatus } from './ContentStatus';
@@ -18,6 +19,7 @@ import { formatByteSize } from './formatByteSize';
 
 export function ContentStorageScreen() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const language = useLanguage();
   const { packStorage } = useAdapters();
   const { manifest, catalog } = useInstalledPack();
@@ -33,7 +35,9 @@ export function ContentStorageScreen() {
 
   return (
     <Screen>
-      <NavigationBar title={t('install.storage.title')} />
+      <NavigationBar
+        title={t(isLargeText ? 'install.storage.titleShort' : 'install.storage.title')}
+      />
       <ScrollView>
         <View className="min-h-28 justify-center p-4">
           <ContentStatus />
@@ -50,8 +54,14 @@ export function ContentStorageScreen() {
             value={formatByteSize(freeBytes, language)}
           />
         )}
-        <DetailRow label={t('install.storage.species')} value={catalog.species.length} />
-        <DetailRow label={t('install.storage.files')} value={manifest.fileCount} />
+        <DetailRow
+          label={t('install.storage.species')}
+          value={catalog.species.length.toLocaleString(language)}
+        />
+        <DetailRow
+          label={t('install.storage.files')}
+          value={manifest.fileCount.toLocaleString(language)}
+        />
         <DetailRow label={t('install.storage.version')} value={manifest.version} />
         <Text color="textMuted" className="p-4">
           {t('install.storage.checkNote')}
@@ -65,21 +75,21 @@ export function ContentStorageScreen() {
           />
         )}
       </ScrollView>
-      <ContentActionBar />
+      <ContentActionBar hasDivider />
     </Screen>
   );
 }
 
-function DetailRow({ label, value }: { label: string; value: string | number }) {
+function DetailRow({ label, value }: { label: string; value: string }) {
   return (
     <View
       accessible
       className="ml-4 flex-row flex-wrap justify-between gap-x-3 border-b border-divider py-3.5 pr-4"
     >
-      <Text variant="bodyLarge" className="shrink">
+      <Text variant="bodyLarge" className="max-w-full">
         {label}
       </Text>
-      <Text variant="paragraph" color="textMuted" className="shrink">
+      <Text variant="paragraph" color="textMuted" className="max-w-full">
         {value}
       </Text>
     </View>

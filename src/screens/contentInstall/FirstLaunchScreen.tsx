@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { Screen } from '~/components/ui/Screen';
 import { Text } from '~/components/ui/Text';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useContentState } from '~/hooks/useContentStore';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { ContentActionBar } from './ContentActionBar';
 import { ContentStatus } from './ContentStatus';
@@ -17,27 +18,24 @@ import { ContentStatus } from './ContentStatus';
 /** The background of the picture, in both themes. */
 const PAPER_COLOR = '#FAF6E6';
 
-/** Shown while the device has no usable pack: on first launch, and when the pack is damaged. */
+/**
+ * Shown while the device has no usable pack: on first launch, and when the pack is damaged.
+ * Under large text it keeps only the picture and the name above the status.
+ */
 export function FirstLaunchScreen() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { hideSplashScreen } = useAdapters();
   const { top } = useSafeAreaInsets();
   const phase = useContentState((state) => state.phase);
-  const scrollViewRef = useRef<ScrollView>(null);
   useEffect(() => hideSplashScreen(), [hideSplashScreen]);
 
   return (
     <Screen isFullBleed>
       <StatusBar style="dark" />
       <View style={{ height: top, backgroundColor: PAPER_COLOR }} />
-      <ScrollView
-        ref={scrollViewRef}
-        bounces={false}
-        contentContainerClassName="grow"
-        // Under large text, keeps the status next to the button that acts on it.
-        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-      >
-        <View className="min-h-32 grow" style={{ backgroundColor: PAPER_COLOR }}>
+      <ScrollView bounces={false} contentContainerClassName="grow">
+        <View className="min-h-20 grow" style={{ backgroundColor: PAPER_COLOR }}>
           <Image
             source={require('../../../assets/first-launch.webp')}
             accessibilityLabel=""
@@ -46,40 +44,59 @@ export function FirstLaunchScreen() {
             style={StyleSheet.absoluteFill}
           />
         </View>
-        <View className="items-center">
-          <View className="-mt-13 p-1" style={styles.iconFrame}>
-            <View className="absolute inset-0 bg-surface" />
-            <Image
-              source={require('../../../assets/icon.png')}
-              accessibilityLabel=""
-              style={styles.icon}
-            />
+        {isLargeText ? (
+          <View className="gap-2 px-4 pb-3 pt-2">
+            <Wordmark />
+            <ContentStatus />
           </View>
-          <Text role="heading" variant="wordmark" className="mt-3" maxFontSizeMultiplier={1.5}>
-            {t('install.appName')}
-          </Text>
-          <Text
-            variant="paragraph"
-            color="textSecondary"
-            className="mt-1 max-w-full px-6 text-center"
-          >
-            {t('install.tagline')}
-          </Text>
-        </View>
-        <View className="min-h-42 justify-between gap-5 px-6 pb-1.5 pt-8">
-          <ContentStatus />
-          {phase !== 'failed' && (
-            <View className="flex-row items-center justify-center gap-2">
-              <Icon name="cloud-offline-outline" size={18} color="primary" />
-              <Text color="textSecondary" className="shrink">
-                {t('install.offlineNote')}
-              </Text>
+        ) : (
+          <>
+            <Introduction />
+            <View className="min-h-42 justify-between gap-5 px-6 pb-1.5 pt-8">
+              <ContentStatus />
+              {phase !== 'failed' && (
+                <View className="flex-row items-center justify-center gap-2">
+                  <Icon name="cloud-offline-outline" size={18} color="primary" />
+                  <Text color="textSecondary" className="shrink">
+                    {t('install.offlineNote')}
+                  </Text>
+                </View>
+              )}
             </View>
-          )}
-        </View>
+          </>
+        )}
       </ScrollView>
-      <ContentActionBar />
+      <ContentActionBar hasDivider={isLargeText} />
     </Screen>
+  );
+}
+
+function Introduction() {
+  const { t } = useTranslation();
+  return (
+    <View className="items-center">
+      <View className="-mt-13 mb-3 p-1" style={styles.iconFrame}>
+        <View className="absolute inset-0 bg-surface" />
+        <Image
+          source={require('../../../assets/icon.png')}
+          accessibilityLabel=""
+          style={styles.icon}
+        />
+      </View>
+      <Wordmark />
+      <Text variant="paragraph" color="textSecondary" className="mt-1 max-w-full px-6 text-center">
+        {t('install.tagline')}
+      </Text>
+    </View>
+  );
+}
+
+function Wordmark() {
+  const { t } = useTranslation();
+  return (
+    <Text role="heading" variant="wordmark">
+      {t('install.appName')}
+    </Text>
   );
 }
 

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
 import Spinner from 'react-native-loading-spinner-overlay';
 
-import { LoadingIndicator } from '~/components/ui/QueryView';
+import { Text } from '~/components/ui/Text';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useColors } from '~/theme/themeContext';
 
@@ -12,7 +13,7 @@ const OVERLAY_DELAY_MS = 1000;
 export function OpeningOverlay() {
   const { t } = useTranslation();
   const { hideSplashScreen } = useAdapters();
-  const { surface, textSecondary } = useColors();
+  const { surface, primary } = useColors();
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
@@ -25,18 +26,13 @@ export function OpeningOverlay() {
 
   if (!isVisible) return null;
   return (
-    <Spinner
-      visible
-      spinnerKey="opening"
-      overlayColor={surface}
-      customIndicator={<LoadingIndicator />}
-      textContent={t('install.opening')}
-      textStyle={{
-        fontFamily: 'Inter_500Medium',
-        fontWeight: 'normal',
-        fontSize: 16,
-        color: textSecondary,
-      }}
-    />
+    <Spinner visible spinnerKey="opening" overlayColor={surface}>
+      <View className="flex-1 items-center justify-center gap-4 px-6">
+        <ActivityIndicator aria-hidden size="large" color={primary} />
+        <Text variant="bodyLarge" color="textSecondary" className="max-w-full text-center">
+          {t('install.opening')}
+        </Text>
+      </View>
+    </Spinner>
   );
 }
