@@ -48,6 +48,10 @@ export const moreScenes: Scenes = {
   'reminder-on': (app) => switchReminderOn(app, 'granted'),
   'reminder-refused': (app) => switchReminderOn(app, 'denied'),
   backup: openBackup,
+  'backup-end': async (app) => {
+    await openBackup(app);
+    await app.page.getByText(app.t('more.backup.pick')).scrollIntoViewIfNeeded();
+  },
   'backup-preview': async (app) => {
     await pickBackupFile(app, 'test/fixtures/backup-v1.json');
     await app.waitForText(app.t('more.backup.previewTitle'));
@@ -60,6 +64,17 @@ export const moreScenes: Scenes = {
     await openRow(app, app.t('more.credits.title'));
     await app.waitForText(app.t('more.credits.drawingsNote'));
   },
+  'credits-rows': async (app) => {
+    await openRow(app, app.t('more.credits.title'));
+    await app.waitForText(app.t('more.credits.drawingsNote'));
+    await app.page.mouse.wheel(0, 1200);
+  },
   sources: (app) => openRow(app, app.t('more.sources.title')),
   about: (app) => openRow(app, app.t('more.about.title')),
+  'about-end': async (app) => {
+    await openRow(app, app.t('more.about.title'));
+    await app.page
+      .getByText(app.t('more.about.points.independence.title'))
+      .scrollIntoViewIfNeeded();
+  },
 };

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -23,10 +24,11 @@ interface NoticeProps {
 /** A full-width band that says what is wrong and what to do about it. */
 export function Notice({ tone, title, message, children }: NoticeProps) {
   const { className, icon } = TONES[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(`${title}. ${message}`);
   return (
     <View role="alert" className={clsx('flex-row gap-3 px-4 py-3', className)}>
-      <Icon name={icon} color={tone} />
+      {!isLargeText && <Icon name={icon} color={tone} />}
       <View className="flex-1 items-start gap-0.5">
         <Text variant="labelStrong" color={tone} className="max-w-full">
           {title}

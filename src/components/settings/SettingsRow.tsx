@@ -1,5 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -16,10 +19,16 @@ export interface SettingsRowProps {
 
 /** The layout that all settings rows share. It does not handle presses. */
 export function SettingsRow({ icon, label, value, accessory, isDestructive }: SettingsRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View className="w-full flex-row items-center gap-3 pl-4">
-      <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />
-      <View className="min-h-13 flex-1 flex-row items-center gap-1.5 border-b border-divider py-1 pr-4">
+      {!isLargeText && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />}
+      <View
+        className={clsx(
+          'min-h-13 flex-1 flex-row items-center gap-1.5 border-b border-divider pr-4',
+          isLargeText ? 'py-2' : 'py-1',
+        )}
+      >
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
           <Text
             variant="bodyLarge"

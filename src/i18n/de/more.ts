@@ -26,7 +26,7 @@ export const more: typeof english = {
     row: 'Fortschritt zurücksetzen',
     title: 'Fortschritt zurücksetzen?',
     message:
-      'Alle Fächer, Antworten, Statistiken und Probeprüfungen werden gelöscht. Deine Listen, Notizen und dein Prüfungstermin bleiben. Nur eine Sicherung bringt den Fortschritt zurück.',
+      'Fächer, Antworten und Probeprüfungen werden endgültig gelöscht. Listen, Notizen und Prüfungstermine bleiben.',
     confirm: 'Zurücksetzen',
     done: 'Dein Lernfortschritt wurde zurückgesetzt.',
   },
@@ -36,11 +36,11 @@ export const more: typeof english = {
     switch: 'Täglich erinnern',
     time: 'Uhrzeit',
     explanation:
-      'Ein paar Minuten am Tag bringen mehr als eine lange Runde pro Woche. Die Erinnerung ist eine Mitteilung am Tag und kommt auch offline.',
+      'Ein paar Minuten am Tag bringen mehr als eine lange Runde pro Woche. Florula erinnert dich einmal am Tag, auch offline.',
     blockedTitle: 'Mitteilungen sind nicht erlaubt',
     blockedMessage:
-      'Erlaube Florula in den Einstellungen deines Telefons, Mitteilungen zu senden, und schalte dann die Erinnerung ein.',
-    openSettings: 'Einstellungen öffnen',
+      'Erlaube sie in den Einstellungen des Telefons und schalte dann die Erinnerung ein.',
+    openSettings: 'Einstellungen',
     scheduleFailed: 'Die Erinnerung ließ sich nicht ändern. Bitte versuche es noch einmal.',
     notificationTitle: 'Zeit für deine Pflanzen',
     notificationBody: 'Mit einer kurzen Runde bleiben die Namen im Kopf.',
@@ -48,7 +48,7 @@ export const more: typeof english = {
   backup: {
     title: 'Sicherung',
     introduction:
-      'Eine Sicherung ist eine Datei mit deinem Fortschritt, deinen Listen, Notizen und Einstellungen. Bewahre sie außerhalb dieses Telefons auf oder zieh damit auf ein neues um.',
+      'Sichere Fortschritt, Listen, Notizen und Einstellungen als Datei, am besten außerhalb dieses Telefons.',
     onThisPhone: 'Auf diesem Telefon',
     records: {
       species: 'Arten im Training',

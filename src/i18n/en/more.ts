@@ -24,7 +24,7 @@ export const more = {
     row: 'Reset trainer progress',
     title: 'Reset your progress?',
     message:
-      'All boxes, answers, statistics and mock exams will be deleted. Your lists, notes and exam date stay. Only a backup can bring your progress back.',
+      'Boxes, answers and mock exams are deleted for good. Your lists, notes and exam dates stay.',
     confirm: 'Reset progress',
     done: 'Your trainer progress has been reset.',
   },
@@ -34,10 +34,9 @@ export const more = {
     switch: 'Daily reminder',
     time: 'Time',
     explanation:
-      'A few minutes every day do more than one long session a week. The reminder is one notification a day, and it also works offline.',
+      'A few minutes every day do more than one long session a week. Florula reminds you once a day, even offline.',
     blockedTitle: 'Notifications are not allowed',
-    blockedMessage:
-      'Allow notifications for Florula in your phone’s settings, then switch the reminder on.',
+    blockedMessage: 'Allow them in your phone’s settings, then switch the reminder on.',
     openSettings: 'Open settings',
     scheduleFailed: 'The reminder could not be updated. Please try again.',
     notificationTitle: 'Time for your plants',
@@ -46,7 +45,7 @@ export const more = {
   backup: {
     title: 'Backup',
     introduction:
-      'A backup is one file with your progress, lists, notes and settings. Keep it somewhere other than this phone, or use it to move to a new one.',
+      'Save your progress, lists, notes and settings as one file, and keep it somewhere other than this phone.',
     onThisPhone: 'On this phone',
     records: {
       species: 'Species in training',

@@ -9,6 +9,7 @@ import { SectionGap } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useInstalledPack } from '~/hooks/useContent';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 const APP_ICON = require('../../../assets/icon.png');
 const APP_ICON_STYLE = { width: 88, height: 88, borderRadius: 20 };
@@ -21,6 +22,7 @@ const POINTS = [
 
 export function AboutScreen() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { appVersion } = useAdapters();
   const { catalog, manifest } = useInstalledPack();
   return (
@@ -40,7 +42,7 @@ export function AboutScreen() {
         <SectionGap />
         {POINTS.map(({ name, icon }) => (
           <View key={name} className="flex-row gap-3 px-4 pt-5">
-            <Icon name={icon} size={22} color="primary" />
+            {!isLargeText && <Icon name={icon} size={22} color="primary" />}
             <View className="flex-1 gap-0.5">
               <Text role="heading" variant="headline">
                 {t(`more.about.points.${name}.title`)}

@@ -21,7 +21,7 @@ export function RecordCountRows({ counts, currentCounts = counts }: RecordCountR
       accessible
       className="ml-4 min-h-11 flex-row flex-wrap items-center gap-x-3 border-b border-divider py-2.5 pr-4"
     >
-      <Text variant="paragraph" className="shrink grow">
+      <Text variant="paragraph" className="max-w-full grow">
         {t(`more.backup.records.${kind}`)}
       </Text>
       <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
