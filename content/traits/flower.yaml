@@ -875,7 +875,7 @@
   is_multi: true
   applies_when:
     plant_group: [grass]
-  example: {organ: flower, kind: drawing}
+  example: {organ: fruit, kind: drawing}
   label:
     de: Blütenstand des Grases
     en: Grass flower head
