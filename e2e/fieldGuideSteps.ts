@@ -1,3 +1,5 @@
+import initSqlJs from 'sql.js';
+
 import type { AppDriver } from './AppDriver';
 
 export async function typeSearch(app: AppDriver, query: string) {
@@ -13,4 +15,14 @@ export async function scrollToText(app: AppDriver, text: string | RegExp) {
     .filter({ visible: true })
     .last()
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+/** Serves a content database without `tables`, so that their queries fail. Call it before launch. */
+export async function dropContentTables(app: AppDriver, tables: string[]) {
+  await app.page.route('**/content.db', async (route) => {
+    const response = await route.fetch();
+    const database = new (await initSqlJs()).Database(await response.body());
+    for (const table of tables) database.exec(`DROP TABLE ${table}`);
+    await route.fulfill({ response, body: Buffer.from(database.export()) });
+  });
 }

@@ -2,6 +2,7 @@ import type { Organ } from '~/domain/catalog';
 
 import { loadCatalog } from '../../dev/databases';
 import type { AppDriver } from '../AppDriver';
+import { dropContentTables, scrollToText } from '../fieldGuideSteps';
 import type { Scenes } from './scene';
 
 const SCROLL_STEP = 200;
@@ -48,6 +49,12 @@ async function chooseValues(app: AppDriver, valueCodesByTrait: Record<string, st
   }
 }
 
+async function openHelp(app: AppDriver, traitCode: string) {
+  await openKey(app);
+  const { label } = await findTrait(traitCode);
+  await app.press(app.t('key.help.open', { trait: label[app.display.language] }));
+}
+
 const YELLOW_AND_OPPOSITE = { leaf_arrangement: 'opposite', flower_color: 'yellow' };
 
 export const keyScenes: Scenes = {
@@ -69,14 +76,27 @@ export const keyScenes: Scenes = {
     await app.page.getByRole('button', { expanded: false }).filter({ hasText: /\d/ }).click();
   },
   async help(app) {
-    await openKey(app);
-    const { label } = await findTrait('flower_color');
-    await app.press(app.t('key.help.open', { trait: label[app.display.language] }));
+    await openHelp(app, 'flower_color');
     await app.waitForText(app.t('key.help.examples'));
+  },
+  async 'help-examples'(app) {
+    await openHelp(app, 'flower_color');
+    await app.page.getByRole('dialog').getByRole('button').nth(2).scrollIntoViewIfNeeded();
+  },
+  async 'help-error'(app) {
+    await dropContentTables(app, ['trait_example']);
+    await openHelp(app, 'flower_color');
+    await app.waitForText(app.t('common.loadFailedTitle'));
   },
   async results(app) {
     await chooseValues(app, { ...YELLOW_AND_OPPOSITE, flower_shape: 'bell' });
     await app.press(app.t('key.showResults'));
+  },
+  async 'results-close'(app) {
+    await chooseValues(app, { flower_color: 'blue', plant_group: 'conifer' });
+    await app.press(app.t('key.showResults'));
+    await scrollUntilRendered(app, app.page.getByText(app.t('key.results.notApplicable')));
+    await scrollToText(app, app.t('key.results.notApplicable'));
   },
   async 'results-none'(app) {
     await chooseValues(app, { flower_color: 'orange', leaf_shape: 'needle', plant_group: 'fern' });

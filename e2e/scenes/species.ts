@@ -3,7 +3,7 @@ import { writeProgress } from '~/db/user/progress';
 import { addDays, toLocalDate } from '~/domain/localDate';
 
 import type { AppDriver, RecordSeeder } from '../AppDriver';
-import { scrollToText, typeSearch } from '../fieldGuideSteps';
+import { dropContentTables, scrollToText, typeSearch } from '../fieldGuideSteps';
 import type { Scenes } from './scene';
 
 const SCIENTIFIC_NAME = 'Anemone nemorosa';
@@ -72,6 +72,32 @@ export const speciesScenes: Scenes = {
   },
   portrait: (app) => openPortrait(app),
   'portrait-drawing': (app) => openPortrait(app, 'Acer opalus'),
+  'portrait-zoom': async (app) => {
+    await openPortrait(app);
+    await app.press(app.t('common.images.enlarge'));
+  },
+  'portrait-levels': async (app) => {
+    await openPortrait(app);
+    await scrollToText(app, app.t('species.poisonous'));
+  },
+  'portrait-features': async (app) => {
+    await openPortrait(app, 'Colchicum autumnale');
+    await scrollToText(app, app.t('species.flowering'));
+  },
+  'portrait-profile': async (app) => {
+    await openPortrait(app, 'Allium ursinum');
+    await scrollToText(app, app.t('species.profile.altitude'));
+  },
+  'portrait-lookalikes': async (app) => {
+    await openPortrait(app, 'Allium ursinum');
+    await scrollToText(app, app.t('species.lookalikes.dangerous'));
+  },
+  'portrait-error': async (app) => {
+    await dropContentTables(app, ['image']);
+    await openList(app, SCIENTIFIC_NAME);
+    await app.press(new RegExp(`^${SCIENTIFIC_NAME}`));
+    await app.waitForText(app.t('common.loadFailedTitle'));
+  },
   'portrait-text': async (app) => {
     await openPortrait(app);
     await scrollToText(app, app.t('species.facts'));

@@ -1,13 +1,20 @@
 import type { TaxonRank } from '~/domain/catalog';
+import { isLargeText } from '~/theme/largeTextContext';
 
 import type { AppDriver } from '../AppDriver';
-import { scrollToText, typeSearch } from '../fieldGuideSteps';
+import { dropContentTables, scrollToText, typeSearch } from '../fieldGuideSteps';
 import type { Scenes } from './scene';
+
+async function showGenera(app: AppDriver) {
+  const hasPicker = isLargeText(app.display.fontScale, app.display.width);
+  if (hasPicker) await app.press(new RegExp(app.t('taxa.rank')), 'combobox');
+  await app.press(app.t('taxa.plural.genus'), hasPicker ? 'option' : 'radio');
+}
 
 async function openList(app: AppDriver, rank: TaxonRank, query = '') {
   await app.launch();
   await app.openTab('taxa');
-  await app.press(app.t(`taxa.plural.${rank}`), 'radio');
+  if (rank === 'genus') await showGenera(app);
   await typeSearch(app, query);
 }
 
@@ -25,6 +32,16 @@ export const taxaScenes: Scenes = {
   },
   'no-match': (app) => openList(app, 'family', '%'),
   family: (app) => openPortrait(app, 'family', 'Ranunculaceae'),
+  'family-features': async (app) => {
+    await openPortrait(app, 'family', 'Ranunculaceae');
+    await scrollToText(app, app.t('taxa.features'));
+  },
+  'family-error': async (app) => {
+    await dropContentTables(app, ['family_image']);
+    await openList(app, 'family', 'Ranunculaceae');
+    await app.press(/^Ranunculaceae/);
+    await app.waitForText(app.t('common.loadFailedTitle'));
+  },
   'family-members': async (app) => {
     await openPortrait(app, 'family', 'Ranunculaceae');
     await scrollToText(app, app.t('taxa.allLevels'));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Feature } from '~/domain/portraits';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { OrganIcon } from './OrganIcon';
 import { Text } from './ui/Text';
@@ -20,12 +21,17 @@ interface FeatureListProps {
 
 export function FeatureList({ features, size = 'regular' }: FeatureListProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { iconSize, variant, gapClass } = SIZES[size];
   return (
     <View className={clsx('px-4', gapClass)}>
       {features.map(({ organ, text }) => (
         <View key={text} accessible className="flex-row items-center gap-3">
-          <View role="img" aria-label={t(`common.organs.${organ}`)}>
+          <View
+            role="img"
+            className={clsx(isLargeText && 'self-start pt-2')}
+            aria-label={t(`common.organs.${organ}`)}
+          >
             <OrganIcon organ={organ} size={iconSize} />
           </View>
           <Text variant={variant} className="flex-1">

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { LevelCode } from '~/domain/catalog';
 import { getLowestLevels, isSwissLevel, SWISS_LEVEL_NUMBERS } from '~/domain/levels';
 import type { ColorToken } from '~/theme/colors';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { Text } from './ui/Text';
 
@@ -19,14 +20,15 @@ const BADGE_STYLES: Record<LevelCode, { className: string; color: ColorToken }> 
 
 interface LevelBadgesProps {
   levels: LevelCode[];
-  /** Stacks only the lowest level of each country, for list rows. */
+  /** Shows only the lowest level of each country, for list rows. */
   isCompact?: boolean;
 }
 
 export function LevelBadges({ levels, isCompact = false }: LevelBadgesProps) {
   const { t } = useTranslation();
+  const isStacked = !useIsLargeText() && isCompact;
   return (
-    <View className={clsx('gap-1', isCompact ? 'items-end' : 'shrink flex-row flex-wrap')}>
+    <View className={clsx('gap-1', isStacked ? 'items-end' : 'shrink flex-row flex-wrap')}>
       {(isCompact ? getLowestLevels(levels) : levels).map((level) => (
         <View
           key={level}

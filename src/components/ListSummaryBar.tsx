@@ -6,6 +6,7 @@ import type { ListResults } from '~/domain/search/listResults';
 import { SPECIES_SORTS, type SpeciesSort } from '~/domain/search/sortSpecies';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useLevelTitle } from '~/hooks/useLevelTitle';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { Icon } from './ui/Icon';
 import { Select } from './ui/Select';
@@ -23,6 +24,7 @@ interface ListSummaryBarProps {
 export function ListSummaryBar(props: ListSummaryBarProps) {
   const { countLabel, level, results, sort, onSortChange } = props;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const getLevelTitle = useLevelTitle();
   const isApproximate = results.hits.some((hit) => hit.isApproximate);
   useAnnouncement(countLabel, { isChangeOnly: true });
@@ -30,24 +32,32 @@ export function ListSummaryBar(props: ListSummaryBarProps) {
     <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 bg-pageBackground px-4">
       <Text color="textMuted" className="shrink py-1">
         <Text variant="labelStrong">{countLabel}</Text>
-        {level && ` · ${getLevelTitle(level)}`}
+        {level && !isLargeText && ` · ${getLevelTitle(level)}`}
       </Text>
-      {results.isSearch ? (
-        <Text color={isApproximate ? 'warning' : 'textMuted'} className="shrink py-1">
-          {t(isApproximate ? 'species.similarSpellings' : 'species.bestFirst')}
+      {isApproximate && (
+        <Text variant={isLargeText ? 'caption' : 'body'} color="warning" className="shrink py-1">
+          {t('species.similarSpellings')}
         </Text>
-      ) : (
+      )}
+      {results.isSearch && !isApproximate && !isLargeText && (
+        <Text color="textMuted" className="shrink py-1">
+          {t('species.bestFirst')}
+        </Text>
+      )}
+      {!results.isSearch && (
         <Select
           label={t('species.sort.label')}
           options={SPECIES_SORTS.map((value) => ({ value, label: t(`species.sort.${value}`) }))}
           value={sort}
           onChange={onSortChange}
         >
-          <View className="flex-row items-center gap-1">
-            <Icon name="swap-vertical" size={16} color="primary" />
-            <Text variant="labelStrong" color="primary" className="shrink">
-              {t(`species.sort.${sort}`)}
-            </Text>
+          <View className="flex-row items-center justify-end gap-1">
+            <Icon name="swap-vertical" size={isLargeText ? 28 : 16} color="primary" />
+            {!isLargeText && (
+              <Text variant="labelStrong" color="primary" className="shrink">
+                {t(`species.sort.${sort}`)}
+              </Text>
+            )}
           </View>
         </Select>
       )}

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '~/theme/largeTextContext';
+
 import { StatusMessage } from './ui/StatusMessage';
 
 interface NoMatchMessageProps {
@@ -13,11 +15,14 @@ interface NoMatchMessageProps {
 export function NoMatchMessage(props: NoMatchMessageProps) {
   const { title, message, onClearSearch, onClearLevel } = props;
   const { t } = useTranslation();
+  // Under large text the message would push the action out of view.
+  const hasMessage = !useIsLargeText();
+  const fullMessage = onClearLevel ? t('species.otherLevelsMessage') : message;
   return (
     <StatusMessage
       icon="search"
       title={title}
-      message={onClearLevel ? t('species.otherLevelsMessage') : message}
+      message={hasMessage ? fullMessage : undefined}
       action={
         onClearLevel
           ? { label: t('species.searchAllLevels'), onPress: onClearLevel }

@@ -5,6 +5,7 @@ import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { SpeciesImage } from '~/domain/portraits';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { BackButton } from './ui/NavigationBar';
@@ -26,6 +27,8 @@ interface PortraitHeaderProps {
 export function PortraitHeader({ title, backdrop, trailing }: PortraitHeaderProps) {
   const { top } = useSafeAreaInsets();
   const isOpaque = backdrop === 'content';
+  // Under large text few names fit in the bar.
+  const hasTitle = !useIsLargeText() && isOpaque;
   return (
     <View
       className={clsx(
@@ -38,8 +41,8 @@ export function PortraitHeader({ title, backdrop, trailing }: PortraitHeaderProp
       {backdrop === 'photo' && <LinearGradient colors={GRADIENT_COLORS} style={styles.gradient} />}
       <View className="flex-row items-center gap-2 px-3" style={styles.bar}>
         <BackButton isOverlay={!isOpaque} />
-        {isOpaque && (
-          <Text variant="headline" numberOfLines={1} className="flex-1 text-center">
+        {hasTitle && (
+          <Text variant="headline" numberOfLines={2} className="flex-1 text-center">
             {title}
           </Text>
         )}
@@ -47,6 +50,11 @@ export function PortraitHeader({ title, backdrop, trailing }: PortraitHeaderProp
       </View>
     </View>
   );
+}
+
+/** Keeps a loading or error state clear of the header. */
+export function PortraitHeaderInset() {
+  return <View style={{ height: useSafeAreaInsets().top + BAR_HEIGHT }} />;
 }
 
 /** `images` are the visible ones, or undefined while they load. */

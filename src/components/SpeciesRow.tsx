@@ -18,9 +18,11 @@ interface SpeciesRowProps {
   /** Defaults to opening the portrait. */
   onPress?: () => void;
   isChecked?: boolean;
+  /** Further lines. */
+  children?: ReactNode;
 }
 
-export function SpeciesRow({ species, detail, onPress, ...rowProps }: SpeciesRowProps) {
+export function SpeciesRow({ species, detail, onPress, children, ...rowProps }: SpeciesRowProps) {
   const push = usePush();
   const isLargeText = useIsLargeText();
   return (
@@ -35,6 +37,7 @@ export function SpeciesRow({ species, detail, onPress, ...rowProps }: SpeciesRow
           {detail}
         </Text>
       )}
+      {children}
     </ListRow>
   );
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { chooseValue, findValueChip, getMatchCount, openKey, SMALL_WINDOW } from './keySteps';
+import { chooseValue, findValueChip, getMatchCount, openKey } from './keySteps';
+import { createLargeTextDevice } from '../fakes/createLargeTextDevice';
 import { press } from '../launchApp';
 
 const YELLOW = 'Flower colour: Yellow';
@@ -165,10 +166,19 @@ describe('results', () => {
 });
 
 it('offers the suggestion and Reset on a small phone with large text', async () => {
-  await openKey(SMALL_WINDOW);
+  await openKey(await createLargeTextDevice());
 
   await chooseValue('Flower', YELLOW);
 
   expect(screen.getByRole('button', { name: /^Best next:/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Reset' })).toBeOnTheScreen();
+});
+
+it('shows the safety note above the results on a small phone with large text', async () => {
+  await openKey(await createLargeTextDevice());
+  await chooseValue('Flower', YELLOW);
+
+  await press('Show results');
+
+  expect(await screen.findByText(/^Never eat a plant/)).toBeOnTheScreen();
 });

@@ -4,11 +4,10 @@ import { Dimensions } from 'react-native';
 import { launchApp, openTab, press } from '../launchApp';
 
 const REGULAR_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
-export const SMALL_WINDOW = { width: 320, height: 568, scale: 2, fontScale: 2 };
 
-export async function openKey(window = REGULAR_WINDOW) {
-  Dimensions.set({ window, screen: window });
-  await launchApp();
+export async function openKey(device?) {
+  if (!device) Dimensions.set({ window: REGULAR_WINDOW, screen: REGULAR_WINDOW });
+  await launchApp(device);
   await openTab('Key');
 }
 

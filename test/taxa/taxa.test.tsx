@@ -112,7 +112,7 @@ it('trains only the members of the chosen level', async () => {
   await press(/^Filter by level/, 'combobox');
   await press(/Bellis/, 'option');
 
-  await press(/^Train these \d+ species/);
+  await press(/^Train \d+ species/);
 
   expect(await countOptionsAmong(getMembers('Ranunculaceae', 'L1'))).toBe(5);
 });

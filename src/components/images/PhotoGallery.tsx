@@ -28,7 +28,7 @@ interface PhotoGalleryProps {
 
 /**
  * A full-width, swipeable gallery with caption, credit and zoom. Under large text the caption and
- * credit would cover the image, so only the zoom shows them.
+ * credit would cover the image, so they are left to the zoom and to an `ImageCaption` below.
  */
 export function PhotoGallery(props: PhotoGalleryProps) {
   const { images, height, topInset = 0, isAnonymous = false, onImageError, onPageChange } = props;
@@ -38,7 +38,8 @@ export function PhotoGallery(props: PhotoGalleryProps) {
   const [pageIndex, setPageIndex] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
   const closeZoom = useCallback(() => setIsZoomed(false), []);
-  const currentIndex = Math.max(0, Math.min(pageIndex, images.length - 1));
+  const clampIndex = (index: number) => Math.max(0, Math.min(index, images.length - 1));
+  const currentIndex = clampIndex(pageIndex);
   const currentImage = images[currentIndex];
 
   return (
@@ -49,7 +50,8 @@ export function PhotoGallery(props: PhotoGalleryProps) {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onScroll={(event) => {
-          const nearestIndex = Math.round(event.nativeEvent.contentOffset.x / width);
+          // The offset leaves the content's bounds while iOS bounces.
+          const nearestIndex = clampIndex(Math.round(event.nativeEvent.contentOffset.x / width));
           setPageIndex(nearestIndex);
           onPageChange?.(nearestIndex);
         }}

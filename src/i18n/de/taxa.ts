@@ -21,5 +21,5 @@ export const taxa: typeof english = {
   enlarge: 'Bild von {{name}} vergrößern',
   train: { family: 'Familie üben', genus: 'Gattung üben' },
   trainMembers_one: 'Diese Art üben',
-  trainMembers_other: 'Diese {{count}} Arten üben',
+  trainMembers_other: '{{count}} Arten üben',
 };

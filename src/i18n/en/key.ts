@@ -21,6 +21,8 @@ export const key = {
   skip: 'Can’t tell',
   inapplicable_one: '{{count}} characteristic does not apply to the remaining species',
   inapplicable_other: '{{count}} characteristics do not apply to the remaining species',
+  inapplicableShort_one: '{{count}} does not apply',
+  inapplicableShort_other: '{{count}} do not apply',
   toChooseFrom: 'to choose from',
   matchCount_one: '{{count}} match',
   matchCount_other: '{{count}} match',
@@ -45,7 +47,7 @@ export const key = {
     mismatchLabel: 'Differs in {{difference}}',
     notApplicable: 'does not apply',
     noData: '{{trait}}: no data',
-    reminder:
-      'Your plant may not be among the {{speciesCount}} species in Florula. Never eat a plant on the strength of this key.',
+    coverage: 'Your plant may not be among the {{speciesCount}} species in Florula.',
+    safety: 'Never eat a plant on the strength of this key.',
   },
 };

@@ -56,6 +56,7 @@ export const species = {
     title: 'Look-alikes',
     dangerous: 'Dangerous confusion',
     compareWith: 'Compare with…',
+    compareShort: 'Compare',
     relatives: 'Closest relatives',
     noRelativesTitle: 'Find a species to compare',
     noRelativesMessage: 'This is the only species of its family here. Search for any other.',
@@ -64,7 +65,7 @@ export const species = {
     label: 'Your note',
     edit: 'Write a note',
     placeholder: 'Where you saw it, or a memory aid',
-    hint: 'Saves itself · {{length}} of {{maxLength}} characters',
+    hint: 'Saves automatically · {{length}} of {{maxLength}} characters',
     unsaved: 'Not saved yet. Your text is kept while the app stays open.',
   },
   progress: {

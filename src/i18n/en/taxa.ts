@@ -19,5 +19,5 @@ export const taxa = {
   enlarge: 'Enlarge image of {{name}}',
   train: { family: 'Train this family', genus: 'Train this genus' },
   trainMembers_one: 'Train this species',
-  trainMembers_other: 'Train these {{count}} species',
+  trainMembers_other: 'Train {{count}} species',
 };

@@ -9,6 +9,7 @@ import { useCatalog } from '~/hooks/useContent';
 import type { ScreenProps } from '~/navigation/routes';
 
 import { ResultList } from './results/ResultList';
+import { useCoverageNote } from './results/useCoverageNote';
 import { useKeySummary } from './useKeySummary';
 
 export function KeyResultsScreen({ navigation }: ScreenProps<'KeyResults'>) {
@@ -17,7 +18,7 @@ export function KeyResultsScreen({ navigation }: ScreenProps<'KeyResults'>) {
   const choices = useKeySummary((summary) => summary.choices);
   const results = useMemo(() => getKeyResults(catalog, choices), [catalog, choices]);
   const backAction = { label: t('key.results.backToKey'), onPress: () => navigation.goBack() };
-  const reminder = t('key.results.reminder', { speciesCount: catalog.species.length });
+  const coverageNote = useCoverageNote();
   return (
     <Screen>
       <NavigationBar title={t('key.results.title')} />
@@ -33,7 +34,7 @@ export function KeyResultsScreen({ navigation }: ScreenProps<'KeyResults'>) {
         <StatusMessage
           icon="search-outline"
           title={t('key.results.noneTitle')}
-          message={`${t('key.results.noneMessage')} ${reminder}`}
+          message={`${t('key.results.noneMessage')} ${coverageNote}`}
           action={backAction}
         />
       )}

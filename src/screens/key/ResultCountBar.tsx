@@ -1,12 +1,13 @@
-import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { ActionBar } from '~/components/ui/ActionBar';
 import { Button } from '~/components/ui/Button';
+import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { ResetButton } from './ResetButton';
 import { useKeyLayout } from './useKeyLayout';
@@ -16,16 +17,28 @@ export function ResultCountBar() {
   const { t } = useTranslation();
   const push = usePush();
   const { isCompact } = useKeyLayout();
+  const isLargeText = useIsLargeText();
+  const buttonProps = { label: t('key.showResults'), onPress: () => push('KeyResults', undefined) };
   return (
     <ActionBar hasDivider isAboveTabBar>
       <ResultCount isCompact={isCompact} />
       {!isCompact && <ResetButton />}
-      <Button
-        label={t('key.showResults')}
-        className={clsx(isCompact && 'grow')}
-        onPress={() => push('KeyResults', undefined)}
-      />
+      {isLargeText ? <ArrowButton {...buttonProps} /> : <Button {...buttonProps} />}
     </ActionBar>
+  );
+}
+
+/** A filled button that fits beside the count under large text. */
+function ArrowButton({ label, onPress }: { label: string; onPress: () => void }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="h-15 w-22 items-center justify-center rounded-full bg-primary active:opacity-70"
+    >
+      <Icon name="arrow-forward" size={32} color="onPrimary" />
+    </Pressable>
   );
 }
 
@@ -41,10 +54,7 @@ function ResultCount({ isCompact }: { isCompact: boolean }) {
   });
   useAnnouncement(countLabel, { isChangeOnly: true });
   return (
-    <View
-      accessible
-      className={clsx('max-w-full grow', isCompact && 'flex-row flex-wrap items-baseline gap-x-2')}
-    >
+    <View accessible className="max-w-full grow">
       <Text variant={isCompact ? 'labelStrong' : 'title'}>{countLabel}</Text>
       <Text variant={isCompact ? 'micro' : 'caption'} color="textMuted">
         {hasChoices ? t('key.closeCount', { count: closeCount }) : t('key.toChooseFrom')}

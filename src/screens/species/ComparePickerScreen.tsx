@@ -16,6 +16,7 @@ import { searchSpecies } from '~/domain/search/searchSpecies';
 import { getRelatives } from '~/domain/speciesProfile';
 import { useCatalog } from '~/hooks/useContent';
 import { type ScreenProps, usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { SpeciesHitRow } from './SpeciesHitRow';
 
@@ -23,6 +24,7 @@ import { SpeciesHitRow } from './SpeciesHitRow';
 export function ComparePickerScreen({ route }: ScreenProps<'ComparePicker'>) {
   const { speciesId } = route.params;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const push = usePush();
   const catalog = useCatalog();
   const listRef = useRef<FlashListRef<SearchHit<Species>>>(null);
@@ -41,7 +43,11 @@ export function ComparePickerScreen({ route }: ScreenProps<'ComparePicker'>) {
 
   return (
     <Screen>
-      <NavigationBar title={t('species.lookalikes.compareWith')} />
+      <NavigationBar
+        title={t(
+          isLargeText ? 'species.lookalikes.compareShort' : 'species.lookalikes.compareWith',
+        )}
+      />
       {hits.length > 0 && (
         <SearchResultList
           listRef={listRef}

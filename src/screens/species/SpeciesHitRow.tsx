@@ -4,6 +4,7 @@ import { getCommonName } from '~/domain/commonName';
 import type { SearchHit } from '~/domain/search/searchIndex';
 import type { SpeciesSort } from '~/domain/search/sortSpecies';
 import { useNamePreference } from '~/hooks/useNamePreference';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 interface SpeciesHitRowProps {
   hit: SearchHit<Species>;
@@ -17,7 +18,7 @@ export function SpeciesHitRow(props: SpeciesHitRowProps) {
     <SearchHitRow
       {...props}
       commonName={getCommonName(species, useNamePreference())}
-      detail={species.family.scientificName}
+      detail={useIsLargeText() ? undefined : species.family.scientificName}
       thumbnailSpecies={species}
     />
   );

@@ -20,6 +20,7 @@ import { useCatalog } from '~/hooks/useContent';
 import { useListSort } from '~/hooks/useListSort';
 import { useNamePreference } from '~/hooks/useNamePreference';
 import { usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { SpeciesHitRow } from './SpeciesHitRow';
 
@@ -43,6 +44,8 @@ export function SpeciesListScreen() {
     [catalog, sortedItems, level, query],
   );
   const { hits } = results;
+  const levelFilter = <LevelFilter level={level} onChange={setLevel} />;
+  const isFilterInList = useIsLargeText() && hits.length > 0;
 
   return (
     <Screen>
@@ -65,7 +68,7 @@ export function SpeciesListScreen() {
           </>
         }
       />
-      <LevelFilter level={level} onChange={setLevel} />
+      {!isFilterInList && levelFilter}
       {hits.length === 0 ? (
         <NoMatchMessage
           title={t('species.noMatch')}
@@ -80,11 +83,14 @@ export function SpeciesListScreen() {
           data={hits}
           keyExtractor={({ item }) => String(item.id)}
           ListHeaderComponent={
-            <ListSummaryBar
-              countLabel={t('common.speciesCount', { count: hits.length })}
-              onSortChange={setSort}
-              {...{ level, results, sort }}
-            />
+            <>
+              {isFilterInList && levelFilter}
+              <ListSummaryBar
+                countLabel={t('common.speciesCount', { count: hits.length })}
+                onSortChange={setSort}
+                {...{ level, results, sort }}
+              />
+            </>
           }
           renderItem={({ item: hit }) => (
             <SpeciesHitRow

@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { type TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ImageCaption } from '~/components/images/ImageCaption';
 import { PhotoGallery } from '~/components/images/PhotoGallery';
-import { getBackdrop, PortraitHeader, usePictureScroll } from '~/components/PortraitHeader';
+import {
+  getBackdrop,
+  PortraitHeader,
+  PortraitHeaderInset,
+  usePictureScroll,
+} from '~/components/PortraitHeader';
 import { ActionBar } from '~/components/ui/ActionBar';
 import { Button } from '~/components/ui/Button';
 import { FormScrollView } from '~/components/ui/FormScrollView';
@@ -17,6 +23,7 @@ import { useCatalog } from '~/hooks/useContent';
 import { useNamePreference } from '~/hooks/useNamePreference';
 import { useSpeciesImages, useSpeciesPortrait } from '~/hooks/usePortraits';
 import { type ScreenProps, usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { AddToListSheet } from '../lists/AddToListSheet';
 import { BoxIndicator } from './portrait/BoxIndicator';
@@ -30,6 +37,7 @@ const GALLERY_HEIGHT_FRACTION = 0.44;
 export function SpeciesPortraitScreen({ route }: ScreenProps<'SpeciesPortrait'>) {
   const { speciesId } = route.params;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const push = usePush();
   const { top } = useSafeAreaInsets();
   const species = useCatalog().speciesById.get(speciesId)!;
@@ -39,7 +47,8 @@ export function SpeciesPortraitScreen({ route }: ScreenProps<'SpeciesPortrait'>)
   const [pageIndex, setPageIndex] = useState(0);
   const galleryHeight = Math.round(useWindowDimensions().height * GALLERY_HEIGHT_FRACTION);
   const { isPastPicture, onScroll } = usePictureScroll(galleryHeight);
-  const backdrop = getBackdrop(imagesQuery.data?.slice(pageIndex, pageIndex + 1), isPastPicture);
+  const currentImage = imagesQuery.data?.[pageIndex];
+  const backdrop = getBackdrop(currentImage && [currentImage], isPastPicture);
 
   return (
     <Screen isFullBleed>
@@ -56,7 +65,8 @@ export function SpeciesPortraitScreen({ route }: ScreenProps<'SpeciesPortrait'>)
         }
       />
       <FormScrollView onScroll={onScroll} footer={<PortraitActions speciesId={speciesId} />}>
-        <View style={{ height: galleryHeight }}>
+        <View style={{ minHeight: galleryHeight }}>
+          {!imagesQuery.data && <PortraitHeaderInset />}
           <QueryView query={imagesQuery}>
             {(images) => (
               <PhotoGallery
@@ -68,7 +78,17 @@ export function SpeciesPortraitScreen({ route }: ScreenProps<'SpeciesPortrait'>)
             )}
           </QueryView>
         </View>
+        {isLargeText && currentImage && (
+          <View className="bg-pageBackground px-4 py-2">
+            <ImageCaption image={currentImage} />
+          </View>
+        )}
         <SpeciesTitle species={species} />
+        {isLargeText && (
+          <View className="border-t border-divider px-4 py-3">
+            <BoxIndicator speciesId={speciesId} />
+          </View>
+        )}
         <QueryView query={portraitQuery}>
           {(portrait) => <SpeciesDescription species={species} portrait={portrait} />}
         </QueryView>
@@ -90,12 +110,15 @@ export function SpeciesPortraitScreen({ route }: ScreenProps<'SpeciesPortrait'>)
 
 function PortraitActions({ speciesId }: { speciesId: number }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <ActionBar hasDivider>
-      <View className="shrink grow-[9] basis-36">
-        <BoxIndicator speciesId={speciesId} />
-      </View>
+      {!isLargeText && (
+        <View className="shrink grow-[9] basis-36">
+          <BoxIndicator speciesId={speciesId} />
+        </View>
+      )}
       <Button
         className="grow"
         icon="bookmark-outline"

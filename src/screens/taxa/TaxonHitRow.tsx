@@ -9,6 +9,7 @@ import type { SpeciesSort } from '~/domain/search/sortSpecies';
 import { useCatalog } from '~/hooks/useContent';
 import { useNamePreference } from '~/hooks/useNamePreference';
 import { usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 interface TaxonHitRowProps {
   hit: SearchHit<Taxon>;
@@ -27,6 +28,7 @@ export function TaxonHitRow({ hit, level, sort }: TaxonHitRowProps) {
   const thumbnailSpecies = members.reduce((best, species) =>
     species.levels.length > best.levels.length ? species : best,
   );
+  const hasFamilyName = !useIsLargeText() && rank === 'genus';
   const countLabel = t('common.speciesCount', { count: members.length });
   return (
     <SearchHitRow
@@ -34,7 +36,7 @@ export function TaxonHitRow({ hit, level, sort }: TaxonHitRowProps) {
       sort={sort}
       commonName={getTaxonCommonName(hit.item, useNamePreference())}
       detail={
-        rank === 'genus' ? `${thumbnailSpecies.family.scientificName} · ${countLabel}` : countLabel
+        hasFamilyName ? `${thumbnailSpecies.family.scientificName} · ${countLabel}` : countLabel
       }
       thumbnailSpecies={thumbnailSpecies}
       onPress={() => push('TaxonPortrait', { rank, scientificName, level: level ?? undefined })}

@@ -21,13 +21,16 @@ import { sortByName } from '~/domain/search/sortByName';
 import { useCatalog } from '~/hooks/useContent';
 import { useListSort } from '~/hooks/useListSort';
 import { useNamePreference } from '~/hooks/useNamePreference';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
+import { RankPickerBar } from './RankPickerBar';
 import { TaxonHitRow } from './TaxonHitRow';
 
 const RANKS = ['family', 'genus'] as const;
 
 export function TaxonListScreen() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const catalog = useCatalog();
   const namePreference = useNamePreference();
   const listRef = useRef<FlashListRef<SearchHit<Taxon>>>(null);
@@ -57,33 +60,26 @@ export function TaxonListScreen() {
   );
   const { hits } = results;
 
-  const filters = (
-    <>
-      <View className="px-4 pb-1.5">
-        <SegmentedControl
-          label={t('taxa.rank')}
-          options={RANKS.map((value) => ({ value, label: t(`taxa.plural.${value}`) }))}
-          value={rank}
-          onChange={setRank}
-        />
-      </View>
-      <LevelFilter level={level} onChange={setLevel} />
-    </>
+  const rankPickerProps = {
+    label: t('taxa.rank'),
+    options: RANKS.map((value) => ({ value, label: t(`taxa.plural.${value}`) })),
+    value: rank,
+    onChange: setRank,
+  };
+  const alphabetIndex = !results.isSearch && (
+    <AlphabetIndex
+      names={hits.map(({ item }) => getSortName(item))}
+      onJump={(index) => void listRef.current?.scrollToIndex({ index, animated: false })}
+    />
   );
 
   return (
     <Screen>
-      <LargeTitleBar
-        title={t('taxa.title')}
-        trailing={
-          !results.isSearch && (
-            <AlphabetIndex
-              names={hits.map(({ item }) => getSortName(item))}
-              onJump={(index) => void listRef.current?.scrollToIndex({ index, animated: false })}
-            />
-          )
-        }
-      />
+      {isLargeText ? (
+        <RankPickerBar {...rankPickerProps} trailing={alphabetIndex} />
+      ) : (
+        <LargeTitleBar title={t('taxa.title')} trailing={alphabetIndex} />
+      )}
       {/* The filters scroll with the rows, for which a small display has no other room. */}
       <SearchResultList
         listRef={listRef}
@@ -91,7 +87,12 @@ export function TaxonListScreen() {
         keyExtractor={({ item }) => item.scientificName}
         ListHeaderComponent={
           <>
-            {filters}
+            {!isLargeText && (
+              <View className="px-4 pb-1.5">
+                <SegmentedControl {...rankPickerProps} />
+              </View>
+            )}
+            <LevelFilter level={level} onChange={setLevel} />
             {hits.length > 0 && (
               <ListSummaryBar
                 countLabel={t(`taxa.count.${rank}`, { count: hits.length })}

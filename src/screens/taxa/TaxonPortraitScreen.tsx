@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { getBackdrop, PortraitHeader, usePictureScroll } from '~/components/PortraitHeader';
+import {
+  getBackdrop,
+  PortraitHeader,
+  PortraitHeaderInset,
+  usePictureScroll,
+} from '~/components/PortraitHeader';
 import { SpeciesRow } from '~/components/SpeciesRow';
 import { ActionBar } from '~/components/ui/ActionBar';
 import { Button } from '~/components/ui/Button';
@@ -51,6 +56,7 @@ export function TaxonPortraitScreen({ route }: ScreenProps<'TaxonPortrait'>) {
         title={getTaxonCommonName(taxon, useNamePreference())}
         backdrop={getBackdrop(portraitQuery.data?.images, isPastPicture)}
       />
+      {!portraitQuery.data && <PortraitHeaderInset />}
       <QueryView query={portraitQuery}>
         {(portrait) => (
           <FlashList

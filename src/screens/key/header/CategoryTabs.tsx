@@ -6,6 +6,7 @@ import { OrganIcon } from '~/components/OrganIcon';
 import { Text } from '~/components/ui/Text';
 import { type Organ, ORGANS } from '~/domain/catalog';
 import { selectKeyCategory, useKeyStore } from '~/stores/keyStore';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { useKeySummary } from '../useKeySummary';
 
@@ -31,6 +32,7 @@ export function CategoryTabs() {
 
 function CategoryTab({ category }: { category: Organ }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isSelected = useKeyStore((state) => state.category === category);
   const count = useKeySummary(
     ({ choices }) => choices.filter(({ trait }) => trait.category === category).length,
@@ -43,16 +45,20 @@ function CategoryTab({ category }: { category: Organ }) {
       aria-selected={isSelected}
       aria-label={count > 0 ? t('key.categoryWithChoices', { category: label, count }) : label}
       onPress={() => selectKeyCategory(category)}
-      className="min-w-14 grow items-center px-1.5 pt-2.5 active:opacity-70"
+      className="min-h-11 min-w-14 grow items-center pt-2.5 active:opacity-70"
     >
-      <OrganIcon organ={category} size={24} color={color} />
-      <Text variant="captionStrong" color={color} className="pb-1.5 pt-0.5">
-        {label}
+      {!isLargeText && <OrganIcon organ={category} size={24} color={color} />}
+      <Text
+        variant="captionStrong"
+        color={color}
+        className={clsx('pb-1.5', isLargeText ? 'px-2.5' : 'px-1.5 pt-0.5')}
+      >
+        {isLargeText && count > 0 ? `${label} (${count})` : label}
       </Text>
       <View
         className={clsx('h-[3px] w-11 rounded-full', isSelected ? 'bg-primary' : 'bg-transparent')}
       />
-      {count > 0 && (
+      {!isLargeText && count > 0 && (
         <View className="absolute left-1/2 top-1.5 ml-2.5 min-h-4 min-w-4 items-center justify-center rounded-full bg-primary px-1">
           <Text
             variant="microStrong"

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
@@ -8,6 +9,7 @@ import { Text } from '~/components/ui/Text';
 import type { Choice } from '~/domain/key/keyAnswers';
 import { useLanguage } from '~/hooks/useLanguage';
 import { toggleKeyChoice } from '~/stores/keyStore';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { useKeySummary } from '../useKeySummary';
 
@@ -35,6 +37,7 @@ export function ChoiceChips({ leading }: { leading?: ReactNode }) {
 const ChoiceChip = memo(function ChoiceChip({ choice }: { choice: Choice }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const labels = { trait: choice.trait.label[language], value: choice.value.label[language] };
   return (
     <Pressable
@@ -45,7 +48,7 @@ const ChoiceChip = memo(function ChoiceChip({ choice }: { choice: Choice }) {
     >
       <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-primarySubtle pl-3 pr-2.5">
         <TraitValuePictogram trait={choice.trait} value={choice.value} size={20} color="primary" />
-        <View>
+        <View className={clsx(isLargeText && 'flex-row items-center gap-2')}>
           <Text variant="micro" color="textSecondary">
             {labels.trait}
           </Text>

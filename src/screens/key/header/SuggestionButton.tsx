@@ -5,12 +5,14 @@ import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import { useLanguage } from '~/hooks/useLanguage';
 import { scrollToKeyTrait } from '~/stores/keyStore';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { useKeySummary } from '../useKeySummary';
 
 /** Opens the suggested trait, whichever category is showing. */
 export function SuggestionButton() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const language = useLanguage();
   const trait = useKeySummary((summary) => summary.suggestedTrait);
   if (!trait) return null;
@@ -23,10 +25,10 @@ export function SuggestionButton() {
     >
       <View className="min-h-9 flex-row items-center gap-2 rounded-full border border-primary pl-4 pr-2.5">
         <View className="shrink">
-          <Text variant="micro" color="primary">
+          <Text variant={isLargeText ? 'captionStrong' : 'micro'} color="primary">
             {t('key.bestNext')}
           </Text>
-          <Text variant="captionStrong">{trait.label[language]}</Text>
+          {!isLargeText && <Text variant="captionStrong">{trait.label[language]}</Text>}
         </View>
         <Icon name="arrow-forward" size={16} color="primary" />
       </View>

@@ -6,9 +6,10 @@ import { Icon } from '~/components/ui/Icon';
 import { BottomInset } from '~/components/ui/Screen';
 import { Text } from '~/components/ui/Text';
 import type { KeyResult } from '~/domain/key/scoring';
-import { useCatalog } from '~/hooks/useContent';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { ResultRow } from './ResultRow';
+import { useCoverageNote } from './useCoverageNote';
 import { ChoiceChips } from '../header/ChoiceChips';
 import { useKeySummary } from '../useKeySummary';
 
@@ -21,14 +22,16 @@ export function ResultList({ results }: { results: KeyResult[] }) {
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <ResultRow result={item} />}
       ListHeaderComponent={ResultListHeader}
-      ListFooterComponent={BottomInset}
+      ListFooterComponent={ResultListFooter}
     />
   );
 }
 
 function ResultListHeader() {
   const { t } = useTranslation();
-  const speciesCount = useCatalog().species.length;
+  const isLargeText = useIsLargeText();
+  const coverageNote = useCoverageNote();
+  const safetyNote = t('key.results.safety');
   const { matchCount, closeCount } = useKeySummary(({ matchCount, closeCount }) => ({
     matchCount,
     closeCount,
@@ -42,12 +45,28 @@ function ResultListHeader() {
           <Text color="textMuted">{`, ${t('key.closeCount', { count: closeCount })}`}</Text>
         </Text>
         <View className="flex-row gap-1.5">
-          <Icon name="information-circle-outline" size={16} color="textMuted" />
+          {!isLargeText && <Icon name="information-circle-outline" size={16} color="textMuted" />}
           <Text variant="caption" color="textMuted" className="flex-1">
-            {t('key.results.reminder', { speciesCount })}
+            {isLargeText ? safetyNote : `${coverageNote} ${safetyNote}`}
           </Text>
         </View>
       </View>
     </View>
+  );
+}
+
+/** Under large text the coverage note moves here, so that the first result is in view. */
+function ResultListFooter() {
+  const isLargeText = useIsLargeText();
+  const coverageNote = useCoverageNote();
+  return (
+    <>
+      {isLargeText && (
+        <Text variant="caption" color="textMuted" className="px-4 pt-3">
+          {coverageNote}
+        </Text>
+      )}
+      <BottomInset />
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { Pressable } from 'react-native';
 
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 interface InapplicableToggleProps {
   traitCount: number;
@@ -12,6 +13,7 @@ interface InapplicableToggleProps {
 
 export function InapplicableToggle({ traitCount, isExpanded, onPress }: InapplicableToggleProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
@@ -20,7 +22,7 @@ export function InapplicableToggle({ traitCount, isExpanded, onPress }: Inapplic
       className="min-h-13 flex-row items-center gap-3 bg-pageBackground px-4 py-3 active:opacity-70"
     >
       <Text color="textMuted" className="flex-1">
-        {t('key.inapplicable', { count: traitCount })}
+        {t(isLargeText ? 'key.inapplicableShort' : 'key.inapplicable', { count: traitCount })}
       </Text>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />
     </Pressable>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Thumbnail } from '~/components/images/Thumbnail';
-import { SpeciesNames } from '~/components/SpeciesNames';
+import { SpeciesRow } from '~/components/SpeciesRow';
 import { Icon } from '~/components/ui/Icon';
 import { ListRow } from '~/components/ui/ListRow';
 import { QueryView } from '~/components/ui/QueryView';
@@ -12,9 +11,11 @@ import type { Lookalike } from '~/domain/portraits';
 import { useCatalog } from '~/hooks/useContent';
 import { useLookalikes } from '~/hooks/usePortraits';
 import { usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 export function LookalikeList({ speciesId }: { speciesId: number }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const push = usePush();
   return (
     <View>
@@ -37,9 +38,11 @@ export function LookalikeList({ speciesId }: { speciesId: number }) {
       </QueryView>
       <ListRow
         leading={
-          <View className="h-10 w-14 items-center justify-center rounded-thumbnail bg-primarySubtle">
-            <Icon name="git-compare-outline" color="primary" />
-          </View>
+          !isLargeText && (
+            <View className="h-10 w-14 items-center justify-center rounded-thumbnail bg-primarySubtle">
+              <Icon name="git-compare-outline" color="primary" />
+            </View>
+          )
         }
         onPress={() => push('ComparePicker', { speciesId })}
       >
@@ -56,11 +59,7 @@ function LookalikeRow({ lookalike, onPress }: { lookalike: Lookalike; onPress: (
   const other = useCatalog().speciesById.get(lookalike.otherSpeciesId)!;
   const [{ character, otherState }] = lookalike.differences;
   return (
-    <ListRow leading={<Thumbnail species={other} />} onPress={onPress}>
-      <SpeciesNames species={other} />
-      <Text variant="caption" color="textMuted">
-        {`${character}: ${otherState}`}
-      </Text>
+    <SpeciesRow species={other} detail={`${character}: ${otherState}`} onPress={onPress}>
       {lookalike.isDangerous && (
         <View className="flex-row items-center gap-1 pt-0.5">
           <Icon name="warning" size={14} color="warning" />
@@ -69,6 +68,6 @@ function LookalikeRow({ lookalike, onPress }: { lookalike: Lookalike; onPress: (
           </Text>
         </View>
       )}
-    </ListRow>
+    </SpeciesRow>
   );
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +14,7 @@ import {
 } from '~/domain/speciesProfile';
 import { useCatalog } from '~/hooks/useContent';
 import { useLanguage } from '~/hooks/useLanguage';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 interface ProfileTableProps {
   species: Species;
@@ -22,6 +24,7 @@ interface ProfileTableProps {
 /** Height, habitats, altitude and the status in each country. Rows without data are omitted. */
 export function ProfileTable({ species, portrait }: ProfileTableProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const catalog = useCatalog();
   const language = useLanguage();
 
@@ -56,12 +59,15 @@ export function ProfileTable({ species, portrait }: ProfileTableProps) {
           <View
             accessible
             key={field}
-            className="mx-4 flex-row flex-wrap gap-x-3 border-t border-divider py-2.5"
+            className={clsx(
+              'mx-4 border-t border-divider py-2.5',
+              !isLargeText && 'flex-row gap-3',
+            )}
           >
             <Text color="textMuted" className="min-w-24">
               {t(`species.profile.${field}`)}
             </Text>
-            <Text className="shrink grow basis-44">{value}</Text>
+            <Text className={clsx(!isLargeText && 'flex-1')}>{value}</Text>
           </View>
         ))}
     </View>

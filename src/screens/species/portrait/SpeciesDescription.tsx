@@ -21,7 +21,7 @@ export function SpeciesDescription({ species, portrait }: SpeciesDescriptionProp
   const { t } = useTranslation();
   return (
     <>
-      {portrait.warning ? <Warning text={portrait.warning} /> : <SectionGap />}
+      {portrait.warning ? <WarningNotice text={portrait.warning} /> : <SectionGap />}
       <View className="pb-4">
         <SectionHeader title={t('species.keyFeatures')} />
         <FeatureList features={portrait.keyFeatures} />
@@ -45,7 +45,7 @@ export function SpeciesDescription({ species, portrait }: SpeciesDescriptionProp
   );
 }
 
-function Warning({ text }: { text: string }) {
+function WarningNotice({ text }: { text: string }) {
   return (
     <View className="flex-row gap-3 bg-warningSubtle px-4 py-3">
       <Icon name="warning-outline" color="warning" />

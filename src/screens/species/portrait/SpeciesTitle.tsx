@@ -11,10 +11,12 @@ import type { Species } from '~/domain/catalog';
 import { getCommonName } from '~/domain/commonName';
 import { getOtherCommonNames, getSynonyms } from '~/domain/speciesProfile';
 import { useNamePreference } from '~/hooks/useNamePreference';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 /** Names, family and genus, levels and toxicity. */
 export function SpeciesTitle({ species }: { species: Species }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const commonName = getCommonName(species, useNamePreference());
   const otherNames = getOtherCommonNames(species, commonName);
   return (
@@ -27,7 +29,7 @@ export function SpeciesTitle({ species }: { species: Species }) {
           selectable
           name={species.scientificName}
           author={species.author}
-          variant="scientificLarge"
+          variant={isLargeText ? 'scientific' : 'scientificLarge'}
           color="text"
         />
         <Synonyms synonyms={getSynonyms(species)} />

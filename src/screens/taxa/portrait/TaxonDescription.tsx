@@ -12,6 +12,7 @@ import type { Species, Taxon } from '~/domain/catalog';
 import { getTaxonCommonName } from '~/domain/commonName';
 import type { TaxonPortrait } from '~/domain/portraits';
 import { useNamePreference } from '~/hooks/useNamePreference';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 interface TaxonDescriptionProps {
   taxon: Taxon;
@@ -21,6 +22,7 @@ interface TaxonDescriptionProps {
 
 export function TaxonDescription({ taxon, portrait, members }: TaxonDescriptionProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isFamily = taxon.rank === 'family';
   const { synonyms } = taxon;
   return (
@@ -35,7 +37,7 @@ export function TaxonDescription({ taxon, portrait, members }: TaxonDescriptionP
               selectable
               name={taxon.scientificName}
               isUpright={isFamily}
-              variant="scientificLarge"
+              variant={isLargeText ? 'scientific' : 'scientificLarge'}
               color="text"
               className="shrink"
             />

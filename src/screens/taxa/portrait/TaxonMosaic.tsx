@@ -9,6 +9,7 @@ import { ZoomViewer } from '~/components/images/ZoomViewer';
 import { ScientificName } from '~/components/ScientificName';
 import type { SpeciesImage } from '~/domain/portraits';
 import { useCatalog } from '~/hooks/useContent';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 interface TaxonMosaicProps {
   images: SpeciesImage[];
@@ -67,6 +68,8 @@ interface MosaicTileProps {
 function MosaicTile({ image, name, onPress }: MosaicTileProps) {
   const { t } = useTranslation();
   const isPhoto = image.kind === 'photo';
+  // Under large text the name would cover the image, so only the zoom shows it.
+  const hasName = !useIsLargeText();
   return (
     <Pressable
       role="button"
@@ -76,22 +79,23 @@ function MosaicTile({ image, name, onPress }: MosaicTileProps) {
     >
       <View className="flex-1" style={{ backgroundColor: image.placeholderColor }}>
         <Photo image={image} className="flex-1" />
-        <View
-          className={clsx(
-            'px-2',
-            isPhoto
-              ? 'absolute bottom-0 left-0 max-w-full rounded-tr-photo bg-overlayFill py-0.5'
-              : 'items-center pb-1.5',
-          )}
-        >
-          <ScientificName
-            name={name}
-            variant="scientificSmall"
-            color={isPhoto ? 'onOverlay' : 'onPaper'}
-            numberOfLines={1}
-            className="max-w-full"
-          />
-        </View>
+        {hasName && (
+          <View
+            className={clsx(
+              'px-2',
+              isPhoto
+                ? 'absolute bottom-0 left-0 max-w-full rounded-tr-photo bg-overlayFill py-0.5'
+                : 'items-center pb-1.5',
+            )}
+          >
+            <ScientificName
+              name={name}
+              variant="scientificSmall"
+              color={isPhoto ? 'onOverlay' : 'onPaper'}
+              className={clsx('max-w-full', !isPhoto && 'text-center')}
+            />
+          </View>
+        )}
       </View>
     </Pressable>
   );
