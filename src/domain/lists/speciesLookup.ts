@@ -53,8 +53,9 @@ function createFinder(entries: NameEntry[]): (key: string) => Species[] {
   return (key) => entriesByKey.get(key)?.map(({ species }) => species) ?? [];
 }
 
-function createTypoFinder(entries: NameEntry[]): (key: string) => Species[] {
+function* buildTypoFinder(entries: NameEntry[]): Steps<(key: string) => Species[]> {
   const entriesByPrefix = groupBy(entries, ({ key }) => key.slice(0, AFFIX_LENGTH));
+  yield;
   const entriesBySuffix = groupBy(entries, ({ key }) => key.slice(-AFFIX_LENGTH));
   return (key) => {
     if (key.length < MIN_TYPO_KEY_LENGTH) return [];
@@ -85,7 +86,7 @@ export const buildSpeciesLookup = cacheStepsPerCatalog(function* (catalog): Step
     ...(yield* buildScientificEntries(([genus, epithet]) => `${genus} ${epithet}`)),
     ...(yield* buildScientificEntries(([genus, epithet]) => `${genus[0]} ${epithet}`)),
   ]);
-  const findByTypo = createTypoFinder([
+  const findByTypo = yield* buildTypoFinder([
     ...(yield* buildScientificEntries((parts) => parts.join(''))),
     ...commonEntries,
   ]);
