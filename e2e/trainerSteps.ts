@@ -16,10 +16,37 @@ export async function pressInSession(app: AppDriver, name: string | RegExp) {
   await app.press(name);
 }
 
-export async function finishChoiceSession(app: AppDriver, length = SHORT_SETUP.length) {
+/** Scrolls the first visible match of `text` to the top of its scroll view, or as far as possible. */
+export async function scrollToText(app: AppDriver, text: string | RegExp) {
+  await app.waitForText(text);
+  const element = app.page.getByText(text).filter({ visible: true }).first();
+  await element.evaluate((node) => node.scrollIntoView());
+}
+
+/** Makes the preview's next commit hang, and with it every later read of the user database. */
+export async function blockUserDatabase(app: AppDriver) {
+  await app.page.evaluate(() => {
+    Object.defineProperty(IDBTransaction.prototype, 'oncomplete', { set: () => undefined });
+  });
+}
+
+/** Starts a session of `SHORT_SETUP`'s length from the Trainer tab. */
+export async function startShortSession(app: AppDriver) {
+  const count = SHORT_SETUP.length;
+  await app.press(app.t('trainer.start', { count }));
+  await app.page.getByLabel(app.t('trainer.position', { position: 1, count })).waitFor();
+}
+
+/** Answers each question with the option named `optionName`, by default with the first. */
+export async function finishChoiceSession(app: AppDriver, optionName?: RegExp) {
+  const { length } = SHORT_SETUP;
   for (let position = 1; position <= length; position++) {
     await app.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
-    await app.page.getByTestId('answer-options').getByRole('button').first().click();
+    await app.page
+      .getByTestId('answer-options')
+      .getByRole('button', { name: optionName })
+      .first()
+      .click();
     await pressInSession(app, app.t(position < length ? 'trainer.next' : 'trainer.finish'));
   }
   await app.waitForText(app.t('trainer.summary.title'));

@@ -36,6 +36,15 @@ test('edge case 22: shows every long name in full at 320 x 568 with doubled text
   }
 });
 
+test('scrolls to the graded options after a tap on the last option', async ({ page }) => {
+  await startSessionWithLargeText(page);
+  const options = page.getByTestId('answer-options').getByRole('button');
+
+  await options.last().click();
+
+  await expect(options.first()).toBeInViewport({ ratio: 0.99 });
+});
+
 test('edge case 22: keeps Next reachable at 320 x 568 with doubled text', async ({ page }) => {
   const app = await startSessionWithLargeText(page);
   await page.getByTestId('answer-options').getByRole('button').last().click();

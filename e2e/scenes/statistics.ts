@@ -1,6 +1,13 @@
 import type { AppDriver } from '../AppDriver';
 import { seedSampleHistory } from '../seeders';
-import { finishChoiceSession, SHORT_SETUP } from '../trainerSteps';
+import {
+  blockUserDatabase,
+  finishChoiceSession,
+  pressInSession,
+  scrollToText,
+  SHORT_SETUP,
+  startShortSession,
+} from '../trainerSteps';
 import type { Scenes } from './scene';
 
 async function openStatistics(app: AppDriver) {
@@ -13,11 +20,24 @@ async function openSampleStatistics(app: AppDriver) {
   await openStatistics(app);
 }
 
+async function openSection(app: AppDriver, title: string) {
+  await openSampleStatistics(app);
+  await scrollToText(app, title);
+}
+
 export const statisticsScenes: Scenes = {
   empty: async (app) => {
     await app.launch();
     await app.press(app.t('trainer.statistics'));
     await app.waitForText(app.t('statistics.empty'));
+  },
+  loading: async (app) => {
+    await app.launch({ settings: { trainerSetup: SHORT_SETUP } });
+    await blockUserDatabase(app);
+    await startShortSession(app);
+    await app.press(app.t('trainer.quit'));
+    await app.press(app.t('trainer.statistics'));
+    await app.page.getByLabel(app.t('common.loading')).waitFor();
   },
   error: async (app) => {
     await app.launch({ seed: (connection) => connection.execute('DROP TABLE attempt') });
@@ -26,20 +46,16 @@ export const statisticsScenes: Scenes = {
   },
   'first-session': async (app) => {
     await app.launch({ settings: { trainerSetup: SHORT_SETUP } });
-    await app.press(app.t('trainer.start', { count: SHORT_SETUP.length }));
+    await startShortSession(app);
     await finishChoiceSession(app);
-    await app.press(app.t('common.done'));
+    await pressInSession(app, app.t('common.done'));
     await openStatistics(app);
+    await scrollToText(app, app.t('statistics.boxes.remark'));
   },
   month: openSampleStatistics,
-  'month-confused': async (app) => {
-    await openSampleStatistics(app);
-    const heading = app.page.getByText(app.t('statistics.confused.title'));
-    await heading.evaluate((element) => element.scrollIntoView());
-  },
-  'month-readiness': async (app) => {
-    await openSampleStatistics(app);
-    const heading = app.page.getByText(app.t('statistics.readiness.title'));
-    await heading.evaluate((element) => element.scrollIntoView());
-  },
+  'month-accuracy': (app) => openSection(app, app.t('statistics.accuracy.title')),
+  'month-confused': (app) => openSection(app, app.t('statistics.confused.title')),
+  'month-families': (app) => openSection(app, app.t('statistics.families.title')),
+  'month-forecast': (app) => openSection(app, app.t('statistics.forecast.title')),
+  'month-readiness': (app) => openSection(app, app.t('statistics.readiness.title')),
 };

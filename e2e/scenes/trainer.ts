@@ -1,8 +1,15 @@
 import type { SessionSetup } from '~/domain/trainer/sessionSetup';
 
 import type { AppDriver } from '../AppDriver';
+import { createExamDateSeeder } from '../examSeeders';
 import { createListSeeder, seedSampleHistory } from '../seeders';
-import { finishChoiceSession, pressInSession, SHORT_SETUP } from '../trainerSteps';
+import {
+  finishChoiceSession,
+  pressInSession,
+  scrollToText,
+  SHORT_SETUP,
+  startShortSession,
+} from '../trainerSteps';
 import type { Scenes } from './scene';
 
 const LIST_SCOPE = { kind: 'list', listId: 'Frühblüher' } as const;
@@ -17,8 +24,7 @@ async function startSession(
     seed: createListSeeder(LIST_SCOPE.listId, [scientificName]),
     settings: { trainerSetup: { ...SHORT_SETUP, scope: LIST_SCOPE, ...setup } },
   });
-  await app.press(app.t('trainer.start', { count: SHORT_SETUP.length }));
-  await app.waitForText(app.t('trainer.quit'));
+  await startShortSession(app);
 }
 
 async function answerWrongly(app: AppDriver) {
@@ -26,9 +32,22 @@ async function answerWrongly(app: AppDriver) {
   await pressInSession(app, /Primula veris/);
 }
 
+async function openComparison(app: AppDriver) {
+  await answerWrongly(app);
+  await app.press(app.t('trainer.compare.title'));
+}
+
 export const trainerScenes: Scenes = {
   'home-first-day': (app) => app.launch(),
   home: (app) => app.launch({ seed: seedSampleHistory }),
+  'home-setup': async (app) => {
+    await app.launch();
+    await scrollToText(app, app.t('trainer.length'));
+  },
+  'home-error': async (app) => {
+    await app.launch({ seed: (connection) => connection.execute('DROP TABLE taxon_progress') });
+    await app.waitForText(app.t('common.loadFailedTitle'));
+  },
   'home-empty-list': (app) =>
     app.launch({
       seed: createListSeeder(LIST_SCOPE.listId, []),
@@ -54,9 +73,14 @@ export const trainerScenes: Scenes = {
     await pressInSession(app, /Primula elatior/);
   },
   'answer-wrong': answerWrongly,
-  compare: async (app) => {
+  'answer-wrong-hint': async (app) => {
     await answerWrongly(app);
-    await app.press(app.t('trainer.compare.title'));
+    await scrollToText(app, app.t('trainer.compare.title'));
+  },
+  compare: openComparison,
+  'compare-table': async (app) => {
+    await openComparison(app);
+    await scrollToText(app, app.t('trainer.compare.decisive', { character: '' }));
   },
   covered: (app) => startSession(app, { mode: 'covered' }),
   'covered-revealed': async (app) => {
@@ -76,8 +100,13 @@ export const trainerScenes: Scenes = {
   },
   'family-features': (app) => startSession(app, { subject: 'familyFeatures' }),
   summary: async (app) => {
-    await app.launch({ settings: { trainerSetup: SHORT_SETUP } });
-    await app.press(app.t('trainer.start', { count: SHORT_SETUP.length }));
+    await app.launch({ seed: createExamDateSeeder(42), settings: { trainerSetup: SHORT_SETUP } });
+    await startShortSession(app);
     await finishChoiceSession(app);
+  },
+  'summary-all-correct': async (app) => {
+    await startSession(app);
+    await finishChoiceSession(app, /Primula elatior/);
+    await scrollToText(app, app.t('trainer.summary.allCorrect'));
   },
 };

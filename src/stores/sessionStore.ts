@@ -4,7 +4,6 @@ import { type Attempt, recordAttempt, undoAttempt } from '~/db/user/sessions';
 import type { DatabaseTask } from '~/db/user/userDatabase';
 import { toLocalDate } from '~/domain/localDate';
 import type { Answer } from '~/domain/trainer/answer';
-import type { Progress } from '~/domain/trainer/leitner';
 import type { Question } from '~/domain/trainer/question';
 import type { Adapters } from '~/platform/adapters';
 import type { SessionPlan } from '~/services/planSession';
@@ -25,6 +24,8 @@ export interface SessionState {
   goToNextQuestion(): void;
   /** Drops the current question without touching its box. */
   skipQuestion(): void;
+  /** Calls `leave`, unless the tap is the second of a double tap. */
+  leaveSummary(leave: () => void): void;
 }
 
 export function createSessionStore(
@@ -62,7 +63,7 @@ export function createSessionStore(
       localDate: toLocalDate(time),
     };
     return writeExclusively(async (connection) => {
-      const previousProgress: Progress | undefined = await recordAttempt(connection, attempt);
+      const previousProgress = await recordAttempt(connection, attempt);
       undoLastAttempt = (laterConnection) =>
         undoAttempt(laterConnection, attempt, previousProgress);
     });
@@ -103,6 +104,9 @@ export function createSessionStore(
           questions: questions.filter((_, index) => index !== questionIndex),
           isRevealed: false,
         });
+      },
+      leaveSummary(leave) {
+        if (beginStep()) leave();
       },
     };
   });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addMilliseconds } from 'date-fns';
 
 import { launchApp, press } from '../launchApp';
-import { getOptions, readTable, startListSession } from '../trainerActions';
+import { answerWithFirstOption, getOptions, readTable, startListSession } from '../trainerActions';
 
 it('leaves a species unrated if the second tap on Reveal lands on a rating', async () => {
   const device = await startListSession(['Bellis perennis'], { mode: 'covered' });
@@ -13,6 +13,16 @@ it('leaves a species unrated if the second tap on Reveal lands on a rating', asy
 
   expect(screen.getByText('Bellis perennis')).toBeOnTheScreen();
   expect(await readTable(device, 'attempt')).toEqual([]);
+});
+
+it('keeps the summary open if the second tap on See result lands on Done', async () => {
+  const device = await startListSession(['Bellis perennis'], { length: 1 });
+  await answerWithFirstOption(1);
+
+  device.time = addMilliseconds(device.time, 80);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Done' })));
+
+  expect(screen.getByText('Session complete')).toBeOnTheScreen();
 });
 
 it('stores one attempt for two options tapped in one frame', async () => {

@@ -51,6 +51,14 @@ describe('setup', () => {
     expect(await screen.findByRole('button', { name: /^Start/ })).toBeDisabled();
   });
 
+  it('leads from an empty list to adding species', async () => {
+    await launchApp(await createDeviceWithList([]));
+
+    await press('Add species');
+
+    expect(await screen.findByRole('searchbox')).toBeOnTheScreen();
+  });
+
   it('falls back to Level 1 if the chosen list was deleted', async () => {
     const trainerSetup = { ...LEVEL_1_SETUP, scope: { kind: 'list', listId: 'deleted' } };
 

@@ -8,6 +8,7 @@ import {
   type WrittenAnswer,
   type WrittenGrade,
 } from '~/domain/trainer/grading';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { SpeciesNames } from '../SpeciesNames';
 import { GradedField } from './GradedField';
@@ -23,14 +24,15 @@ interface GradedAnswerProps {
 /** The species with the points for it, and the two graded fields. */
 export function GradedAnswer({ species, answer, grade, rules }: GradedAnswerProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const total = { points: sumPoints(grade), maxPoints: sumPoints(rules) };
   return (
     <View className="gap-3.5 px-4">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="shrink">
+      <View className={isLargeText ? 'gap-1' : 'flex-row items-center gap-3'}>
+        <View className={isLargeText ? undefined : 'flex-1'}>
           <SpeciesNames species={species} />
         </View>
-        <View accessible className="items-end">
+        <View accessible className={isLargeText ? 'flex-row items-center gap-2' : 'items-end'}>
           <Text variant="title">{t('trainer.written.pointsOf', total)}</Text>
           <Text variant="caption" color="textMuted">
             {t('trainer.written.points')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { NameGrade } from '~/domain/trainer/grading';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { ScientificName } from '../ScientificName';
 import { Icon } from '../ui/Icon';
@@ -37,11 +38,13 @@ interface GradedFieldProps {
 export function GradedField(props: GradedFieldProps) {
   const { label, text, grade, solution, isUpright, isGenusOnly, score } = props;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const wrongResult = isGenusOnly ? 'partial' : 'wrong';
   const result = grade.isCorrect ? 'right' : wrongResult;
   const { icon, color, className } = RESULT_STYLES[result];
   const resultLabel = t(grade.isCorrect ? 'trainer.correct' : 'trainer.wrong');
   const correction = grade.isCorrect ? grade.correctedSpelling : solution;
+  const resultIcon = <Icon name={icon} size={24} color={color} />;
 
   return (
     <View className="gap-1.5">
@@ -49,13 +52,15 @@ export function GradedField(props: GradedFieldProps) {
         {label}
       </Text>
       <View
+        accessible
         className={clsx(
-          'min-h-13 flex-row items-center gap-3 rounded-field border-2 px-3.5 py-1.5',
+          'min-h-13 rounded-field border-2 px-3.5 py-1.5',
+          !isLargeText && 'flex-row items-center gap-3',
           className,
         )}
       >
-        <Icon name={icon} size={24} color={color} />
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        {!isLargeText && resultIcon}
+        <View className={isLargeText ? undefined : 'flex-1'}>
           {text.trim() === '' ? (
             <Text color="textMuted">{t('trainer.written.noAnswer')}</Text>
           ) : (
@@ -64,9 +69,12 @@ export function GradedField(props: GradedFieldProps) {
               isUpright={isUpright}
               variant="scientificField"
               color="text"
-              className={clsx('shrink', result === 'wrong' && 'line-through')}
+              className={result === 'wrong' ? 'line-through' : undefined}
             />
           )}
+        </View>
+        <View className="flex-row items-center gap-2">
+          {isLargeText && resultIcon}
           <Text variant="labelStrong" color={color}>
             {score ? t('trainer.written.pointsOf', score) : resultLabel}
           </Text>

@@ -26,12 +26,12 @@ export const exam: typeof english = {
     ofQuestions: 'von {{targetCount}} Fragen',
     train_one: '{{count}} Frage beantworten',
     train_other: '{{count}} Fragen beantworten',
-    goal: 'In diesem Tempo hast du bis zur Prüfung alle {{total}} Arten gesehen und mindestens {{goalPercent}}\u00a0% davon in Fach {{box}} oder höher.',
+    goal: 'In diesem Tempo hast du bis zur Prüfung alle {{total}} Arten gesehen und mindestens {{goalPercent}}\u00a0% davon in Fach\u00a0{{box}} oder höher.',
     assumption:
       'Der Plan rechnet mit {{accuracyPercent}}\u00a0% richtigen Antworten und wird täglich an deinen Fortschritt angepasst.',
     tooShort: 'Bis zur Prüfung reicht die Zeit nicht für alles',
     shortfall:
-      'Selbst mit {{targetCount}} Fragen am Tag bleiben etwa {{belowGoalCount}} der {{total}} Arten unter Fach {{box}}.',
+      'Selbst mit {{targetCount}} Fragen am Tag bleiben etwa {{belowGoalCount}} der {{total}} Arten unter Fach\u00a0{{box}}.',
     unseen_one: 'Etwa {{count}} kommt gar nicht an die Reihe.',
     unseen_other: 'Etwa {{count}} kommen gar nicht an die Reihe.',
     shortfallAdvice: 'Wähle einen späteren Termin oder eine kleinere Stufe oder Liste.',
@@ -61,13 +61,14 @@ export const exam: typeof english = {
     runningDetail: '{{level}} · noch {{time}}',
     expiredDetail: '{{level}} · Zeit abgelaufen',
     resume: 'Prüfung fortsetzen',
-    seeResult: 'Zum Ergebnis',
+    resumeShort: 'Fortsetzen',
     discard: 'Verwerfen',
     discardTitle: 'Diese Prüfung verwerfen?',
-    discardMessage: 'Ihre Antworten werden gelöscht, und sie erhält kein Ergebnis.',
+    discardMessage: 'Deine Antworten werden gelöscht, und es gibt kein Ergebnis.',
     discardConfirm: 'Prüfung verwerfen',
 
     timeLeft: 'noch {{time}}',
+    timeRunningOut: 'Es bleiben weniger als zwei Minuten.',
     overview: 'Übersicht',
     answeredPlant: 'Pflanze {{position}}, beantwortet',
     openPlant: 'Pflanze {{position}}, nicht beantwortet',
@@ -85,7 +86,7 @@ export const exam: typeof english = {
     quitTitle: 'Prüfung verlassen?',
     quitMessage:
       'Deine Antworten sind gespeichert und du kannst zurückkehren, aber die Zeit läuft weiter.',
-    quitConfirm: 'Prüfung verlassen',
+    quitConfirm: 'Verlassen',
     timeUp: 'Die Zeit ist um. Deine Prüfung wurde abgegeben.',
 
     result: 'Ergebnis',
@@ -100,7 +101,7 @@ export const exam: typeof english = {
     review: 'Deine Antworten',
     plant: 'Pflanze {{position}}',
     yourAnswer: 'Deine Antwort: {{text}}',
-    trainMissed_one: '{{count}} verfehlte Art üben',
-    trainMissed_other: '{{count}} verfehlte Arten üben',
+    trainMissed_one: '{{count}} nicht erkannte Art üben',
+    trainMissed_other: '{{count}} nicht erkannte Arten üben',
   },
 };

@@ -3,6 +3,7 @@ import type { statistics as english } from '../en/statistics';
 export const statistics: typeof english = {
   title: 'Statistik',
   empty: 'Starte eine Trainingsrunde, um deinen Fortschritt zu sehen.',
+  emptyDetail: 'Hier zählen Runden zu Arten, nicht die zu Familien oder Gattungen.',
   startTraining: 'Training starten',
   dueToday: 'heute fällig',
   learnedOf: 'von {{total}} gelernt',

@@ -9,8 +9,9 @@ export const trainer: typeof english = {
   learnedPercent: '{{value}}\u00a0% gelernt',
   learnedCount: '{{count}} gelernt',
   learningCount: '{{count}} in Arbeit',
-  newCount: '{{count}} noch nicht gesehen',
+  newCount: '{{count}} nicht gesehen',
   emptyScope: 'Diese Liste enthält noch keine Arten. Füge welche hinzu oder wähle eine Stufe.',
+  addSpecies: 'Arten hinzufügen',
   approximatePool: 'Dieser Artenpool ist geschätzt und nicht die offizielle Liste.',
   statistics: 'Statistik',
   mockExam: 'Probeprüfung',
@@ -25,6 +26,8 @@ export const trainer: typeof english = {
   modes: { mc: 'Auswahl', covered: 'Verdeckt', written: 'Schriftlich' },
   length: 'Länge',
   start: '{{count}} Fragen starten',
+  startShort: 'Starten',
+  trainShort: 'Üben',
 
   quit: 'Beenden',
   progressSaved: 'Deine bisherigen Antworten sind gespeichert.',
@@ -46,7 +49,8 @@ export const trainer: typeof english = {
   announceWrong: 'Falsch. Die Antwort ist {{name}}',
   next: 'Weiter',
   finish: 'Zum Ergebnis',
-  coveredHint: 'Sag dir den Namen vor und decke ihn dann auf.',
+  finishShort: 'Ergebnis',
+  coveredHint: 'Überlege dir den Namen und decke ihn dann auf.',
   reveal: 'Aufdecken',
   knewIt: 'Gewusst',
   didNotKnow: 'Nicht gewusst',
@@ -54,7 +58,7 @@ export const trainer: typeof english = {
   keyFeatures: 'Kennmerkmale',
   featuresOf: 'Merkmale: {{name}}',
   pictured: 'Abgebildet',
-  example: 'Ein Vertreter',
+  example: 'Beispielart',
   portrait: 'Porträt',
 
   written: {

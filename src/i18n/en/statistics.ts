@@ -1,6 +1,7 @@
 export const statistics = {
   title: 'Statistics',
   empty: 'Start a training session to see progress.',
+  emptyDetail: 'Sessions on species count here, not those on families or genera.',
   startTraining: 'Start training',
   dueToday: 'due today',
   learnedOf: 'of {{total}} learned',

@@ -9,6 +9,7 @@ export const trainer = {
   learningCount: '{{count}} learning',
   newCount: '{{count}} not yet seen',
   emptyScope: 'This list has no species yet. Add some, or choose a level.',
+  addSpecies: 'Add species',
   approximatePool: 'This pool is an estimate, not the official list.',
   statistics: 'Statistics',
   mockExam: 'Mock exam',
@@ -23,6 +24,8 @@ export const trainer = {
   modes: { mc: 'Multiple choice', covered: 'Covered', written: 'Written' },
   length: 'Length',
   start: 'Start {{count}} questions',
+  startShort: 'Start',
+  trainShort: 'Train',
 
   quit: 'Quit',
   progressSaved: 'Your answers so far are saved.',
@@ -44,6 +47,7 @@ export const trainer = {
   announceWrong: 'Wrong. The answer is {{name}}',
   next: 'Next',
   finish: 'See result',
+  finishShort: 'Result',
   coveredHint: 'Say the name to yourself, then reveal it.',
   reveal: 'Reveal',
   knewIt: 'Knew it',
@@ -52,7 +56,7 @@ export const trainer = {
   keyFeatures: 'Key features',
   featuresOf: 'Features of {{name}}',
   pictured: 'Pictured',
-  example: 'A member',
+  example: 'Example species',
   portrait: 'Portrait',
 
   written: {

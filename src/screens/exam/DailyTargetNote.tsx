@@ -5,6 +5,7 @@ import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import type { Scope } from '~/domain/trainer/scope';
 import { type ExamPlan, getTargetFraction } from '~/services/examPlan';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { formatTargetProgress } from './plan/planText';
 import { useDailyTarget, useExamPlan } from './plan/useExamPlan';
@@ -18,13 +19,16 @@ export function DailyTargetNote({ scope }: { scope: Scope }) {
 
 function TargetProgress({ plan }: { plan: ExamPlan }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const target = useDailyTarget(plan).data;
   if (!target) return null;
   const isReached = getTargetFraction(plan, target) === 1;
   const color = isReached ? 'primary' : 'textSecondary';
   return (
     <View className="flex-row items-center gap-1.5">
-      <Icon name={isReached ? 'checkmark-circle' : 'flag-outline'} size={18} color={color} />
+      {!isLargeText && (
+        <Icon name={isReached ? 'checkmark-circle' : 'flag-outline'} size={18} color={color} />
+      )}
       <Text variant="label" color={color} className="shrink">
         {formatTargetProgress(plan, target, t)}
       </Text>

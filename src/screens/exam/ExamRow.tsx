@@ -3,10 +3,12 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '~/components/ui/Icon';
 import { Divider } from '~/components/ui/Section';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 interface ExamRowProps {
+  /** Omitted under large text. */
   leading: ReactNode;
-  /** Defaults to a chevron. */
+  /** Defaults to a chevron, which also replaces it under large text. */
   trailing?: ReactNode;
   onPress: () => void;
   children: ReactNode;
@@ -14,6 +16,7 @@ interface ExamRowProps {
 
 /** A row of the Trainer tab, where dividers span the full width. */
 export function ExamRow({ leading, trailing, onPress, children }: ExamRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <>
       <Pressable
@@ -21,9 +24,9 @@ export function ExamRow({ leading, trailing, onPress, children }: ExamRowProps) 
         onPress={onPress}
         className="min-h-12 flex-row items-center gap-2.5 bg-surface px-4 py-2.5 active:bg-fieldFill"
       >
-        {leading}
+        {!isLargeText && leading}
         <View className="flex-1">{children}</View>
-        {trailing ?? <Icon name="chevron-forward" size={16} color="textMuted" />}
+        {(!isLargeText && trailing) || <Icon name="chevron-forward" size={16} color="textMuted" />}
       </Pressable>
       <Divider />
     </>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { ProgressRing } from '~/components/charts/ProgressRing';
+import { ScoreHeading } from '~/components/charts/ScoreHeading';
 import { ResultGrid } from '~/components/ResultGrid';
 import { ActionBar } from '~/components/ui/ActionBar';
 import { Button } from '~/components/ui/Button';
@@ -12,12 +13,14 @@ import { SectionGap } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import type { StoredMockExam } from '~/db/user/mockExams';
 import { scoreMockExam } from '~/domain/exam/mockExam';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useInstalledPack } from '~/hooks/useContent';
 import { useLevelTitle } from '~/hooks/useLevelTitle';
 import { useStartSession } from '~/hooks/useStartSession';
 import { useUserQuery } from '~/hooks/useUserQuery';
 import type { ScreenProps } from '~/navigation/routes';
 import { type LoadedMockExam, loadMockExam } from '~/services/mockExam';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { AnswerList } from './mock/AnswerList';
 import { VERDICT_STYLES, VerdictLabel } from './mock/VerdictLabel';
@@ -66,6 +69,7 @@ function ExamResult({ exam, questions }: LoadedMockExam) {
             icon="play"
             className="grow"
             label={t('exam.mock.trainMissed', { count: missedCount })}
+            shortLabel={t('trainer.trainShort')}
             onPress={() =>
               startSession({ scope: { kind: 'species', speciesIds }, length: missedCount })
             }
@@ -80,28 +84,29 @@ function ScoreHeader({ exam }: { exam: StoredMockExam }) {
   const { t } = useTranslation();
   const levelTitle = useLevelTitle()(exam.level);
   const { verdict, ...score } = scoreMockExam(exam.format, exam);
+  const isLargeText = useIsLargeText();
+  useAnnouncement(`${t(`exam.mock.verdicts.${verdict}`)}: ${t('exam.mock.score', score)}`);
   return (
     <View className="gap-1.5 px-4 pb-3.5 pt-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-3">
-        <View className="shrink">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
           <Text variant="overline" color="textMuted">
             {levelTitle}
             {exam.format.isPractice && ` · ${t('exam.mock.practiceFormat')}`}
           </Text>
-          <Text variant="display">
-            {t('exam.mock.pointValue', score)}
-            <Text variant="titleInline" color="textSecondary">
-              {' '}
-              {t('exam.mock.ofPoints', score)}
-            </Text>
-          </Text>
+          <ScoreHeading
+            value={t('exam.mock.pointValue', score)}
+            suffix={t('exam.mock.ofPoints', score)}
+          />
           <VerdictLabel verdict={verdict} />
         </View>
-        <ProgressRing
-          size={76}
-          fraction={score.points / score.maxPoints}
-          color={VERDICT_STYLES[verdict].color}
-        />
+        {!isLargeText && (
+          <ProgressRing
+            size={76}
+            fraction={score.points / score.maxPoints}
+            color={VERDICT_STYLES[verdict].color}
+          />
+        )}
       </View>
       <Text variant="caption" color="textMuted">
         {t('exam.mock.thresholds', score)}

@@ -8,6 +8,7 @@ import { SectionGap, SectionHeader } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import type { ConfusedPair } from '~/domain/statistics/weakSpots';
 import { usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 export function ConfusedPairsSection({ pairs }: { pairs: ConfusedPair[] }) {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function ConfusedPairsSection({ pairs }: { pairs: ConfusedPair[] }) {
 function ConfusedPairRow({ first, second, count }: ConfusedPair) {
   const { t } = useTranslation();
   const push = usePush();
+  const isLargeText = useIsLargeText();
   const thumbnails = (
     <View className="flex-row gap-0.5 overflow-hidden rounded-thumbnail">
       {[first, second].map(({ id, thumbnailFile }) => (
@@ -37,11 +39,11 @@ function ConfusedPairRow({ first, second, count }: ConfusedPair) {
   );
   return (
     <ListRow
-      leading={thumbnails}
+      leading={!isLargeText && thumbnails}
       onPress={() => push('Compare', { firstSpeciesId: first.id, secondSpeciesId: second.id })}
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <View className="grow basis-32">
+      <View className={isLargeText ? undefined : 'flex-row items-center gap-2'}>
+        <View className={isLargeText ? 'gap-2.5' : 'flex-1'}>
           <ScientificName name={first.scientificName} color="text" />
           <ScientificName name={second.scientificName} color="text" />
         </View>

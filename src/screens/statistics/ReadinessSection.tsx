@@ -5,9 +5,11 @@ import { ProgressRing } from '~/components/charts/ProgressRing';
 import { SectionGap, SectionHeader } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import type { Readiness } from '~/domain/statistics/readiness';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 export function ReadinessSection({ readiness }: { readiness: Readiness }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { fraction, ...counts } = readiness;
   return (
     <>
@@ -24,7 +26,7 @@ export function ReadinessSection({ readiness }: { readiness: Readiness }) {
             {t(`statistics.readiness.${fraction === null ? 'pending' : 'basis'}`, counts)}
           </Text>
         </View>
-        {fraction !== null && <ProgressRing size={64} fraction={fraction} />}
+        {fraction !== null && !isLargeText && <ProgressRing size={64} fraction={fraction} />}
       </View>
     </>
   );

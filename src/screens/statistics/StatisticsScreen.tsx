@@ -54,7 +54,7 @@ function ScopeStatistics({ scope, statistics }: { scope: Scope; statistics: Stat
       <StatusMessage
         icon="stats-chart-outline"
         title={t('statistics.empty')}
-        message={hasSpecies ? undefined : t('trainer.emptyScope')}
+        message={t(hasSpecies ? 'statistics.emptyDetail' : 'trainer.emptyScope')}
         action={hasSpecies ? startTraining : undefined}
       />
     );
@@ -77,7 +77,12 @@ function ScopeStatistics({ scope, statistics }: { scope: Scope; statistics: Stat
         <ReadinessSection readiness={statistics.readiness} />
       </ScrollView>
       <ActionBar>
-        <Button icon="play" className="grow" {...(dueLength > 0 ? trainDue : startTraining)} />
+        <Button
+          icon="play"
+          className="grow"
+          shortLabel={t('trainer.trainShort')}
+          {...(dueLength > 0 ? trainDue : startTraining)}
+        />
       </ActionBar>
     </>
   );

@@ -8,9 +8,11 @@ import { SectionGap, SectionHeader } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import type { WeakFamily } from '~/domain/statistics/weakSpots';
 import { useStartSession } from '~/hooks/useStartSession';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 export function WeakFamiliesSection({ families }: { families: WeakFamily[] }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const startSession = useStartSession();
   if (families.length === 0) return null;
   return (
@@ -23,7 +25,11 @@ export function WeakFamiliesSection({ families }: { families: WeakFamily[] }) {
       {families.map(({ family, members, answerCount, correctCount }) => (
         <ListRow
           key={family.id}
-          leading={<ProgressRing size={48} color="warning" fraction={correctCount / answerCount} />}
+          leading={
+            !isLargeText && (
+              <ProgressRing size={48} color="warning" fraction={correctCount / answerCount} />
+            )
+          }
           trailing={<Icon name="play-circle" size={28} color="primary" />}
           onPress={() =>
             startSession({ scope: { kind: 'species', speciesIds: members.map(({ id }) => id) } })

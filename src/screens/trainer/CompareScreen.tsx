@@ -15,7 +15,7 @@ import { useLookalikes } from '~/hooks/usePortraits';
 import { useStartSession } from '~/hooks/useStartSession';
 import type { ScreenProps } from '~/navigation/routes';
 
-import { ComparedSpecies } from './compare/ComparedSpecies';
+import { ComparisonHeader } from './compare/ComparisonHeader';
 import { ComparisonTable } from './compare/ComparisonTable';
 
 const PAIR_SESSION_LENGTH = 10;
@@ -35,10 +35,7 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
           const lookalike = lookalikes.find(({ otherSpeciesId }) => otherSpeciesId === second.id);
           return (
             <ScrollView>
-              <View className="flex-row gap-0.5">
-                <ComparedSpecies species={first} />
-                <ComparedSpecies species={second} />
-              </View>
+              <ComparisonHeader pair={[first, second]} />
               {lookalike?.isDangerous ? <DangerNotice /> : <SectionGap />}
               <ComparisonTable
                 first={first}
@@ -54,6 +51,7 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
           className="grow"
           icon="play"
           label={t('trainer.compare.trainPair')}
+          shortLabel={t('trainer.trainShort')}
           onPress={() =>
             startSession({ scope: { kind: 'species', speciesIds }, length: PAIR_SESSION_LENGTH })
           }

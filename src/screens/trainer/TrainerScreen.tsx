@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '~/components/ui/ActionBar';
 import { Button } from '~/components/ui/Button';
@@ -23,10 +24,13 @@ import { SetupControls } from './home/SetupControls';
 import { TrainerHero } from './home/TrainerHero';
 import { TrainerLinks } from './home/TrainerLinks';
 
+// Beyond this offset the hero's title would move under the status bar.
+const MAX_UNCOVERED_SCROLL_OFFSET = 8;
+
 export function TrainerScreen() {
   const recordsQuery = useUserQuery(['trainerRecords'], readTrainerRecords);
   return (
-    <Screen isFullBleed>
+    <Screen isFullBleed={!recordsQuery.isLoadingError}>
       <QueryView query={recordsQuery}>{(records) => <TrainerHome records={records} />}</QueryView>
     </Screen>
   );
@@ -37,6 +41,8 @@ function TrainerHome({ records }: { records: TrainerRecords }) {
   const startSession = useStartSession();
   const catalog = useCatalog();
   const today = useToday();
+  const { top } = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const storedSetup = useSettingsStore((settings) => settings.trainerSetup);
   const setup = useMemo(
     () => ({ ...storedSetup, scope: replaceDeletedList(storedSetup.scope, records.lists) }),
@@ -51,8 +57,15 @@ function TrainerHome({ records }: { records: TrainerRecords }) {
 
   return (
     <>
-      <ScrollView contentContainerClassName="grow" bounces={false}>
-        <TrainerHero overview={overview} />
+      <ScrollView
+        contentContainerClassName="grow"
+        bounces={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > MAX_UNCOVERED_SCROLL_OFFSET)
+        }
+      >
+        <TrainerHero overview={overview} isUnderStatusBar={!isScrolled} />
         <ScopeProgress
           scope={setup.scope}
           summary={overview.summary}
@@ -64,11 +77,15 @@ function TrainerHome({ records }: { records: TrainerRecords }) {
         <SectionGap />
         <SetupControls setup={setup} onChange={changeSetup} />
       </ScrollView>
+      {isScrolled && (
+        <View className="absolute inset-x-0 top-0 bg-surface" style={{ height: top }} />
+      )}
       <ActionBar isAboveTabBar>
         <Button
           icon="play"
           className="grow"
           label={t('trainer.start', { count: setup.length })}
+          shortLabel={t('trainer.startShort')}
           isDisabled={overview.summary.totalCount === 0}
           onPress={() => startSession(setup)}
         />

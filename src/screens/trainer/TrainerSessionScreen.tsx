@@ -24,6 +24,7 @@ import { SessionHeader } from './session/SessionHeader';
 import { SessionSummary } from './summary/SessionSummary';
 
 export function TrainerSessionScreen({ route, navigation }: ScreenProps<'TrainerSession'>) {
+  const { t } = useTranslation();
   const pack = useInstalledPack();
   const userDatabase = useUserDatabase();
   const adapters = useAdapters();
@@ -34,7 +35,7 @@ export function TrainerSessionScreen({ route, navigation }: ScreenProps<'Trainer
   });
   return (
     <Screen>
-      {planQuery.isError && <NavigationBar title="" />}
+      {planQuery.isError && <NavigationBar title={t('trainer.title')} />}
       <QueryView query={planQuery}>
         {(plan) => (
           <RunningSession
@@ -85,8 +86,8 @@ function RunningSession({ plan, onAgain, onClose }: RunningSessionProps) {
       <SessionSummary
         setup={plan.session}
         results={questions.map((question, index) => ({ question, answer: answers[index] }))}
-        onAgain={onAgain}
-        onDone={onClose}
+        onAgain={() => state.leaveSummary(onAgain)}
+        onDone={() => state.leaveSummary(onClose)}
       />
     );
   }

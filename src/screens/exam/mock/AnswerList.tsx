@@ -9,6 +9,7 @@ import { Text } from '~/components/ui/Text';
 import type { ExamFormat } from '~/domain/catalog';
 import { isAnswered, type MockExamQuestion } from '~/domain/exam/mockExam';
 import { sumPoints } from '~/domain/trainer/grading';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { AnswerSheet } from './AnswerSheet';
 
@@ -19,6 +20,7 @@ interface AnswerListProps {
 
 export function AnswerList({ questions, format }: AnswerListProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [openQuestion, setOpenQuestion] = useState<MockExamQuestion | null>(null);
 
   function formatAnswer(question: MockExamQuestion): string {
@@ -29,7 +31,10 @@ export function AnswerList({ questions, format }: AnswerListProps) {
 
   return (
     <>
-      <SectionHeader title={t('exam.mock.review')} trailing={t('exam.mock.points')} />
+      <SectionHeader
+        title={t('exam.mock.review')}
+        trailing={isLargeText ? undefined : t('exam.mock.points')}
+      />
       {questions.map((question) => (
         <SpeciesRow
           key={question.index}

@@ -33,6 +33,7 @@ export function StartExamButton({ level }: { level: LevelCode }) {
       icon="play"
       className="grow"
       label={t('exam.mock.start')}
+      shortLabel={t('trainer.startShort')}
       onPress={() => void startExam()}
     />
   );
@@ -58,13 +59,15 @@ export function ResumeExamButtons({ exam }: { exam: MockExam }) {
     <>
       <Button
         variant="neutral"
-        className="grow"
+        icon="trash-outline"
+        isCollapsible
         label={t('exam.mock.discard')}
         onPress={() => void confirmDiscarding()}
       />
       <Button
         className="grow"
-        label={t(hasTimeLeft ? 'exam.mock.resume' : 'exam.mock.seeResult')}
+        label={t(hasTimeLeft ? 'exam.mock.resume' : 'trainer.finish')}
+        shortLabel={t(hasTimeLeft ? 'exam.mock.resumeShort' : 'trainer.finishShort')}
         onPress={() => push('MockExam', { examId: exam.id })}
       />
     </>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import { formatDuration, type MockExam } from '~/domain/exam/mockExam';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 
 import { useRemainingSeconds } from './useRemainingSeconds';
 
@@ -20,6 +21,7 @@ export function ExamClock({ exam, onTimeUp }: { exam: MockExam; onTimeUp: () => 
   }, [isTimeUp]);
 
   const isRunningOut = remainingSeconds <= WARNING_SECONDS;
+  useAnnouncement(isRunningOut && !isTimeUp ? t('exam.mock.timeRunningOut') : undefined);
   const color = isRunningOut ? 'danger' : 'textSecondary';
   return (
     <View role="timer" className="flex-row items-center gap-1.5">

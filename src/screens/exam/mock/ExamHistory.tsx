@@ -10,6 +10,7 @@ import { scoreMockExam } from '~/domain/exam/mockExam';
 import { useLanguage } from '~/hooks/useLanguage';
 import { formatDateTime } from '~/i18n/formatDateTime';
 import { usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { VERDICT_STYLES, VerdictLabel } from './VerdictLabel';
 
@@ -34,15 +35,18 @@ function HistoryRow({ exam }: { exam: StoredMockExam }) {
   const { t } = useTranslation();
   const push = usePush();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const { points, maxPoints, verdict } = scoreMockExam(exam.format, exam);
   return (
     <ListRow
       leading={
-        <ProgressRing
-          size={48}
-          fraction={points / maxPoints}
-          color={VERDICT_STYLES[verdict].color}
-        />
+        !isLargeText && (
+          <ProgressRing
+            size={48}
+            fraction={points / maxPoints}
+            color={VERDICT_STYLES[verdict].color}
+          />
+        )
       }
       onPress={() => push('MockExamResult', { examId: exam.id })}
     >

@@ -7,6 +7,7 @@ import { SectionHeader } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import type { Level } from '~/domain/catalog';
 import { getPointThresholds } from '~/domain/exam/mockExam';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 export function FormatSummary({ level }: { level: Level }) {
   const { t } = useTranslation();
@@ -54,9 +55,10 @@ export function FormatSummary({ level }: { level: Level }) {
 }
 
 function RuleRow({ icon, text }: { icon: IconName; text: string }) {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row gap-3">
-      <Icon name={icon} color="primary" />
+      {!isLargeText && <Icon name={icon} color="primary" />}
       <Text color="textSecondary" className="flex-1">
         {text}
       </Text>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Button } from '~/components/ui/Button';
-import { Icon } from '~/components/ui/Icon';
 import { Sheet } from '~/components/ui/Sheet';
 import { Text } from '~/components/ui/Text';
 import { isAnswered, type MockExamQuestion } from '~/domain/exam/mockExam';
@@ -31,12 +30,13 @@ export function QuestionGridSheet(props: QuestionGridSheetProps) {
               key={question.index}
               role="button"
               aria-label={t(`exam.mock.${hasAnswer ? 'answered' : 'open'}Plant`, { position })}
+              accessibilityState={{ selected: index === currentIndex }}
               onPress={() => onSelect(index)}
               className="w-[19.9%] p-1 active:opacity-70"
             >
               <View
                 className={clsx(
-                  'min-h-14 items-center justify-center rounded-field border-2 py-1',
+                  'min-h-14 items-center justify-center gap-0.5 rounded-field border-2 py-1',
                   hasAnswer ? 'bg-primarySubtle' : 'bg-fieldFill',
                   index === currentIndex ? 'border-primary' : 'border-transparent',
                 )}
@@ -44,7 +44,12 @@ export function QuestionGridSheet(props: QuestionGridSheetProps) {
                 <Text variant="headline" color={hasAnswer ? 'primary' : 'text'}>
                   {position}
                 </Text>
-                {hasAnswer && <Icon name="pencil" size={12} color="primary" />}
+                <View
+                  className={clsx(
+                    'h-1 w-5 rounded-full',
+                    hasAnswer ? 'bg-primary' : 'bg-transparent',
+                  )}
+                />
               </View>
             </Pressable>
           );

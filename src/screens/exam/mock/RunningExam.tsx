@@ -15,8 +15,8 @@ import type { LoadedMockExam } from '~/services/mockExam';
 import { answerConfirmation, requestConfirmation } from '~/stores/confirmationStore';
 import { showToast } from '~/stores/toastStore';
 
-import { ExamClock } from './ExamClock';
 import { ExamQuestion } from './ExamQuestion';
+import { ExamToolbar } from './ExamToolbar';
 import { QuestionGridSheet } from './QuestionGridSheet';
 import { useExamSitting } from './useExamSitting';
 import { SessionHeader } from '../../trainer/session/SessionHeader';
@@ -38,6 +38,8 @@ export function RunningExam({ loadedExam, onEnded, onLeave }: RunningExamProps) 
   const isLast = currentIndex === questions.length - 1;
   usePrefetchedImage(questions.at(currentIndex + 1)?.images.at(0));
   useAndroidBack(() => void confirmLeaving(), phase === 'answering');
+  // `onEnded` replaces the top screen, which must still be this one when the write has finished.
+  useAndroidBack(() => undefined, phase === 'handingIn');
 
   function goToQuestion(index: number) {
     Keyboard.dismiss();
@@ -126,15 +128,11 @@ export function RunningExam({ loadedExam, onEnded, onLeave }: RunningExamProps) 
         answeredCount={answeredCount}
         onQuit={() => void confirmLeaving()}
       />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4">
-        <ExamClock exam={exam} onTimeUp={() => void handleTimeUp()} />
-        <Button
-          variant="text"
-          icon="grid-outline"
-          label={t('exam.mock.overview')}
-          onPress={() => setIsGridOpen(true)}
-        />
-      </View>
+      <ExamToolbar
+        exam={exam}
+        onTimeUp={() => void handleTimeUp()}
+        onOpenGrid={() => setIsGridOpen(true)}
+      />
       <ExamQuestion
         key={currentIndex}
         question={questions[currentIndex]}

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ScoreHeading } from '~/components/charts/ScoreHeading';
 import { Icon } from '~/components/ui/Icon';
 import { ProgressBar } from '~/components/ui/ProgressBar';
 import { Text } from '~/components/ui/Text';
 import type { DailyTarget } from '~/domain/exam/dailyTarget';
 import { ASSUMED_ACCURACY_PERCENT, GOAL_BOX, GOAL_PERCENT } from '~/domain/exam/simulateTraining';
 import { type ExamPlan, getTargetFraction } from '~/services/examPlan';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { formatTargetProgress } from './planText';
 
@@ -20,13 +22,10 @@ export function DailyTargetSection({ plan, target }: DailyTargetSectionProps) {
   const total = plan.speciesIds.length;
   return (
     <View className="gap-3 px-4 pb-4">
-      <Text variant="display">
-        {plan.answeredTodayCount}
-        <Text variant="titleInline" color="textSecondary">
-          {' '}
-          {t('exam.plan.ofQuestions', { targetCount: target.questionCount })}
-        </Text>
-      </Text>
+      <ScoreHeading
+        value={plan.answeredTodayCount}
+        suffix={t('exam.plan.ofQuestions', { targetCount: target.questionCount })}
+      />
       <ProgressBar
         label={formatTargetProgress(plan, target, t)}
         fraction={getTargetFraction(plan, target)}
@@ -52,9 +51,10 @@ type ShortfallWarningProps = NonNullable<DailyTarget['shortfall']> & {
 
 function ShortfallWarning({ unseenCount, ...counts }: ShortfallWarningProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View className="-mx-4 flex-row gap-3 bg-warningSubtle px-4 py-3">
-      <Icon name="warning" color="warning" />
+      {!isLargeText && <Icon name="warning" color="warning" />}
       <View className="flex-1 gap-1">
         <Text variant="labelStrong" color="warning">
           {t('exam.plan.tooShort')}

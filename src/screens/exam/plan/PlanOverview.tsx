@@ -11,6 +11,7 @@ import type { LocalDate } from '~/domain/localDate';
 import { useStartSession } from '~/hooks/useStartSession';
 import { type ExamPlan, needsDailyTarget } from '~/services/examPlan';
 import { useSettingsStore } from '~/stores/settingsStore';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { CalendarTile } from './CalendarTile';
 import { DailyTargetSection } from './DailyTargetSection';
@@ -28,6 +29,7 @@ interface PlanOverviewProps {
 
 export function PlanOverview({ plan, onChangeDate, onRemoveDate }: PlanOverviewProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const startSession = useStartSession();
   const targetQuery = useDailyTarget(plan);
   const readiness = useStatistics(plan.scope).data?.readiness;
@@ -41,7 +43,7 @@ export function PlanOverview({ plan, onChangeDate, onRemoveDate }: PlanOverviewP
     <>
       <ScrollView>
         <View className="flex-row items-center gap-3 px-4 pb-4 pt-3">
-          <CalendarTile date={plan.examDate} />
+          {!isLargeText && <CalendarTile date={plan.examDate} />}
           <View className="flex-1">
             <Text role="heading" variant="title">
               {formatCountdown(plan, t)}
@@ -58,13 +60,13 @@ export function PlanOverview({ plan, onChangeDate, onRemoveDate }: PlanOverviewP
             </QueryView>
           </>
         )}
-        {readiness && readiness.totalCount > 0 && <ReadinessSection readiness={readiness} />}
         <SectionGap />
         <ExamDateRow date={plan.examDate} onChange={onChangeDate} />
         <Divider />
         <View className="items-start px-4 py-1">
           <Button variant="text" label={t('exam.plan.removeDate')} onPress={onRemoveDate} />
         </View>
+        {readiness && readiness.totalCount > 0 && <ReadinessSection readiness={readiness} />}
         {length <= 0 && <BottomInset />}
       </ScrollView>
       {length > 0 && (
@@ -73,6 +75,7 @@ export function PlanOverview({ plan, onChangeDate, onRemoveDate }: PlanOverviewP
             icon="play"
             className="grow"
             label={t('exam.plan.train', { count: length })}
+            shortLabel={t('trainer.trainShort')}
             onPress={() => startSession({ scope: plan.scope, length })}
           />
         </ActionBar>

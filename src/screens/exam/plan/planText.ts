@@ -8,7 +8,7 @@ export function formatCountdown({ dayCount }: ExamPlan, t: TFunction): string {
   return t(dayCount === 0 ? 'exam.plan.examToday' : 'exam.plan.examPast');
 }
 
-/** Returns what is shown in place of a target, or null if `plan` has one. */
+/** Returns what is shown instead of a target, or null if `plan` has one. */
 export function formatMissingTarget(plan: ExamPlan, t: TFunction): string | null {
   if (plan.dayCount < 0) return t('exam.plan.examPastDetail');
   if (plan.dayCount === 0) return t('exam.plan.examTodayDetail');

@@ -14,6 +14,9 @@ import {
 } from '~/domain/traitComparison';
 import { useCatalog } from '~/hooks/useContent';
 import { useLanguage } from '~/hooks/useLanguage';
+import { useIsLargeText } from '~/theme/largeTextContext';
+
+import { SpeciesMarker } from './SpeciesMarker';
 
 const MAX_IDENTICAL_COUNT = 6;
 
@@ -27,16 +30,18 @@ export function ComparisonTable({ first, second, decisiveDifferences }: Comparis
   const { t } = useTranslation();
   const language = useLanguage();
   const { separating, overlapping, identical } = groupTraitComparisons(first, second, useCatalog());
+  const pair = [first, second];
   const renderRow = (comparison: TraitComparison) => (
     <DifferenceRow
       key={comparison.trait.id}
+      pair={pair}
       difference={describeComparison(comparison, language)}
     />
   );
   return (
     <>
       {decisiveDifferences.map((difference) => (
-        <DifferenceRow key={difference.character} difference={difference} isDecisive />
+        <DifferenceRow key={difference.character} pair={pair} difference={difference} isDecisive />
       ))}
       {separating.map(renderRow)}
       {overlapping.length > 0 && (
@@ -66,29 +71,51 @@ export function ComparisonTable({ first, second, decisiveDifferences }: Comparis
   );
 }
 
-function DifferenceRow({ difference, isDecisive }: { difference: Difference; isDecisive?: true }) {
+interface DifferenceRowProps {
+  pair: Species[];
+  difference: Difference;
+  isDecisive?: boolean;
+}
+
+function DifferenceRow({ pair, difference, isDecisive }: DifferenceRowProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { character, ownState, otherState } = difference;
+  const title = isDecisive ? t('trainer.compare.decisive', { character }) : character;
+  // Look-alike notes start in lower case, unlike the trait values in the rows below them.
+  const states = [ownState, otherState].map(
+    (state) => state.charAt(0).toUpperCase() + state.slice(1),
+  );
+  const namedStates = states.map((state, index) => `${pair[index].scientificName}: ${state}`);
   return (
     <View
       accessible
+      role="group"
+      aria-label={[title, ...namedStates].join('. ')}
       className={clsx('gap-0.5 border-b border-divider py-2', isDecisive && 'bg-primarySubtle')}
     >
       <View className="flex-row items-center gap-1.5 px-4">
-        {isDecisive && <Icon name="key" size={13} color="primary" />}
+        {isDecisive && !isLargeText && <Icon name="key" size={13} color="primary" />}
         <Text
           variant={isDecisive ? 'captionStrong' : 'caption'}
           color={isDecisive ? 'primary' : 'textMuted'}
           className="shrink"
         >
-          {isDecisive ? t('trainer.compare.decisive', { character }) : character}
+          {title}
         </Text>
       </View>
-      <View className="flex-row gap-0.5">
-        {[ownState, otherState].map((state, index) => (
-          <Text key={index} variant="label" className="flex-1 pl-4 pr-1">
-            {state}
-          </Text>
+      <View className={isLargeText ? 'gap-2 px-4' : 'flex-row gap-0.5'}>
+        {states.map((state, index) => (
+          <View key={index} className={clsx('flex-row gap-3', !isLargeText && 'flex-1')}>
+            {isLargeText && (
+              <View className="pt-1.5">
+                <SpeciesMarker index={index} />
+              </View>
+            )}
+            <Text variant="label" className={clsx('flex-1', !isLargeText && 'pl-4 pr-1')}>
+              {state}
+            </Text>
+          </View>
         ))}
       </View>
     </View>

@@ -8,6 +8,9 @@ import { Text } from '~/components/ui/Text';
 import type { ProgressSummary } from '~/domain/trainer/progressSummary';
 import type { Scope } from '~/domain/trainer/scope';
 import { useCatalog } from '~/hooks/useContent';
+import { useIsLargeText } from '~/theme/largeTextContext';
+import { Button } from '~/components/ui/Button';
+import { usePush } from '~/navigation/routes';
 
 interface ScopeProgressProps {
   scope: Scope;
@@ -23,6 +26,7 @@ const SEGMENTS = [
 
 export function ScopeProgress({ scope, summary, onChangeScope }: ScopeProgressProps) {
   const { t } = useTranslation();
+  const push = usePush();
   const { levels } = useCatalog();
   const { totalCount, learnedCount } = summary;
   return (
@@ -44,6 +48,15 @@ export function ScopeProgress({ scope, summary, onChangeScope }: ScopeProgressPr
         <StackedBar summary={summary} />
       ) : (
         <Text color="textMuted">{t('trainer.emptyScope')}</Text>
+      )}
+      {totalCount === 0 && scope.kind === 'list' && (
+        <Button
+          variant="text"
+          icon="add"
+          className="-my-2 self-start"
+          label={t('trainer.addSpecies')}
+          onPress={() => push('AddSpecies', { listId: scope.listId })}
+        />
       )}
       {scope.kind === 'level' && levels[scope.level].isApproximate && (
         <Text variant="caption" color="textMuted">
@@ -69,6 +82,7 @@ function ScopeTitle({ title }: { title: string }) {
 
 function StackedBar({ summary }: { summary: ProgressSummary }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <View aria-hidden className="h-2 flex-row gap-0.5 overflow-hidden rounded-full">
@@ -76,7 +90,7 @@ function StackedBar({ summary }: { summary: ProgressSummary }) {
           <View key={countKey} className={className} style={{ flex: summary[countKey] }} />
         ))}
       </View>
-      <View className="flex-row flex-wrap gap-x-4">
+      <View className={isLargeText ? undefined : 'flex-row flex-wrap gap-x-4'}>
         {SEGMENTS.map(({ countKey, className }) => (
           <View key={countKey} className="max-w-full flex-row items-center gap-1.5">
             <View className={clsx('h-2 w-2 rounded-full', className)} />

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import {
   SUBJECTS,
   TRAINER_MODES,
 } from '~/domain/trainer/sessionSetup';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 interface SetupControlsProps {
   setup: SessionSetup;
@@ -19,10 +21,11 @@ interface SetupControlsProps {
 
 export function SetupControls({ setup, onChange }: SetupControlsProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
-    <View className="px-4 pb-0.5">
+    <View className={clsx('px-4', isLargeText ? 'gap-2 py-3' : 'pb-0.5')}>
       <SetupRow label={t('trainer.subject')}>
-        <View className="flex-row pl-3">
+        <View className={clsx('flex-row', !isLargeText && 'pl-3')}>
           <Select
             label={t('trainer.subject')}
             align="start"
@@ -57,12 +60,13 @@ export function SetupControls({ setup, onChange }: SetupControlsProps) {
 }
 
 function SetupRow({ label, children }: PropsWithChildren<{ label: string }>) {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row flex-wrap items-center gap-x-1">
+    <View className={clsx('gap-1', !isLargeText && 'flex-row items-center')}>
       <Text variant="label" color="textMuted" className="min-w-14">
         {label}
       </Text>
-      <View className="grow basis-56">{children}</View>
+      <View className={isLargeText ? undefined : 'flex-1'}>{children}</View>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -5,12 +6,14 @@ import { Icon, type IconName } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import type { Scope } from '~/domain/trainer/scope';
 import { usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 export function TrainerLinks({ scope }: { scope: Scope }) {
   const { t } = useTranslation();
   const push = usePush();
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row flex-wrap gap-px bg-divider">
+    <View className={clsx('gap-px bg-divider', !isLargeText && 'flex-row')}>
       <TrainerLink
         icon="stats-chart"
         label={t('trainer.statistics')}
@@ -32,14 +35,18 @@ interface TrainerLinkProps {
 }
 
 function TrainerLink({ icon, label, onPress }: TrainerLinkProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-12 grow flex-row items-center gap-2.5 bg-surface px-4 active:bg-fieldFill"
+      className={clsx(
+        'min-h-12 flex-row items-center gap-2.5 bg-surface px-4 py-2.5 active:bg-fieldFill',
+        !isLargeText && 'flex-1',
+      )}
     >
       <Icon name={icon} color="primary" />
-      <Text variant="label" className="grow">
+      <Text variant="label" className="flex-1">
         {label}
       </Text>
       <Icon name="chevron-forward" size={16} color="textMuted" />

@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
+import { useIsLargeText } from '~/theme/largeTextContext';
 import { useColors } from '~/theme/themeContext';
 
 const GRADE_STYLES = {
@@ -23,7 +25,11 @@ interface AnswerOptionProps {
 
 export function AnswerOption({ grade, onPress, children }: AnswerOptionProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const gradeStyle = grade && GRADE_STYLES[grade.result];
+  const gradeIcon = gradeStyle && (
+    <Icon name={gradeStyle.icon} size={26} color={gradeStyle.color} />
+  );
   return (
     <Animated.View
       layout={LAYOUT_TRANSITION}
@@ -41,17 +47,21 @@ export function AnswerOption({ grade, onPress, children }: AnswerOptionProps) {
         role="button"
         disabled={!onPress}
         onPress={onPress}
-        className="min-h-[54px] flex-row items-center gap-3 px-4 py-1.5 active:bg-fieldFill"
+        className={clsx(
+          'min-h-[54px] px-4 py-1.5 active:bg-fieldFill',
+          !isLargeText && 'flex-row items-center gap-3',
+        )}
       >
-        {gradeStyle && <Icon name={gradeStyle.icon} size={26} color={gradeStyle.color} />}
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-          <View className="shrink">{children}</View>
-          {grade && (
-            <Text variant="captionStrong" color={gradeStyle!.color}>
+        {!isLargeText && gradeIcon}
+        <View className={isLargeText ? undefined : 'flex-1'}>{children}</View>
+        {gradeStyle && (
+          <View className="flex-row items-center gap-2">
+            {isLargeText && gradeIcon}
+            <Text variant="captionStrong" color={gradeStyle.color}>
               {grade.label}
             </Text>
-          )}
-        </View>
+          </View>
+        )}
       </Pressable>
     </Animated.View>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '~/components/ui/Button';
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { AnswerOption } from './AnswerOption';
 import { QuestionLayout } from './QuestionLayout';
@@ -12,6 +13,7 @@ import { SubjectNames } from './SubjectNames';
 
 export function CoveredQuestion(props: QuestionProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { plan, state, question, answer, onAnswer } = props;
   const rate = (isCorrect: boolean) => onAnswer({ isCorrect, chosenSpecies: null });
 
@@ -24,6 +26,7 @@ export function CoveredQuestion(props: QuestionProps) {
         className="grow"
         variant="destructive"
         icon="close"
+        isCollapsible
         label={t('trainer.didNotKnow')}
         onPress={() => rate(false)}
       />
@@ -52,7 +55,7 @@ export function CoveredQuestion(props: QuestionProps) {
           </AnswerOption>
         ) : (
           <View className="min-h-32 items-center justify-center gap-2 rounded-field bg-fieldFill p-4">
-            <Icon name="eye-off-outline" size={28} color="textMuted" />
+            {!isLargeText && <Icon name="eye-off-outline" size={28} color="textMuted" />}
             <Text color="textMuted" className="text-center">
               {t('trainer.coveredHint')}
             </Text>

@@ -13,6 +13,7 @@ import { useCatalog } from '~/hooks/useContent';
 import { useLanguage } from '~/hooks/useLanguage';
 import { useLookalikes } from '~/hooks/usePortraits';
 import { usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 const MAX_DIFFERENCE_COUNT = 2;
 
@@ -62,9 +63,10 @@ interface SpeciesStatesProps {
 }
 
 function SpeciesStates({ species, differences, stateKey }: SpeciesStatesProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row gap-3">
-      <Thumbnail species={species} size={52} />
+      {!isLargeText && <Thumbnail species={species} size={52} />}
       <View className="flex-1 justify-center">
         <ScientificName name={species.scientificName} color="text" />
         {differences.map((difference) => (

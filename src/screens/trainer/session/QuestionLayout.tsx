@@ -12,7 +12,9 @@ import { Text } from '~/components/ui/Text';
 
 import { AnswerFeedback } from './AnswerFeedback';
 import { FamilyFeatures, FeatureHint } from './FeatureHint';
+import { QuestionPrompt } from './QuestionPrompt';
 import type { QuestionProps } from './questionProps';
+import { useScrollToSolution } from './useScrollToSolution';
 
 // The header, the prompt and five options, which should fit below the picture without scrolling.
 const RESERVED_HEIGHT = 424;
@@ -37,6 +39,7 @@ export function QuestionLayout({ isSolved, actions, children, ...props }: Questi
   const [startsWithHint] = useState(question.images.at(0)?.kind === 'drawing');
   const [isHintOpen, setIsHintOpen] = useState(startsWithHint);
   const pictureHeight = usePictureHeight(startsWithHint && mode !== 'covered');
+  const { scrollView, onPictureLayout } = useScrollToSolution(isSolved);
   const isLast = state.questionIndex === state.questions.length - 1;
 
   const gradedActions = (
@@ -44,6 +47,7 @@ export function QuestionLayout({ isSolved, actions, children, ...props }: Questi
       <Button
         variant="neutral"
         icon="arrow-undo"
+        isCollapsible
         label={t('common.undo')}
         onPress={() => void state.undoAnswer()}
       />
@@ -51,6 +55,7 @@ export function QuestionLayout({ isSolved, actions, children, ...props }: Questi
         className="grow"
         trailingIcon="arrow-forward"
         label={t(isLast ? 'trainer.finish' : 'trainer.next')}
+        shortLabel={isLast ? t('trainer.finishShort') : undefined}
         onPress={state.goToNextQuestion}
       />
     </>
@@ -58,30 +63,30 @@ export function QuestionLayout({ isSolved, actions, children, ...props }: Questi
   const footerActions = answer ? gradedActions : actions;
 
   return (
-    <FormScrollView footer={footerActions && <ActionBar>{footerActions}</ActionBar>}>
-      {!isPictured && <FamilyFeatures family={question.species.family} />}
-      {isPictured && question.images.length > 0 && (
-        <PhotoGallery
-          images={question.images}
-          height={pictureHeight}
-          isAnonymous={!isSolved}
-          onImageError={onImageError}
-        />
-      )}
-      {isPictured && question.images.length === 0 && (
-        <MissingPicture height={pictureHeight} onSkip={answer ? undefined : state.skipQuestion} />
-      )}
-      {isPictured && !isSolved && (
-        <View className="min-h-13 flex-row flex-wrap content-center items-center justify-between gap-x-2 px-4">
-          <Text role="heading" variant="title" className="shrink py-1">
-            {t(`trainer.prompts.${subject}`)}
-          </Text>
-          <Button
-            variant="text"
-            label={t(isHintOpen ? 'trainer.hideFeatures' : 'trainer.showFeatures')}
-            onPress={() => setIsHintOpen(!isHintOpen)}
+    <FormScrollView
+      ref={scrollView}
+      footer={footerActions && <ActionBar>{footerActions}</ActionBar>}
+    >
+      <View onLayout={onPictureLayout}>
+        {!isPictured && <FamilyFeatures family={question.species.family} />}
+        {isPictured && question.images.length > 0 && (
+          <PhotoGallery
+            images={question.images}
+            height={pictureHeight}
+            isAnonymous={!isSolved}
+            onImageError={onImageError}
           />
-        </View>
+        )}
+        {isPictured && question.images.length === 0 && (
+          <MissingPicture height={pictureHeight} onSkip={answer ? undefined : state.skipQuestion} />
+        )}
+      </View>
+      {isPictured && !isSolved && (
+        <QuestionPrompt
+          subject={subject}
+          isHintOpen={isHintOpen}
+          onToggleHint={() => setIsHintOpen(!isHintOpen)}
+        />
       )}
       {isPictured && !isSolved && isHintOpen && <FeatureHint species={question.species} />}
       <View className={isSolved || !isPictured ? 'pt-4' : undefined}>{children}</View>

@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import type { Answer } from '~/domain/trainer/answer';
 import { getAskedTaxon } from '~/domain/trainer/question';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { usePrefetchedImage } from '~/hooks/usePrefetchedImage';
 import type { SessionPlan } from '~/services/planSession';
 import type { SessionState } from '~/stores/sessionStore';
@@ -27,11 +27,9 @@ export function QuestionView({ plan, state }: { plan: SessionPlan; state: Sessio
 
   const { species } = question;
   const name = (subject === 'species' ? species : getAskedTaxon(species, subject)).scientificName;
-  useEffect(() => {
-    if (!answer) return;
-    const key = answer.isCorrect ? 'trainer.announceCorrect' : 'trainer.announceWrong';
-    AccessibilityInfo.announceForAccessibility(t(key, { name }));
-  }, [answer, name, t]);
+  const resultKey = answer?.isCorrect ? 'trainer.announceCorrect' : 'trainer.announceWrong';
+  useAnnouncement(answer && t(resultKey, { name }));
+  useAnnouncement(state.isRevealed ? name : undefined);
 
   const props: QuestionProps = {
     plan,

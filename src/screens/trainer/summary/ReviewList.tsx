@@ -11,6 +11,7 @@ import { groupBy } from '~/domain/groupBy';
 import { getAskedTaxon, getProgressId } from '~/domain/trainer/question';
 import type { Subject } from '~/domain/trainer/sessionSetup';
 import { usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { SubjectNames } from '../session/SubjectNames';
 
@@ -22,6 +23,7 @@ interface ReviewListProps {
 
 export function ReviewList({ subject, missedSpecies }: ReviewListProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const push = usePush();
   const groups = groupBy(missedSpecies, (species) => getProgressId(species, subject));
   const distinctSpecies = Array.from(groups.values(), ([species]) => species);
@@ -49,7 +51,7 @@ export function ReviewList({ subject, missedSpecies }: ReviewListProps) {
       {distinctSpecies.map((species) => (
         <ListRow
           key={species.id}
-          leading={<Thumbnail species={species} />}
+          leading={!isLargeText && <Thumbnail species={species} />}
           onPress={() => openPortrait(species)}
         >
           <SubjectNames species={species} subject={subject} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { ProgressRing } from '~/components/charts/ProgressRing';
+import { ScoreHeading } from '~/components/charts/ScoreHeading';
 import { ResultGrid } from '~/components/ResultGrid';
 import { ActionBar } from '~/components/ui/ActionBar';
 import { Button } from '~/components/ui/Button';
@@ -11,7 +12,9 @@ import type { Answer } from '~/domain/trainer/answer';
 import { getGradingRules, sumPoints } from '~/domain/trainer/grading';
 import type { Question } from '~/domain/trainer/question';
 import type { SessionSetup } from '~/domain/trainer/sessionSetup';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useCatalog } from '~/hooks/useContent';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { ReviewList } from './ReviewList';
 import { DailyTargetNote } from '../../exam/DailyTargetNote';
@@ -25,8 +28,11 @@ interface SessionSummaryProps {
 
 export function SessionSummary({ setup, results, onAgain, onDone }: SessionSummaryProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const wrongResults = results.filter(({ answer }) => !answer.isCorrect);
   const correctCount = results.length - wrongResults.length;
+  const scoreSuffix = t('trainer.summary.score', { count: results.length });
+  useAnnouncement(`${t('trainer.summary.title')}: ${correctCount} ${scoreSuffix}`);
   return (
     <>
       <ScrollView>
@@ -35,17 +41,11 @@ export function SessionSummary({ setup, results, onAgain, onDone }: SessionSumma
             <Text role="heading" variant="overline" color="textMuted">
               {t('trainer.summary.title')}
             </Text>
-            <Text variant="display">
-              {correctCount}
-              <Text variant="titleInline" color="textSecondary">
-                {' '}
-                {t('trainer.summary.score', { count: results.length })}
-              </Text>
-            </Text>
+            <ScoreHeading value={correctCount} suffix={scoreSuffix} />
             <ExamPoints setup={setup} results={results} />
             {setup.subject === 'species' && <DailyTargetNote scope={setup.scope} />}
           </View>
-          <ProgressRing size={76} fraction={correctCount / results.length} />
+          {!isLargeText && <ProgressRing size={76} fraction={correctCount / results.length} />}
         </View>
         <ResultGrid
           tiles={results.map(({ question, answer }) => ({
@@ -66,6 +66,7 @@ export function SessionSummary({ setup, results, onAgain, onDone }: SessionSumma
           className="grow"
           variant="tonal"
           icon="refresh"
+          isCollapsible
           label={t('trainer.summary.again')}
           onPress={onAgain}
         />
