@@ -19,7 +19,7 @@ export async function scrollToText(app: AppDriver, text: string | RegExp) {
 
 /** Serves a content database without `tables`, so that their queries fail. Call it before launch. */
 export async function dropContentTables(app: AppDriver, tables: string[]) {
-  await app.page.route('**/content.db', async (route) => {
+  await app.page.route('**/pack/*.db', async (route) => {
     const response = await route.fetch();
     const database = new (await initSqlJs()).Database(await response.body());
     for (const table of tables) database.exec(`DROP TABLE ${table}`);

@@ -78,7 +78,7 @@ export const speciesScenes: Scenes = {
   },
   'portrait-levels': async (app) => {
     await openPortrait(app);
-    await scrollToText(app, app.t('species.poisonous'));
+    await scrollToText(app, new RegExp(`^${app.t('species.poisonous')}$`));
   },
   'portrait-features': async (app) => {
     await openPortrait(app, 'Colchicum autumnale');

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { StatusMessage } from './ui/StatusMessage';
@@ -15,6 +16,7 @@ interface NoMatchMessageProps {
 export function NoMatchMessage(props: NoMatchMessageProps) {
   const { title, message, onClearSearch, onClearLevel } = props;
   const { t } = useTranslation();
+  useAnnouncement(title);
   // Under large text the message would push the action out of view.
   const hasMessage = !useIsLargeText();
   const fullMessage = onClearLevel ? t('species.otherLevelsMessage') : message;

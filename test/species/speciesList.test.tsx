@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { updateSettings } from '~/stores/settingsStore';
 
@@ -42,6 +43,15 @@ it('shows the empty state for %', async () => {
   await typeSearch('%');
 
   expect(screen.getByText('No species match.')).toBeOnTheScreen();
+});
+
+it('announces that nothing matches', async () => {
+  await openSpeciesList();
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await typeSearch('%');
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('No species match.'));
 });
 
 it('offers all levels when the filter hides every hit', async () => {

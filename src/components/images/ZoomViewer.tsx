@@ -15,8 +15,8 @@ import { formatCredit } from './formatCredit';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-// A longer credit scrolls, so that it never covers the image.
-const MAX_FOOTER_HEIGHT_FRACTION = 0.3;
+// A longer credit scrolls, so that most of the image stays visible.
+const MAX_FOOTER_HEIGHT_FRACTION = 0.35;
 
 interface ZoomViewerProps {
   images: SpeciesImage[];
@@ -73,11 +73,11 @@ function ViewerFooter({ image, isAnonymous }: { image: SpeciesImage; isAnonymous
         >
           <View className={clsx(!isLargeText && 'flex-1')}>
             {!isAnonymous && (
-              <Text variant="labelStrong" color="onOverlay">
+              <Text variant={isLargeText ? 'captionStrong' : 'labelStrong'} color="onOverlay">
                 {image.caption[language]}
               </Text>
             )}
-            <Text variant="caption" color="onOverlay">
+            <Text variant={isLargeText ? 'micro' : 'caption'} color="onOverlay">
               {formatCredit(image, t)}
               {image.kind !== 'drawing' && ` · ${t('common.images.edited')}`}
             </Text>

@@ -45,7 +45,16 @@ export function SpeciesListScreen() {
   );
   const { hits } = results;
   const levelFilter = <LevelFilter level={level} onChange={setLevel} />;
-  const isFilterInList = useIsLargeText() && hits.length > 0;
+  const noMatchMessage = (
+    <NoMatchMessage
+      title={t('species.noMatch')}
+      message={t('species.noMatchMessage')}
+      onClearSearch={() => setQuery('')}
+      onClearLevel={results.hasHiddenHits ? () => setLevel(null) : undefined}
+    />
+  );
+  // Under large text a fixed filter would leave too little room for the rows.
+  const isFilterInList = useIsLargeText();
 
   return (
     <Screen>
@@ -69,13 +78,8 @@ export function SpeciesListScreen() {
         }
       />
       {!isFilterInList && levelFilter}
-      {hits.length === 0 ? (
-        <NoMatchMessage
-          title={t('species.noMatch')}
-          message={t('species.noMatchMessage')}
-          onClearSearch={() => setQuery('')}
-          onClearLevel={results.hasHiddenHits ? () => setLevel(null) : undefined}
-        />
+      {hits.length === 0 && !isFilterInList ? (
+        noMatchMessage
       ) : (
         <SearchResultList
           testID="species-list"
@@ -85,13 +89,16 @@ export function SpeciesListScreen() {
           ListHeaderComponent={
             <>
               {isFilterInList && levelFilter}
-              <ListSummaryBar
-                countLabel={t('common.speciesCount', { count: hits.length })}
-                onSortChange={setSort}
-                {...{ level, results, sort }}
-              />
+              {hits.length > 0 && (
+                <ListSummaryBar
+                  countLabel={t('common.speciesCount', { count: hits.length })}
+                  onSortChange={setSort}
+                  {...{ level, results, sort }}
+                />
+              )}
             </>
           }
+          ListEmptyComponent={noMatchMessage}
           renderItem={({ item: hit }) => (
             <SpeciesHitRow
               hit={hit}

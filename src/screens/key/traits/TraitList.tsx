@@ -46,7 +46,8 @@ export function TraitList({ Header, onOpenHelp }: TraitListProps) {
   const scrollRequest = useKeyStore((state) => state.scrollRequest);
   useEffect(() => {
     if (!scrollRequest) return;
-    void listRef.current?.scrollToIndex({ index: rows.indexOf(scrollRequest.trait) });
+    const index = rows.indexOf(scrollRequest.trait);
+    void listRef.current?.scrollToIndex({ index, animated: false });
     clearKeyScrollRequest();
   }, [scrollRequest, rows]);
 

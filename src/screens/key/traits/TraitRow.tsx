@@ -8,22 +8,27 @@ import { IconButton } from '~/components/ui/IconButton';
 import { Text } from '~/components/ui/Text';
 import type { Language, Trait } from '~/domain/catalog';
 import { useLanguage } from '~/hooks/useLanguage';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { type TraitActions, TraitValueChip } from './TraitValueChip';
 import { useKeySummary } from '../useKeySummary';
 
 const GRID_PADDING = 12;
 const MIN_COLUMN_WIDTH = 120;
-const MAX_SHORT_LABEL_LENGTH = 9;
-const PICTOGRAM_LENGTH_IN_CHARACTERS = 2;
+// Label lengths in characters.
+const MAX_LENGTH_FOR_THREE_COLUMNS = 9;
+const MAX_LENGTH_FOR_TWO_COLUMNS = 17;
+const PICTOGRAM_LENGTH = 2;
 
 function getColumnCount(trait: Trait, language: Language, scaledWidth: number): number {
-  if (scaledWidth / 3 < MIN_COLUMN_WIDTH) return 2;
-  const hasShortLabels = trait.values.every((value) => {
-    const pictogramLength = findPictogram(trait, value) ? PICTOGRAM_LENGTH_IN_CHARACTERS : 0;
-    return value.label[language].length + pictogramLength <= MAX_SHORT_LABEL_LENGTH;
-  });
-  return hasShortLabels && trait.values.length > 2 ? 3 : 2;
+  const lengths = trait.values.map(
+    (value) => value.label[language].length + (findPictogram(trait, value) ? PICTOGRAM_LENGTH : 0),
+  );
+  // A long label takes a whole line, and many of them would leave the grid ragged.
+  const longLabelCount = lengths.filter((length) => length > MAX_LENGTH_FOR_TWO_COLUMNS).length;
+  if (longLabelCount >= lengths.length / 3) return 1;
+  if (lengths.length <= 2 || scaledWidth / 3 < MIN_COLUMN_WIDTH) return 2;
+  return Math.max(...lengths) <= MAX_LENGTH_FOR_THREE_COLUMNS ? 3 : 2;
 }
 
 interface TraitRowProps extends TraitActions {
@@ -39,8 +44,9 @@ export const TraitRow = memo(function TraitRow({ trait, onSkip, ...actions }: Tr
     isApplicable: summary.applicableTraits.has(trait),
   }));
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const gridWidth = width - 2 * GRID_PADDING;
-  const columnCount = getColumnCount(trait, language, gridWidth / fontScale);
+  const columnCount = isLargeText ? 1 : getColumnCount(trait, language, gridWidth / fontScale);
   const columnWidth = Math.floor(gridWidth / columnCount);
   const openHelp = () => actions.onOpenHelp(trait);
   return (

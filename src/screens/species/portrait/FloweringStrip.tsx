@@ -6,6 +6,7 @@ import { SectionHeader } from '~/components/ui/Section';
 import { Text } from '~/components/ui/Text';
 import { isMonthInPeriod } from '~/domain/speciesProfile';
 import { useLanguage } from '~/hooks/useLanguage';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 // German and English months have the same initials.
 const MONTH_INITIALS = Array.from('JFMAMJJASOND');
@@ -15,9 +16,13 @@ interface FloweringStripProps {
   lastMonth: number;
 }
 
-/** The strip repeats the period that the header states, so it is not announced. */
+/**
+ * The strip repeats the period that the header states, so it is not announced, and it is omitted
+ * under large text, where twelve initials do not fit.
+ */
 export function FloweringStrip({ firstMonth, lastMonth }: FloweringStripProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const language = useLanguage();
   const [first, last] = [firstMonth, lastMonth].map((month) =>
     new Date(2000, month - 1, 15).toLocaleDateString(language, { month: 'long' }),
@@ -28,30 +33,32 @@ export function FloweringStrip({ firstMonth, lastMonth }: FloweringStripProps) {
         title={t('species.flowering')}
         trailing={first === last ? first : t('species.monthRange', { first, last })}
       />
-      <View aria-hidden className="mx-4 flex-row overflow-hidden rounded-full bg-fieldFill">
-        {MONTH_INITIALS.map((initial, index) => {
-          const month = index + 1;
-          const isFlowering = isMonthInPeriod(month, firstMonth, lastMonth);
-          return (
-            <View
-              key={month}
-              className={clsx(
-                'flex-1 items-center py-1.5',
-                isFlowering && 'bg-primary',
-                month === firstMonth && 'rounded-l-full',
-                month === lastMonth && 'rounded-r-full',
-              )}
-            >
-              <Text
-                variant={isFlowering ? 'captionStrong' : 'caption'}
-                color={isFlowering ? 'onPrimary' : 'textMuted'}
+      {!isLargeText && (
+        <View aria-hidden className="mx-4 flex-row overflow-hidden rounded-full bg-fieldFill">
+          {MONTH_INITIALS.map((initial, index) => {
+            const month = index + 1;
+            const isFlowering = isMonthInPeriod(month, firstMonth, lastMonth);
+            return (
+              <View
+                key={month}
+                className={clsx(
+                  'flex-1 items-center py-1.5',
+                  isFlowering && 'bg-primary',
+                  month === firstMonth && 'rounded-l-full',
+                  month === lastMonth && 'rounded-r-full',
+                )}
               >
-                {initial}
-              </Text>
-            </View>
-          );
-        })}
-      </View>
+                <Text
+                  variant={isFlowering ? 'captionStrong' : 'caption'}
+                  color={isFlowering ? 'onPrimary' : 'textMuted'}
+                >
+                  {initial}
+                </Text>
+              </View>
+            );
+          })}
+        </View>
+      )}
     </View>
   );
 }

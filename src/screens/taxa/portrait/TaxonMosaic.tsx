@@ -41,17 +41,20 @@ export function TaxonMosaic({ images, height }: TaxonMosaicProps) {
   ));
   // The status bar has one style, so it lies on photos only if all images are photos.
   const paperColor = images.find(({ kind }) => kind !== 'photo')?.placeholderColor;
+  const getColumnStyle = ({ kind, placeholderColor }: SpeciesImage) =>
+    paperColor !== undefined && {
+      paddingTop: top,
+      backgroundColor: kind === 'photo' ? paperColor : placeholderColor,
+    };
 
   return (
-    <View
-      className="flex-row gap-0.5"
-      style={[
-        { height },
-        paperColor !== undefined && { paddingTop: top, backgroundColor: paperColor },
-      ]}
-    >
-      <View className="flex-[3]">{largeTile}</View>
-      <View className="flex-[2] gap-0.5">{smallTiles}</View>
+    <View className="flex-row gap-0.5" style={{ height }}>
+      <View className="flex-[3]" style={getColumnStyle(images[0])}>
+        {largeTile}
+      </View>
+      <View className="flex-[2]" style={getColumnStyle(images[1])}>
+        <View className="flex-1 gap-0.5 bg-surface">{smallTiles}</View>
+      </View>
       {zoomIndex !== null && (
         <ZoomViewer images={namedImages} initialIndex={zoomIndex} onClose={closeZoom} />
       )}
