@@ -1,6 +1,14 @@
 import * as SelectPrimitive from '@rn-primitives/select';
 import type { ReactNode } from 'react';
-import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeScope } from '~/theme/ThemeScope';
@@ -27,10 +35,13 @@ interface SelectProps<Value extends string> {
 }
 
 const SCREEN_MARGIN = 12;
+const MAX_LIST_HEIGHT = 380;
 
 export function Select<Value extends string>(props: SelectProps<Value>) {
   const { label, options, value, onChange, align = 'end', children } = props;
   const { top, bottom } = useSafeAreaInsets();
+  // On a small display the list must still fit above or below its trigger.
+  const maxHeight = Math.min(MAX_LIST_HEIGHT, useWindowDimensions().height / 2);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
   return (
     <SelectPrimitive.Root
@@ -63,7 +74,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
                 className="w-72 overflow-hidden rounded-field border border-border bg-surface"
                 style={styles.popover}
               >
-                <ScrollView className="max-h-[380px]" contentContainerClassName="py-1">
+                <ScrollView style={{ maxHeight }} contentContainerClassName="py-1">
                   {options.map((option, index) => (
                     <SelectItem
                       key={option.value}
