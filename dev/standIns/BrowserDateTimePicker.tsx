@@ -13,8 +13,8 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
   const { mode, label, value, minimumDate, maximumDate, onChange } = props;
   const pattern = INPUT_PATTERNS[mode];
   return (
-    <View className="min-h-11 max-w-full justify-center rounded-thumbnail bg-fieldFill px-3">
-      <Text aria-hidden variant="bodyLarge">
+    <View className="min-h-11 max-w-full justify-center rounded-thumbnail bg-fieldFill">
+      <Text aria-hidden variant="bodyLarge" className="px-3">
         {formatDateTime(value, mode, useLanguage())}
       </Text>
       <input
