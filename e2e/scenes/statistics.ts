@@ -38,6 +38,10 @@ export const statisticsScenes: Scenes = {
     await app.press(app.t('trainer.quit'));
     await app.press(app.t('trainer.statistics'));
     await app.page.getByLabel(app.t('common.loading')).waitFor();
+    // A rotated spinner has a larger bounding box than its layout size.
+    await app.page.evaluate(() =>
+      document.getAnimations().forEach((animation) => animation.cancel()),
+    );
   },
   error: async (app) => {
     await app.launch({ seed: (connection) => connection.execute('DROP TABLE attempt') });

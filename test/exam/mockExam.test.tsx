@@ -3,7 +3,6 @@ import { addMinutes } from 'date-fns';
 import { BackHandler, Platform } from 'react-native';
 
 import { loadCatalog } from '../../dev/databases';
-import { blockUserDatabase } from '../blockUserDatabase';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { changeAppState, launchApp, press } from '../launchApp';
 import { LEVEL_1_SETUP, readTable } from '../trainerActions';
@@ -193,11 +192,14 @@ describe('Android’s back button', () => {
 
   it('is ignored while the exam is being handed in', async () => {
     const { device } = await startExam();
-    const unblock = blockUserDatabase(device);
+    let unblock;
+    jest
+      .spyOn(device.userConnection, 'run')
+      .mockReturnValueOnce(new Promise((resolve) => (unblock = resolve)));
     await handIn();
 
     await pressBack();
-    await unblock();
+    await act(async () => unblock());
 
     await screen.findByText('Your answers');
     await press('Back');
