@@ -52,8 +52,10 @@ export const speciesScenes: Scenes = {
     await app.launch({ settings: { defaultSort: 'common' } });
     await app.openTab('species');
     await app.press(app.t('common.levels.L1'), 'radio');
+    await app.waitForText(app.t('common.speciesCount', { count: 200 }));
     await app.press(app.t('species.alphabet.title'));
     await app.press('R');
+    await app.waitForText('Equisetum telmateia');
   },
   'list-alphabet': async (app) => {
     await openList(app);

@@ -12,6 +12,8 @@ import { BackButton } from './ui/NavigationBar';
 import { Text } from './ui/Text';
 
 const BAR_HEIGHT = 52;
+// The foot of the picture, whose caption and buttons would collide with those of the header.
+const CAPTION_HEIGHT = 72;
 const GRADIENT_COLORS = ['#000000A6', '#00000000'] as const;
 
 /** What lies beneath the header. Over `content` the header is opaque. */
@@ -63,12 +65,14 @@ export function getBackdrop(images: SpeciesImage[] | undefined, isPastPicture: b
   return images.every(({ kind }) => kind === 'photo') ? 'photo' : 'paper';
 }
 
-/** Tracks whether the picture at the top of a scroll view has left the area beneath the header. */
+/** Tracks whether the picture at the top of a scroll view has scrolled up to its caption. */
 export function usePictureScroll(pictureHeight: number) {
   const { top } = useSafeAreaInsets();
   const [isPastPicture, setIsPastPicture] = useState(false);
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-    setIsPastPicture(nativeEvent.contentOffset.y > pictureHeight - top - BAR_HEIGHT);
+    setIsPastPicture(
+      nativeEvent.contentOffset.y > pictureHeight - top - BAR_HEIGHT - CAPTION_HEIGHT,
+    );
   return { isPastPicture, onScroll };
 }
 

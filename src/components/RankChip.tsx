@@ -21,8 +21,8 @@ export function RankChip({ taxon, isRankHidden }: { taxon: Taxon; isRankHidden?:
       onPress={() => push('TaxonPortrait', { rank, scientificName })}
       className="max-w-full py-1 active:opacity-70"
     >
-      <View className="min-h-9 flex-row items-center gap-1 rounded-[18px] bg-fieldFill pl-3 pr-2">
-        <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
+      <View className="min-h-9 flex-row items-center gap-0.5 rounded-[18px] bg-fieldFill pl-3 pr-1.5">
+        <View className="shrink flex-row flex-wrap items-center gap-x-1">
           {!isRankHidden && (
             <Text variant="caption" color="textMuted">
               {rankLabel}

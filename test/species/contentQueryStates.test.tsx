@@ -44,7 +44,7 @@ describe.each(SCREENS)('$name', ({ tab, button, table, loadedText }) => {
     const blocker = new Promise((resolve) => (unblock = resolve));
     connection.getRows = (...parameters) => blocker.then(() => getRows(...parameters));
     await press(button);
-    expect(screen.getAllByLabelText('Loading')[0]).toBeOnTheScreen();
+    expect((await screen.findAllByLabelText('Loading'))[0]).toBeOnTheScreen();
 
     await act(async () => unblock());
 

@@ -57,15 +57,12 @@ export const TraitRow = memo(function TraitRow({ trait, onSkip, ...actions }: Tr
         onLongPress={openHelp}
         className="flex-row items-start pl-4 pr-1.5 pt-1"
       >
-        <View className="min-h-11 flex-1 flex-row flex-wrap content-center items-center gap-x-2">
-          <Text
-            role="heading"
-            variant="headline"
-            color={isApplicable ? 'text' : 'textMuted'}
-            className="max-w-full"
-          >
-            {trait.label[language]}
-          </Text>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <View className="min-h-11 max-w-full justify-center">
+            <Text role="heading" variant="headline" color={isApplicable ? 'text' : 'textMuted'}>
+              {trait.label[language]}
+            </Text>
+          </View>
           {isSuggested && <SuggestionBadge onSkip={() => onSkip(trait)} />}
         </View>
         <IconButton
