@@ -20,7 +20,7 @@ species:
     habit: {shoots: [[0, 760], [-135, 620], [140, 520]], shoot_curve: 4, node_count: 4, leaf_size: 130, leaf_inclination: 68}
     leaf: {type: hastate, width_ratio: 0.28, petiole_ratio: 0.14, lobe_angle: 55}
     inflorescence: {length: 260, flower_count: 100, node_count: 4, branch_length: 120, branch_angle: 58, cluster_spacing: 22, thickness: 5, leaf_size: 75, fruit_share: 0.4}
-    fruit: {type: winged_disc, is_three_sided: true, body_ratio: 0, notch: 0, widest_at: 0.32, apex_exponent: 1.3, color: "#8fa868", wing_color: "#a3b87c", style_ratio: 0, size_ratio: 1.2}
+    fruit: {type: winged_disc, is_three_sided: false, body_ratio: 0.4, notch: 0, widest_at: 0.32, apex_exponent: 1.3, color: "#8fa868", wing_color: "#a3b87c", style_ratio: 0, size_ratio: 1.2, seed_form: round, seed_color: "#34282a"}
     views: {insets: [leaf, fruit]}
   Chenopodium album:
     habit: {branch_count: 2}

@@ -11,6 +11,8 @@ family:
   basal_leaf: {petiole_ratio: 0}
   fruit: {valve_count: 3}
 genera:
+  Allium:
+    fruit: {seeds_per_chamber: 2, seed_color: "#2c2828"}
   Galanthus:
     habit: {shoots: [[-40, 600]], basal_leaf_count: 2, basal_leaf_size: 470, basal_spread: 15}
     leaf: {width_ratio: 0.07}
@@ -49,7 +51,7 @@ genera:
           cup: 1.6
           widest_at: 0.58
           apex: 0.65
-    fruit: {opening: closed, color: "#a4b868", is_pendent: true, width_ratio: 0.75}
+    fruit: {opening: closed, color: "#a4b868", is_pendent: true, width_ratio: 0.75, seed_color: "#b8a070", seeds_per_chamber: 2}
   Leucojum:
     habit: {shoots: [[-40, 690]], basal_leaf_count: 4, basal_leaf_size: 400, basal_spread: 17}
     leaf: {width_ratio: 0.09}
@@ -88,7 +90,7 @@ genera:
           length: 0.3
           inclination: 16
           color: "#f0a828"
-    fruit: {opening: closed, color: "#88a858", is_pendent: true, width_ratio: 0.68}
+    fruit: {opening: closed, color: "#88a858", is_pendent: true, width_ratio: 0.68, seed_color: "#b8a070"}
   Narcissus:
     views: {insets: [flower, flower_side], flower: [flower, flower_side]}
     habit: {basal_leaf_count: 4, basal_leaf_size: 540, basal_spread: 15}
@@ -133,7 +135,7 @@ species:
     basal_leaf: {petiole_ratio: 0.32, width_ratio: 0.33}
     inflorescence: {flower_count: 14, spread: 80, pedicel_ratio: 0.5, length: 150, flower_size: 69}
     flower: {petal_width: 0.36, anther_color: "#f4f0d0"}
-    fruit: {width_ratio: 1.15, color: "#98b060", opening: closed, seed_color: "#2c2828"}
+    fruit: {width_ratio: 1.15, color: "#98b060", opening: closed, seed_color: "#2c2828", seeds_per_chamber: 1, seed_form: round}
   Allium vineale:
     stem: {radius: 3.4, color: "#88a888"}
     views: {insets: [flower_cluster, underground_organ], flower: [flower_cluster, flower]}

@@ -46,7 +46,7 @@ genera:
       is_paired: true
     inflorescence: {type: cyme, flower_count: 7, length: 60}
     flower: {petal_width: 0.5, ovary_size: 0.22, stamen_length: 0}
-    fruit: {follicle_count: 1, thickness: 0.7, spread: 28, size_ratio: 2.5}
+    fruit: {follicle_count: 1, thickness: 0.7, spread: 28, size_ratio: 2.5, seed_form: flat}
 species:
   Vinca minor:
     views: {flower: [flower, flower_oblique], fruit: [fruit, seed]}

@@ -50,31 +50,11 @@ genera:
       type: assembled
       parts:
         - {form: shell, path: [[0, 0], [0.9, 0]], radii: [0.03, 0.03], color: stem}
-        - form: shell
-          count: 5
-          path: [[0.3, 0.1], [0.5, 0.12]]
-          radii: [0, 0.08, 0.1, 0.08, 0]
-          color: "#e04420"
-          gloss: 0.6
-        - form: shell
-          count: 5
-          azimuths: [36]
-          path: [[0.47, 0.11], [0.67, 0.12]]
-          radii: [0, 0.08, 0.1, 0.08, 0]
-          color: "#e04420"
-          gloss: 0.6
-        - form: shell
-          count: 5
-          path: [[0.64, 0.1], [0.84, 0.11]]
-          radii: [0, 0.08, 0.1, 0.08, 0]
-          color: "#e45c20"
-          gloss: 0.6
-        - form: shell
-          count: 3
-          path: [[0.8, 0.05], [1, 0.06]]
-          radii: [0, 0.08, 0.1, 0.08, 0]
-          color: "#e45c20"
-          gloss: 0.6
+        - {form: shell, count: 5, path: [[0.3, 0.1], [0.5, 0.12]], radii: [0, 0.08, 0.1, 0.08, 0], color: "#e04420", gloss: 0.6}
+        - {form: shell, count: 5, azimuths: [36], path: [[0.47, 0.11], [0.67, 0.12]], radii: [0, 0.08, 0.1, 0.08, 0], color: "#e04420", gloss: 0.6}
+        - {form: shell, count: 5, path: [[0.64, 0.1], [0.84, 0.11]], radii: [0, 0.08, 0.1, 0.08, 0], color: "#e45c20", gloss: 0.6}
+        - {form: shell, count: 3, path: [[0.8, 0.05], [1, 0.06]], radii: [0, 0.08, 0.1, 0.08, 0], color: "#e45c20", gloss: 0.6}
+      seed_form: round
   Lemna:
     views:
       insets: [leaf, leaf_underside]

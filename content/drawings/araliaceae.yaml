@@ -21,7 +21,7 @@ genera:
       bract_ratio: 0
       pedicel_ratio: 0.45
     flower: {ovary_size: 0.36, stamen_length: 0.42, petal_width: 0.5, petal_inclination: 98}
-    fruit: {is_pendent: false}
+    fruit: {is_pendent: false, chamber_count: 5, calyx_ratio: 0.12}
 species:
   Hedera helix:
     inflorescence: {flower_size: 42}

@@ -27,7 +27,14 @@ genera:
       display_direction: [0.7, 0.3, 0.7]
       stamen_length: 0.3
       style_length: 0.3
-    fruit: {opening: closed, valve_count: 6, color: "#846450"}
+    fruit:
+      opening: closed
+      valve_count: 6
+      color: "#846450"
+      beak_ratio: 0
+      calyx_ratio: 0
+      parts:
+        - {count: 3, origin: [0.82, 0.24], length: 0.5, width: 0.7, base_width: 0.9, widest_at: 0.3, apex: 1.2, inclination: 10, bend: -60, color: "#6c4438"}
 species:
   Asarum europaeum:
     views: {fruit: [fruit, seed]}

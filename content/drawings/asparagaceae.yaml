@@ -20,7 +20,7 @@ genera:
       bud_share: 0.3
       bract_sizes: [26, 14]
     flower: {petal_width: 0.36, stamen_length: 0.26, style_length: 0.3}
-    fruit: {valve_count: 3}
+    fruit: {valve_count: 3, seeds_per_chamber: 2, seed_color: "#2c2828"}
   Convallaria:
     stem: {radius: 3}
     views: {insets: [flower, fruit], leaf: [leaf, leaf_underside, underground_organ]}
@@ -48,7 +48,7 @@ genera:
       lobe_depth: 0.2
       stamen_length: 0.3
       style_length: 0.4
-    fruit: {size_ratio: 0.6}
+    fruit: {size_ratio: 0.6, seeds_per_chamber: 2}
   Maianthemum:
     stem: {radius: 3}
     views: {leaf: [leaf, leaf_underside, underground_organ]}
@@ -68,11 +68,12 @@ genera:
       pedicel_ratio: 0.6
       frontality: 0.5
     flower: {petal_width: 0.5, petal_inclination: 100, stamen_length: 0.42, anther_color: "#f6f2d8"}
+    fruit: {chamber_count: 2}
   Polygonatum:
     views: {insets: [flower, stem_node], flower: [flower, flower_front, stem_node], fruit: [fruit, seed, stem_node]}
     leaf: {petiole_ratio: 0}
     flower: {type: assembled, display_direction: [0.15, -1, 0.2]}
-    fruit: {size_ratio: 0.45}
+    fruit: {size_ratio: 0.45, seeds_per_chamber: 2}
 species:
   Anthericum liliago:
     inflorescence: {flower_size: 106}

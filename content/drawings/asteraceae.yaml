@@ -158,7 +158,7 @@ species:
     flower: {ray_count: 6}
   Achillea millefolium:
     habit: {shoots: [[-45, 760], [115, 590]], node_count: 7, leaf_size: 175, basal_leaf_count: 4, basal_leaf_size: 240, basal_spread: 52}
-    leaf: {pair_counts: [15, 2], outline_width: 0.22, outline_widest_at: 0.5, branch_angle: 68, color: "#5f8a52"}
+    leaf: {pair_counts: [22, 3], outline_width: 0.2, outline_widest_at: 0.5, branch_angle: 68, color: "#5f8a52", segment_width: 0.3, lobe_count: 2, lobe_depth: 0.85}
     inflorescence: {flower_count: 48, flower_size: 29, length: 150, dome: 0.15}
     flower: {ray_count: 5, ray_width: 0.42, phyllary_edge_color: "#8a7050"}
   Achillea ptarmica:
@@ -418,6 +418,7 @@ species:
     inflorescence: {flower_size: 86}
     flower: {disc_color: "#d9bb62", phyllary_tip_color: "#8a5a6a", ray_inclination: 68}
     tints: {pink: "#d68cc4"}
+    views: {flower: [flower, flower_side, head_floret]}
   Erigeron annuus:
     habit: {node_count: 9, leaf_size: 160, branch_count: 2}
     leaf: {width_ratio: 0.3, tooth_count: 5, tooth_depth: 0.07}
@@ -665,7 +666,7 @@ species:
     fruit: {pappus_color: "#e0d0a0"}
   Senecio jacobaea:
     habit: {node_count: 6, leaf_size: 190, upper_leaf_scale: 0.65, basal_leaf_count: 2}
-    leaf: {type: multiply_divided, pair_counts: [5], outline_width: 0.6, outline_widest_at: 0.55, segment_width: 0.62, lobe_count: 2, lobe_depth: 0.55, lobe_exponent: 0.6, branch_angle: 72}
+    leaf: {type: multiply_divided, pair_counts: [5], outline_width: 0.6, outline_widest_at: 0.55, segment_width: 0.5, lobe_count: 2, lobe_depth: 0.55, lobe_exponent: 0.6, branch_angle: 72, rachis_wing_width: 0.11}
     stem: {color: "#8c8258"}
     inflorescence: {flower_count: 30, flower_size: 59, length: 190, dome: 0.15}
     views: {flower: [flower, involucre, inflorescence]}

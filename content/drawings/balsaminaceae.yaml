@@ -13,7 +13,7 @@ genera:
       stalk_inclination: 50
       leaf_start: 0.2
     flower: {type: assembled, display_direction: [1, 0, 0.5]}
-    fruit: {width_ratio: 0.2, opening: closed, color: "#94b45c", calyx_ratio: 0, valve_count: 5}
+    fruit: {width_ratio: 0.2, opening: closed, color: "#94b45c", calyx_ratio: 0, valve_count: 5, seeds_per_chamber: 1}
 species:
   Impatiens glandulifera:
     tints: {pink: "#dc6cac"}

@@ -5,9 +5,12 @@ family:
   flower: {type: radial, petal_inclination: 42, petal_bend: -40, petal_width: 0.85, sepal_color: "#e9cf4a"}
   fruit: {width_ratio: 0.42, calyx_ratio: 0}
   views: {fruit: [fruiting_twig, fruit, seed]}
+genera:
+  Berberis:
+    fruit: {chamber_count: 1, seeds_per_chamber: 2, calyx_ratio: 0}
 species:
   Berberis vulgaris:
     inflorescence: {flower_size: 58, pedicel_ratio: 0.5, flower_count: 12, length: 190}
     flower: {petal_inclination: 55}
-    fruit: {chamber_count: 2}
+    fruit: {chamber_count: 1}
     views: {flower: [flowering_twig, flower]}

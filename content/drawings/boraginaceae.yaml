@@ -54,6 +54,7 @@ genera:
           path: [[0, 0.03], [0.1, 0.1], [0.42, 0.17]]
           color: stem
           hair_count: 90
+    fruit: {seed_color: "#3c3230", tooth_depth: 0.72}
   Myosotis:
     stem: {radius: 3}
     views: {insets: [flower, fruit]}
@@ -65,7 +66,7 @@ genera:
       center_color: "#f8d430"
       stamen_length: 0
       ovary_size: 0.1
-    fruit: {size_ratio: 0.55}
+    fruit: {size_ratio: 0.55, seed_color: "#3c3230"}
   Pulmonaria:
     tints: {purple: "#8464cc"}
     views: {insets: [flower, basal_leaf], flower: [flower, inflorescence, basal_leaf], fruit: [fruit, fruiting_branch, basal_leaf]}
@@ -103,6 +104,7 @@ genera:
           path: [[0, 0.03], [0.12, 0.13], [0.55, 0.16]]
           color: "#74805c"
           hair_count: 100
+    fruit: {seed_color: "#3c3230"}
   Symphytum:
     views: {insets: [flower, stem_node]}
     tints: {purple: "#9c448c"}
@@ -131,6 +133,7 @@ genera:
       lobe_depth: 0.08
       sepal_length: 0.45
       style_length: 1.1
+    fruit: {seed_color: "#3c3230", tooth_depth: 0.72}
 species:
   Echium vulgare:
     inflorescence: {flower_size: 59}
@@ -168,7 +171,7 @@ species:
     fruit: {tooth_depth: 0.28}
   Pulmonaria obscura:
     tints: {purple: "#a860bc"}
-    views: {leaf: [basal_leaf, stem_leaf, stem_node]}
+    views: {leaf: [basal_leaf, stem_leaf, stem_node], fruit: [fruit, seed, basal_leaf]}
     leaf: {color: "#4c7c48"}
     inflorescence: {flower_size: 75}
   Pulmonaria officinalis:

@@ -7,6 +7,10 @@ family:
 genera:
   Cardamine:
     views: {fruit: [fruit, fruiting_branch, leaf]}
+  Lunaria:
+    fruit: {seed_form: flat}
+  Sinapis:
+    fruit: {seed_form: round}
 species:
   Alliaria petiolata:
     habit: {node_count: 6, leaf_size: 190, branch_count: 0, upper_leaf_scale: 0.6, basal_leaf_count: 2, basal_leaf_size: 210}
@@ -36,7 +40,7 @@ species:
     leaf: {width_ratio: 0.2, tooth_count: 5, tooth_depth: 0.06}
     stem: {radius: 2.3}
     inflorescence: {length: 200, flower_count: 24, flower_size: 34, fruit_share: 0.42}
-    fruit: {type: winged_disc, is_paired: true, width_ratio: 1, notch: 0, visible_seed_count: 1, seed_color: "#94a050", color: "#b9c66e", style_ratio: 0.9, size_ratio: 0.65}
+    fruit: {type: winged_disc, is_paired: true, width_ratio: 1, notch: 0, visible_seed_count: 1, seed_color: "#8c7440", color: "#b9c66e", style_ratio: 0.9, size_ratio: 0.65, seed_form: flat}
   Capsella bursa-pastoris:
     habit: {node_count: 3, leaf_size: 90, basal_leaf_count: 10, basal_leaf_size: 180, basal_spread: 86}
     leaf: {division: simple, base_lobe: 0.2, width_ratio: 0.2}
@@ -103,7 +107,7 @@ species:
     leaf: {base_lobe: 0.2, width_ratio: 0.36, color: "#86a68c", tooth_count: 7, tooth_depth: 0.025}
     inflorescence: {type: corymb, flower_count: 120, flower_size: 23, length: 170, dome: 0.45}
     flower: {type: small}
-    fruit: {width_ratio: 1.05, notch: 0, style_ratio: 0.3, type: winged_disc, widest_at: 0.28, apex_exponent: 0.85, body_ratio: 0, duct_count: 1, duct_length: 0.8, seed_color: "#7f9048", color: "#a8b866", wing_color: "#b9c478"}
+    fruit: {width_ratio: 1.05, notch: 0, style_ratio: 0.3, type: winged_disc, widest_at: 0.28, apex_exponent: 0.85, body_ratio: 0, duct_count: 1, duct_length: 0.8, seed_color: "#8c7440", color: "#a8b866", wing_color: "#b9c478"}
   Lunaria annua:
     habit: {node_count: 5, leaf_size: 190, branch_count: 0, branch_reach: 170, leaf_range: [0.12, 0.8]}
     leaf: {tooth_count: 12, tooth_depth: 0.06}

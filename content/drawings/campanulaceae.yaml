@@ -5,7 +5,7 @@ genera:
   Campanula:
     views: {insets: [flower, leaf], fruit: [fruit, fruiting_branch, leaf]}
     flower: {sepal_inclination: 62, sepal_width: 0.14, sepal_length: 0.34, anther_color: "#f0e8c0"}
-    fruit: {opening: basal_pores, is_pendent: true}
+    fruit: {opening: basal_pores, is_pendent: true, sepal_width: 0.12, calyx_ratio: 0.9, seeds_per_chamber: 6}
   Jasione:
     tints: {blue: "#84a0e8"}
     stem: {radius: 2.4}
@@ -35,6 +35,7 @@ genera:
           path: [[0, 0], [1, 0]]
           radii: [0.03, 0.015, 0.015, 0.045, 0]
           tip_color: pale
+    fruit: {sepal_width: 0.12, calyx_ratio: 0.9, seeds_per_chamber: 6, valve_count: 2, opening: closed, beak_ratio: 0}
   Phyteuma:
     views:
       insets: [flower_cluster, basal_leaf]
@@ -51,7 +52,7 @@ genera:
     leaf: {petiole_ratio: 0}
     basal_leaf: {petiole_ratio: 0.5}
     flower: {type: assembled, display_direction: [1, 0.5, 0.1], bud_elongation: 3}
-    fruit: {opening: pores}
+    fruit: {opening: pores, sepal_width: 0.12, calyx_ratio: 0.9, seeds_per_chamber: 6}
 species:
   Campanula barbata:
     tints: {blue: "#a4b0e8"}
@@ -74,6 +75,7 @@ species:
       frontality: 0.3
       flower_size: 95
     flower: {rim_hair_count: 110, sepal_inclination: 35, sepal_width: 0.5}
+    fruit: {sepal_width: 0.3}
   Campanula cochleariifolia:
     tints: {blue: "#9cb0ec"}
     stem: {radius: 2}
@@ -130,7 +132,7 @@ species:
       display_direction: [0.6, 0.4, 0.8]
       style_length: 0.5
       stamen_length: 0.3
-    fruit: {opening: pores, is_pendent: false}
+    fruit: {opening: pores, is_pendent: false, sepal_width: 0.3}
   Campanula rapunculoides:
     tints: {purple: "#8c70d0"}
     habit: {node_count: 5, leaf_size: 175}
@@ -148,6 +150,7 @@ species:
       lobe_depth: 0.36
       sepal_inclination: 125
       sepal_length: 0.26
+    fruit: {sepal_width: 0.3}
   Campanula rhomboidalis:
     tints: {blue: "#7478d8"}
     habit:
@@ -215,6 +218,7 @@ species:
       sepal_width: 0.4
       lobe_depth: 0.34
       display_direction: [0.7, 0.6, 0.6]
+    fruit: {sepal_width: 0.3}
   Jasione montana:
     inflorescence: {flower_size: 32}
   Phyteuma betonicifolium:
@@ -320,3 +324,4 @@ species:
           radii: [0.06, 0.11, 0.06, 0.045, 0.035, 0.02]
           tip_color: "#d8e0a4"
         - {form: shell, path: [[0.97, 0.35], [1.1, 0.6]], radii: [0.008, 0.008], color: "#b4b884"}
+    fruit: {valve_count: 2}

@@ -28,6 +28,7 @@ genera:
       bract_inclination: 100
       bract_bend: -105
       view_tilt: 0
+    fruit: {rib_count: 4, beak_ratio: 0, width_ratio: 0.32}
   Knautia:
     views:
       insets: [flower_cluster, stem_leaf]
@@ -40,18 +41,7 @@ genera:
       leaf_range: [0.15, 0.75]
       leaf_size: 190
       branch_count: 2
-    inflorescence:
-      type: dense_head
-      flower_count: 48
-      width: 104
-      height: 16
-      coverage: 100
-      sweep: 0.25
-      view_tilt: 26
-      marginal_scale: 1.45
-      bract_count: 10
-      bract_length: 66
-      length: 150
+    inflorescence: {type: dense_head, flower_count: 48, width: 104, height: 16, coverage: 88, sweep: 0.25, view_tilt: 26, marginal_scale: 1.45, bract_count: 10, bract_length: 66, length: 150}
     flower:
       profile: [[0, 0.05], [0.3, 0.1], [0.5, 0.2], [0.66, 0.44]]
       lobe_depth: 0.42
@@ -194,6 +184,14 @@ genera:
       stamen_length: 0.95
       style_length: 0.9
       anther_color: "#9c84d4"
+    fruit:
+      type: assembled
+      size_ratio: 0.8
+      seed_form: spindle
+      parts:
+        - {form: shell, path: [[0, 0], [0.75, 0]], radii: [0.04, 0.13, 0.15, 0.14, 0.11], color: "#a89c64", hair_count: 200}
+        - {form: cup, count: 4, notch: 0.7, path: [[0.73, 0.11], [0.86, 0.15]], color: "#98905c"}
+        - {form: shell, count: 5, path: [[0.74, 0.04], [1.05, 0.14]], radii: [0.009, 0.002], color: "#342828"}
   Valeriana:
     tints: {pink: "#f2ccd8"}
     views:
@@ -278,18 +276,16 @@ species:
       is_pendent: true
       accent_color: "#c41c24"
       parts:
-        - form: shell
-          azimuths: [-90, 90]
-          path: [[0, 0.1], [0.8, 0.17]]
-          radii: [0, 0.3, 0.39, 0.3, 0]
-          color: accent
-          gloss: 0.7
+        - {form: shell, azimuths: [-90, 90], path: [[0, 0.1], [0.8, 0.17]], radii: [0, 0.3, 0.39, 0.3, 0], color: accent, gloss: 0.7}
+      seed_form: flat
+      seed_color: "#a88454"
+    views: {fruit: [fruiting_twig, fruit, seed]}
   Lonicera caerulea:
     tints: {yellow: "#f2ecb4"}
     views: {insets: [flower, fruit]}
     habit: {fruit_count: 1, fruit_stalk: 20}
     inflorescence: {length: 24, flower_inclination: 135, flower_size: 75}
-    fruit: {width_ratio: 0.7, calyx_ratio: 0}
+    fruit: {width_ratio: 0.7, calyx_ratio: 0, seeds_per_chamber: 2}
   Lonicera nigra:
     tints: {pink: "#f2d0d8"}
     habit: {fruit_stalk: 110, fruit_count: 1}
@@ -299,12 +295,10 @@ species:
       is_pendent: true
       accent_color: "#282434"
       parts:
-        - form: shell
-          azimuths: [-90, 90]
-          path: [[0, 0.02], [0.56, 0.5]]
-          radii: [0, 0.29, 0.35, 0.29, 0]
-          color: accent
-          gloss: 0.7
+        - {form: shell, azimuths: [-90, 90], path: [[0, 0.02], [0.56, 0.5]], radii: [0, 0.29, 0.35, 0.29, 0], color: accent, gloss: 0.7}
+      seed_form: flat
+      seed_color: "#a88454"
+    views: {flower: [inflorescence, flower, leaf], fruit: [fruiting_twig, fruit, seed]}
   Lonicera periclymenum:
     tints: {yellow: "#f8ecb4"}
     stem: {color: "#94705c"}
@@ -336,6 +330,7 @@ species:
       stamen_length: 0.45
       calyx_length: 0.1
       calyx_radius: 0.05
+    fruit: {seeds_per_chamber: 2}
   Lonicera xylosteum:
     tints: {white: "#fbf4d4"}
     habit: {fruit_count: 1}
@@ -345,12 +340,10 @@ species:
       is_pendent: true
       accent_color: "#d42428"
       parts:
-        - form: shell
-          azimuths: [-90, 90]
-          path: [[0, 0.02], [0.56, 0.5]]
-          radii: [0, 0.29, 0.35, 0.29, 0]
-          color: accent
-          gloss: 0.7
+        - {form: shell, azimuths: [-90, 90], path: [[0, 0.02], [0.56, 0.5]], radii: [0, 0.29, 0.35, 0.29, 0], color: accent, gloss: 0.7}
+      seed_form: flat
+      seed_color: "#a88454"
+    views: {fruit: [fruiting_twig, fruit, seed]}
   Scabiosa columbaria:
     views: {leaf: [basal_leaf, stem_leaf, stem_node]}
     inflorescence: {flower_size: 26}

@@ -2,7 +2,7 @@ family:
   habit: {type: clump, shoots: [[0, 760], [-135, 620], [140, 520]], node_count: 4, leaf_size: 105, upper_leaf_scale: 0.7, branch_count: 0, basal_leaf_count: 0, basal_leaf_size: 130, shoot_curve: 2}
   stem: {radius: 2.5}
   flower: {sepal_length: 0.36, sepal_width: 0.36, anther_color: "#e6d488", stamen_length: 0.24}
-  fruit: {opening: teeth, is_unilocular: true, calyx_ratio: 0.8}
+  fruit: {opening: teeth, is_unilocular: true, calyx_ratio: 0.8, seed_form: kidney}
   views: {insets: [flower, stem_node]}
 genera:
   Cerastium:
@@ -14,18 +14,23 @@ genera:
     leaf: {width_ratio: 0.06, color: "#739c84"}
     habit: {leaf_inclination: 28, shoot_curve: 1}
     views: {insets: [flower_front, flower_side]}
+    fruit: {seed_form: flat, seed_color: "#34282a", calyx_tube_width: 1.25, calyx_ratio: 0.85}
+  Gypsophila:
+    fruit: {calyx_tube_width: 1.18, calyx_ratio: 0.7}
   Minuartia:
     fruit: {opening: valves, valve_count: 3}
   Sagina:
     fruit: {opening: valves, valve_count: 4}
   Saponaria:
     flower: {type: clawed, tube_length: 0.75, calyx_radius: 0.1, petal_width: 0.55, petal_inclination: 82, stamen_length: 0.16, calyx_vein_count: 0}
+    fruit: {calyx_tube_width: 1.18, calyx_ratio: 0.88}
   Silene:
     flower: {type: clawed, tube_length: 0.55, calyx_radius: 0.14, petal_width: 0.75, petal_inclination: 82, stamen_length: 0.1, anther_color: "#e6e0c0"}
     habit: {shoot_curve: 1}
     views: {insets: [flower_side, leaf]}
+    fruit: {calyx_tube_width: 1.18, calyx_ratio: 0.88}
   Spergula:
-    fruit: {opening: valves, valve_count: 5}
+    fruit: {opening: valves, valve_count: 5, seed_form: round, seed_color: "#34282a"}
   Spergularia:
     fruit: {opening: valves, valve_count: 3}
   Stellaria:
@@ -114,7 +119,7 @@ species:
     habit: {type: cushion, rosette_count: 75, shoot_count: 1, sessile_flower_count: 26, flower_size: 29}
     flower: {petal_width: 0.42, petal_inclination: 65, stamen_length: 0.3}
     tints: {green: "#d3d868"}
-    views: {fruit: [fruit, seed, stem_node]}
+    views: {fruit: [fruit, seed, tight_rosette], leaf: [leaf, tight_rosette]}
   Minuartia verna:
     habit: {shoots: [[10, 520], [-90, 450], [105, 420], [-185, 290], [190, 250]], node_count: 5, leaf_size: 44, leaf_inclination: 32, basal_leaf_count: 26, basal_leaf_size: 85, shoot_curve: 2.5}
     leaf: {width_ratio: 0.07}
@@ -163,7 +168,7 @@ species:
     leaf: {color: "#6fa548"}
     flower: {sepal_color: "#94505c", petal_notch: 0.1, petal_width: 0.62, calyx_radius: 0.11}
     tints: {pink: "#e878b4"}
-    views: {insets: [flower, flower_side], fruit: [fruit, seed, stem_node]}
+    views: {insets: [flower, flower_side], fruit: [fruit, seed, tight_rosette], leaf: [leaf, tight_rosette]}
   Silene dioica:
     habit: {shoots: [[0, 760]], node_count: 4, leaf_size: 160, branch_count: 2, basal_leaf_count: 4, basal_leaf_size: 190}
     leaf: {width_ratio: 0.48}
@@ -207,6 +212,7 @@ species:
     leaf: {color: "#7ba590", width_ratio: 0.3}
     inflorescence: {flower_count: 5, flower_size: 93, length: 210, fork_angle: 32}
     flower: {segment_count: 2, segment_width: 0.24, segment_spread: 17, calyx_radius: 0.29, tube_length: 0.8, calyx_mouth: 0.52, calyx_vein_count: 20, sepal_color: "#dcd9bc", calyx_vein_color: "#9a6a72", stamen_length: 0.3, stamen_spread: 22, anther_color: "#6f5a70"}
+    fruit: {calyx_tube_width: 1.5, calyx_ratio: 1.05}
   Spergula arvensis:
     habit: {shoots: [[0, 760], [-135, 620], [140, 520]], node_count: 4, leaf_size: 88, leaves_per_whorl: 12, upper_leaf_scale: 0.9, has_false_whorls: true}
     stem: {radius: 2}

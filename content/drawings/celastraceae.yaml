@@ -7,6 +7,8 @@ genera:
     flower: {petal_width: 0.38, petal_inclination: 85, ovary_size: 0.26}
     fruit: {type: lobed_capsule}
     views: {insets: [flower, fruit], fruit: [fruiting_twig, fruit, seed]}
+  Parnassia:
+    fruit: {is_unilocular: true}
 species:
   Parnassia palustris:
     habit: {height: 640, node_count: 1, leaf_range: [0.4, 0.4], leaf_scale: 1.0, basal_leaf_count: 6, basal_leaf_scale: 0.9, basal_spread: 60}

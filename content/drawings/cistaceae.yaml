@@ -2,6 +2,9 @@ family:
   flower: {petal_width: 1.15, petal_widest_at: 0.72, petal_inclination: 78}
   fruit: {width_ratio: 0.8}
   views: {insets: [flower, stem_node]}
+genera:
+  Helianthemum:
+    fruit: {is_unilocular: true}
 species:
   Helianthemum alpestre:
     habit: {height: 470, is_prostrate: true, leaf_size: 64, leaf_spacing: 0.6, leaf_start: 0.15}

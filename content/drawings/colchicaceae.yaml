@@ -41,6 +41,7 @@ genera:
           inclination: 20
           width: 0.55
           color: "#f0a820"
+    fruit: {seed_form: round}
 species:
   Colchicum autumnale:
     views: {fruit: [fruit, seed]}

@@ -41,6 +41,14 @@ genera:
           length: 0.25
           inclination: 8
           color: "#f4f0d0"
+    fruit:
+      seeds_per_chamber: 2
+      seed_color: "#34282a"
+      calyx_ratio: 0
+      sepal_width: 0.6
+      opening: closed
+      parts:
+        - {count: 2, azimuths: [75], length: 1.6, width: 0.6, widest_at: 0.35, apex: 1.1, inclination: 85, bend: -110, cup: 1, color: "#a8a060"}
   Convolvulus:
     tints: {white: "#fdf2f4"}
     stem: {radius: 2.2}
@@ -78,7 +86,7 @@ genera:
           notch: 0.4
           path: [[0, 0.03], [0.06, 0.07], [0.17, 0.09]]
           color: stem
-    fruit: {width_ratio: 0.8, opening: closed}
+    fruit: {width_ratio: 0.8, opening: closed, seeds_per_chamber: 2, seed_color: "#34282a", calyx_ratio: 0.4, sepal_width: 0.8}
   Cuscuta:
     tints: {pink: "#f4d0dc"}
     stem: {radius: 2, color: "#c44450"}
@@ -103,7 +111,7 @@ genera:
       sweep: 0
       length: 16
     flower: {sepal_length: 0.4, lobe_depth: 0.42, stamen_length: 0.8}
-    fruit: {opening: lid}
+    fruit: {opening: lid, seeds_per_chamber: 2, seed_form: round}
 species:
   Calystegia sepium:
     views: {flower: [flower, flower_front], fruit: [fruit, seed]}

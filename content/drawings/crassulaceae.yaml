@@ -8,6 +8,7 @@ genera:
   Sedum:
     habit: {shoots: [[5, 380], [-80, 335], [90, 310], [-165, 230], [170, 200], [-205, 110]]}
     views: {leaf: [stem_node, leaf]}
+    fruit: {seed_form: spindle}
   Sempervivum:
     habit: {type: tight_rosettes, shoots: [[0, 500]], node_count: 22, leaf_size: 62, upper_leaf_scale: 0.9, leaf_inclination: 24, basal_leaf_count: 40, basal_leaf_size: 112, basal_spread: 68, leaf_divergence: 137.5}
     leaf: {is_flat: true, width_ratio: 0.4, taper: -0.2}
@@ -15,6 +16,7 @@ genera:
     inflorescence: {flower_count: 7, flower_size: 67, length: 110}
     flower: {many_petal_count: 11, petal_width: 0.24, stamen_length: 0.22, anther_color: "#e2c050", vein_color: "#8f2458"}
     views: {insets: [flower, tight_rosette], leaf: [tight_rosette, leaf]}
+    fruit: {seed_form: spindle}
 species:
   Sedum acre:
     habit: {node_count: 26, leaf_inclination: 32, leaf_size: 32, leaf_divergence: 137.5}

@@ -16,7 +16,7 @@ genera:
     leaf: {lobe_count: 5, lobe_depth: 0.42, lobe_exponent: 1.9, petiole_ratio: 0.3, spread: 145}
     inflorescence: {type: raceme, flower_count: 4, length: 70}
     flower: {vein_color: "#6c9448", petal_width: 0.6}
-    fruit: {size_ratio: 0.45}
+    fruit: {size_ratio: 0.45, seeds_per_chamber: 2, calyx_ratio: 0}
 species:
   Bryonia dioica:
     inflorescence: {flower_size: 72}

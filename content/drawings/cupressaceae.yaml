@@ -3,6 +3,9 @@ family:
   fruit: {gloss: 0.1, calyx_ratio: 0}
   flower: {width_ratio: 0.65}
   views: {insets: [needle_shoot, needle], fruit: [berry_shoot, seed]}
+genera:
+  Juniperus:
+    fruit: {chamber_count: 1, seeds_per_chamber: 3}
 species:
   Juniperus communis subsp. alpina:
     habit: {crown: mat, is_opposite: false, branch_count: 7, cone_size: 28, cone_count: 10, branch_angle: 55}

@@ -22,6 +22,7 @@ genera:
       flower_inclination: 50
       frontality: 0.8
       bud_share: 0.5
+    fruit: {seed_form: spindle}
 species:
   Drosera rotundifolia:
     inflorescence: {flower_size: 30}

@@ -37,13 +37,9 @@ genera:
       type: assembled
       size_ratio: 0.8
       parts:
-        - form: cup
-          count: 5
-          notch: 0.12
-          path: [[0, 0.03], [0.15, 0.22], [0.55, 0.28], [0.95, 0.14]]
-          color: "#e0d4b0"
-          hair_count: 200
+        - {form: cup, count: 5, notch: 0.12, path: [[0, 0.03], [0.15, 0.22], [0.55, 0.28], [0.95, 0.14]], color: "#e0d4b0", hair_count: 200}
         - {form: shell, path: [[0.8, 0], [1.15, 0.04]], radii: [0.08, 0.07, 0], color: "#a87848"}
+      seed_form: kidney
   Astragalus:
     habit:
       type: leafy_shoots
@@ -53,7 +49,7 @@ genera:
       flowering_range: [0.6, 1]
       stalk_length: 100
     inflorescence: {type: bracteate_raceme, flower_count: 10, length: 60, bud_share: 0.1}
-    fruit: {is_pendent: true, width_ratio: 0.26, constriction: 0}
+    fruit: {is_pendent: true, width_ratio: 0.26, constriction: 0, seed_form: kidney}
   Cytisus:
     stem: {color: "#4f8046", radius: 4.6}
     habit:
@@ -121,12 +117,7 @@ genera:
       keel_color: flower
       calyx_color: "#7d5a55"
       calyx_length: 0.28
-    fruit:
-      constriction: 0.85
-      seed_count: 4
-      width_ratio: 0.27
-      thickness_ratio: 0.2
-      is_pendent: true
+    fruit: {constriction: 0.85, seed_count: 4, width_ratio: 0.27, thickness_ratio: 0.2, is_pendent: true, seed_form: kidney}
   Hippocrepis:
     views: {insets: [sessile_flower, fruit]}
     habit:
@@ -151,11 +142,8 @@ genera:
       type: assembled
       size_ratio: 1.5
       parts:
-        - form: shell
-          path: [[0, 0], [0.1, 0], [0.16, 0.13], [0.26, 0.13], [0.28, 0], [0.38, 0], [0.42, 0.13], [0.52, 0.13], [0.54, 0], [0.64, 0], [0.68, 0.13], [0.78, 0.13], [0.8, 0], [1, -0.02]]
-          radii: [0.02, 0.04, 0.04, 0.04, 0.04, 0.04, 0.005]
-          azimuths: [90]
-          color: "#a39a55"
+        - {form: shell, path: [[0, 0], [0.1, 0], [0.16, 0.13], [0.26, 0.13], [0.28, 0], [0.38, 0], [0.42, 0.13], [0.52, 0.13], [0.54, 0], [0.64, 0], [0.68, 0.13], [0.78, 0.13], [0.8, 0], [1, -0.02]], radii: [0.02, 0.04, 0.04, 0.04, 0.04, 0.04, 0.005], azimuths: [90], color: "#a39a55"}
+      seed_form: kidney
   Laburnum:
     habit: {flower_inclination: 175, cluster_count: 2, leaf_size: 230, flower_position: lateral}
     inflorescence:
@@ -164,7 +152,7 @@ genera:
       length: 280
       pedicel_ratio: 0.45
       flower_inclination: 70
-    fruit: {is_pendent: true, constriction: 0.35}
+    fruit: {is_pendent: true, constriction: 0.35, seed_form: kidney}
   Lathyrus:
     habit:
       type: leafy_shoots
@@ -180,6 +168,7 @@ genera:
       stipule_ratio: 0.22
     flower: {standard_width: 1.05, calyx_length: 0.3}
     views: {fruit: [fruit, fruiting_branch, leaf]}
+    fruit: {seed_form: round}
   Lotus:
     habit:
       type: clump
@@ -252,6 +241,7 @@ genera:
       flower_inclination: 55
       bud_share: 0.1
     flower: {standard_bend: 45, standard_width: 0.6}
+    fruit: {seed_form: kidney}
   Melilotus:
     habit:
       type: leafy_shoots
@@ -264,7 +254,7 @@ genera:
     leaf: {terminal_stalk: 0.2, width_ratio: 0.4, petiole_ratio: 0.25, stipule_ratio: 0.1}
     inflorescence: {type: bracteate_raceme, flower_count: 34, length: 190, flower_inclination: 125}
     flower: {standard_bend: 45, standard_width: 0.65, calyx_length: 0.28}
-    fruit: {width_ratio: 0.6, seed_count: 1, is_pendent: true}
+    fruit: {width_ratio: 0.6, seed_count: 1, is_pendent: true, seed_form: kidney}
   Onobrychis:
     flower:
       vein_opacity: 0.9
@@ -276,11 +266,17 @@ genera:
       calyx_teeth: 0.6
       standard_bend: 55
     fruit:
-      width_ratio: 0.75
-      seed_count: 1
-      is_hairy: true
-      thickness_ratio: 0.4
-      beak_ratio: 0.05
+      type: assembled
+      size_ratio: 0.55
+      seed_form: kidney
+      parts:
+        - {form: cup, count: 5, notch: 0.65, apex: 1.5, path: [[0, 0.03], [0.08, 0.12], [0.4, 0.24]], color: stem}
+        - {form: shell, azimuths: [90], path: [[0.08, 0], [0.5, 0.06], [0.95, 0]], radii: [0.04, 0.26, 0.32, 0.26, 0], flattening: 0.35, color: "#a8a060", hair_count: 60}
+        - {form: shell, azimuths: [90], path: [[0.28, 0.26], [0.23, 0.41]], radii: [0.045, 0], color: "#8c8048"}
+        - {form: shell, azimuths: [90], path: [[0.42, 0.33], [0.41, 0.49]], radii: [0.045, 0], color: "#8c8048"}
+        - {form: shell, azimuths: [90], path: [[0.57, 0.34], [0.6, 0.5]], radii: [0.045, 0], color: "#8c8048"}
+        - {form: shell, azimuths: [90], path: [[0.72, 0.29], [0.79, 0.43]], radii: [0.045, 0], color: "#8c8048"}
+        - {form: shell, azimuths: [90], path: [[0.84, 0.19], [0.95, 0.3]], radii: [0.045, 0], color: "#8c8048"}
   Ononis:
     habit:
       type: dwarf_shrub
@@ -296,7 +292,7 @@ genera:
       wing_color: pale
       calyx_hair_count: 60
       calyx_teeth: 0.6
-    fruit: {width_ratio: 0.55, seed_count: 2, is_hairy: true}
+    fruit: {width_ratio: 0.55, seed_count: 2, is_hairy: true, seed_form: kidney}
   Oxytropis:
     flower:
       standard_bend: 45
@@ -306,7 +302,7 @@ genera:
       calyx_teeth: 0.25
       parts:
         - {form: shell, path: [[0.86, -0.03], [0.98, 0.06]], radii: [0.02, 0.012, 0], color: dark}
-    fruit: {width_ratio: 0.3, is_hairy: true, seed_count: 7, constriction: 0}
+    fruit: {width_ratio: 0.3, is_hairy: true, seed_count: 7, constriction: 0, seed_form: kidney}
   Robinia:
     habit:
       flower_inclination: 165
@@ -318,7 +314,7 @@ genera:
     leaf: {pair_count: 6, width_ratio: 0.55}
     inflorescence: {type: bracteate_raceme, flower_count: 20, length: 250, pedicel_ratio: 0.4}
     flower: {calyx_color: "#b09a68", calyx_teeth: 0.2, standard_width: 1.05}
-    fruit: {is_pendent: true, color: "#8a5c3c", width_ratio: 0.18, thickness_ratio: 0.2}
+    fruit: {is_pendent: true, color: "#8a5c3c", width_ratio: 0.18, thickness_ratio: 0.2, seed_form: kidney}
   Securigera:
     habit:
       type: leafy_shoots
@@ -367,20 +363,17 @@ genera:
       type: assembled
       size_ratio: 0.8
       parts:
-        - form: cup
-          count: 5
-          notch: 0.5
-          apex: 1.5
-          path: [[0, 0.03], [0.1, 0.14], [0.35, 0.17], [0.75, 0.24]]
-          color: "#b4ac74"
-        - form: shell
-          path: [[0.2, 0], [1, 0]]
-          radii: [0.1, 0.15, 0.14, 0.08, 0.02]
-          color: "#a87848"
+        - {form: cup, count: 5, notch: 0.25, apex: 1.5, path: [[0, 0.03], [0.08, 0.1], [0.25, 0.125], [0.42, 0.125]], color: "#b4ac74"}
+        - {form: shell, count: 5, path: [[0.37, 0.12], [0.72, 0.2]], radii: [0.022, 0.008, 0.002], color: "#b4ac74"}
+        - {form: shell, azimuths: [90], path: [[0.25, 0], [0.7, 0.02], [1.1, 0.12]], radii: [0.08, 0.1, 0.13, 0.11, 0], wrap: 220, flattening: 0.6, color: "#a87848"}
+        - {form: shell, azimuths: [90], path: [[0.3, -0.02], [0.6, -0.04], [0.88, -0.06]], radii: [0.05, 0.065, 0.06, 0], flattening: 0.5, color: "#c09868"}
+      seed_form: kidney
+      seed_color: "#b89450"
   Vicia:
     habit: {type: leafy_shoots, node_count: 7, leaf_size: 225, flowering_range: [0.45, 1]}
     leaf: {petiole_ratio: 0.04, stipule_ratio: 0.06}
     flower: {standard_bend: 50, standard_width: 0.7}
+    fruit: {seed_form: round}
 species:
   Anthyllis vulneraria:
     inflorescence: {flower_size: 62}
@@ -627,6 +620,7 @@ species:
       coverage: 90
       sweep: 0.5
       flower_size: 105
+    fruit: {is_pendent: true}
   Trifolium arvense:
     tints: {pink: "#f0d0d8"}
     habit:
@@ -665,6 +659,11 @@ species:
       core_color: "#d0a820"
       flower_size: 32
     flower: {standard_width: 0.75, standard_bend: 0, calyx_color: "#e4cc60"}
+    fruit:
+      is_pendent: true
+      parts:
+        - {form: cup, count: 5, notch: 0.55, apex: 1.5, path: [[0, 0.03], [0.08, 0.1], [0.3, 0.17]], color: "#b4ac74"}
+        - {origin: [0.1, 0.02], length: 0.9, width: 0.7, inclination: 8, bend: -25, cup: 1, vein_opacity: 0.6, color: "#a87040", mark_color: "#6c4424"}
   Trifolium campestre:
     tints: {yellow: "#f6dc4a"}
     habit:
@@ -687,6 +686,11 @@ species:
       core_color: "#e0c440"
       flower_size: 27
     flower: {standard_width: 0.85, standard_bend: -15, vein_opacity: 0.6, calyx_color: "#e4dc80"}
+    fruit:
+      is_pendent: true
+      parts:
+        - {form: cup, count: 5, notch: 0.55, apex: 1.5, path: [[0, 0.03], [0.08, 0.1], [0.3, 0.17]], color: "#b4ac74"}
+        - {origin: [0.1, 0.02], length: 0.9, width: 0.7, inclination: 8, bend: -25, cup: 1, vein_opacity: 0.6, color: "#a87040", mark_color: "#6c4424"}
   Trifolium dubium:
     stem: {radius: 2.2}
     habit:
@@ -704,6 +708,11 @@ species:
       sweep: 0.6
       length: 25
       flower_size: 24
+    fruit:
+      is_pendent: true
+      parts:
+        - {form: cup, count: 5, notch: 0.55, apex: 1.5, path: [[0, 0.03], [0.08, 0.1], [0.3, 0.17]], color: "#b4ac74"}
+        - {origin: [0.1, 0.02], length: 0.9, width: 0.7, inclination: 8, bend: -25, cup: 1, vein_opacity: 0.6, color: "#a87040", mark_color: "#6c4424"}
   Trifolium hybridum:
     habit: {leaf_size: 165}
     leaf: {width_ratio: 0.66}

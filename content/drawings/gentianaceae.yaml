@@ -16,8 +16,10 @@ genera:
       leaf_inclination: 35
     inflorescence: {type: corymb, flower_count: 20, length: 230}
     flower: {tube_length: 0.8, petal_width: 0.55, stamen_length: 0.16}
+    fruit: {calyx_ratio: 0.65, sepal_width: 0.12}
   Gentiana:
     views: {fruit: [fruit, fruiting_branch, leaf]}
+    fruit: {calyx_tube_width: 1.3, calyx_ratio: 0.45}
 species:
   Centaurium erythraea:
     inflorescence: {flower_size: 49}
@@ -128,6 +130,7 @@ species:
           inclination: 8
           cup: 1.5
           color: stem
+    fruit: {seed_form: round}
   Gentiana clusii:
     tints: {blue: "#2440c0"}
     stem: {radius: 6}
@@ -198,6 +201,7 @@ species:
           widest_at: 0.4
           apex: 1.1
           inclination: 72
+    fruit: {seed_form: round}
   Gentiana lutea:
     tints: {yellow: "#f6c81c"}
     stem: {radius: 8}
@@ -226,6 +230,7 @@ species:
       crowding: 1.1
       flower_size: 87
     flower: {petal_width: 0.24, petal_inclination: 62, stamen_length: 0.32, ovary_size: 0.2}
+    fruit: {seed_form: winged, calyx_ratio: 0.3}
   Gentiana punctata:
     tints: {yellow: "#f0e084"}
     stem: {radius: 6}
@@ -252,6 +257,7 @@ species:
       lobe_exponent: 0.55
       sepal_length: 0.3
       spot_count: 80
+    fruit: {seed_form: winged, calyx_ratio: 0.3}
   Gentiana purpurea:
     tints: {purple: "#8c2c48"}
     stem: {radius: 6}
@@ -280,6 +286,7 @@ species:
       sepal_length: 0.3
       base_color: "#d8b854"
       spot_count: 30
+    fruit: {seed_form: winged, calyx_ratio: 0.3}
   Gentiana verna:
     tints: {blue: "#1c54e0"}
     views: {insets: [flower, flower_side], fruit: [fruit, seed, leaf]}

@@ -8,6 +8,7 @@ genera:
   Hypericum:
     habit: {branch_reach: 150}
     views: {fruit: [fruit, stem_detail, leaf]}
+    fruit: {seed_form: spindle}
 species:
   Hypericum maculatum:
     habit: {branch_count: 2, leaf_size: 98}

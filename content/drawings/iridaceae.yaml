@@ -41,6 +41,7 @@ genera:
           inclination: 10
           width: 0.8
           color: "#f4b418"
+    fruit: {seeds_per_chamber: 2}
   Iris:
     views: {insets: [flower, fruit], fruit: [fruit, seed, leaf]}
     habit:
@@ -66,7 +67,7 @@ genera:
       bract_inclination: 20
       frontality: 0.45
     flower: {type: assembled, display_direction: [0.1, 1, 0.5], bud_elongation: 2.6}
-    fruit: {width_ratio: 0.36}
+    fruit: {width_ratio: 0.36, seed_form: flat, seeds_per_chamber: 2, seed_color: "#a87444"}
 species:
   Crocus albiflorus:
     views: {fruit: [fruit, seed]}

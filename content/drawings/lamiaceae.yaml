@@ -41,6 +41,7 @@ genera:
       calyx_color: "#84705c"
       calyx_hair_count: 70
       throat_color: "#ffffff"
+    fruit: {is_two_lipped: true}
   Ajuga:
     flower: {vein_opacity: 0.6, throat_color: "#eef0fa", calyx_hair_count: 60, lip_notch: 0.15}
   Ballota:
@@ -77,6 +78,7 @@ genera:
       calyx_flare: 2
       calyx_hair_count: 260
       calyx_color: "#8a8468"
+    fruit: {is_two_lipped: true}
   Galeopsis:
     tints: {pink: "#e6a8cc"}
     stem: {radius: 5}
@@ -130,7 +132,7 @@ genera:
       lip_angle: 38
       calyx_teeth: 0.62
       calyx_flare: 1.8
-    views: {fruit: [fruit, fruiting_branch, leaf]}
+    views: {fruit: [fruit, seed, leaf]}
   Lycopus:
     views: {insets: [flower, leaf]}
     habit: {node_count: 2, leaf_size: 215, leaf_range: [0.25, 0.62]}
@@ -166,6 +168,7 @@ genera:
       upper_lobe_count: 1
       lip_color: "#d468a8"
       lip_notch: 0
+    fruit: {is_two_lipped: true}
   Mentha:
     tints: {purple: "#c4a0dc"}
     views: {insets: [flower, leaf]}
@@ -213,6 +216,7 @@ genera:
       hood_radius: 0.13
       hood_angle: 30
       lip_length: 0.28
+    fruit: {is_two_lipped: true}
   Salvia:
     flower:
       hood_length: 0.85
@@ -230,6 +234,7 @@ genera:
           path: [[1, 0.26], [1.15, 0.15], [1.2, -0.02]]
           radii: [0.006, 0.006]
           color: dark
+    fruit: {is_two_lipped: true}
   Scutellaria:
     tints: {blue: "#7474d8"}
     stem: {radius: 3}
@@ -250,6 +255,7 @@ genera:
       throat_color: "#ffffff"
       side_lobe_scale: 0.5
       parts: [{length: 0.13, width: 1, origin: [0.1, 0.1], inclination: 85, color: stem}]
+    fruit: {is_two_lipped: true}
   Stachys:
     inflorescence:
       flower_count: 42
@@ -266,7 +272,7 @@ genera:
       lip_notch: 0
       lip_length: 0.44
       side_lobe_scale: 0.55
-    views: {fruit: [fruit, fruiting_branch, leaf]}
+    views: {fruit: [fruit, seed, leaf]}
   Teucrium:
     flower:
       lip_length: 0.62
@@ -293,6 +299,7 @@ genera:
       stamen_length: 0.35
       calyx_color: "#80505c"
       upper_lobe_count: 1
+    fruit: {is_two_lipped: true}
 species:
   Acinos alpinus:
     inflorescence: {flower_size: 63}
@@ -576,5 +583,6 @@ species:
       bud_share: 0.15
       pedicel_ratio: 0.25
       flower_size: 45
+    fruit: {is_two_lipped: true}
   Thymus serpyllum aggr.:
     inflorescence: {flower_size: 27}

@@ -25,6 +25,7 @@ genera:
       lip_notch: 0
       lip_angle: 25
       display_direction: [-1, 0, 0.75]
+    fruit: {seed_form: spindle}
 species:
   Pinguicula alpina:
     views: {fruit: [fruit, seed]}

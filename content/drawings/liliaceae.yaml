@@ -20,6 +20,7 @@ genera:
     basal_leaf: {width_ratio: 0.06}
     inflorescence: {flower_count: 5, spread: 50, length: 160, bract_ratio: 0}
     flower: {petal_width: 0.3, petal_inclination: 58, sepal_length: 0}
+    fruit: {seeds_per_chamber: 2}
   Lilium:
     tints: {pink: "#d47ca8"}
     stem: {radius: 4.6, color: "#84805c"}
@@ -64,6 +65,7 @@ genera:
           color: "#c8541c"
           base_color: "#dce0b0"
         - {form: shell, path: [[0, 0], [0.7, 0.04]], radii: [0.03, 0.012, 0.022], color: "#b8b078"}
+    fruit: {seed_form: flat, seeds_per_chamber: 2, seed_color: "#a87444"}
   Lloydia:
     stem: {radius: 2.4}
     views: {leaf: [leaf, leaf_underside, underground_organ]}
@@ -94,6 +96,7 @@ genera:
           length: 0.32
           inclination: 18
           color: "#ecc840"
+    fruit: {seed_form: flat, seeds_per_chamber: 2, seed_color: "#a87444"}
   Tulipa:
     stem: {radius: 4.4}
     views: {leaf: [leaf, leaf_underside, underground_organ]}
@@ -137,12 +140,13 @@ genera:
           inclination: 14
           width: 0.8
           color: "#e8a820"
-    fruit: {width_ratio: 0.45}
+    fruit: {width_ratio: 0.45, seed_form: flat, seeds_per_chamber: 2, seed_color: "#a87444"}
 species:
   Gagea lutea:
     inflorescence: {flower_size: 79}
   Lilium martagon:
     inflorescence: {flower_size: 155}
+    views: {fruit: [fruit, seed, stem_node]}
   Lloydia serotina:
     views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 92}

@@ -1,3 +1,6 @@
+genera:
+  Linum:
+    fruit: {seeds_per_chamber: 2}
 species:
   Linum catharticum:
     habit: {type: clump, shoots: [[0, 760], [-105, 670], [110, 590]], branch_count: 0, node_count: 6, leaf_size: 44, upper_leaf_scale: 0.85, leaf_inclination: 26}

@@ -1,3 +1,6 @@
+genera:
+  Lythrum:
+    fruit: {calyx_tube_width: 1.2, calyx_ratio: 1.2, seed_form: spindle, width_ratio: 0.4, seeds_per_chamber: 7}
 species:
   Lythrum salicaria:
     habit: {type: clump, shoots: [[0, 760]], node_count: 6, leaf_size: 150, upper_leaf_scale: 0.7, branch_count: 2}

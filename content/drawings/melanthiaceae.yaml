@@ -47,7 +47,7 @@ genera:
           radii: [0, 0.085, 0.1, 0.075, 0]
           color: "#3c2448"
           gloss: 0.6
-    fruit: {is_pendent: false, calyx_ratio: 1.5, chamber_count: 4}
+    fruit: {is_pendent: false, calyx_ratio: 1.5, chamber_count: 4, seeds_per_chamber: 3}
   Veratrum:
     tints: {white: "#eef2d0"}
     stem: {radius: 8}
@@ -63,6 +63,7 @@ genera:
     leaf: {petiole_ratio: 0, width_ratio: 0.55, vein_count: 12}
     inflorescence: {flower_count: 90, length: 310, width_ratio: 0.62, pedicel_ratio: 0.25}
     flower: {petal_width: 0.45, center_color: "#94b45c"}
+    fruit: {seed_form: winged, seeds_per_chamber: 2, seed_color: "#b08c54"}
 species:
   Paris quadrifolia:
     views: {fruit: [fruit, seed]}

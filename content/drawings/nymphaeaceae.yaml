@@ -87,7 +87,7 @@ genera:
           width: 0.35
           color: "#f4bc18"
           base_color: "#f4d040"
-    fruit: {width_ratio: 1, opening: closed, color: "#84985c", chamber_count: 10}
+    fruit: {width_ratio: 1, opening: closed, color: "#84985c", chamber_count: 10, seeds_per_chamber: 2}
 species:
   Nuphar lutea:
     views: {fruit: [fruit, seed]}

@@ -3,6 +3,8 @@ genera:
     habit: {twig_color: "#96987f", leaf_size: 320, leaf_inclination: 45, bud_elongation: 1.2, fruit_count: 4, fruit_size: 92, fruit_pedicel: 30, fruit_stalk: 30}
     fruit: {width_ratio: 0.2, seed_position: 0.2}
     views: {fruit: [fruit, fruiting_twig, leaf]}
+  Ligustrum:
+    fruit: {chamber_count: 2}
 species:
   Fraxinus excelsior:
     habit: {cluster_count: 1, flower_inclination: 50, crown: oval, flower_position: lateral, fruit_count: 7, has_fruit_spike: true, fruit_position: 0.25, leaf_spacing: 0.7, flower_scale: 0.8}

@@ -22,7 +22,16 @@ family:
     pedicel_ratio: 0.1
     bud_share: 0.14
     crowding: 1.15
-  fruit: {width_ratio: 0.36, opening: closed, calyx_ratio: 0.3, color: "#a4a05c"}
+  fruit:
+    width_ratio: 0.36
+    opening: closed
+    calyx_ratio: 0.3
+    color: "#a4a05c"
+    valve_count: 3
+    beak_ratio: 0
+    seed_form: spindle
+    parts:
+      - {count: 5, origin: [0.95, 0.01], length: 0.3, width: 0.3, apex: 1.1, inclination: 28, bend: -35, twist: 70, color: "#8c6844", min_size: 26}
 genera:
   Cephalanthera:
     tints: {white: "#fbf6dc"}
@@ -259,22 +268,10 @@ genera:
       petal_length: 0.3
       petal_color: "#3c2018"
       parts:
-        - {origin: [0.38, 0.14], azimuths: [-128, 128], length: 0.26, width: 0.36, inclination: 85}
-        - origin: [0.4, 0]
-          azimuths: [180]
-          length: 0.66
-          width: 0.44
-          widest_at: 0.7
-          notch: 0.22
-          inclination: 82
-          cup: -0.8
-        - origin: [0.52, 0.17]
-          azimuths: [180]
-          length: 0.14
-          width: 1.25
-          inclination: 85
-          color: "#98a8cc"
-          gloss: 0.5
+        - {origin: [0.4, 0], azimuths: [180], length: 0.7, width: 0.42, base_width: 0.4, widest_at: 0.75, notch: 0.24, inclination: 82, cup: -0.8}
+        - {origin: [0.39, 0.05], azimuths: [-146, 146], length: 0.42, width: 0.26, base_width: 0.5, inclination: 88}
+        - {origin: [0.45, 0.19], azimuths: [180], length: 0.14, width: 1.35, base_width: 0.85, apex: 0.3, inclination: 82, cup: -0.2, color: "#98a8cc", gloss: 0.5}
+        - {form: shell, azimuths: [-125, 125], origin: [0.45, 0.03], path: [[0, 0], [0, 0.05]], radii: [0, 0.022, 0.022, 0], color: "#201414", gloss: 0.8}
       petal_azimuth: 38
   Traunsteinera:
     tints: {pink: "#e8a4cc"}

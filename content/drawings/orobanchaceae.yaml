@@ -34,6 +34,7 @@ genera:
       calyx_hair_count: 80
       hood_hair_count: 50
       calyx_color: "#4c3c50"
+    fruit: {calyx_tube_width: 1.2, calyx_ratio: 0.7, width_ratio: 0.48}
   Euphrasia:
     stem: {radius: 2.6, color: "#8a6c58"}
     views: {insets: [flower_front, leaf], flower: [flower, flower_oblique, inflorescence]}
@@ -52,7 +53,7 @@ genera:
       vein_opacity: 0.8
       mark_color: "#6c3c98"
       throat_color: "#f4cc28"
-    fruit: {width_ratio: 0.4, calyx_ratio: 0.7}
+    fruit: {width_ratio: 0.4, calyx_ratio: 0.7, calyx_tube_width: 1.2, seed_form: spindle}
   Melampyrum:
     stem: {radius: 2.8}
     habit: {branch_count: 2, node_count: 3, leaf_size: 170, leaf_inclination: 70}
@@ -69,6 +70,7 @@ genera:
       flower_inclination: 85
       bract_inclination: 85
     views: {fruit: [fruit, fruiting_branch, leaf]}
+    fruit: {seeds_per_chamber: 2, seed_color: "#c8b488", sepal_width: 0.2}
   Odontites:
     tints: {pink: "#d4809c"}
     stem: {radius: 3, color: "#8c6058"}
@@ -90,7 +92,7 @@ genera:
       calyx_color: "#84605c"
       calyx_hair_count: 60
       stamen_length: 0.42
-    fruit: {width_ratio: 0.42, calyx_ratio: 0.7}
+    fruit: {width_ratio: 0.42, calyx_ratio: 0.7, calyx_tube_width: 1.2, seed_form: spindle}
   Orobanche:
     tints: {white: "#f4e2cc"}
     stem: {radius: 9, color: "#b8744c"}
@@ -124,6 +126,7 @@ genera:
           radii: [0, 0.05, 0.05, 0]
           color: "#7c1c2c"
           flattening: 1.6
+    fruit: {is_unilocular: true, seeds_per_chamber: 7}
   Pedicularis:
     habit: {node_count: 2, leaf_size: 150, basal_leaf_count: 6, basal_leaf_size: 240}
     leaf: {type: pinnately_lobed, lobe_count: 13, lobe_depth: 0.9, width_ratio: 0.3, lobe_angle: 78}
@@ -139,6 +142,7 @@ genera:
       lip_notch: 0
       calyx_radius: 0.13
       calyx_teeth: 0.22
+    fruit: {calyx_tube_width: 1.2, calyx_ratio: 0.7, width_ratio: 0.48}
   Rhinanthus:
     leaf: {tooth_count: 13, tooth_depth: 0.05}
     inflorescence:
@@ -168,13 +172,9 @@ genera:
       type: assembled
       size_ratio: 0.7
       parts:
-        - form: cup
-          count: 4
-          notch: 0.15
-          path: [[0, 0.04], [0.15, 0.32], [0.55, 0.42], [1, 0.18]]
-          color: "#ccb884"
-          flattening: 1.1
+        - {form: cup, count: 4, notch: 0.15, path: [[0, 0.04], [0.15, 0.32], [0.55, 0.42], [1, 0.18]], color: "#ccb884", flattening: 1.1}
         - {form: shell, path: [[0.7, 0], [1.03, 0]], radii: [0.15, 0.12, 0], color: "#8c6c40"}
+      seed_form: winged
 species:
   Bartsia alpina:
     inflorescence: {flower_size: 69}
@@ -301,6 +301,10 @@ species:
           path: [[0.93, 0.17], [1.08, 0.1]]
           radii: [0.03, 0.035, 0]
           color: "#6448b0"
+    fruit:
+      parts:
+        - {form: cup, count: 4, notch: 0.15, path: [[0, 0.04], [0.15, 0.32], [0.55, 0.42], [1, 0.18]], color: "#b8a470", flattening: 1.1, hair_count: 300, hair_scale: 2.5}
+        - {form: shell, path: [[0.7, 0], [1.03, 0]], radii: [0.15, 0.12, 0], color: "#8c6c40"}
   Rhinanthus minor:
     stem: {color: "#748048", radius: 3.2}
     habit: {leaf_size: 140}

@@ -1,3 +1,6 @@
+genera:
+  Oxalis:
+    fruit: {seeds_per_chamber: 1, opening: closed, color: "#b0bc78", beak_ratio: 0.25}
 species:
   Oxalis acetosella:
     habit: {type: clump, shoots: [[-50, 540], [120, 420]], branch_count: 0, node_count: 0, basal_leaf_count: 5, basal_leaf_size: 380, basal_spread: 44}

@@ -66,7 +66,7 @@ genera:
           fold: -0.6
           notch: 0.12
         - {form: shell, path: [[0.35, 0], [0.58, 0]], radii: [0.05, 0.055, 0], color: "#f8eef2"}
-    fruit: {type: pod, width_ratio: 0.2}
+    fruit: {type: pod, width_ratio: 0.2, seed_form: round}
   Fumaria:
     tints: {pink: "#dc84ac"}
     stem: {radius: 2.8}
@@ -125,6 +125,7 @@ genera:
     leaf: {lobe_count: 5, lobe_depth: 0.85}
     inflorescence: {type: solitary, flower_count: 1, length: 120}
     flower: {type: assembled, display_direction: [0.15, 0.75, 1]}
+    fruit: {seed_form: kidney, seed_color: "#4c4044"}
 species:
   Chelidonium majus:
     inflorescence: {flower_size: 84}

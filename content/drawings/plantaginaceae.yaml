@@ -24,6 +24,7 @@ genera:
       hood_length: 0.24
       lip_length: 0.28
       tube_radius: 0.12
+    fruit: {seeds_per_chamber: 7}
   Cymbalaria:
     tints: {purple: "#b498dc"}
     stem: {radius: 2.2, color: "#94706c"}
@@ -65,6 +66,7 @@ genera:
       pedicel_ratio: 0.25
       frontality: 0.25
     flower: {type: assembled, display_direction: [-1, -0.25, 0.8]}
+    fruit: {seeds_per_chamber: 7}
   Globularia:
     tints: {blue: "#8c90dc"}
     views: {insets: [flower_cluster, leaf]}
@@ -84,6 +86,11 @@ genera:
       tube_radius: 0.05
       stamen_length: 0.5
       lip_notch: 0
+    fruit:
+      type: assembled
+      size_ratio: 0.8
+      parts:
+        - {form: cup, count: 5, notch: 0.55, apex: 1.5, path: [[0, 0.03], [0.15, 0.15], [0.5, 0.17], [1, 0.24]], color: "#988860", hair_count: 200}
   Linaria:
     leaf: {color: "#84a894"}
     flower:
@@ -96,6 +103,7 @@ genera:
       hood_angle: 62
       lip_length: 0.3
     views: {leaf: [stem_node, leaf, leaf_underside]}
+    fruit: {seed_form: winged, seed_color: "#34282a"}
   Plantago:
     stem: {radius: 3.4}
     views: {insets: [flower_cluster, leaf], flower: [flower_cluster, flower], fruit: [fruiting_branch, fruit, leaf]}
@@ -107,7 +115,7 @@ genera:
       side_shoot_scale: 0.85
     inflorescence: {type: dense_head, coverage: 172, sweep: 0.15, view_tilt: 0}
     flower: {type: assembled, display_direction: [0.2, 1, 0.3]}
-    fruit: {opening: lid}
+    fruit: {opening: lid, seeds_per_chamber: 1}
   Veronica:
     stem: {radius: 2.8}
     views: {insets: [flower, leaf], flower: [flower, inflorescence, leaf]}
@@ -400,6 +408,7 @@ species:
           inclination: 24
           color: "#94688c"
           base_color: "#f4f0d8"
+    fruit: {seeds_per_chamber: 4}
   Plantago media:
     habit:
       shoots: [[0, 660], [-110, 550]]
@@ -440,6 +449,7 @@ species:
           width: 1
           color: "#f8ecf4"
           base_color: "#d890c8"
+    fruit: {seeds_per_chamber: 2}
   Veronica arvensis:
     tints: {blue: "#5c88e4"}
     habit:
@@ -460,6 +470,7 @@ species:
       fruit_share: 0.45
       flower_size: 25
     flower: {sepal_length: 0.6}
+    fruit: {seed_form: flat, seed_color: "#b8945c"}
   Veronica beccabunga:
     tints: {blue: "#486cdc"}
     stem: {radius: 5.5, color: "#98a064"}
@@ -511,13 +522,7 @@ species:
       bud_share: 0
       flower_size: 39
     flower: {eye_color: light}
-    fruit:
-      type: capsule
-      width_ratio: 0.72
-      opening: closed
-      valve_count: 2
-      color: "#a4a468"
-      beak_ratio: 0.4
+    fruit: {type: capsule, width_ratio: 0.72, opening: closed, valve_count: 2, color: "#a4a468", beak_ratio: 0.4, seed_form: flat, seed_color: "#b8945c"}
   Veronica chamaedrys:
     tints: {blue: "#4c7ce8"}
     views: {insets: [flower, stem_node]}
@@ -540,6 +545,7 @@ species:
       flower_count: 8
       length: 180
       flower_size: 51
+    fruit: {seed_form: flat, seed_color: "#b8945c"}
   Veronica filiformis:
     tints: {blue: "#98a8ec"}
     stem: {radius: 1.7}
@@ -558,6 +564,7 @@ species:
       is_rooting: true
     leaf: {tooth_count: 5, petiole_ratio: 0.2}
     flower: {lower_color: pale}
+    fruit: {seed_form: flat, seed_color: "#b8945c"}
   Veronica fruticans:
     tints: {blue: "#3450d0"}
     stem: {color: "#8a7858"}
@@ -585,7 +592,7 @@ species:
           width: 1.2
           inclination: 78
           color: "#b8245c"
-    fruit: {type: capsule, width_ratio: 0.6, valve_count: 2, calyx_ratio: 0.75}
+    fruit: {type: capsule, width_ratio: 0.6, valve_count: 2, calyx_ratio: 0.75, seed_form: flat, seed_color: "#b8945c"}
   Veronica hederifolia:
     tints: {purple: "#c4b4e8"}
     views: {flower: [flower, flower_oblique, leaf], fruit: [fruit, seed]}
@@ -600,13 +607,7 @@ species:
       stalk_length: 60
     leaf: {lobe_count: 5, lobe_depth: 0.32, lobe_exponent: 0.55, spread: 125, petiole_ratio: 0.35}
     flower: {sepal_length: 0.58, sepal_width: 0.55}
-    fruit:
-      type: capsule
-      width_ratio: 1.2
-      opening: closed
-      valve_count: 2
-      color: "#b4b468"
-      calyx_ratio: 1.1
+    fruit: {type: capsule, width_ratio: 1.2, opening: closed, valve_count: 2, color: "#b4b468", calyx_ratio: 1.1, seeds_per_chamber: 2, seed_form: round}
   Veronica officinalis:
     tints: {purple: "#bca8e4"}
     habit:
@@ -628,6 +629,7 @@ species:
       length: 170
       bud_share: 0.3
       flower_size: 25
+    fruit: {seed_form: flat, seed_color: "#b8945c"}
   Veronica persica:
     tints: {blue: "#6490ec"}
     views: {insets: [flower, fruit], flower: [flower, flower_oblique, leaf], fruit: [fruit, seed]}
@@ -681,6 +683,7 @@ species:
       fruit_share: 0.25
       flower_size: 30
     flower: {vein_color: "#4c48b8"}
+    fruit: {seed_form: flat, seed_color: "#b8945c"}
   Veronica urticifolia:
     tints: {pink: "#ecc4dc"}
     habit:
@@ -702,3 +705,4 @@ species:
       flower_count: 11
       length: 150
       flower_size: 33
+    fruit: {seed_form: flat, seed_color: "#b8945c"}

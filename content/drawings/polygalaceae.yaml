@@ -2,7 +2,7 @@ genera:
   Polygala:
     views: {insets: [sessile_flower, leaf]}
     flower: {type: assembled, display_direction: [1, 0.1, 0.3]}
-    fruit: {valve_count: 2, opening: closed, color: "#a8b46c", calyx_ratio: 1}
+    fruit: {valve_count: 2, opening: closed, color: "#a8b46c", calyx_ratio: 1, seeds_per_chamber: 1}
 species:
   Polygala chamaebuxus:
     stem: {color: "#7c7048"}

@@ -1,7 +1,7 @@
 genera:
   Potamogeton:
     tints: {green: "#a4a860"}
-    stem: {color: "#94905c"}
+    stem: {color: "#94905c", has_free_stipules: true}
     views: {insets: [flower_cluster, leaf], flower: [flower_cluster, flower]}
     habit: {leaf_count: 6, leaf_size: 175, flower_count: 2}
     leaf: {color: "#74843c", width_ratio: 0.52, base_lobe: 0.05}

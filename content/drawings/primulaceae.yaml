@@ -24,6 +24,7 @@ genera:
       petal_width: 0.9
       stamen_length: 0
     views: {flower: [flower, flower_side, leaf]}
+    fruit: {calyx_tube_width: 1.18, calyx_ratio: 0.7}
   Lysimachia:
     views: {fruit: [fruit, seed, leaf]}
   Primula:
@@ -36,7 +37,7 @@ genera:
       basal_leaf_count: 8
       basal_leaf_size: 250
     flower: {stamen_length: 0, petal_width: 0.92}
-    fruit: {opening: teeth}
+    fruit: {opening: teeth, calyx_tube_width: 1.2, calyx_ratio: 0.8}
   Soldanella:
     stem: {radius: 2.8, color: "#8c6458"}
     habit: {type: clump, node_count: 0, basal_leaf_count: 5}
@@ -47,7 +48,7 @@ species:
     views: {flower: [flower, flower_side], fruit: [fruit, seed]}
   Androsace alpina:
     tints: {pink: "#f2b4d0"}
-    views: {fruit: [fruit, seed]}
+    views: {fruit: [fruit, seed], leaf: [leaf, tight_rosette]}
     habit: {stalk_length: 30, shoot_count: 12, node_count: 0, rosette_count: 40}
     inflorescence: {length: 30, flower_size: 39}
   Androsace chamaejasme:
@@ -63,7 +64,7 @@ species:
     flower: {center_color: "#ec9c38"}
     views: {flower: [flower, inflorescence, leaf]}
   Androsace helvetica:
-    views: {fruit: [fruit, seed]}
+    views: {fruit: [fruit, seed], leaf: [leaf, tight_rosette]}
     habit: {stalk_length: 0, shoot_count: 12, node_count: 0, rosette_count: 110, leaf_scale: 0.6}
     leaf: {color: "#94a88c"}
     inflorescence: {length: 14, flower_size: 31}
@@ -127,6 +128,7 @@ species:
     leaf: {color: "#94b49c", width_ratio: 0.58, petiole_ratio: 0}
     inflorescence: {flower_count: 7, pedicel_ratio: 0.42, flower_size: 73}
     flower: {center_color: "#fffdf0", sepal_length: 0.24}
+    fruit: {calyx_ratio: 0.6}
   Primula elatior:
     tints: {yellow: "#f8eea0"}
     habit: {shoots: [[-40, 600]]}
@@ -215,6 +217,7 @@ species:
           width: 0.6
           inclination: 50
           color: "#e8701c"
+    fruit: {calyx_tube_width: 1.6, calyx_ratio: 1.3}
   Soldanella alpina:
     tints: {purple: "#9474d4"}
     habit: {shoots: [[-30, 680], [130, 520]], basal_leaf_size: 230}

@@ -54,7 +54,7 @@ genera:
           color: "#fbf8e4"
           base_color: "#ffffff"
         - {form: shell, path: [[0, 0], [0.25, 0]], radii: [0.02, 0.08, 0.07, 0], color: "#dce4b4"}
-    fruit: {is_pendent: false, size_ratio: 0.5, chamber_count: 1}
+    fruit: {is_pendent: false, size_ratio: 0.5, chamber_count: 1, seeds_per_chamber: 10}
   Anemone:
     stem: {radius: 2.8, color: "#94905c"}
     views: {leaf: [leaf, leaf_underside, underground_organ], fruit: [fruit, seed, leaf]}
@@ -742,6 +742,14 @@ species:
     fruit: {elongation: 2.2, achene_count: 130, beak_ratio: 0}
   Thalictrum aquilegiifolium:
     inflorescence: {flower_size: 68}
+    fruit:
+      type: assembled
+      is_pendent: true
+      size_ratio: 0.9
+      seed_form: spindle
+      parts:
+        - {form: shell, count: 5, path: [[0, 0], [0.25, 0.17], [0.55, 0.27]], radii: [0.006, 0.006], color: stem}
+        - {count: 5, origin: [0.5, 0.26], length: 0.55, width: 0.48, widest_at: 0.62, apex: 0.8, inclination: 10, cup: 0, fold: 0.8, color: "#a8a868"}
   Trollius europaeus:
     views: {fruit: [fruit, seed]}
     inflorescence: {flower_size: 145}

@@ -4,6 +4,19 @@ genera:
     flower: {type: petaloid_calyx, petal_inclination: 80, petal_width: 0.8, petal_widest_at: 0.4, stamen_length: 0.16, sepal_length: 0.3}
     views: {insets: [flower, basal_leaf], fruit: [fruit, fruiting_branch, leaf]}
     basal_leaf: {stipule_ratio: 0}
+    fruit:
+      type: assembled
+      seed_color: "#b89c60"
+      parts:
+        - {form: shell, path: [[0, 0], [0.68, 0]], radii: [0.03, 0.2, 0.26, 0.24, 0.18], color: "#a8ac5c"}
+        - {count: 4, azimuths: [45], origin: [0.66, 0.16], length: 0.38, width: 0.85, base_width: 0.8, widest_at: 0.3, apex: 1.1, inclination: 28, color: "#b4b464"}
+  Aphanes:
+    fruit:
+      type: assembled
+      seed_color: "#b89c60"
+      parts:
+        - {form: shell, path: [[0, 0], [0.68, 0]], radii: [0.03, 0.2, 0.26, 0.24, 0.18], color: "#a8ac5c"}
+        - {count: 4, azimuths: [45], origin: [0.66, 0.16], length: 0.38, width: 0.85, base_width: 0.8, widest_at: 0.3, apex: 1.1, inclination: 28, color: "#b4b464"}
   Crataegus:
     habit: {leaf_size: 150, thorn_length: 46, fruit_count: 4, fruit_size: 29, fruit_pedicel: 40, fruit_stalk: 20}
     leaf: {petiole_ratio: 0.24, lobe_gap: 0.03, lobe_angle: 42, stipule_ratio: 0.12}
@@ -16,21 +29,26 @@ genera:
     basal_leaf: {pair_count: 3, terminal_scale: 2.6, basal_scale: 0.45, leaflet_ratio: 0.17, has_intercalary_leaflets: true, leaflet_lobe_count: 0, petiole_ratio: 0.18, type: pinnate, stipule_ratio: 0, width_ratio: 0.85, tooth_depth: 0.08}
     fruit: {beak_ratio: 1.3, beak_curve: 25, achene_count: 60, size_ratio: 0.6}
     views: {insets: [fruit, basal_leaf]}
+  Malus:
+    fruit: {seeds_per_chamber: 2}
   Potentilla:
     flower: {petal_width: 1.0, petal_widest_at: 0.7, petal_inclination: 78, sepal_length: 0.36}
-    fruit: {beak_ratio: 0.1}
+    fruit: {beak_ratio: 0.1, is_enclosed: true, color: "#b09a5c"}
     views: {fruit: [fruit, fruiting_branch, leaf]}
   Prunus:
     habit: {twig_color: "#6f4a3c"}
     flower: {stamen_length: 0.3, stamen_spread: 55, ovary_size: 0.08, style_length: 0.25, petal_inclination: 76}
     leaf: {tooth_count: 32, tooth_depth: 0.016, petiole_ratio: 0.14, vein_count: 9}
     views: {fruit: [fruiting_twig, fruit, seed]}
+  Pyrus:
+    fruit: {seeds_per_chamber: 2}
   Rosa:
     habit: {leaf_size: 245, leaf_spacing: 0.42, fruit_count: 2, fruit_size: 58, fruit_pedicel: 30}
     leaf: {stipule_ratio: 0.1, petiole_ratio: 0.2}
     inflorescence: {flower_size: 235, length: 130}
     flower: {petal_width: 1.02, petal_widest_at: 0.72, petal_inclination: 76, center_color: "#fbf0e6", stamen_length: 0.17, stamen_spread: 75, sepal_length: 0.42, sepal_width: 0.25}
     views: {insets: [fruit, leaf], fruit: [fruiting_twig, fruit]}
+    fruit: {chamber_count: 1, seeds_per_chamber: 10}
   Rubus:
     habit: {leaf_size: 265, leaf_spacing: 0.5, fruit_count: 3, fruit_size: 48, fruit_pedicel: 50, crown: mat}
     leaf: {tooth_count: 24, tooth_depth: 0.04}
@@ -86,6 +104,7 @@ species:
     leaf: {pair_count: 2, leaflet_ratio: 0.62, width_ratio: 0.32, leaflet_angle: 62, petiole_ratio: 0.35, stipule_ratio: 0.08}
     inflorescence: {flower_count: 3}
     flower: {petal_width: 0.5, petal_widest_at: 0.3, petal_inclination: 78, sepal_color: "#7d4048", anther_color: "#452030", ovary_size: 0.22}
+    fruit: {is_enclosed: true, color: "#b09a5c"}
   Cotoneaster integerrimus:
     habit: {leaf_size: 135, flower_position: lateral, flower_inclination: 125, fruit_count: 2, fruit_size: 28, fruit_stalk: 14, fruit_pedicel: 14, twig_color: "#74483a"}
     leaf: {width_ratio: 0.72, petiole_ratio: 0.1, widest_at: 0.42}
@@ -115,7 +134,13 @@ species:
     leaf: {pair_count: 3, has_intercalary_leaflets: true, terminal_scale: 1.35, tooth_count: 21, stipule_ratio: 0.1}
     inflorescence: {flower_count: 105, flower_size: 38, length: 190, type: panicle, width_ratio: 0.95}
     flower: {stamen_length: 0.5, anther_color: "#e9dc9a"}
-    fruit: {achene_count: 8}
+    fruit:
+      type: assembled
+      seed_form: spindle
+      parts:
+        - {count: 5, length: 0.3, width: 0.6, apex: 1, inclination: 130, color: stem}
+        - {form: shell, count: 7, path: [[0, 0.06], [0.4, 0.26], [0.8, 0.1]], radii: [0.04, 0.12, 0.13, 0.09, 0.015], color: "#a4a858"}
+      twist: 170
   Fragaria vesca:
     habit: {type: clump, shoots: [[0, 540]], node_count: 0, branch_count: 0, basal_leaf_count: 5, basal_leaf_size: 300, basal_spread: 42, runner_leaf_size: 70}
     leaf: {tooth_count: 10, tooth_depth: 0.08, vein_count: 9, width_ratio: 0.68, spread: 95}
@@ -259,24 +284,25 @@ species:
     basal_leaf: {pair_count: 7, petiole_ratio: 0.12}
     leaf: {tooth_count: 6, tooth_depth: 0.15}
     inflorescence: {length: 52, width: 48, color: "#93ab58", tip_color: "#b5505c", has_long_stamens: true}
-    fruit: {width_ratio: 0.7, color: "#a8935c"}
+    fruit: {width_ratio: 0.62, color: "#a8935c", rib_count: 4, beak_ratio: 0}
   Sanguisorba officinalis:
     tints: {red: "#74202f"}
     basal_leaf: {pair_count: 5}
     leaf: {width_ratio: 0.5, base_lobe: 0.2, tooth_count: 12}
     inflorescence: {length: 74, width: 40, color: "#6a1c2c", tip_color: "#8a2c40"}
-    fruit: {color: "#7c5440"}
+    fruit: {color: "#7c5440", rib_count: 4, width_ratio: 0.62, beak_ratio: 0}
   Sibbaldia procumbens:
     habit: {height: 300, leaf_scale: 1.7}
     leaf: {width_ratio: 0.55, widest_at: 0.8, apex_exponent: 0.35, tooth_count: 7, tooth_depth: 0.13, tooth_start: 0.7}
     inflorescence: {flower_count: 5, flower_size: 26, length: 60}
     tints: {yellow: "#d9d95c"}
     flower: {petal_width: 0.3, sepal_length: 0.62, sepal_width: 0.55}
-    fruit: {achene_count: 8}
+    fruit: {achene_count: 8, is_enclosed: true, color: "#b09a5c"}
   Sorbus aria:
     habit: {fruit_count: 7, fruit_size: 31, leaf_size: 235}
     leaf: {width_ratio: 0.66, vein_count: 11, tooth_count: 39, tooth_depth: 0.032, petiole_ratio: 0.11}
     views: {insets: [flower, leaf_underside]}
+    fruit: {chamber_count: 2}
   Sorbus aucuparia:
     tints: {red: "#e0482a"}
     habit: {fruit_count: 22, fruit_size: 21, leaf_size: 300, crown: oval}
@@ -285,4 +311,4 @@ species:
   Sorbus torminalis:
     habit: {fruit_count: 6, fruit_size: 31, leaf_size: 245}
     leaf: {type: traced, vein_angle: 58, tooth_count: 40, tooth_depth: 0.014, vein_tips: [3, 7, 9, 11], outline: [[0, 0], [0.2, 0], [0.38, 0.08], [0.57, 0.22], [0.38, 0.28], [0.22, 0.29], [0.36, 0.41], [0.46, 0.56], [0.24, 0.55], [0.3, 0.74], [0.16, 0.72], [0.17, 0.87], [0.08, 0.87], [0, 1.02]]}
-    fruit: {color: "#96683c", width_ratio: 0.8, gloss: 0.15}
+    fruit: {color: "#96683c", width_ratio: 0.8, gloss: 0.15, chamber_count: 2}

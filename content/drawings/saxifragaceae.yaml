@@ -36,13 +36,13 @@ species:
     stem: {color: "#a07860"}
     inflorescence: {flower_size: 74}
     flower: {spot_color: "#e8922a", center_color: "#f2dc70"}
-    views: {insets: [flower, tight_rosette], fruit: [fruit, seed, tight_rosette]}
+    views: {insets: [flower, tight_rosette], fruit: [fruit, seed, tight_rosette], leaf: [leaf, tight_rosette]}
   Saxifraga caesia:
     habit: {type: cushion, shoot_count: 5, stalk_length: 420, leaf_scale: 0.85, rosette_count: 70}
     leaf: {color: "#94b0a8"}
     inflorescence: {flower_count: 8, flower_size: 49, length: 160}
     flower: {petal_width: 0.8}
-    views: {insets: [flower, tight_rosette]}
+    views: {insets: [flower, tight_rosette], leaf: [leaf, tight_rosette]}
   Saxifraga granulata:
     habit: {shoots: [[-45, 760], [115, 590]], node_count: 2, leaf_size: 95, basal_leaf_count: 5, basal_leaf_size: 200}
     leaf: {tooth_count: 5, tooth_depth: 0.17}
@@ -51,11 +51,11 @@ species:
     flower: {petal_inclination: 48, petal_widest_at: 0.7, vein_color: "#8fa870", stamen_length: 0.18}
     views: {insets: [flower, basal_leaf]}
   Saxifraga oppositifolia:
-    habit: {type: cushion, shoot_count: 1, sessile_flower_count: 12, flower_size: 66, leaf_scale: 0.85, rosette_count: 70}
+    habit: {type: cushion, shoot_count: 1, sessile_flower_count: 12, flower_size: 66, leaf_scale: 0.85, rosette_count: 70, is_decussate: true}
     leaf: {color: "#557a5c"}
     flower: {petal_inclination: 52, petal_width: 0.66, anther_color: "#5a4468", ovary_color: "#a84a78"}
     tints: {pink: "#cf58ac"}
-    views: {insets: [flower, stem_node], fruit: [fruit, seed, stem_node]}
+    views: {insets: [flower, decussate_shoot], fruit: [fruit, seed, decussate_shoot], leaf: [decussate_shoot, leaf], flower: [flower, flower_side, decussate_shoot]}
   Saxifraga paniculata:
     habit: {type: tight_rosettes, shoots: [[0, 760]], node_count: 5, leaf_size: 48, leaf_inclination: 25, basal_leaf_count: 30, basal_leaf_size: 118, basal_spread: 80, branch_count: 0}
     leaf: {width_ratio: 0.3, color: "#86a898", margin_color: "#f0f2ea", tooth_count: 14}

@@ -16,6 +16,7 @@ genera:
       open_range: [0.12, 1]
       taper: 1.2
     flower: {center_color: "#f08c24", tube_length: 0.8}
+    fruit: {seed_form: spindle}
   Scrophularia:
     tints: {brown: "#7c3428"}
     stem: {radius: 5, color: "#7c7c50"}
@@ -40,6 +41,7 @@ genera:
       lip_color: "#a8b464"
       calyx_length: 0.26
       calyx_radius: 0.2
+    fruit: {seeds_per_chamber: 7}
   Verbascum:
     stem: {radius: 6}
     views: {insets: [flower, leaf], flower: [flower, flower_oblique, inflorescence], fruit: [fruit, fruiting_branch, leaf]}

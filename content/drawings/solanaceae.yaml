@@ -22,11 +22,12 @@ genera:
       base_color: "#a8a458"
       sepal_length: 0.45
       sepal_width: 0.45
-    fruit: {calyx_ratio: 1, size_ratio: 0.5}
+    fruit: {calyx_ratio: 1, size_ratio: 0.5, chamber_count: 2, seeds_per_chamber: 7, seed_form: kidney}
   Solanum:
     views: {insets: [flower, fruit], flower: [flower, flower_oblique, inflorescence]}
     inflorescence: {type: umbel, bract_ratio: 0, spread: 95, length: 70}
     flower: {type: assembled, display_direction: [-0.4, -0.2, 0.9]}
+    fruit: {chamber_count: 2, seeds_per_chamber: 7, seed_form: kidney}
 species:
   Atropa bella-donna:
     views: {flower: [flower, flower_front], fruit: [fruit, seed]}

@@ -5,9 +5,9 @@ family:
 species:
   Daphne mezereum:
     tints: {pink: "#dc6fae"}
-    habit: {twig_color: "#a09478", leaf_size: 190, leaf_spacing: 0.2, leaf_inclination: 40, cluster_count: 11, flower_inclination: 70, fruit_count: 8, fruit_size: 27, fruit_stalk: 0, has_fruit_spike: true}
-    inflorescence: {flower_count: 3, flower_size: 56, pedicel_ratio: 0.25, spread: 70}
-    views: {flower: [flowering_twig, flower, flower_side]}
+    habit: {twig_color: "#a09478", leaf_size: 190, leaf_spacing: 0.2, leaf_inclination: 40, cluster_count: 11, flower_inclination: 70, fruit_count: 4, fruit_size: 34, fruit_stalk: 0, has_fruit_spike: false}
+    inflorescence: {flower_count: 3, flower_size: 56, pedicel_ratio: 0.02, spread: 70}
+    views: {flower: [flowering_twig, flower_front], insets: [flower_front, sessile_fruit], fruit: [fruiting_twig, sessile_fruit, seed]}
   Daphne striata:
     tints: {pink: "#eb9cc2"}
     habit: {height: 540, is_prostrate: true, leaf_size: 85, leaf_start: 0.62, leaf_spacing: 0.14}

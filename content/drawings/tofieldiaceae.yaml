@@ -24,6 +24,7 @@ genera:
       pedicel_ratio: 0.3
       frontality: 0.4
     flower: {petal_width: 0.36, petal_inclination: 48, stamen_length: 0.4, ovary_size: 0.24}
+    fruit: {seed_form: spindle}
 species:
   Tofieldia calyculata:
     inflorescence: {flower_size: 26}

@@ -4,33 +4,7 @@ genera:
     views: {insets: [flower, leaf], fruit: [fruit, seed, leaf], flower: [flower, flower_oblique, leaf]}
     inflorescence: {type: solitary, flower_count: 1, length: 130}
     flower: {type: violet}
-    fruit:
-      type: assembled
-      size_ratio: 0.6
-      seed_color: "#b89868"
-      parts:
-        - {count: 5, length: 0.3, width: 0.35, apex: 1.1, inclination: 110, color: stem}
-        - count: 3
-          azimuths: [60]
-          length: 0.75
-          width: 0.36
-          widest_at: 0.5
-          apex: 0.9
-          inclination: 48
-          cup: 2.2
-          color: "#ccb878"
-        - form: shell
-          count: 3
-          azimuths: [60]
-          path: [[0.17, 0.13], [0.28, 0.24]]
-          radii: [0, 0.055, 0.055, 0]
-          color: "#7c5434"
-        - form: shell
-          count: 3
-          azimuths: [60]
-          path: [[0.29, 0.25], [0.4, 0.36]]
-          radii: [0, 0.055, 0.055, 0]
-          color: "#7c5434"
+    fruit: {type: open_valves, size_ratio: 0.6, seed_color: "#8c6840", color: "#ccb878"}
 species:
   Viola arvensis:
     tints: {white: "#fcf7dc"}

@@ -20,6 +20,7 @@ from florula_content.drawings.traits import Traits
 
 FlowerStage = Literal["bud", "open"]
 TuberForm = Literal["round", "corm", "spindle", "clustered", "paired", "palmate"]
+SeedForm = Literal["ovoid", "round", "kidney", "spindle", "flat", "winged"]
 Defaults = dict[str, object]
 
 REFERENCE_HEIGHT_CM = 35
@@ -92,6 +93,7 @@ class Fruit(Organ):
     figures: ClassVar[tuple[str, ...]] = ("fruit", "seed", "fruiting_branch")
     is_pendent: bool = False
     size_ratio: float = Field(default=0.5, gt=0, le=8)  # fruit length per flower size
+    seed_form: SeedForm = "ovoid"
 
     @abstractmethod
     def build(self, plant: "DrawingRecord", size: float) -> Model:
@@ -110,6 +112,7 @@ class Stem(Parameters):
     hair_scale: float = Field(default=1.0, gt=0, le=4)
     has_single_hair_line: bool = False
     has_retrorse_prickles: bool = False  # replaces the hairs in the stem_detail figure
+    has_free_stipules: bool = False  # replaces the ochrea if the stipules trait is sheath
     spiny_wing_width: float = Field(default=0.0, ge=0, le=20)
     tuber_form: TuberForm = "round"  # applies if the underground_organ trait is tuber
 

@@ -68,6 +68,7 @@ COMPATIBLE_VALUES = {
         "nut": "capsule",
         "plumed_capsule": "capsule",
         "plumed_head": "achene_cluster",
+        "open_valves": "capsule",
         "pod": "capsule",
         "schizocarp": "capsule",
         "seed_catkin": "capsule",

@@ -34,7 +34,7 @@ def build_lens(
     ink: float = 0.8,
 ) -> Model:
     """Build a convex scale along +y. `bluntness` from 0 to 1 rounds its ends."""
-    t = (1 - np.cos(np.linspace(0, np.pi, count_samples(length**0.7, 1.7, 4, 16))))[:, None] / 2
+    t = (1 - np.cos(np.linspace(0, np.pi, count_samples(length**0.7, 1.7, 4, 30))))[:, None] / 2
     ramp = np.where(t < widest_at, t / widest_at, (1 - t) / (1 - widest_at))
     half_widths = np.sin(ramp.clip(0, 1) * np.pi / 2) ** (1 - 0.55 * bluntness) * width / 2 + 0.02
     across = np.linspace(-1, 1, 2 if width < 7 else 3 if width < 22 else 7)

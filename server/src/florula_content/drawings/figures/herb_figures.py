@@ -8,6 +8,7 @@ from florula_content.drawings.engine.solids import build_tube
 from florula_content.drawings.engine.transforms import FRONT, UP, compute_directions, place
 from florula_content.drawings.figures.flower_figures import add_peduncle
 from florula_content.drawings.figures.prickle_figures import build_prickles
+from florula_content.drawings.habits.cushion import build_decussate_shoot
 from florula_content.drawings.habits.foliage import LEAVES_PER_WHORL
 from florula_content.drawings.habits.herb import HerbHabit
 from florula_content.drawings.habits.stems import build_stem
@@ -72,6 +73,13 @@ def build_leaf_whorl_figure(plant: DrawingRecord, size: float) -> Model:
     return place(plant.leaf.build(plant, size * 0.55), direction=directions) + place(
         build_disc(size / 36, plant.stem_color), FRONT * size
     )
+
+
+def build_decussate_shoot_figure(plant: DrawingRecord, size: float) -> Model:
+    stem = build_tube(
+        stack_points(0, np.linspace(-0.15, 0.8, 12) * size), size / 50, plant.stem_color
+    )
+    return stem + build_decussate_shoot(plant, size * 0.32, 11)
 
 
 def build_tight_rosette_figure(plant: DrawingRecord, size: float) -> Model:

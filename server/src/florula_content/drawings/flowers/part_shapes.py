@@ -65,8 +65,7 @@ PartColor = Literal["flower", "light", "pale", "dark", "accent", "stem"] | HexCo
 MIN_SIZE_FOR_MARKS = 34
 # Most parts face away from the light, which would darken the tint.
 SHADING_OFFSET = -0.16
-# Veins are drawn if the product of flower size and vein opacity exceeds this value.
-MIN_VEIN_VISIBILITY = 22
+MIN_VEIN_VISIBILITY = 22  # flower size times vein opacity
 MIN_MARK_RADIUS = 0.9
 PART_HAIR_COLOR = "#a7a392"
 
@@ -85,11 +84,13 @@ class FloralPart(Parameters):
     mark_color: PartColor = "dark"
     spot_count: int = Field(default=0, ge=0, le=120)
     hair_count: int = Field(default=0, ge=0, le=300)
+    hair_scale: float = Field(default=1.0, gt=0, le=4)  # of a shell or cup
     gloss: float = Field(default=0.0, ge=0, le=1)
     # Blades and stamens.
     length: float = Field(default=0.5, gt=0, le=4)
     inclination: float = Field(default=70, ge=-90, le=200)  # degrees from the flower's axis
     width: float = Field(default=0.6, gt=0, le=2.5)  # blade width per length; anther size
+    base_width: float = Field(default=0.14, ge=0, le=1)  # share of the blade width
     widest_at: float = Field(default=0.6, gt=0, lt=1)
     apex: float = Field(default=0.5, ge=0.3, le=2)  # 0.5 is round and 1.2 pointed
     notch: float = Field(default=0.0, ge=0, le=0.95)  # also the lobe depth of a cup
@@ -154,7 +155,7 @@ def _build_blade_part(
         part.widest_at,
         base_exponent=0.95,
         apex_exponent=part.apex,
-        base_width=0.14,
+        base_width=part.base_width,
         notch=part.notch,
         venation="fan" if size * part.vein_opacity > MIN_VEIN_VISIBILITY else "none",
         vein_angle=16 if part.notch else 26,
@@ -272,7 +273,7 @@ def _add_surface_marks(
     hairs = build_hairs(
         model,
         int(part.hair_count * min(1, size / 190) ** 2),
-        size**0.6 / 2.6,
+        size**0.6 / 2.6 * part.hair_scale,
         random,
         color=PART_HAIR_COLOR,
         opacity=0.8,

@@ -133,15 +133,14 @@ class RadialFlower(Flower):
             return ovary + place(self.build_calyx(plant, size, count) + limb, path[-1])
         if not self.tube_length:
             return self.build_calyx(plant, size, count) + limb
-        path = stack_points(0, np.linspace(0, self.tube_length * size, 4))
+        calyx = self.build_calyx(plant, size, count)
+        # The base of the calyx is narrower than the tube.
+        start = min(self.sepal_length, self.tube_length) * 0.25 if calyx else 0.0
+        path = stack_points(0, np.linspace(start, self.tube_length, 4) * size)
         tube = build_tube(
             path, TUBE_RADIUS * size, mix_colors(plant.flower_color, FILAMENT_COLOR, 0.35)
         )
-        return (
-            stack_layers(tube, -UP * size * 0.1)
-            + self.build_calyx(plant, size, count)
-            + place(limb, path[-1])
-        )
+        return stack_layers(tube, -UP * size * 0.1) + calyx + place(limb, path[-1])
 
     def get_petal_count(self, plant: DrawingRecord) -> int:
         is_many = plant.traits.is_typically("petal_count", "many")

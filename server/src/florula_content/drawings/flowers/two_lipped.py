@@ -73,7 +73,7 @@ class TwoLippedFlower(CalyxTubeFlower):
         length, radius, rise = self.tube_length, self.tube_radius, self.tube_rise
         mouth_angle = float(np.arctan2(rise * 0.7, length * 0.32))
         lip_origin = (
-            length - 0.04 + radius * np.sin(mouth_angle),
+            length - 0.07 + radius * np.sin(mouth_angle),
             radius * 0.7 * np.cos(mouth_angle) - rise,
         )
         parts = [
@@ -95,6 +95,7 @@ class TwoLippedFlower(CalyxTubeFlower):
                 azimuths=(180,),
                 length=self.lip_length,
                 width=self.lip_width,
+                base_width=min(2 * radius / (self.lip_length * self.lip_width), 0.7),
                 widest_at=0.7,
                 notch=self.lip_notch,
                 inclination=self.lip_angle,

@@ -29,6 +29,7 @@ from florula_content.drawings.flowers.floral_parts import (
     build_lobed_tube,
     get_petal_count,
 )
+from florula_content.drawings.flowers.part_shapes import FloralPart, build_parts
 from florula_content.drawings.fruits.cross_section import build_cross_section
 from florula_content.drawings.fruits.seeds import (
     build_persistent_calyx,
@@ -50,6 +51,8 @@ CAPSULE_WIDTHS = {
 CAPSULE_RADII = ((0, 0.12), (0.1, 0.66), (0.36, 1.0), (0.66, 0.9), (0.88, 0.52), (1, 0.04))
 OPENING_COLOR = "#4a3524"
 SECTION_COLOR = "#eadfb8"
+VISIBLE_SEED_COUNT = 14
+CALYX_TUBE_RADII = ((-0.04, 0.1), (0.07, 0.7), (0.4, 1.0), (0.75, 0.97), (1, 0.86))
 
 
 class Capsule(Fruit):
@@ -61,6 +64,10 @@ class Capsule(Fruit):
     opening: Literal["valves", "teeth", "pores", "basal_pores", "lid", "closed"] = "valves"
     beak_ratio: float = Field(default=0.12, ge=0, le=4)
     calyx_ratio: float = Field(default=0.55, ge=0, le=2)
+    sepal_width: float = Field(default=0.45, gt=0, le=1.2)
+    calyx_tube_width: float | None = Field(default=None, ge=1, le=3)  # per capsule width
+    seeds_per_chamber: int = Field(default=4, ge=1, le=10)  # in one cross-section
+    parts: tuple[FloralPart, ...] = ()  # further remains of the flower
     has_two_beaks: bool = False
     is_unilocular: bool = False
 
@@ -98,10 +105,7 @@ class Capsule(Fruit):
             )
             count = self.valve_count * (2 if is_toothed else 1)
             body = build_lobed_tube(profile, size, count, 0.12 if is_toothed else 0.3, colors, 1.2)
-            positions, _ = distribute_on_ellipsoid(14, size * radius * 0.8, size * 0.2, (0, 100))
-            body += place(
-                build_seed(size * radius * 0.34, self.seed_color), positions + UP * size * 0.62
-            )
+            body += self._build_enclosed_seeds(size)
         else:
             body = build_body(
                 profile,
@@ -119,15 +123,37 @@ class Capsule(Fruit):
                 (size / 40, size / 110),
                 deepen_color(self.color, 0.3),
             )
+        body += self._build_calyx_tube(plant, size) + build_parts(plant, self.parts, size)
         body = group_by_depth(body, UP * size * 0.1)
         if plant.traits.is_typically("fruit_shape", "flat", "heart"):
             body = stretch(body, z=0.45)
+        return body if self.calyx_tube_width else body + self._build_sepals(plant, size)
+
+    def _build_sepals(self, plant: DrawingRecord, size: float) -> Model:
+        length = size * self.calyx_ratio
         if plant.traits.is_typically("ovary_position", "inferior"):
-            return body + place(
-                build_persistent_calyx(plant, size * self.calyx_ratio * 0.7, 50), UP * size * 0.9
-            )
-        calyx = build_persistent_calyx(plant, size * self.calyx_ratio, 40 + 40 * self.width_ratio)
-        return body + anchor_whorl(calyx, 0, size * 0.3)
+            crown = build_persistent_calyx(plant, length * 0.7, 50, self.sepal_width)
+            return place(crown, UP * size * 0.9)
+        calyx = build_persistent_calyx(plant, length, 40 + 40 * self.width_ratio, self.sepal_width)
+        return anchor_whorl(calyx, 0, size * 0.3)
+
+    def _build_calyx_tube(self, plant: DrawingRecord, size: float) -> Model:
+        if not self.calyx_tube_width:
+            return []
+        radius = self.calyx_tube_width * self.width_ratio / 2
+        color = mix_colors(plant.stem_color, STRAW_COLOR, 0.35)
+        profile = as_array(CALYX_TUBE_RADII) * (self.calyx_ratio, radius)
+        lobe_count = min(get_petal_count(plant.traits), 5)
+        return build_lobed_tube(profile, size, lobe_count, 0.2, (plant.stem_color, color), 1.4)
+
+    def _build_enclosed_seeds(self, size: float) -> Model:
+        is_few_seeded = self.seeds_per_chamber <= 2 and self.seed_form != "flat"
+        count = self.valve_count * self.seeds_per_chamber if is_few_seeded else VISIBLE_SEED_COUNT
+        radius = size * self.width_ratio / 2
+        length = radius * (0.6 if is_few_seeded else 0.34)
+        positions, _ = distribute_on_ellipsoid(count, radius * 0.8, size * 0.2, (0, 100))
+        seed = build_seed(length, self.seed_color, form=self.seed_form)
+        return place(seed, positions + UP * (size * 0.62 + radius * 0.34 - length))
 
     def _build_opening(self, size: float) -> Model:
         height = {"pores": 0.8, "basal_pores": 0.2, "lid": 0.58}.get(self.opening)
@@ -154,8 +180,10 @@ class Capsule(Fruit):
             self.color,
             SECTION_COLOR,
             self.seed_color,
-            4,
+            self.seeds_per_chamber,
+            self.seed_form,
         )
         return section + place(
-            build_seed(size * 0.3, self.seed_color), (size * 0.42, -size * 0.62, 0)
+            build_seed(size * 0.3, self.seed_color, form=self.seed_form),
+            (size * 0.42, -size * 0.62, 0),
         )

@@ -31,6 +31,7 @@ class FleshyFruit(Fruit):
     gloss: float = Field(default=0.7, ge=0, le=1)
     calyx_ratio: float = Field(default=0.3, ge=0, le=2)
     chamber_count: int = Field(default=3, ge=1, le=10)
+    seeds_per_chamber: int = Field(default=1, ge=1, le=16)
 
     @classmethod
     @override
@@ -81,4 +82,12 @@ class FleshyFruit(Fruit):
             FLESH_COLOR, color, 0.05 if plant.traits.is_typically("fruit_type", "pome") else 0.4
         )
         seed_color = STRAW_COLOR if self.chamber_count == 1 else SEED_COLOR
-        return build_cross_section(size, self.chamber_count, color, flesh, seed_color)
+        return build_cross_section(
+            size,
+            self.chamber_count,
+            color,
+            flesh,
+            seed_color,
+            self.seeds_per_chamber,
+            self.seed_form,
+        )

@@ -52,7 +52,7 @@ class Follicles(Fruit):
             warp(follicle, size, bend=24),
             self.follicle_count,
             self.spread,
-            radius=size * 0.05,
+            radius=size * 0.035 * self.thickness * (self.follicle_count > 2),
             phase=20,
         )
 

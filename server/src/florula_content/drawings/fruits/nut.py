@@ -18,7 +18,14 @@ from florula_content.drawings.engine.solids import (
     build_lines,
     distribute_on_ellipsoid,
 )
-from florula_content.drawings.engine.transforms import FRONT, UP, compute_directions, place, stretch
+from florula_content.drawings.engine.transforms import (
+    FRONT,
+    UP,
+    compute_directions,
+    place,
+    stretch,
+    warp,
+)
 from florula_content.drawings.fruits.seeds import build_seed
 from florula_content.drawings.organs import DrawingRecord, Fruit
 from florula_content.drawings.palette import SEED_COLOR, HexColor
@@ -111,6 +118,10 @@ class Nut(Fruit):
             return stack_layers(kernel + build_lines(furrows, SEED_COLOR, size / 130, 0.55) + seam)
         if self.husk == "none":
             return build_seed(size)
+        if self.rib_count == 3:
+            shape = BladeShape(0.58, 0.3, 0.5, 1.0, base_width=0.4, venation="midrib_only")
+            paint = BladePaint(self.kernel_color or self.color, relief=3, gloss=0.4)
+            return warp(build_blade(shape, size, paint), size, fold=-0.7)
         if self.rib_count:
             return kernel
         hilum = stretch(build_disc(size * self.width_ratio * 0.28, HILUM_COLOR), y=0.4)

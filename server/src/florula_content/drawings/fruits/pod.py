@@ -109,7 +109,8 @@ class Pod(Fruit):
         seed_size = length * min(width_ratio * 0.75, 0.72 / self.seed_count)
         heights = (0.12 + 0.76 * (np.arange(self.seed_count) + 0.5) / self.seed_count) * length
         seeds = place(
-            build_seed(seed_size, self.seed_color, 0.8), stack_points(0, heights - seed_size / 2)
+            build_seed(seed_size, self.seed_color, 0.8, self.seed_form),
+            stack_points(0, heights - seed_size / 2),
         )
         return stack_layers(
             warp(valve + self._build_beak(length) + seeds, length, sway=min(self.curvature, 60))

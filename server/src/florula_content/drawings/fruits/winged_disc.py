@@ -1,22 +1,27 @@
 """Flat fruits with a wing around the seed: mericarps, silicles and the valves of a dock."""
 
+from dataclasses import replace
+
 import numpy as np
 from pydantic import Field
 from typing_extensions import override
 
 from florula_content.drawings.engine.arcs import alternate_signs
 from florula_content.drawings.engine.blade import BladePaint, build_blade
-from florula_content.drawings.engine.blade_shape import BladeShape
+from florula_content.drawings.engine.blade_shape import BladeShape, compute_rows
 from florula_content.drawings.engine.colors import deepen_color, parse_color
 from florula_content.drawings.engine.curves import sample_bezier
 from florula_content.drawings.engine.model import Model, stack_layers, stack_points
 from florula_content.drawings.engine.patches import build_disc, build_lens
 from florula_content.drawings.engine.solids import build_ellipsoid, build_lines, build_tube
 from florula_content.drawings.engine.transforms import UP, compute_directions, place, stretch
+from florula_content.drawings.engine.venation import trace_vein_network
 from florula_content.drawings.flowers.floral_parts import MIN_SIZE_FOR_STAMENS
 from florula_content.drawings.fruits.seeds import build_seed_group
 from florula_content.drawings.organs import DrawingRecord, Fruit
 from florula_content.drawings.palette import SEED_COLOR, HexColor
+
+MIN_SIZE_FOR_VEIN_NETWORK = 100
 
 
 class WingedDisc(Fruit):
@@ -80,21 +85,12 @@ class WingedDisc(Fruit):
             margin="spiny" if self.tooth_depth else "entire",
             tooth_count=7,
             tooth_depth=self.tooth_depth,
-            venation="pinnate" if self.is_three_sided else "none",
+            venation="none",
         )
-        paint = BladePaint(
-            self.wing_color,
-            base_color=self.color,
-            relief=0.3,
-            vein_color=deepen_color(parse_color(self.wing_color) * 0.75, 0.6),
-            vein_opacity=0.9,
-            has_vein_network=self.is_three_sided,
-        )
+        paint = BladePaint(self.wing_color, base_color=self.color, relief=0.3)
         model = build_blade(shape, size, paint)
         if self.is_three_sided:
-            model += build_lines(
-                stack_points(0, [0, size * 0.97]), deepen_color(self.color, 0.8), 1 + size / 110
-            )
+            model += self._build_valve_veins(shape, size)
         if self.body_ratio:
             length = size * (0.5 + self.body_ratio / 2 - self.notch) * 0.97
             model += place(
@@ -139,6 +135,16 @@ class WingedDisc(Fruit):
                 UP * size * 0.04,
             )
         return stack_layers(model)
+
+    def _build_valve_veins(self, shape: BladeShape, size: float) -> Model:
+        color = deepen_color(parse_color(self.wing_color) * 0.75, 0.6)
+        midrib = build_lines(stack_points(0, [0, size * 0.95]), color, 1 + size / 300, 0.7)
+        if size < MIN_SIZE_FOR_VEIN_NETWORK:
+            return midrib
+        rows = compute_rows(replace(shape, margin="entire"), size)
+        margin = (rows.origins + rows.spans * (1 - self.tooth_depth / self.width_ratio * 2)) * size
+        network = trace_vein_network(margin, size * self.width_ratio)
+        return midrib + build_lines(network, color, opacity=0.55)
 
     @override
     def build_detail(self, plant: DrawingRecord, size: float) -> Model:

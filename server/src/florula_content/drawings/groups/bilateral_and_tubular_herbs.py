@@ -14,6 +14,7 @@ from florula_content.drawings.flowers.two_lipped import TwoLippedFlower
 from florula_content.drawings.flowers.violet import VioletFlower
 from florula_content.drawings.fruits.assembled_fruit import AssembledFruit
 from florula_content.drawings.fruits.coiled_pod import CoiledPod
+from florula_content.drawings.fruits.open_valves import OpenValves
 from florula_content.drawings.groups.organ_group import OrganGroup
 from florula_content.drawings.habits.clump import ClumpHabit
 from florula_content.drawings.habits.floating import FloatingHabit
@@ -29,7 +30,7 @@ GROUP = OrganGroup(
         SundewLeaf,
         *(BracteateRaceme, DenseHead),
         *(PeaFlower, TwoLippedFlower, OrchidFlower, VioletFlower, SpeedwellFlower, AssembledFlower),
-        *(AssembledFruit, CoiledPod),
+        *(AssembledFruit, OpenValves, CoiledPod),
     ),
     figures={
         "flower_oblique": build_flower_oblique_figure,

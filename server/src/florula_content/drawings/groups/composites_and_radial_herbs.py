@@ -7,6 +7,7 @@ from florula_content.drawings.figures.composite_figures import (
     build_involucre_figure,
 )
 from florula_content.drawings.figures.herb_figures import (
+    build_decussate_shoot_figure,
     build_fruiting_umbel_figure,
     build_leaf_whorl_figure,
     build_stem_detail_figure,
@@ -58,6 +59,7 @@ GROUP = OrganGroup(
         "leaf_tip": build_leaf_tip_figure,
         "leaf_tip_antrorse": partial(build_leaf_tip_figure, prickle_direction="antrorse"),
         "leaf_tip_retrorse": partial(build_leaf_tip_figure, prickle_direction="retrorse"),
+        "decussate_shoot": build_decussate_shoot_figure,
         "tight_rosette": build_tight_rosette_figure,
     },
 )

@@ -7,7 +7,15 @@ from typing_extensions import override
 from florula_content.drawings.engine.colors import deepen_color
 from florula_content.drawings.engine.model import Model, as_array, stack_layers, stack_points
 from florula_content.drawings.engine.solids import build_body, distribute_on_ellipsoid
-from florula_content.drawings.engine.transforms import FRONT, UP, place, place_whorl, tilt, warp
+from florula_content.drawings.engine.transforms import (
+    FRONT,
+    UP,
+    compute_directions,
+    place,
+    place_whorl,
+    tilt,
+    warp,
+)
 from florula_content.drawings.habits.foliage import get_leaf_size
 from florula_content.drawings.habits.herb import HerbHabit
 from florula_content.drawings.habits.roots import build_roots
@@ -22,12 +30,35 @@ VIEW_TILT_DEGREES = 22
 ROSETTE_LEAF_SIZE = 48
 
 
+def _build_rosette(plant: DrawingRecord, size: float) -> Model:
+    leaf = warp(plant.basal_leaf.build(plant, size), size, bend=20, fold=0.3)
+    is_narrow = plant.traits.is_typically("leaf_shape", "linear", "needle", "thread")
+    return place_whorl(leaf, 10 if is_narrow else 6, 52 if is_narrow else 66) + place_whorl(
+        leaf, 4, 32, phase=20, scale=0.75
+    )
+
+
+def build_decussate_shoot(plant: DrawingRecord, leaf_size: float, pair_count: int) -> Model:
+    """Build crowded leaf pairs in four ranks."""
+    leaf = warp(plant.leaf.build(plant, leaf_size), leaf_size, bend=20, fold=0.3)
+    nodes = np.arange(pair_count).repeat(2)
+    azimuths = 20 + nodes * 90 + np.tile([0, 180], pair_count)
+    inclinations = np.interp(nodes, (0, pair_count - 3, pair_count - 1), (58, 52, 26))
+    return place(
+        leaf,
+        stack_points(0, nodes * leaf_size * 0.26),
+        compute_directions(azimuths, inclinations),
+        compute_directions(azimuths, inclinations - 90),
+    )
+
+
 class CushionHabit(HerbHabit):
     type: str = "cushion"
     rosette_count: int = Field(default=58, ge=5, le=120)
     stalk_length: float = Field(default=150, ge=0, le=500)
     sessile_flower_count: int = Field(default=0, ge=0, le=60)  # replaces the stalked shoots
     flower_size: float = Field(default=50, gt=0, le=200)
+    is_decussate: bool = False  # four-ranked shoots replace the rosettes
 
     @classmethod
     @override
@@ -49,10 +80,10 @@ class CushionHabit(HerbHabit):
     def build(self, plant: DrawingRecord) -> Model:
         random = plant.create_random("habit")
         size = ROSETTE_LEAF_SIZE * self.leaf_scale
-        leaf = warp(plant.basal_leaf.build(plant, size), size, bend=20, fold=0.3)
-        is_narrow = plant.traits.is_typically("leaf_shape", "linear", "needle", "thread")
-        rosette = place_whorl(leaf, 10 if is_narrow else 6, 52 if is_narrow else 66) + place_whorl(
-            leaf, 4, 32, phase=20, scale=0.75
+        rosette = (
+            build_decussate_shoot(plant, size, 3)
+            if self.is_decussate
+            else _build_rosette(plant, size)
         )
         positions, normals = distribute_on_ellipsoid(
             self.rosette_count, CUSHION_WIDTH, CUSHION_HEIGHT, (0, 88)

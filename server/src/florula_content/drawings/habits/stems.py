@@ -16,6 +16,7 @@ from florula_content.drawings.engine.curves import (
 )
 from florula_content.drawings.engine.hairs import build_hairs, sample_surface
 from florula_content.drawings.engine.model import Array, Model, Surface, as_array, stack_points
+from florula_content.drawings.engine.patches import build_lens
 from florula_content.drawings.engine.solids import build_body, build_lines, build_tube
 from florula_content.drawings.engine.transforms import FRONT, UP, cross, normalize, place
 from florula_content.drawings.leaves.blade_leaf import FELT_COLOR
@@ -36,6 +37,7 @@ GLAND_COLOR = "#8a5a4a"
 PRICKLE_COLOR = "#b48a5c"
 PRICKLE_SPACING = 26
 OCHREA_COLOR = "#b99a74"
+FREE_STIPULE_COLOR = "#dcdab4"
 
 
 def build_stem(
@@ -115,11 +117,15 @@ def build_ochreae(plant: DrawingRecord, path: Array, fractions: Array, radius: f
     """Build the stipular sheath at each node of a plant that has them."""
     if not len(fractions) or not plant.traits.is_typically("stipules", "sheath"):
         return []
-    sheath = build_tube(
-        stack_points(0, np.array([-1, 0, 5]) * radius),
-        np.array([1, 1.5, 1.4]) * radius,
-        OCHREA_COLOR,
-    )
+    if plant.stem.has_free_stipules:
+        stipule = build_lens(radius * 15, radius * 2.4, FREE_STIPULE_COLOR, widest_at=0.25)
+        sheath = place(stipule, direction=(0.22, 1, 0))
+    else:
+        sheath = build_tube(
+            stack_points(0, np.array([-1, 0, 5]) * radius),
+            np.array([1, 1.5, 1.4]) * radius,
+            OCHREA_COLOR,
+        )
     tangents = interpolate_path(compute_tangents(path), fractions)
     return place(sheath, interpolate_path(path, fractions) + FRONT * radius, tangents)
 

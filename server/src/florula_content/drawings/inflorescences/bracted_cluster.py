@@ -10,6 +10,7 @@ from florula_content.drawings.engine.blade import BladePaint, build_blade
 from florula_content.drawings.engine.blade_shape import BladeShape
 from florula_content.drawings.engine.model import Model, as_array
 from florula_content.drawings.engine.transforms import (
+    FRONT,
     GOLDEN_ANGLE,
     UP,
     compute_directions,
@@ -65,11 +66,11 @@ class BractedCluster(StalkedInflorescence):
         ends = spokes * radius + UP * (radius * 0.55 * (1 - distances**2) + flower_size * 0.15)
         sine, cosine = np.sin(np.radians(self.view_tilt)), np.cos(np.radians(self.view_tilt))
         rotation = as_array([(1, 0, 0), (0, cosine, sine), (0, -sine, cosine)])
-        hub, scale = UP * length, length / self.length
-        ruff = tilt(
-            self._build_ruff(plant, self.bract_length * max(scale, scale**0.5), random),
-            self.view_tilt,
-        )
+        scale = length / self.length
+        bract_length = self.bract_length * max(scale, scale**0.5)
+        # A ruff that faces the viewer lies in front of its stalk.
+        hub = UP * length + FRONT * bract_length * 0.15 * sine
+        ruff = tilt(self._build_ruff(plant, bract_length, random), self.view_tilt)
         return Skeleton(
             [build_straight_axis(length)],
             np.tile(hub, (count, 1)),

@@ -48,9 +48,10 @@ def _build_sedge_spike(
     """Build a spike of `count` flowers that diverge by up to `angle` degrees."""
     size = min(width * (0.8 if has_utricles else 1.2), length * 0.6)
     levels = np.linspace(1, 0, count)
+    is_dense = count > 20
     across = (
         np.cos(np.radians(np.arange(count) * GOLDEN_ANGLE))
-        if count > 20
+        if is_dense
         else alternate_signs(count) * np.resize([1, 1, 0.3], count)
     )
     is_stellate = angle > 70
@@ -61,7 +62,9 @@ def _build_sedge_spike(
         * (1.35 - levels if is_stellate else np.interp(levels, (0, 0.85, 1), (1, 1, 0.3)))
     )
     positions = stack_points(
-        across * width * 0.12, levels * (length - size * 0.8), 6 - 3 * np.abs(across) - 4 * levels
+        across * width * 0.12 * is_dense,
+        levels * (length - size * 0.8),
+        6 - 3 * np.abs(across) - 4 * levels,
     )
     if not has_utricles:
         flower = build_lens(
@@ -80,7 +83,7 @@ def _build_sedge_spike(
         flower = place(flower, scale=size / mesh_size)
     axis = build_tube(
         stack_points(0, np.linspace(0, length - size * 0.7, 6), -width * 0.3),
-        1 if count <= 20 else np.array([0.04, 0.17, 0.17, 0.17, 0.17, 0.17]) * width,
+        np.array([0.04, 0.17, 0.17, 0.17, 0.17, 0.17]) * width if is_dense else max(1, width / 45),
         deepen_color(plant.stem_color, 0.4),
     )
     return axis + place(flower, positions, compute_directions(0, headings))

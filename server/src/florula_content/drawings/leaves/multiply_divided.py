@@ -10,7 +10,7 @@ from typing_extensions import override
 from florula_content.drawings.engine.blade import build_blade
 from florula_content.drawings.engine.blade_shape import BladeShape
 from florula_content.drawings.engine.colors import deepen_color
-from florula_content.drawings.engine.model import Model, stack_points
+from florula_content.drawings.engine.model import Model, merge_outlines, stack_points
 from florula_content.drawings.engine.solids import build_lines
 from florula_content.drawings.engine.transforms import UP, place
 from florula_content.drawings.leaves.blade_leaf import BladeLeaf
@@ -40,6 +40,7 @@ class MultiplyDividedLeaf(BladeLeaf):
     lobe_count: int = Field(default=3, ge=0, le=8)
     lobe_depth: float = Field(default=0.72, ge=0, le=0.95)
     lobe_exponent: float = Field(default=1.1, ge=0.5, le=1.5)
+    rachis_wing_width: float = Field(default=0.0, ge=0, le=0.3)  # per lamina length
 
     @classmethod
     @override
@@ -69,7 +70,13 @@ class MultiplyDividedLeaf(BladeLeaf):
 
     @override
     def build_lamina(self, plant: DrawingRecord, length: float) -> Model:
-        return self._build_level(plant, length, 0)
+        lamina = self._build_level(plant, length, 0)
+        if not self.rachis_wing_width:
+            return lamina
+        shape = BladeShape(
+            self.rachis_wing_width, 0.6, 0.5, 0.5, base_width=0.7, venation="midrib_only"
+        )
+        return merge_outlines(build_blade(shape, length * 0.93, self.get_paint(plant)) + lamina)
 
     def _build_level(self, plant: DrawingRecord, length: float, level: int) -> Model:
         is_too_small = length < MIN_DIVIDED_LENGTH * (1 if self.lobe_count else 0.4)
