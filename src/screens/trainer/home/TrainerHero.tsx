@@ -73,7 +73,7 @@ function Backdrop({ image }: { image: SpeciesImage }) {
   const { top } = useSafeAreaInsets();
   if (image.kind !== 'photo') {
     return (
-      <View className="absolute bottom-12 left-36 right-4" style={{ top }}>
+      <View className="absolute bottom-12 left-44 right-2" style={{ top }}>
         <Photo image={image} className="flex-1" />
       </View>
     );

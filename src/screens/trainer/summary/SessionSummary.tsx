@@ -70,7 +70,7 @@ export function SessionSummary({ setup, results, onAgain, onDone }: SessionSumma
           label={t('trainer.summary.again')}
           onPress={onAgain}
         />
-        <Button className="min-w-40 grow" label={t('common.done')} onPress={onDone} />
+        <Button className="grow basis-32" label={t('common.done')} onPress={onDone} />
       </ActionBar>
     </>
   );
