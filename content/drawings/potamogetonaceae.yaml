@@ -25,7 +25,11 @@ genera:
           path: [[0, 0.07], [0.25, 0.09]]
           radii: [0, 0.07, 0.07, 0]
           color: "#c8c880"
-    fruit: {achene_count: 4, beak_ratio: 0.15}
+    fruit:
+      type: assembled
+      seed_color: "#a9ad58"
+      parts:
+        - {form: shell, count: 4, azimuths: [30], path: [[0, 0.02], [0.4, 0.27], [0.85, 0.36]], radii: [0.04, 0.2, 0.23, 0.17, 0.02], color: "#a9ad58"}
 species:
   Potamogeton natans:
     inflorescence: {flower_size: 18}

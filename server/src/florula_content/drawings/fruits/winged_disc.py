@@ -142,7 +142,9 @@ class WingedDisc(Fruit):
         if size < MIN_SIZE_FOR_VEIN_NETWORK:
             return midrib
         rows = compute_rows(replace(shape, margin="entire"), size)
-        margin = (rows.origins + rows.spans * (1 - self.tooth_depth / self.width_ratio * 2)) * size
+        margin = (
+            rows.origins + rows.spans * (1 - 1.45 * self.tooth_depth / self.width_ratio)
+        ) * size
         network = trace_vein_network(margin, size * self.width_ratio)
         return midrib + build_lines(network, color, opacity=0.55)
 
