@@ -38,7 +38,7 @@ async function openResult(app: AppDriver) {
 export const examScenes: Scenes = {
   countdown: async (app) => {
     await app.launch({ seed: createExamDateSeeder(42) });
-    await app.page.getByText(app.t('exam.plan.daysLeft', { count: 42 })).scrollIntoViewIfNeeded();
+    await scrollToText(app, app.t('exam.plan.daysLeft', { count: 42 }));
     await app.page.getByText(app.t('exam.plan.computing')).waitFor({ state: 'hidden' });
   },
   'plan-no-date': async (app) => {

@@ -58,7 +58,7 @@ export const exam: typeof english = {
     noHistory: 'Noch keine Ergebnisse. Jede abgegebene Prüfung findest du hier wieder.',
 
     running: 'Laufende Probeprüfung',
-    runningDetail: '{{level}} · noch {{time}}',
+    runningDetail: '{{level}} · noch\u00a0{{time}}',
     expiredDetail: '{{level}} · Zeit abgelaufen',
     resume: 'Prüfung fortsetzen',
     resumeShort: 'Fortsetzen',
@@ -84,8 +84,7 @@ export const exam: typeof english = {
     handInConfirm: 'Jetzt abgeben',
     handInFailed: 'Deine Prüfung ließ sich nicht abgeben',
     quitTitle: 'Prüfung verlassen?',
-    quitMessage:
-      'Deine Antworten sind gespeichert und du kannst zurückkehren, aber die Zeit läuft weiter.',
+    quitMessage: 'Deine Antworten bleiben gespeichert, aber die Zeit läuft weiter.',
     quitConfirm: 'Verlassen',
     timeUp: 'Die Zeit ist um. Deine Prüfung wurde abgegeben.',
 

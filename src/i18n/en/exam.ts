@@ -54,7 +54,7 @@ export const exam = {
     noHistory: 'No results yet. Each exam you hand in is kept here.',
 
     running: 'Mock exam in progress',
-    runningDetail: '{{level}} · {{time}} left',
+    runningDetail: '{{level}} · {{time}}\u00a0left',
     expiredDetail: '{{level}} · time is up',
     resume: 'Resume mock exam',
     resumeShort: 'Resume',

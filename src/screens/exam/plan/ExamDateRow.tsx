@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { Text } from '~/components/ui/Text';
 import { addDays, type LocalDate, toLocalDate, toLocalNoon } from '~/domain/localDate';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useToday } from '~/hooks/useToday';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 const MAX_DAYS_AHEAD = 730;
 
@@ -15,10 +17,16 @@ interface ExamDateRowProps {
 
 export function ExamDateRow({ date, onChange }: ExamDateRowProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { DateTimePicker } = useAdapters();
   const today = useToday();
   return (
-    <View className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-1.5">
+    <View
+      className={clsx(
+        'min-h-14 gap-x-3 px-4 py-1.5',
+        isLargeText ? 'items-start' : 'flex-row items-center justify-between',
+      )}
+    >
       <Text variant="bodyLarge">{t('exam.plan.date')}</Text>
       <DateTimePicker
         mode="date"

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScopePicker } from '~/components/ScopePicker';
+import { Button } from '~/components/ui/Button';
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import type { ProgressSummary } from '~/domain/trainer/progressSummary';
 import type { Scope } from '~/domain/trainer/scope';
 import { useCatalog } from '~/hooks/useContent';
-import { useIsLargeText } from '~/theme/largeTextContext';
-import { Button } from '~/components/ui/Button';
 import { usePush } from '~/navigation/routes';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 interface ScopeProgressProps {
   scope: Scope;
