@@ -75,7 +75,7 @@ it('gives the credit of an image in the zoom', async () => {
   fireEvent.press(screen.getAllByLabelText(/^Enlarge image of/)[0]);
 
   const viewer = within(screen.getByTestId('image-viewer'));
-  expect(viewer.getByText(/Schematic|CC|Public domain/)).toBeOnTheScreen();
+  expect(viewer.getByText(/schematic drawing|CC|Public domain/)).toBeOnTheScreen();
 });
 
 it('leads from a family to one of its genera', async () => {

@@ -7,11 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SpeciesImage } from '~/domain/portraits';
 import { useAdapters } from '~/hooks/useAdapters';
 import { useInstalledPack } from '~/hooks/useContent';
-import { useLanguage } from '~/hooks/useLanguage';
 import { useIsLargeText } from '~/theme/largeTextContext';
 import { ThemeScope } from '~/theme/ThemeScope';
 
-import { formatCredit } from './formatCredit';
+import { ImageCaption } from './ImageCaption';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -56,7 +55,6 @@ function ViewerHeader({ onClose }: { onClose: () => void }) {
 
 function ViewerFooter({ image, isAnonymous }: { image: SpeciesImage; isAnonymous?: boolean }) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { bottom } = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_FOOTER_HEIGHT_FRACTION;
   const isLargeText = useIsLargeText();
@@ -72,15 +70,12 @@ function ViewerFooter({ image, isAnonymous }: { image: SpeciesImage; isAnonymous
           )}
         >
           <View className={clsx(!isLargeText && 'flex-1')}>
-            {!isAnonymous && (
-              <Text variant={isLargeText ? 'captionStrong' : 'labelStrong'} color="onOverlay">
-                {image.caption[language]}
+            <ImageCaption isOverlay image={image} isAnonymous={isAnonymous} />
+            {image.kind !== 'drawing' && (
+              <Text variant="micro" color="onOverlay">
+                {t('common.images.edited')}
               </Text>
             )}
-            <Text variant={isLargeText ? 'micro' : 'caption'} color="onOverlay">
-              {formatCredit(image, t)}
-              {image.kind !== 'drawing' && ` · ${t('common.images.edited')}`}
-            </Text>
           </View>
           {!isAnonymous && sourceUrl && (
             <Pressable

@@ -7,6 +7,8 @@ import { useColors } from '~/theme/themeContext';
 
 import { findPictogram } from './findPictogram';
 
+const SVG_STYLE = { flexShrink: 0 };
+
 interface TraitValuePictogramProps {
   trait: Trait;
   value: TraitValue;
@@ -25,7 +27,7 @@ export const TraitValuePictogram = memo(function TraitValuePictogram({
   const pictogram = findPictogram(trait, value);
   if (!pictogram) return null;
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={SVG_STYLE}>
       {pictogram.startsWith('#') ? (
         <Circle
           cx={12}

@@ -64,7 +64,7 @@ export const species = {
   note: {
     label: 'Your note',
     edit: 'Write a note',
-    placeholder: 'Where you saw it, or a memory aid',
+    placeholder: 'Location or memory aid',
     hint: 'Saves automatically · {{length}} of {{maxLength}} characters',
     unsaved: 'Not saved yet. Your text is kept while the app stays open.',
   },
