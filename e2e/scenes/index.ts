@@ -5,6 +5,7 @@ import { keyScenes } from './key';
 import { listsScenes } from './lists';
 import { moreScenes } from './more';
 import { speciesScenes } from './species';
+import { startupScenes } from './startup';
 import { statisticsScenes } from './statistics';
 import { taxaScenes } from './taxa';
 import { trainerScenes } from './trainer';
@@ -17,6 +18,7 @@ const SCENES_BY_AREA = {
   lists: listsScenes,
   more: moreScenes,
   species: speciesScenes,
+  startup: startupScenes,
   statistics: statisticsScenes,
   taxa: taxaScenes,
   trainer: trainerScenes,
