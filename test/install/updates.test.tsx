@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { AccessibilityInfo } from 'react-native';
 import initSqlJs from 'sql.js';
 
 import { loadCatalog, readContentDatabaseBytes } from '../../dev/databases';
@@ -211,6 +212,19 @@ describe('a repair', () => {
     await screen.findByText('Content repaired');
 
     expect(hashFiles(files)).toEqual(hashFiles(getInstalledFiles(server.pack)));
+  });
+
+  it('tells a screen reader the result of "Check content"', async () => {
+    await launchApp((await createDeviceWithServer()).device);
+    await openStorageScreen();
+
+    await press('Check content');
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        'All files are intact',
+      ),
+    );
   });
 
   it('confirms intact content on "Check content" while offline', async () => {

@@ -6,12 +6,14 @@ import { Button } from '~/components/ui/Button';
 import { useContentState, useContentStore } from '~/hooks/useContentStore';
 import { useLanguage } from '~/hooks/useLanguage';
 import { getRemainingBytes } from '~/stores/contentState';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { formatByteSize } from './formatByteSize';
 
 /** The one button that takes the installer to its next phase. */
 export function ContentActionBar({ hasDivider }: { hasDivider: boolean }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const store = useContentStore();
   const phase = useContentState((state) => state.phase);
   const size = formatByteSize(useContentState(getRemainingBytes), useLanguage());
@@ -32,7 +34,11 @@ export function ContentActionBar({ hasDivider }: { hasDivider: boolean }) {
       case 'paused':
         return { label: t('install.resume'), icon: 'play', onPress: store.download };
       case 'failed':
-        return { label: t('common.retry'), icon: 'refresh', onPress: store.retry };
+        return {
+          label: t(isLargeText ? 'install.retryShort' : 'common.retry'),
+          icon: 'refresh',
+          onPress: store.retry,
+        };
       case 'verifying':
         return { label: t('common.cancel'), variant: 'tonal', onPress: store.cancelCheck };
       case 'staged':

@@ -17,6 +17,8 @@ import { ContentStatus } from './ContentStatus';
 
 /** The background of the picture, in both themes. */
 const PAPER_COLOR = '#FAF6E6';
+/** Keeps the flowers in view if the picture is cropped to a band. */
+const FLOWER_POSITION = { top: '30%', left: '50%' };
 
 /**
  * Shown while the device has no usable pack: on first launch, and when the pack is damaged.
@@ -39,8 +41,8 @@ export function FirstLaunchScreen() {
           <Image
             source={require('../../../assets/first-launch.webp')}
             accessibilityLabel=""
-            contentFit="contain"
-            contentPosition="bottom"
+            contentFit="cover"
+            contentPosition={FLOWER_POSITION}
             style={StyleSheet.absoluteFill}
           />
         </View>
