@@ -35,6 +35,13 @@ export const feedbackScenes: Scenes = {
     await openFeedback(app);
     await submitFeedback(app, 'Thanks', 'a@b');
   },
+  report: async (app) => {
+    await app.launch();
+    await app.openTab('species');
+    await app.press(/Abies alba/);
+    await app.press(new RegExp(app.t('feedback.reportTitle')));
+    await app.waitForText(app.t('feedback.introduction'));
+  },
   offline: async (app) => {
     await openFeedback(app);
     await app.page.context().setOffline(true);

@@ -175,7 +175,7 @@ export const more: typeof english = {
     title: 'Über Florula',
     version: 'Version {{appVersion}} · Inhalt {{contentVersion}}',
     summary:
-      'Lerne {{speciesCount}} Pflanzen der Schweiz und Deutschlands für dein Zertifikat in Feldbotanik.',
+      'Lerne {{speciesCount}} Pflanzen der Schweiz und Deutschlands für dein Feldbotanik-Zertifikat.',
     points: {
       field: {
         title: 'Geh auch nach draußen',

@@ -18,8 +18,6 @@ const STATUS_STYLES = {
   failed: { icon: 'alert-circle', color: 'danger' },
 } as const;
 
-const PREVIEW_LINE_COUNT = 3;
-
 interface OutboxRowProps {
   entry: OutboxEntry;
   isOnline: boolean;
@@ -29,7 +27,6 @@ export function OutboxRow({ entry, isOnline }: OutboxRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { icon, color } = STATUS_STYLES[entry.status];
-  const isFailed = entry.status === 'failed';
   const statusLabel = t(`feedback.outbox.statuses.${entry.status}`);
   useAnnouncement(statusLabel, { isChangeOnly: true });
   return (
@@ -45,12 +42,9 @@ export function OutboxRow({ entry, isOnline }: OutboxRowProps) {
           {formatDateTime(new Date(entry.createdAt), 'dateTime', language)}
         </Text>
       </View>
-      {/* A failed message is shown in full, so that it can be copied and sent another way. */}
-      <Text selectable numberOfLines={isFailed ? undefined : PREVIEW_LINE_COUNT}>
-        {entry.message}
-      </Text>
+      <Text selectable>{entry.message}</Text>
       {entry.status === 'queued' && <QueueNote entry={entry} isOnline={isOnline} />}
-      {isFailed && <FailureActions id={entry.id} />}
+      {entry.status === 'failed' && <FailureActions id={entry.id} />}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import type { SpeciesImage } from '~/domain/portraits';
 import { useCatalog } from '~/hooks/useContent';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 function getHostName(url: string): string {
   return new URL(url).hostname.replace(/^www\./, '');
@@ -15,26 +16,35 @@ function getHostName(url: string): string {
 
 export function ImageCreditRow({ image }: { image: SpeciesImage }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { scientificName } = useCatalog().speciesById.get(image.speciesId)!;
   const { credit, license, sourceUrl } = image;
   const details = [formatLicense(license, t), sourceUrl && getHostName(sourceUrl)];
+  const attribution = (
+    <>
+      <Text color="textSecondary">{credit || t('more.credits.unknownAuthor')}</Text>
+      <Text variant="caption" color="textMuted">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+    </>
+  );
   return (
     <Pressable
       role="link"
       disabled={!sourceUrl}
       onPress={() => void Linking.openURL(sourceUrl!)}
-      className="flex-row items-center gap-3 pl-4 active:bg-fieldFill"
+      className="pl-4 active:bg-fieldFill"
     >
-      <Photo image={image} className="my-2 h-14 w-14 rounded-thumbnail" />
-      <View className="flex-1 flex-row items-center gap-2 self-stretch border-b border-divider py-2 pr-4">
-        <View className="flex-1">
-          <ScientificName name={scientificName} color="text" />
-          <Text color="textSecondary">{credit || t('more.credits.unknownAuthor')}</Text>
-          <Text variant="caption" color="textMuted">
-            {details.filter(Boolean).join(' · ')}
-          </Text>
+      <View className="gap-1 border-b border-divider py-2 pr-4">
+        <View className="flex-row items-center gap-3">
+          <Photo image={image} className="h-14 w-14 rounded-thumbnail" />
+          <View className="flex-1">
+            <ScientificName name={scientificName} color="text" />
+            {!isLargeText && attribution}
+          </View>
+          {sourceUrl && <Icon name="open-outline" size={18} color="textMuted" />}
         </View>
-        {sourceUrl && <Icon name="open-outline" size={18} color="textMuted" />}
+        {isLargeText && attribution}
       </View>
     </Pressable>
   );
