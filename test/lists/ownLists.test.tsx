@@ -92,6 +92,15 @@ it('undoes adding a whole level without removing the earlier species', async () 
   expect(await screen.findByText('3 species')).toBeOnTheScreen();
 });
 
+it('offers all levels if the level filter hides the species that was searched for', async () => {
+  await openMeadow();
+  await press('Add species');
+  await press('Level 1', 'radio');
+  fireEvent.changeText(screen.getByLabelText('Search names and synonyms'), 'Carex echinata');
+  await press('Search all levels');
+  expect(await screen.findByRole('checkbox', { name: /Carex echinata/ })).toBeOnTheScreen();
+});
+
 it('asks before a selection is discarded', async () => {
   await openMeadow();
   await press('Add species');

@@ -14,8 +14,10 @@ interface ActionRowProps {
   onPress: () => void;
 }
 
+/** Under large text the icon is dropped, and the label's colour marks the row as an action. */
 export function ActionRow({ icon, label, detail, isDestructive, onPress }: ActionRowProps) {
   const isLargeText = useIsLargeText();
+  const accentColor = isDestructive ? 'danger' : 'primary';
   const leading = (
     <View
       className={clsx(
@@ -23,12 +25,12 @@ export function ActionRow({ icon, label, detail, isDestructive, onPress }: Actio
         isDestructive ? 'bg-dangerSubtle' : 'bg-primarySubtle',
       )}
     >
-      <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />
+      <Icon name={icon} color={accentColor} />
     </View>
   );
   return (
     <ListRow leading={!isLargeText && leading} trailing={null} onPress={onPress}>
-      <Text variant="bodyLarge" color={isDestructive ? 'danger' : 'text'}>
+      <Text variant="bodyLarge" color={isDestructive || isLargeText ? accentColor : 'text'}>
         {label}
       </Text>
       {detail && <Text color="textMuted">{detail}</Text>}

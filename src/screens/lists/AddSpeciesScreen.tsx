@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { LevelFilter } from '~/components/LevelFilter';
 import { NoMatchMessage } from '~/components/NoMatchMessage';
@@ -80,7 +80,12 @@ function SpeciesPicker({ list }: { list: OwnList }) {
       <NavigationBar
         title={t(isLargeText ? 'lists.addSpeciesShort' : 'lists.addSpecies')}
         trailing={
-          canAdd && isLargeText && <IconButton icon="checkmark" color="primary" {...addAction} />
+          canAdd &&
+          isLargeText && (
+            <View className="rounded-full bg-primary">
+              <IconButton icon="checkmark" color="onPrimary" {...addAction} />
+            </View>
+          )
         }
       />
       {!isLargeText && levelFilter}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ListRow } from '~/components/ui/ListRow';
 import { Sheet } from '~/components/ui/Sheet';
@@ -7,6 +6,7 @@ import { Text } from '~/components/ui/Text';
 import { getLevelSpecies, LEVEL_CODES } from '~/domain/catalog';
 import { useCatalog } from '~/hooks/useContent';
 import { useLevelTitle } from '~/hooks/useLevelTitle';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import type { ListDraft } from './NewListSheet';
 
@@ -17,6 +17,7 @@ interface CopyLevelSheetProps {
 
 export function CopyLevelSheet({ onChoose, onClose }: CopyLevelSheetProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const catalog = useCatalog();
   const getLevelTitle = useLevelTitle();
   return (
@@ -25,15 +26,13 @@ export function CopyLevelSheet({ onChoose, onClose }: CopyLevelSheetProps) {
         const speciesIds = getLevelSpecies(catalog, level).map(({ id }) => id);
         const levelName = t(`common.levels.${level}`);
         const name = t('lists.copyName', { levelName });
+        const countLabel = t('common.speciesCount', { count: speciesIds.length });
         return (
           <ListRow key={level} onPress={() => onChoose({ name, speciesIds })}>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-              <Text variant="bodyLarge">{levelName}</Text>
-              <Text color="textMuted">
-                {t('common.speciesCount', { count: speciesIds.length })}
-              </Text>
-            </View>
-            <Text color="textMuted">{getLevelTitle(level)}</Text>
+            <Text variant="bodyLarge">{levelName}</Text>
+            <Text color="textMuted">
+              {isLargeText ? countLabel : `${getLevelTitle(level)} · ${countLabel}`}
+            </Text>
           </ListRow>
         );
       })}

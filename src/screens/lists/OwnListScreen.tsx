@@ -63,7 +63,10 @@ function OwnListView({ list, otherLists }: { list: OwnList; otherLists: OwnList[
           icon="leaf-outline"
           title={t('lists.noSpeciesTitle')}
           message={t('lists.noSpeciesMessage')}
-          action={{ label: t('lists.addSpecies'), onPress: openAddSpecies }}
+          action={{
+            label: t(isLargeText ? 'lists.addSpeciesShort' : 'lists.addSpecies'),
+            onPress: openAddSpecies,
+          }}
         />
       )}
       {areOptionsOpen && (

@@ -32,7 +32,8 @@ export function OwnListsScreen() {
       <QueryView query={listsQuery}>
         {(lists) => (
           <>
-            <ScrollView contentContainerClassName="grow">
+            {/* The action bar covers the divider of the last row. */}
+            <ScrollView className="-mb-px" contentContainerClassName="grow">
               <ListRows lists={lists} onOpen={openList} />
               <SectionGap />
               <SectionHeader title={t('lists.otherWays')} />

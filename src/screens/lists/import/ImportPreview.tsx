@@ -83,8 +83,12 @@ export function ImportPreview({ rows, picks, onChangePicks, onImport }: ImportPr
         <View className="items-start border-b border-divider px-4">
           <Button
             variant="text"
-            icon={isLargeText ? undefined : 'checkmark-done'}
-            label={t('lists.import.acceptSuggestions', { count: suggestionRows.length })}
+            icon="checkmark-done"
+            label={
+              isLargeText
+                ? t('lists.import.acceptSuggestionsShort')
+                : t('lists.import.acceptSuggestions', { count: suggestionRows.length })
+            }
             onPress={acceptSuggestions}
           />
         </View>
