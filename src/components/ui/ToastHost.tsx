@@ -57,7 +57,10 @@ export function ToastHost() {
                 dismissToast();
                 action.onPress();
               }}
-              className="min-h-11 justify-center pr-4 active:opacity-60"
+              className={clsx(
+                'min-h-11 justify-center pr-4 active:opacity-60',
+                isLargeText && '-mt-2 pb-3',
+              )}
             >
               <Text variant="labelStrong" color="toastAction">
                 {action.label}
