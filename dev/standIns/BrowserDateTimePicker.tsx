@@ -17,23 +17,25 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
       <Text aria-hidden variant="bodyLarge" className="px-3">
         {formatDateTime(value, mode, useLanguage())}
       </Text>
-      <input
-        type={mode}
-        aria-label={label}
-        value={format(value, pattern)}
-        min={minimumDate && format(minimumDate, pattern)}
-        max={maximumDate && format(maximumDate, pattern)}
-        onClick={({ currentTarget }) => currentTarget.showPicker()}
-        onChange={({ target }) => target.value && onChange(parse(target.value, pattern, value))}
-        style={{
-          position: 'absolute',
-          inset: 0,
-          width: '100%',
-          opacity: 0,
-          cursor: 'pointer',
-          colorScheme: useIsDarkTheme() ? 'dark' : 'light',
-        }}
-      />
+      <View className="absolute inset-0">
+        <input
+          type={mode}
+          aria-label={label}
+          value={format(value, pattern)}
+          min={minimumDate && format(minimumDate, pattern)}
+          max={maximumDate && format(maximumDate, pattern)}
+          onClick={({ currentTarget }) => currentTarget.showPicker()}
+          onChange={({ target }) => target.value && onChange(parse(target.value, pattern, value))}
+          style={{
+            flex: 1,
+            minHeight: 0,
+            width: '100%',
+            opacity: 0,
+            cursor: 'pointer',
+            colorScheme: useIsDarkTheme() ? 'dark' : 'light',
+          }}
+        />
+      </View>
     </View>
   );
 }
