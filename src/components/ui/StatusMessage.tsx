@@ -44,7 +44,7 @@ export function StatusMessage({ icon, title, message, action, isError }: StatusM
           {message}
         </Text>
       )}
-      {action && <Button variant="tonal" className="mt-4" {...action} />}
+      {action && <Button variant="tonal" className="mt-4 min-w-32" {...action} />}
     </ScrollView>
   );
 }

@@ -16,7 +16,7 @@ import { ContentActionBar } from './ContentActionBar';
 import { ContentStatus } from './ContentStatus';
 
 /** The background of the picture, in both themes. */
-const PAPER_COLOR = '#FAF6E6';
+const PAPER_COLOR = '#FAF6E8';
 /** Keeps the flowers in view if the picture is cropped to a band. */
 const FLOWER_POSITION = { top: '30%', left: '50%' };
 

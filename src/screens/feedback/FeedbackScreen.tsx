@@ -7,11 +7,13 @@ import { useAdapters } from '~/hooks/useAdapters';
 import { useInstalledPack } from '~/hooks/useContent';
 import type { ScreenProps } from '~/navigation/routes';
 import { getDraftKey, readDraft } from '~/services/feedback/feedbackDraft';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { FeedbackForm } from './FeedbackForm';
 
 export function FeedbackScreen({ route: { params } }: ScreenProps<'Feedback'>) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { settingsStorage } = useAdapters();
   const { catalog, manifest } = useInstalledPack();
   const { speciesId } = params;
@@ -29,7 +31,9 @@ export function FeedbackScreen({ route: { params } }: ScreenProps<'Feedback'>) {
 
   return (
     <Screen>
-      <NavigationBar title={t(species ? 'feedback.reportTitle' : 'feedback.title')} />
+      <NavigationBar
+        title={t(species && !isLargeText ? 'feedback.reportTitle' : 'feedback.title')}
+      />
       {!draftQuery.isPending && (
         <FeedbackForm
           draftKey={draftKey}

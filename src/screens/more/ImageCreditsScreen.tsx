@@ -7,6 +7,7 @@ import { NavigationBar } from '~/components/ui/NavigationBar';
 import { QueryView } from '~/components/ui/QueryView';
 import { BottomInset, Screen } from '~/components/ui/Screen';
 import { SectionGap, SectionHeader } from '~/components/ui/Section';
+import { StatusMessage } from '~/components/ui/StatusMessage';
 import { Text } from '~/components/ui/Text';
 import { type ImageCredits, readImageCredits } from '~/db/content/imageCredits';
 import { useContentQuery } from '~/hooks/useContent';
@@ -22,15 +23,23 @@ export function ImageCreditsScreen() {
     <Screen>
       <NavigationBar title={t('more.credits.title')} />
       <QueryView query={creditsQuery}>
-        {(credits) => (
-          <FlashList
-            data={credits.libraryImages}
-            keyExtractor={({ id }) => String(id)}
-            renderItem={({ item }) => <ImageCreditRow image={item} />}
-            ListHeaderComponent={<CreditsHeader {...credits} />}
-            ListFooterComponent={BottomInset}
-          />
-        )}
+        {(credits) =>
+          credits.libraryImages.length === 0 ? (
+            <StatusMessage
+              icon="brush-outline"
+              title={t('more.credits.drawings')}
+              message={t('more.credits.drawingsNote')}
+            />
+          ) : (
+            <FlashList
+              data={credits.libraryImages}
+              keyExtractor={({ id }) => String(id)}
+              renderItem={({ item }) => <ImageCreditRow image={item} />}
+              ListHeaderComponent={<CreditsHeader {...credits} />}
+              ListFooterComponent={BottomInset}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );
@@ -47,24 +56,20 @@ function CreditsHeader({ libraryImages, drawingCount }: ImageCredits) {
       <Text color="textSecondary" className="px-4 pb-4">
         {t('more.credits.drawingsNote')}
       </Text>
-      {libraryImages.length > 0 && (
-        <>
-          <SectionGap />
-          <SectionHeader
-            title={t('more.credits.library')}
-            trailing={t('more.credits.imageCount', { count: libraryImages.length })}
-          />
-          <View className="items-start px-4">
-            <Text color="textSecondary">{t('more.credits.libraryNote')}</Text>
-            <Button
-              variant="text"
-              trailingIcon="open-outline"
-              label={t('more.credits.licenses')}
-              onPress={() => void Linking.openURL(LICENSES_URL)}
-            />
-          </View>
-        </>
-      )}
+      <SectionGap />
+      <SectionHeader
+        title={t('more.credits.library')}
+        trailing={t('more.credits.imageCount', { count: libraryImages.length })}
+      />
+      <View className="items-start px-4">
+        <Text color="textSecondary">{t('more.credits.libraryNote')}</Text>
+        <Button
+          variant="text"
+          trailingIcon="open-outline"
+          label={t('more.credits.licenses')}
+          onPress={() => void Linking.openURL(LICENSES_URL)}
+        />
+      </View>
     </>
   );
 }
