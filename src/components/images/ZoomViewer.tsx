@@ -81,7 +81,7 @@ function ViewerFooter({ image, isAnonymous }: { image: SpeciesImage; isAnonymous
             <Pressable
               role="link"
               onPress={() => void Linking.openURL(sourceUrl)}
-              className="min-h-11 justify-center active:opacity-60"
+              className="min-h-11 min-w-11 justify-center active:opacity-60"
             >
               <Text variant="labelStrong" color="toastAction">
                 {t('common.images.openSource')}

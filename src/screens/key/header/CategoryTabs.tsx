@@ -45,7 +45,7 @@ function CategoryTab({ category }: { category: Organ }) {
       aria-selected={isSelected}
       aria-label={count > 0 ? t('key.categoryWithChoices', { category: label, count }) : label}
       onPress={() => selectKeyCategory(category)}
-      className="min-h-11 min-w-14 grow items-center pt-2.5 active:opacity-70"
+      className="min-h-11 grow items-center pt-2.5 active:opacity-70"
     >
       {!isLargeText && <OrganIcon organ={category} size={24} color={color} />}
       <Text

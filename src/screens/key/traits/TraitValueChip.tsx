@@ -13,6 +13,8 @@ import { useLanguage } from '~/hooks/useLanguage';
 import { useKeySummary } from '../useKeySummary';
 
 const ICON_SIZE = 22;
+const PADDING = 4;
+const PADDING_STYLE = { padding: PADDING };
 
 export interface TraitActions {
   onToggleValue: (trait: Trait, value: TraitValue) => void;
@@ -43,8 +45,8 @@ export const TraitValueChip = memo(function TraitValueChip(props: TraitValueChip
       aria-label={t('key.valueWithCount', { trait: trait.label[language], value: label, count })}
       onPress={() => onToggleValue(trait, value)}
       onLongPress={() => onOpenHelp(trait)}
-      className="max-w-full grow p-1 active:opacity-70"
-      style={{ minWidth }}
+      className="max-w-full grow active:opacity-70"
+      style={PADDING_STYLE}
     >
       <View
         className={clsx(
@@ -52,6 +54,8 @@ export const TraitValueChip = memo(function TraitValueChip(props: TraitValueChip
           isSelected && 'border-primary bg-primary',
           !isSelected && (count === 0 ? 'border-fieldFill bg-fieldFill' : 'border-border'),
         )}
+        // On the growing parent, Yoga and browsers would distribute the free width differently.
+        style={{ minWidth: minWidth - 2 * PADDING }}
       >
         {isSelected ? (
           <Icon
