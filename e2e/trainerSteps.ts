@@ -23,13 +23,6 @@ export async function scrollToText(app: AppDriver, text: string | RegExp) {
   await element.evaluate((node) => node.scrollIntoView());
 }
 
-/** Makes the preview's next commit hang, and with it every later read of the user database. */
-export async function blockUserDatabase(app: AppDriver) {
-  await app.page.evaluate(() => {
-    Object.defineProperty(IDBTransaction.prototype, 'oncomplete', { set: () => undefined });
-  });
-}
-
 /** Starts a session of `SHORT_SETUP`'s length from the Trainer tab. */
 export async function startShortSession(app: AppDriver) {
   const count = SHORT_SETUP.length;

@@ -1,6 +1,7 @@
 import type { SqlJsStatic } from 'sql.js';
 import type { PackStorage } from '~/platform/packStorage';
 
+import { addReadFaults } from './readFaults';
 import { createSqlJsConnection } from './sqlJsConnection';
 
 interface BrowserPackStorageOptions {
@@ -43,7 +44,7 @@ export function createBrowserPackStorage(options: BrowserPackStorageOptions): Pa
     openDatabase: async (fileName) => {
       const bytes = await readFile(fileName);
       if (!bytes) throw new Error(`Pack database ${fileName} does not exist`);
-      return createSqlJsConnection(new (await sqlJs).Database(bytes));
+      return addReadFaults(createSqlJsConnection(new (await sqlJs).Database(bytes)));
     },
   };
 }

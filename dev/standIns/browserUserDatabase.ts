@@ -2,6 +2,7 @@ import { get, set } from 'idb-keyval';
 import type { SqlJsStatic } from 'sql.js';
 import type { SqlConnection } from '~/platform/sqlConnection';
 
+import { addReadFaults } from './readFaults';
 import { createSqlJsConnection } from './sqlJsConnection';
 
 const STORAGE_KEY = 'user.db';
@@ -20,7 +21,7 @@ export async function openBrowserUserDatabase(sqlJs: SqlJsStatic): Promise<SqlCo
   }
 
   return {
-    ...connection,
+    ...addReadFaults(connection),
     execute: async (sql) => {
       await connection.execute(sql);
       if (sql === 'COMMIT') await persistDatabase();

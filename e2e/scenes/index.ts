@@ -4,6 +4,7 @@ import { installScenes } from './install';
 import { keyScenes } from './key';
 import { listsScenes } from './lists';
 import { moreScenes } from './more';
+import { queryStateScenes } from './queryStates';
 import { speciesScenes } from './species';
 import { startupScenes } from './startup';
 import { statisticsScenes } from './statistics';
@@ -17,6 +18,7 @@ const SCENES_BY_AREA = {
   key: keyScenes,
   lists: listsScenes,
   more: moreScenes,
+  query: queryStateScenes,
   species: speciesScenes,
   startup: startupScenes,
   statistics: statisticsScenes,

@@ -3,7 +3,7 @@ import { writeProgress } from '~/db/user/progress';
 import { addDays, toLocalDate } from '~/domain/localDate';
 
 import type { AppDriver, RecordSeeder } from '../AppDriver';
-import { dropContentTables, scrollToText, typeSearch } from '../fieldGuideSteps';
+import { centerText, typeSearch } from '../fieldGuideSteps';
 import type { Scenes } from './scene';
 
 const SCIENTIFIC_NAME = 'Anemone nemorosa';
@@ -80,33 +80,27 @@ export const speciesScenes: Scenes = {
   },
   'portrait-levels': async (app) => {
     await openPortrait(app);
-    await scrollToText(app, new RegExp(`^${app.t('species.poisonous')}$`));
+    await centerText(app, new RegExp(`^${app.t('species.poisonous')}$`));
   },
   'portrait-features': async (app) => {
     await openPortrait(app, 'Colchicum autumnale');
-    await scrollToText(app, app.t('species.flowering'));
+    await centerText(app, app.t('species.flowering'));
   },
   'portrait-profile': async (app) => {
     await openPortrait(app, 'Allium ursinum');
-    await scrollToText(app, app.t('species.profile.altitude'));
+    await centerText(app, app.t('species.profile.altitude'));
   },
   'portrait-lookalikes': async (app) => {
     await openPortrait(app, 'Allium ursinum');
-    await scrollToText(app, app.t('species.lookalikes.dangerous'));
-  },
-  'portrait-error': async (app) => {
-    await dropContentTables(app, ['image']);
-    await openList(app, SCIENTIFIC_NAME);
-    await app.press(new RegExp(`^${SCIENTIFIC_NAME}`));
-    await app.waitForText(app.t('common.loadFailedTitle'));
+    await centerText(app, app.t('species.lookalikes.dangerous'));
   },
   'portrait-text': async (app) => {
     await openPortrait(app);
-    await scrollToText(app, app.t('species.facts'));
+    await centerText(app, app.t('species.facts'));
   },
   'portrait-note': async (app) => {
     await openPortrait(app, 'Allium ursinum');
-    await scrollToText(app, app.t('species.note.label'));
+    await centerText(app, app.t('species.note.label'));
   },
   'portrait-images-failed': async (app) => {
     await app.page.route('**/*.webp', (route) => route.abort());
