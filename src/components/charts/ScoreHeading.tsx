@@ -14,7 +14,12 @@ export function ScoreHeading({ value, suffix }: ScoreHeadingProps) {
   // A nested suffix that wraps would inherit the line height of the value.
   if (useIsLargeText()) {
     return (
-      <View accessible role="group" aria-label={`${value} ${suffix}`} className="flex-row flex-wrap items-end gap-x-2">
+      <View
+        accessible
+        role="group"
+        aria-label={`${value} ${suffix}`}
+        className="flex-row flex-wrap items-end gap-x-2"
+      >
         <Text variant="display">{value}</Text>
         <Text variant="title" color="textSecondary" className="max-w-full">
           {suffix}

@@ -7,7 +7,7 @@ export const common: typeof english = {
   clearSearch: 'Suche leeren',
   done: 'Fertig',
   loading: 'Wird geladen',
-  retry: 'Erneut versuchen',
+  retry: 'Wiederholen',
   save: 'Speichern',
   undo: 'Rückgängig',
   percent: '{{value}}\u00a0%',

@@ -8,7 +8,6 @@ export const install: typeof english = {
   download: '{{size}} laden',
   pause: 'Pausieren',
   resume: 'Fortsetzen',
-  retryShort: 'Wiederholen',
   byteProgress: '{{done}} von {{total}}',
   fileProgress: '{{done, number}} von {{total, number}} Dateien',
   timeLeft: {

@@ -6,7 +6,6 @@ export const install = {
   download: 'Download {{size}}',
   pause: 'Pause',
   resume: 'Resume',
-  retryShort: 'Retry',
   byteProgress: '{{done}} of {{total}}',
   fileProgress: '{{done, number}} of {{total, number}} files',
   timeLeft: {

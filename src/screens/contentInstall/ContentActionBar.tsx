@@ -6,14 +6,12 @@ import { Button } from '~/components/ui/Button';
 import { useContentState, useContentStore } from '~/hooks/useContentStore';
 import { useLanguage } from '~/hooks/useLanguage';
 import { getRemainingBytes } from '~/stores/contentState';
-import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { formatByteSize } from './formatByteSize';
 
 /** The one button that takes the installer to its next phase. */
 export function ContentActionBar({ hasDivider }: { hasDivider: boolean }) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const store = useContentStore();
   const phase = useContentState((state) => state.phase);
   const size = formatByteSize(useContentState(getRemainingBytes), useLanguage());
@@ -35,7 +33,7 @@ export function ContentActionBar({ hasDivider }: { hasDivider: boolean }) {
         return { label: t('install.resume'), icon: 'play', onPress: store.download };
       case 'failed':
         return {
-          label: t(isLargeText ? 'install.retryShort' : 'common.retry'),
+          label: t('common.retry'),
           icon: 'refresh',
           onPress: store.retry,
         };

@@ -15,7 +15,7 @@ import { useKeySummary } from './useKeySummary';
 export function KeyResultsScreen({ navigation }: ScreenProps<'KeyResults'>) {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  const choices = useKeySummary((summary) => summary.choices);
+  const { choices } = useKeySummary();
   const results = useMemo(() => getKeyResults(catalog, choices), [catalog, choices]);
   const backAction = { label: t('key.results.backToKey'), onPress: () => navigation.goBack() };
   const coverageNote = useCoverageNote();

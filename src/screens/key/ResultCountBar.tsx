@@ -44,11 +44,8 @@ function ArrowButton({ label, onPress }: { label: string; onPress: () => void })
 
 function ResultCount({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
-  const { hasChoices, matchCount, closeCount } = useKeySummary((summary) => ({
-    hasChoices: summary.choices.length > 0,
-    matchCount: summary.matchCount,
-    closeCount: summary.closeCount,
-  }));
+  const { choices, matchCount, closeCount } = useKeySummary();
+  const hasChoices = choices.length > 0;
   const countLabel = t(hasChoices ? 'key.matchCount' : 'common.speciesCount', {
     count: matchCount,
   });

@@ -1,11 +1,11 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useDeferredValue } from 'react';
 
 import { getKeySummary, type KeySummary } from '~/domain/key/keySummary';
 import { useCatalog } from '~/hooks/useContent';
 import { useKeyStore } from '~/stores/keyStore';
 
-/** Re-renders the caller only when the selected part differs in a shallow comparison. */
-export function useKeySummary<Selected>(select: (summary: KeySummary) => Selected): Selected {
-  const catalog = useCatalog();
-  return useKeyStore(useShallow(({ answers }) => select(getKeySummary(catalog, answers))));
+/** Follows the answers in a background render, because one tap changes every count on the screen. */
+export function useKeySummary(): KeySummary {
+  const answers = useDeferredValue(useKeyStore((state) => state.answers));
+  return getKeySummary(useCatalog(), answers);
 }

@@ -21,12 +21,12 @@ export function CandidateStrip() {
   const rowWidth = useWindowDimensions().width - 2 * GUTTER + TILE_GAP;
   const tileCount = Math.ceil(rowWidth / (MAX_TILE_SIZE + TILE_GAP + 1));
   const size = rowWidth / tileCount - TILE_GAP;
-  const candidates = useKeySummary((summary) => summary.candidates.slice(0, tileCount));
-  const candidateCount = useKeySummary((summary) => summary.candidates.length);
+  const { candidates } = useKeySummary();
+  const candidateCount = candidates.length;
   const hasOverflow = candidateCount > tileCount;
   return (
     <View className="mx-4 mb-3 mt-1.5 flex-row items-center gap-1" style={{ minHeight: size }}>
-      {candidates.map((species, index) => (
+      {candidates.slice(0, tileCount).map((species, index) => (
         <CandidateTile
           key={species.id}
           species={species}

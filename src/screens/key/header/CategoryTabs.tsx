@@ -34,9 +34,7 @@ function CategoryTab({ category }: { category: Organ }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const isSelected = useKeyStore((state) => state.category === category);
-  const count = useKeySummary(
-    ({ choices }) => choices.filter(({ trait }) => trait.category === category).length,
-  );
+  const count = useKeySummary().choices.filter(({ trait }) => trait.category === category).length;
   const label = t(`key.categories.${category}`);
   const color = isSelected ? 'primary' : 'textMuted';
   return (

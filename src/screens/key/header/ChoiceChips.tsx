@@ -16,7 +16,7 @@ import { useKeySummary } from '../useKeySummary';
 /** The selected values, newest first. The row has the same height when it is empty. */
 export function ChoiceChips({ leading }: { leading?: ReactNode }) {
   const { t } = useTranslation();
-  const choices = useKeySummary((summary) => [...summary.choices].reverse());
+  const choices = [...useKeySummary().choices].reverse();
   return (
     <View>
       <ScrollView

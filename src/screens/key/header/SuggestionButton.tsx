@@ -14,7 +14,7 @@ export function SuggestionButton() {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const language = useLanguage();
-  const trait = useKeySummary((summary) => summary.suggestedTrait);
+  const trait = useKeySummary().suggestedTrait;
   if (!trait) return null;
   return (
     <Pressable

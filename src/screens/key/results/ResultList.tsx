@@ -32,10 +32,7 @@ function ResultListHeader() {
   const isLargeText = useIsLargeText();
   const coverageNote = useCoverageNote();
   const safetyNote = t('key.results.safety');
-  const { matchCount, closeCount } = useKeySummary(({ matchCount, closeCount }) => ({
-    matchCount,
-    closeCount,
-  }));
+  const { matchCount, closeCount } = useKeySummary();
   return (
     <View>
       <ChoiceChips />

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ComponentType, useEffect, useMemo, useRef, useState } from 'react';
+import { type ComponentType, useDeferredValue, useEffect, useRef, useState } from 'react';
 
 import type { Trait } from '~/domain/catalog';
 import { useCatalog } from '~/hooks/useContent';
@@ -25,31 +25,27 @@ interface TraitListProps {
 /** The traits of the selected category. Those that do not apply are collapsed at the end. */
 export function TraitList({ Header, onOpenHelp }: TraitListProps) {
   const { traits } = useCatalog();
-  const category = useKeyStore((state) => state.category);
-  const applicableTraits = useKeySummary((summary) =>
-    [...summary.applicableTraits].filter((trait) => trait.category === category),
-  );
-  const inapplicableTraits = useMemo(
-    () =>
-      traits.filter((trait) => trait.category === category && !applicableTraits.includes(trait)),
-    [traits, category, applicableTraits],
-  );
+  // Deferred like the summary, so that rows, category and scroll request change in one render.
+  const { category, scrollRequest } = useDeferredValue(useKeyStore());
+  const { applicableTraits } = useKeySummary();
   const [isExpanded, setIsExpanded] = useState(false);
-  const rows = useMemo((): Row[] => {
-    if (inapplicableTraits.length === 0) return applicableTraits;
-    return [...applicableTraits, TOGGLE_ROW, ...(isExpanded ? inapplicableTraits : [])];
-  }, [applicableTraits, inapplicableTraits, isExpanded]);
+  const categoryTraits = traits.filter((trait) => trait.category === category);
+  const inapplicableTraits = categoryTraits.filter((trait) => !applicableTraits.has(trait));
+  const rows: Row[] = [
+    ...categoryTraits.filter((trait) => applicableTraits.has(trait)),
+    ...(inapplicableTraits.length > 0 ? ([TOGGLE_ROW] as const) : []),
+    ...(isExpanded ? inapplicableTraits : []),
+  ];
 
   const listRef = useRef<FlashListRef<Row>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [category]);
 
-  const scrollRequest = useKeyStore((state) => state.scrollRequest);
+  const requestedIndex = scrollRequest && rows.indexOf(scrollRequest.trait);
   useEffect(() => {
-    if (!scrollRequest) return;
-    const index = rows.indexOf(scrollRequest.trait);
-    void listRef.current?.scrollToIndex({ index, animated: false });
+    if (requestedIndex === null) return;
+    void listRef.current?.scrollToIndex({ index: requestedIndex, animated: false });
     clearKeyScrollRequest();
-  }, [scrollRequest, rows]);
+  }, [scrollRequest, requestedIndex]);
 
   const { toggleValue, skipSuggestion } = useAnswerActions();
   return (

@@ -39,10 +39,9 @@ interface TraitRowProps extends TraitActions {
 export const TraitRow = memo(function TraitRow({ trait, onSkip, ...actions }: TraitRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isSuggested, isApplicable } = useKeySummary((summary) => ({
-    isSuggested: summary.suggestedTrait === trait,
-    isApplicable: summary.applicableTraits.has(trait),
-  }));
+  const { suggestedTrait, applicableTraits } = useKeySummary();
+  const isSuggested = suggestedTrait === trait;
+  const isApplicable = applicableTraits.has(trait);
   const { width, fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const gridWidth = width - 2 * GRID_PADDING;

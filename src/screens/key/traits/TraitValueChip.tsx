@@ -8,7 +8,9 @@ import { TraitValuePictogram } from '~/components/pictograms/TraitValuePictogram
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
 import type { Trait, TraitValue } from '~/domain/catalog';
+import { getChoiceCode } from '~/domain/key/keyAnswers';
 import { useLanguage } from '~/hooks/useLanguage';
+import { useKeyStore } from '~/stores/keyStore';
 
 import { useKeySummary } from '../useKeySummary';
 
@@ -32,10 +34,9 @@ export const TraitValueChip = memo(function TraitValueChip(props: TraitValueChip
   const { trait, value, minWidth, onToggleValue, onOpenHelp } = props;
   const { t } = useTranslation();
   const language = useLanguage();
-  const { count, isSelected } = useKeySummary(({ remainingCounts, choices }) => ({
-    count: remainingCounts[value.id],
-    isSelected: choices.some((choice) => choice.value === value),
-  }));
+  const count = useKeySummary().remainingCounts[value.id];
+  const choiceCode = getChoiceCode(trait, value);
+  const isSelected = useKeyStore(({ answers }) => answers.choiceCodes.includes(choiceCode));
   const label = value.label[language];
   const unselectedColor = count === 0 ? 'textMuted' : 'text';
   return (

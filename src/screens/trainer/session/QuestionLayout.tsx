@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,7 +39,9 @@ export function QuestionLayout({ isSolved, actions, children, ...props }: Questi
   const [startsWithHint] = useState(question.images.at(0)?.kind === 'drawing');
   const [isHintOpen, setIsHintOpen] = useState(startsWithHint);
   const pictureHeight = usePictureHeight(startsWithHint && mode !== 'covered');
-  const { scrollView, onPictureLayout } = useScrollToSolution(isSolved);
+  // The grade is shown first; the feedback follows in a background render.
+  const hasFeedback = useDeferredValue(isSolved) && isSolved;
+  const { scrollView, onPictureLayout } = useScrollToSolution(hasFeedback);
   const isLast = state.questionIndex === state.questions.length - 1;
 
   const gradedActions = (
@@ -90,7 +92,7 @@ export function QuestionLayout({ isSolved, actions, children, ...props }: Questi
       )}
       {isPictured && !isSolved && isHintOpen && <FeatureHint species={question.species} />}
       <View className={isSolved || !isPictured ? 'pt-4' : undefined}>{children}</View>
-      {isSolved && <AnswerFeedback subject={subject} question={question} answer={answer} />}
+      {hasFeedback && <AnswerFeedback subject={subject} question={question} answer={answer} />}
     </FormScrollView>
   );
 }
