@@ -3,7 +3,7 @@ import { type Ref, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAnnouncement } from '~/hooks/useAnnouncement';
-import { MAX_FONT_SCALE } from '~/theme/largeTextContext';
+import { MAX_FONT_SCALE, useIsLargeText } from '~/theme/largeTextContext';
 import { useColors } from '~/theme/themeContext';
 
 import { Text } from './Text';
@@ -24,6 +24,10 @@ export function TextField({ label, error, hint, isScientific, ...inputProps }: T
   const singleLineClass = isScientific
     ? 'min-h-13 font-serifItalic text-scientificFieldInline'
     : 'min-h-13 font-regular text-headlineInline';
+  const multilineClass = clsx(
+    'font-regular text-headline',
+    useIsLargeText() ? 'min-h-52' : 'min-h-32',
+  );
   const footnote = error ?? hint;
   useAnnouncement(error);
   return (
@@ -48,7 +52,7 @@ export function TextField({ label, error, hint, isScientific, ...inputProps }: T
         }}
         className={clsx(
           'rounded-field border-[1.5px] px-4 py-3 text-text',
-          inputProps.multiline ? 'min-h-32 font-regular text-headline' : singleLineClass,
+          inputProps.multiline ? multilineClass : singleLineClass,
           error ? 'border-danger' : borderClass,
         )}
       />
