@@ -8,6 +8,8 @@ from florula_content.pack.galleries import GalleryImage
 
 THUMBNAIL_VIEWS: dict[str, DrawingView] = {
     "conifer": "fruit",
+    # The flower plate of a grass shows one spikelet, the fruit plate the whole inflorescence.
+    "grass": "fruit",
     "fern": "leaf",
     "horsetail": "habit",
     "clubmoss": "habit",

@@ -77,6 +77,11 @@ def test_the_thumbnail_of_a_herb_without_photos_shows_the_flower(corpus):
     assert get_thumbnail_source(corpus.species[0], gallery).source == "flower"
 
 
+def test_the_thumbnail_of_a_grass_without_photos_shows_the_ripe_inflorescence(corpus):
+    grass = corpus.species[0].model_copy(update={"traits": {"plant_group": ("grass",)}})
+    assert get_thumbnail_source(grass, plan_galleries(corpus, None)[1]).source == "fruit"
+
+
 @pytest.mark.parametrize(
     ("cells", "expected"),
     [({"species_id": 2}, "no species has species_id 2"), ({"license": "CC-BY-NC"}, "row 2")],
