@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { Image, type ImageContentFit } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,21 +15,29 @@ export interface PackImageProps {
   contentFit?: ImageContentFit;
   /** Shown with the placeholder if the image fails to load. */
   failureMessage?: string;
+  /** The placeholder then keeps the parent's paper colour, in both themes. */
+  isOnPaper?: boolean;
   onError?: () => void;
 }
 
 /** Fills its parent with an image of the content pack, or with a placeholder if that fails. */
 export function PackImage(props: PackImageProps) {
-  const { file, label = '', contentFit = 'cover', failureMessage, onError } = props;
+  const { file, label = '', contentFit = 'cover', failureMessage, isOnPaper, onError } = props;
   const { getImageUri } = useInstalledPack();
   const [failedFile, setFailedFile] = useState<string | null>(null);
 
   if (failedFile === file) {
+    const color = isOnPaper ? 'onPaper' : 'textMuted';
     return (
-      <View className="absolute inset-0 items-center justify-center gap-2 bg-fieldFill px-4">
-        <Icon name="leaf-outline" size={failureMessage ? 40 : 22} color="textMuted" />
+      <View
+        className={clsx(
+          'absolute inset-0 items-center justify-center gap-2 px-4',
+          !isOnPaper && 'bg-fieldFill',
+        )}
+      >
+        <Icon name="leaf-outline" size={failureMessage ? 40 : 22} color={color} />
         {failureMessage && (
-          <Text color="textMuted" className="max-w-full text-center">
+          <Text color={color} className="max-w-full text-center">
             {failureMessage}
           </Text>
         )}

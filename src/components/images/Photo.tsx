@@ -21,6 +21,7 @@ export function Photo({ image, className, style, children, ...imageProps }: Phot
       <PackImage
         file={image.file}
         contentFit={image.kind === 'photo' ? 'cover' : 'contain'}
+        isOnPaper={image.kind !== 'photo'}
         {...imageProps}
       />
       {children}

@@ -19,7 +19,7 @@ export const species: typeof english = {
   noSynonyms: 'Keine Synonyme',
   otherNames: 'Auch:',
   poisonous: 'Giftig',
-  keyFeatures: 'Wichtigste Merkmale',
+  keyFeatures: 'Kennmerkmale',
   flowering: 'Blütezeit',
   monthRange: '{{first}} bis {{last}}',
   morphology: 'Morphologie',
