@@ -9,6 +9,7 @@ import { Button } from '~/components/ui/Button';
 import { FormScrollView } from '~/components/ui/FormScrollView';
 import { Icon } from '~/components/ui/Icon';
 import { Text } from '~/components/ui/Text';
+import { useIsLargeText } from '~/theme/largeTextContext';
 
 import { AnswerFeedback } from './AnswerFeedback';
 import { FamilyFeatures, FeatureHint } from './FeatureHint';
@@ -35,8 +36,9 @@ export function QuestionLayout({ isSolved, actions, children, ...props }: Questi
   const { plan, state, question, answer, onImageError } = props;
   const { subject, mode } = plan.session;
   const isPictured = subject !== 'familyFeatures';
-  // A drawing cannot separate every pair of grasses or hawkweeds.
-  const [startsWithHint] = useState(question.images.at(0)?.kind === 'drawing');
+  const isLargeText = useIsLargeText();
+  // A drawing cannot separate every pair of grasses. Under large text the hint would hide the options.
+  const [startsWithHint] = useState(question.images.at(0)?.kind === 'drawing' && !isLargeText);
   const [isHintOpen, setIsHintOpen] = useState(startsWithHint);
   const pictureHeight = usePictureHeight(startsWithHint && mode !== 'covered');
   // The grade is shown first; the feedback follows in a background render.
